@@ -1,0 +1,14 @@
+import type { ByteSource } from '../io/byte-source';
+import type { Pacer } from '../io/pacer';
+import type { Project, ReadWarnings } from '../model/schedule';
+
+export interface ReadContext {
+  pacer: Pacer;
+  /** The user's choice of code page, as a WHATWG label, for a file that names none. */
+  encoding: string | null;
+  /** The reader fills these in as it goes. */
+  warnings: ReadWarnings;
+}
+
+/** Throws `ReadError` for a file that it refuses, and lets `CancelledError` through. */
+export type Reader = (source: ByteSource, context: ReadContext) => Promise<Project[]>;

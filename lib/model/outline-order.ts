@@ -1,0 +1,75 @@
+import { MAX_NESTING } from '../io/limits';
+import type { Pacer } from '../io/pacer';
+import { unreadable } from '../io/read-error';
+import type { Activity, WbsNode } from './schedule';
+
+type Row = WbsNode | Activity;
+
+/**
+ * Puts nodes and activities in outline order, and renumbers `sortOrder` and `depth` to match.
+ * A row whose parent is missing, or that closes a loop, moves to the top.
+ */
+export async function arrangeOutline(
+  nodes: Map<string, WbsNode>,
+  activities: readonly Activity[],
+  pacer: Pacer,
+): Promise<{ wbs: WbsNode[]; activities: Activity[] }> {
+  const nodeList = Array.from(nodes.values());
+  const walkThatMet = new Map<WbsNode, number>();
+  await pacer.each(nodeList, (node, walk) => cutDanglingParent(node, walk, nodes, walkThatMet));
+
+  const children = new Map<string | null, Row[]>();
+  const adopt = (parentId: string | null, row: Row): void => {
+    const siblings = children.get(parentId);
+    if (siblings) siblings.push(row);
+    else children.set(parentId, [row]);
+  };
+  await pacer.each(activities, (activity) => {
+    if (activity.wbsId !== null && !nodes.has(activity.wbsId)) activity.wbsId = null;
+    adopt(activity.wbsId, activity);
+  });
+  await pacer.each(nodeList, (node) => adopt(node.parentId, node));
+  await pacer.each(Array.from(children.values()), sortSiblings);
+
+  const ordered = { wbs: [] as WbsNode[], activities: [] as Activity[] };
+  let nextRow = 0;
+  const place = (parentId: string | null, depth: number): void => {
+    if (depth > MAX_NESTING) throw unreadable('nestedTooDeep');
+    children.get(parentId)?.forEach((row) => {
+      row.sortOrder = nextRow++;
+      if ('depth' in row) {
+        row.depth = depth;
+        ordered.wbs.push(row);
+        place(row.id, depth + 1);
+      } else {
+        ordered.activities.push(row);
+      }
+    });
+  };
+  place(null, 0);
+  return ordered;
+}
+
+function cutDanglingParent(
+  from: WbsNode,
+  walk: number,
+  nodes: Map<string, WbsNode>,
+  walkThatMet: Map<WbsNode, number>,
+): void {
+  for (let node = from; !walkThatMet.has(node) && node.parentId !== null;) {
+    walkThatMet.set(node, walk);
+    const parent = nodes.get(node.parentId);
+    if (!parent || walkThatMet.get(parent) === walk) node.parentId = null;
+    else node = parent;
+  }
+}
+
+/** Rows mostly arrive in order, and checking that is far cheaper than sorting on Hermes. */
+function sortSiblings(rows: Row[]): void {
+  for (let i = 1; i < rows.length; i++) {
+    if (rows[i].sortOrder < rows[i - 1].sortOrder) {
+      rows.sort((a, b) => a.sortOrder - b.sortOrder);
+      return;
+    }
+  }
+}

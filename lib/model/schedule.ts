@@ -1,0 +1,111 @@
+import type { WorkCalendar } from './calendar';
+import type { WallTime } from './wall-time';
+
+export type ScheduleFormat = 'MPP' | 'MPX' | 'XER' | 'MSPDI' | 'PMXML';
+
+export interface Schedule {
+  fileId: string;
+  format: ScheduleFormat;
+  /** At least one. */
+  projects: Project[];
+  warnings: ReadWarnings;
+}
+
+export interface ReadWarnings {
+  /** Values that were present but made no sense, and were left out. */
+  unreadableValues: number;
+  /** The file lacks its end marker. */
+  mayBeIncomplete: boolean;
+  /** The code page used for non-ASCII text in a file that names none. The user may pick another. */
+  assumedEncoding: string | null;
+}
+
+export interface Project {
+  id: string;
+  /** Empty when the file gives none. */
+  name: string;
+  dataDate: WallTime | null;
+  /** The earliest and latest dates of its activities. */
+  startDate: WallTime | null;
+  finishDate: WallTime | null;
+  percentComplete: number;
+  /** In outline order, without a node for the project itself. */
+  wbs: WbsNode[];
+  /** In outline order. */
+  activities: Activity[];
+  relations: Relation[];
+  resources: Resource[];
+  /** The default calendar first, then every other that an activity uses. */
+  calendars: WorkCalendar[];
+}
+
+export interface WbsNode {
+  /** No activity of the project has the same id. */
+  id: string;
+  projectId: string;
+  parentId: string | null;
+  code: string;
+  name: string;
+  /** The row's place in the fully expanded outline, which nodes and activities share. */
+  sortOrder: number;
+  /** 0 at the top. */
+  depth: number;
+}
+
+export interface Activity {
+  /** The file's own key. It changes between updates of a job, so nothing stored may rely on it. */
+  id: string;
+  /** What people call the ID. */
+  code: string;
+  name: string;
+  wbsId: string | null;
+  sortOrder: number;
+  start: WallTime | null;
+  finish: WallTime | null;
+  actualStart: WallTime | null;
+  actualFinish: WallTime | null;
+  baselineFinish: WallTime | null;
+  /** When the rest of started P6 work is planned to go on. */
+  resume: WallTime | null;
+  durationDays: number | null;
+  /** Duration and float count days of 24 hours, not working days. */
+  isElapsed: boolean;
+  percentComplete: number;
+  /** P6: status complete. Project: 100% or an actual finish. */
+  isComplete: boolean;
+  totalFloatDays: number | null;
+  /** The file's own verdict. Screens and exports ask `queries/status`. */
+  isCritical: boolean;
+  isMilestone: boolean;
+  notes: string | null;
+  /** Each once, and each among the project's resources. */
+  resourceIds: readonly string[];
+  /** At most one of each type. Activities with the same value share one object. */
+  codes: readonly ActivityCode[];
+  calendar: WorkCalendar;
+}
+
+/** A P6 activity code, or a Project text or outline-code field. */
+export interface ActivityCode {
+  type: string;
+  value: string;
+}
+
+export type RelationType = 'FS' | 'SS' | 'FF' | 'SF';
+
+/** Each end is an activity or, in Project files, a WBS node. */
+export interface Relation {
+  predecessorId: string;
+  successorId: string;
+  type: RelationType;
+  lagDays: number;
+  /** The lag counts days of 24 hours. */
+  isElapsed: boolean;
+}
+
+export interface Resource {
+  id: string;
+  name: string;
+  /** The resource's group, where the file has them. */
+  trade: string | null;
+}

@@ -1,0 +1,16 @@
+import { oncePer } from './once-per';
+import type { Project, WbsNode } from './schedule';
+
+export const nodesById = oncePer((project: Project) => new Map(project.wbs.map((node) => [node.id, node])));
+
+/** The node and those above it, from the top down. */
+export function wbsPath(project: Project, wbsId: string | null): WbsNode[] {
+  const nodes = nodesById(project);
+  const path: WbsNode[] = [];
+  for (let id = wbsId; id !== null;) {
+    const node = nodes.get(id)!;
+    path.unshift(node);
+    id = node.parentId;
+  }
+  return path;
+}
