@@ -1,0 +1,73 @@
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
+
+import { unreadable } from '../read-error';
+import { CODE_PAGES } from './code-pages';
+import type { LinesRead } from './lines';
+
+/** Turns a kept field, held as one character per byte, into text. */
+export type Decode = (field: string) => string;
+
+/** The parts of a reader's context that concern code pages. */
+interface CodePageContext {
+  encoding: string | null;
+  warnings: { assumedEncoding: string | null };
+}
+
+const HIGH_BYTE = /[^\0-\x7F]/;
+const SAMPLE_BYTES = 4096;
+const PHRASE_BYTES = 160;
+
+/**
+ * Collects the names and notes of a file that names no code page, so that jschardet can name one. The rest of the
+ * file would mislead it: every XER holds currency symbols, whatever its language.
+ */
+export class NameSample {
+  private readonly phrases = new Set<string>();
+  private size = 0;
+
+  /** Give it every field that will be decoded. Returns the field. */
+  add(field: string): string {
+    if (this.size >= SAMPLE_BYTES) return field;
+    const first = field.search(HIGH_BYTE);
+    if (first < 0) return field;
+    const phrase = phraseAround(field, first);
+    if (!this.phrases.has(phrase)) this.size += phrase.length;
+    this.phrases.add(phrase);
+    return field;
+  }
+
+  /**
+   * A byte-order mark decides first, then the user's choice, then `declared`: the WHATWG label of a code page that
+   * the file names. Without a mark or a declaration, the warnings say which was used.
+   */
+  async decoder(
+    marked: LinesRead['marked'],
+    context: CodePageContext,
+    declared: string | null = null,
+  ): Promise<Decode> {
+    if (marked === 'utf-16' || this.size === 0) return (field) => field;
+    const { TextDecoder, normalizeEncoding } = await import('@exodus/bytes/encoding.js');
+    const named = marked ?? context.encoding ?? declared ?? (await this.detect(TextDecoder));
+    const label = normalizeEncoding(named);
+    if (label === null || label === 'replacement') throw unreadable('codePage', named);
+    if (marked === null && (context.encoding !== null || declared === null)) context.warnings.assumedEncoding = label;
+    const decoder = new TextDecoder(label);
+    return (field) => (HIGH_BYTE.test(field) ? decoder.decode(latin1fromString(field)) : field);
+  }
+
+  private async detect(fullDecoder: unknown): Promise<string> {
+    // jschardet tests its candidates with the global decoder, and Expo's knows only UTF-8.
+    Object.assign(globalThis, { TextDecoder: fullDecoder });
+    const { detect } = await import('jschardet');
+    const { encoding } = detect(Array.from(this.phrases).join('\n'), { detectEncodings: [...CODE_PAGES] });
+    return encoding ?? 'windows-1252';
+  }
+}
+
+/** Cuts only at spaces and tags, which are never the second byte of a double-byte character. */
+function phraseAround(field: string, first: number): string {
+  const before = field.slice(Math.max(0, first - PHRASE_BYTES / 2), first);
+  const after = field.slice(first, first + SAMPLE_BYTES);
+  const rest = after.slice(PHRASE_BYTES).search(/[ <]/);
+  return before.slice(before.lastIndexOf('>') + 1) + (rest < 0 ? after : after.slice(0, PHRASE_BYTES + rest));
+}

@@ -1,0 +1,139 @@
+import type { Shifts } from '../model/calendar';
+import type { RelationType } from '../model/schedule';
+import type { Day, WallTime } from '../model/wall-time';
+
+/** What an XER or a P6 XML file states, before anything is derived. Null is absent, and references may dangle. */
+export interface P6Records {
+  /** Only those to offer: no baselines, and no stubs of other projects. */
+  projects: P6Project[];
+  /** These are by id, and hold the global entries together with each project's own. */
+  calendars: Map<string, P6Calendar>;
+  resourceNames: Map<string, string>;
+  codeTypeNames: Map<string, string>;
+  codeValues: Map<string, P6CodeValue>;
+  topicNames: Map<string, string>;
+}
+
+export type FloatBasis = 'finish' | 'start' | 'smallest';
+
+export interface P6Project {
+  id: string;
+  name: string;
+  dataDate: WallTime | null;
+  defaultCalendarId: string | null;
+  /** Critical means on the longest path, not short of float. */
+  usesLongestPath: boolean;
+  criticalFloatHours: number | null;
+  /** Which early and late dates give the float of an activity that states none. Null derives none. */
+  floatBasis: FloatBasis | null;
+  /** Without a node for the project itself. */
+  wbs: P6WbsNode[];
+  activities: P6Activity[];
+  /** By activity id; fill it through `detailsOf`. Projects of one file may share the map. */
+  details: Map<string, P6Details>;
+  /** The activities of its current baseline, where the file holds it. */
+  baselineActivities: readonly P6Activity[];
+}
+
+export interface P6WbsNode {
+  id: string;
+  parentId: string | null;
+  code: string;
+  name: string;
+  sequence: number | null;
+}
+
+export type ActivityKind = 'task' | 'startMilestone' | 'finishMilestone';
+export type ActivityStatus = 'notStarted' | 'inProgress' | 'complete';
+export type PercentType = 'physical' | 'duration' | 'units';
+
+export interface P6Activity {
+  id: string;
+  code: string;
+  name: string;
+  wbsId: string | null;
+  calendarId: string | null;
+  kind: ActivityKind | null;
+  status: ActivityStatus | null;
+  /** Only P6 XML states the dates that P6 displays. */
+  start: WallTime | null;
+  finish: WallTime | null;
+  actualStart: WallTime | null;
+  actualFinish: WallTime | null;
+  /** The remaining early dates. */
+  remainingStart: WallTime | null;
+  remainingFinish: WallTime | null;
+  earlyStart: WallTime | null;
+  earlyFinish: WallTime | null;
+  plannedStart: WallTime | null;
+  plannedFinish: WallTime | null;
+  /** The remaining late dates, needed only to derive float. */
+  lateStart: WallTime | null;
+  lateFinish: WallTime | null;
+  plannedHours: number | null;
+  remainingHours: number | null;
+  totalFloatHours: number | null;
+  percentType: PercentType | null;
+  /** Each from 0 to 100. Without a duration percent it follows from the hours. */
+  physicalPercent: number | null;
+  durationPercent: number | null;
+  unitsPercent: number | null;
+  /** P6 XML's copy of the chosen percent. */
+  statedPercent: number | null;
+  isCritical: boolean | null;
+  isOnLongestPath: boolean | null;
+}
+
+/** What other tables attach to one activity, in file order. */
+export interface P6Details {
+  resourceIds: string[];
+  codeValueIds: string[];
+  predecessors: P6Link[];
+  notes: P6Note[];
+}
+
+export interface P6Link {
+  predecessorId: string;
+  type: RelationType;
+  lagHours: number | null;
+}
+
+export interface P6Note {
+  topicId: string | null;
+  html: string;
+}
+
+export interface P6CodeValue {
+  typeId: string;
+  shortName: string;
+  description: string;
+}
+
+export interface P6Calendar {
+  id: string;
+  name: string;
+  baseId: string | null;
+  /** The fallback for a project that names no calendar. */
+  isDefault: boolean;
+  hoursPerDay: number | null;
+  /** From Monday. A day that the file does not list is null or missing. Make each with `shiftsOf`. */
+  week: readonly (Shifts | null)[];
+  exceptions: ReadonlyMap<Day, Shifts>;
+}
+
+export function emptyRecords(): P6Records {
+  return {
+    projects: [],
+    calendars: new Map(),
+    resourceNames: new Map(),
+    codeTypeNames: new Map(),
+    codeValues: new Map(),
+    topicNames: new Map(),
+  };
+}
+
+export function detailsOf(details: Map<string, P6Details>, activityId: string): P6Details {
+  let entry = details.get(activityId);
+  if (!entry) details.set(activityId, (entry = { resourceIds: [], codeValueIds: [], predecessors: [], notes: [] }));
+  return entry;
+}

@@ -1,0 +1,61 @@
+import type { RelationType } from '../model/schedule';
+import type { ActivityKind, ActivityStatus, PercentType } from './records';
+
+/** P6's words for a set of values. Each list starts with the XER word, which is the one written. */
+class Vocabulary<Value extends string> {
+  private readonly values = new Map<string, Value>();
+
+  constructor(private readonly words: Record<Value, readonly string[]>) {
+    for (const value of Object.keys(words) as Value[]) {
+      for (const word of words[value]) this.values.set(word, value).set(word.toLowerCase(), value);
+    }
+  }
+
+  /** Takes the XER or the P6 XML word, in any letter case. Null for any other. */
+  read(word: string): Value | null {
+    return this.values.get(word) ?? this.values.get(word.trim().toLowerCase()) ?? null;
+  }
+
+  xerWord(value: Value): string {
+    return this.words[value][0];
+  }
+}
+
+export const ACTIVITY_KINDS = new Vocabulary<ActivityKind>({
+  task: [
+    'TT_Task',
+    'TT_Rsrc',
+    'TT_LOE',
+    'TT_WBS',
+    'Task Dependent',
+    'Resource Dependent',
+    'Level of Effort',
+    'WBS Summary',
+  ],
+  startMilestone: ['TT_Mile', 'Start Milestone'],
+  finishMilestone: ['TT_FinMile', 'Finish Milestone'],
+});
+
+export const STATUSES = new Vocabulary<ActivityStatus>({
+  notStarted: ['TK_NotStart', 'Not Started'],
+  inProgress: ['TK_Active', 'In Progress'],
+  complete: ['TK_Complete', 'Completed'],
+});
+
+export const PERCENT_TYPES = new Vocabulary<PercentType>({
+  physical: ['CP_Phys', 'Physical'],
+  duration: ['CP_Drtn', 'Duration'],
+  units: ['CP_Units', 'Units'],
+});
+
+export const LINK_TYPES = new Vocabulary<RelationType>({
+  FS: ['PR_FS', 'FS', 'Finish to Start'],
+  SS: ['PR_SS', 'SS', 'Start to Start'],
+  FF: ['PR_FF', 'FF', 'Finish to Finish'],
+  SF: ['PR_SF', 'SF', 'Start to Finish'],
+});
+
+export const CRITICAL_PATH_TYPES = new Vocabulary({
+  float: ['CT_TotFloat', 'Critical Float'],
+  longestPath: ['CT_DrivPath', 'Longest Path'],
+});
