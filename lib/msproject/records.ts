@@ -1,0 +1,185 @@
+import type { Shifts } from '../model/calendar';
+import type { RelationType } from '../model/schedule';
+import type { Day, WallTime } from '../model/wall-time';
+
+/** What an MPP, Project XML or MPX file says, with its syntax decoded and nothing yet interpreted. */
+export interface ProjectRecords {
+  title: string;
+  statusDate: WallTime | null;
+  /** Null, or a figure that is no day's length, counts as 480. */
+  minutesPerDay: number | null;
+  /** The project calendar is found by unique ID, else by name, else it is "Standard", else the first. */
+  calendarUid: number | null;
+  calendarName: string | null;
+  /** What base calendars inherit, before Monday to Friday. */
+  defaultWeek: WeekRecord | null;
+  calendars: CalendarRecord[];
+  /** In row order, without blank and deleted rows. */
+  tasks: TaskRecord[];
+  links: LinkRecord[];
+  resources: ResourceRecord[];
+  assignments: AssignmentRecord[];
+  /** The planner's names for text and outline-code fields, by field number. */
+  aliases: Map<number, string>;
+  /** The entries of all lookup tables and outline codes, by unique ID. */
+  lookupValues: Map<number, LookupValueRecord>;
+}
+
+export interface TaskRecord {
+  uid: number;
+  /** The row number that Project shows. */
+  rowId: number;
+  name: string;
+  /** Without one, a summary row is given its outline number. */
+  wbsCode: string | null;
+  /** 0 for the project's own row. */
+  outlineLevel: number;
+  /** Marked as a summary or an inserted project. A row with children is a summary without this. */
+  isSummary: boolean;
+  isActive: boolean;
+  /** A ghost of a task in another file. */
+  isExternal: boolean;
+  start: WallTime | null;
+  finish: WallTime | null;
+  actualStart: WallTime | null;
+  actualFinish: WallTime | null;
+  baselineFinish: WallTime | null;
+  durationMinutes: number | null;
+  /** Duration and slack run round the clock. */
+  isElapsed: boolean;
+  percentComplete: number;
+  totalSlackMinutes: number | null;
+  isCritical: boolean;
+  isMilestone: boolean;
+  /** Plain text. */
+  notes: string | null;
+  calendarUid: number | null;
+  fields: readonly FieldValueRecord[];
+}
+
+export interface FieldValueRecord {
+  /** One of `TEXT_FIELDS` or `OUTLINE_CODE_FIELDS`. Any other is ignored. */
+  field: number;
+  /** The text itself, or the unique ID of a lookup value. */
+  value: string | number;
+}
+
+export interface LookupValueRecord {
+  parentUid: number | null;
+  text: string;
+}
+
+export interface LinkRecord {
+  predecessorUid: number;
+  successorUid: number;
+  type: RelationType;
+  /** Minutes or, with `isPercent`, a percentage of the predecessor's duration. */
+  lag: number;
+  isPercent: boolean;
+  isElapsed: boolean;
+}
+
+export interface ResourceRecord {
+  uid: number;
+  name: string;
+  group: string | null;
+}
+
+export interface AssignmentRecord {
+  taskUid: number;
+  resourceUid: number;
+}
+
+/** Seven entries, from Monday. Null inherits that day. */
+export type WeekRecord = readonly (Shifts | null)[];
+
+export interface CalendarRecord {
+  uid: number;
+  name: string;
+  baseUid: number | null;
+  week: WeekRecord;
+  exceptions: ExceptionRecord[];
+  workWeeks: WorkWeekRecord[];
+}
+
+/** Both ends are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export interface ExceptionRecord extends DayRange {
+  shifts: Shifts;
+  /** Null for every day of the range. */
+  recurrence: RecurrenceRecord | null;
+}
+
+export interface WorkWeekRecord extends DayRange {
+  week: WeekRecord;
+}
+
+/** In Project's own numbers, which MPP and Project XML share. Give 0 for what the file leaves out. */
+export interface RecurrenceRecord {
+  /** One of `RECURRENCE`. */
+  type: number;
+  /** Every so many days, weeks or months. */
+  period: number;
+  occurrences: number;
+  /** Bits, from 1 for Sunday to 64 for Saturday. */
+  daysOfWeek: number;
+  /** 0 is January. */
+  month: number;
+  monthDay: number;
+  /** 0 to 3 for the first to the fourth, 4 for the last. */
+  monthPosition: number;
+  /** 0 any day, 1 a weekday, 2 a weekend day, then 3 for Sunday to 9 for Saturday. */
+  monthItem: number;
+}
+
+export function emptyRecords(): ProjectRecords {
+  return {
+    title: '',
+    statusDate: null,
+    minutesPerDay: null,
+    calendarUid: null,
+    calendarName: null,
+    defaultWeek: null,
+    calendars: [],
+    tasks: [],
+    links: [],
+    resources: [],
+    assignments: [],
+    aliases: new Map(),
+    lookupValues: new Map(),
+  };
+}
+
+const NO_FIELDS: readonly FieldValueRecord[] = [];
+
+/** A task of which the file has said nothing more yet. */
+export function newTask(uid: number, rowId: number): TaskRecord {
+  return {
+    uid,
+    rowId,
+    name: '',
+    wbsCode: null,
+    outlineLevel: 1,
+    isSummary: false,
+    isActive: true,
+    isExternal: false,
+    start: null,
+    finish: null,
+    actualStart: null,
+    actualFinish: null,
+    baselineFinish: null,
+    durationMinutes: null,
+    isElapsed: false,
+    percentComplete: 0,
+    totalSlackMinutes: null,
+    isCritical: false,
+    isMilestone: false,
+    notes: null,
+    calendarUid: null,
+    fields: NO_FIELDS,
+  };
+}

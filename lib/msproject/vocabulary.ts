@@ -1,0 +1,66 @@
+import type { RelationType } from '../model/schedule';
+
+/** A link type's number is its place here. */
+export const LINK_TYPES: readonly RelationType[] = ['FF', 'FS', 'SF', 'SS'];
+
+export function linkTypeOf(code: number): RelationType {
+  return LINK_TYPES[code] ?? 'FS';
+}
+
+/** Durations, slack and lags are stored in tenths of a minute, whatever unit the planner typed. */
+export const TENTHS_PER_MINUTE = 10;
+
+export const DURATION_UNIT = { days: 7, elapsedDays: 8, percent: 19, elapsedPercent: 20, projectDefault: 21 } as const;
+
+const ELAPSED_UNITS = new Set([4, 6, DURATION_UNIT.elapsedDays, 10, 12, DURATION_UNIT.elapsedPercent]);
+
+/** The next bit up only marks an estimate, as in "5 days?". */
+export function plainUnit(code: number): number {
+  return code & 0x1f;
+}
+
+export function isElapsedUnit(code: number): boolean {
+  return ELAPSED_UNITS.has(plainUnit(code));
+}
+
+export function isPercentUnit(code: number): boolean {
+  const unit = plainUnit(code);
+  return unit === DURATION_UNIT.percent || unit === DURATION_UNIT.elapsedPercent;
+}
+
+/** Project XML's `FieldID` is this plus the field number. */
+export const TASK_FIELD_BASE = 0x0b400000;
+
+function series(first: number, count: number, step: number): number[] {
+  return Array.from({ length: count }, (_, index) => first + index * step);
+}
+
+/** The field numbers of Text1 to Text30. */
+export const TEXT_FIELDS: readonly number[] = [...series(51, 6, 3), ...series(67, 4, 1), ...series(317, 20, 1)];
+/** The field numbers of Outline Code1 to Outline Code10. */
+export const OUTLINE_CODE_FIELDS: readonly number[] = series(416, 10, 2);
+
+/** What Project calls each of those fields when it has no alias. */
+export const FIELD_NAMES: ReadonlyMap<number, string> = new Map([
+  ...TEXT_FIELDS.map((field, index) => [field, `Text${index + 1}`] as const),
+  ...OUTLINE_CODE_FIELDS.map((field, index) => [field, `Outline Code${index + 1}`] as const),
+]);
+
+export const RECURRENCE = {
+  everyDay: 1,
+  yearlyByDate: 2,
+  yearlyByPosition: 3,
+  monthlyByDate: 4,
+  monthlyByPosition: 5,
+  weekly: 6,
+  daily: 7,
+} as const;
+
+/** From Project's 1 for Sunday to 7 for Saturday, to a place in a week that starts on Monday. */
+export function weekdayOfDayType(dayType: number): number {
+  return (dayType + 5) % 7;
+}
+
+export function dayTypeOf(weekday: number): number {
+  return ((weekday + 1) % 7) + 1;
+}
