@@ -5,7 +5,8 @@ const globals = require('globals');
 /** Each layer may import only those after it. */
 const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'device', 'lib'];
 const LIB_MAY_IMPORT = {
-  export: ['formats', 'queries', 'wording', 'model', 'io'],
+  export: ['formats', 'drawing', 'queries', 'wording', 'model', 'io'],
+  drawing: ['queries', 'model'],
   formats: ['p6', 'msproject', 'model', 'io'],
   p6: ['model', 'io'],
   msproject: ['model', 'io'],
@@ -19,7 +20,9 @@ const FORMATS = ['xer', 'pmxml', 'mspdi', 'mpx', 'mpp'];
 const zone = (target, sources) => sources.map((from) => ({ target: `./${target}`, from: `./${from}` }));
 const zones = [
   ...APP_LAYERS.flatMap((layer, i) => zone(layer, [...APP_LAYERS.slice(0, i), 'scripts', 'tests'])),
-  ...zone('lib', ['constants', 'data']),
+  ...zone('lib', ['constants']),
+  // The locales lend only their type, so that message keys are checked.
+  { target: './lib', from: './data', except: ['./locales/index.ts'] },
   ...zone('constants', [...APP_LAYERS, 'data']),
   ...zone('data', [...APP_LAYERS, 'constants']),
   ...zone('scripts', APP_LAYERS.slice(0, -1)),

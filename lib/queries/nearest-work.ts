@@ -1,0 +1,39 @@
+import type { Project } from '../model/schedule';
+import { firstDayOf, lastDayOf } from '../model/span';
+import { mondayOnOrBefore, type Day } from '../model/wall-time';
+import { filterActivities } from './filter';
+import { LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS, type LookAheadOptions } from './look-ahead';
+
+export interface NearbyWork {
+  kind: 'later' | 'earlier' | 'firstUnfinished';
+  day: Day;
+  /** The shift that brings it into the three weeks. */
+  shiftWeeks: number;
+}
+
+/** Where an empty look-ahead can jump to. */
+export function nearestWork(project: Project, { filter, referenceDay, shiftWeeks }: LookAheadOptions): NearbyWork[] {
+  const thisMonday = mondayOnOrBefore(referenceDay);
+  const firstDay = thisMonday + shiftWeeks * 7;
+  let later = Infinity;
+  let earlier = -Infinity;
+  let firstUnfinished = Infinity;
+  filterActivities(project, filter, referenceDay).forEach((activity) => {
+    const first = firstDayOf(activity);
+    const last = lastDayOf(activity);
+    if (first === null || last === null) return;
+    if (first >= firstDay + LOOK_AHEAD_DAYS) later = Math.min(later, first);
+    if (last < firstDay) earlier = Math.max(earlier, last);
+    if (!activity.isComplete) firstUnfinished = Math.min(firstUnfinished, first);
+  });
+
+  const found: NearbyWork[] = [];
+  const offer = (kind: NearbyWork['kind'], day: Day, week: number): void => {
+    if (Number.isFinite(day)) found.push({ kind, day, shiftWeeks: (mondayOnOrBefore(day) - thisMonday) / 7 - week });
+  };
+  offer('later', later, 0);
+  // Without a data date, the first unfinished activity is the best sign of where the job stood.
+  if (project.dataDate === null && later === Infinity) offer('firstUnfinished', firstUnfinished, 0);
+  offer('earlier', earlier, LOOK_AHEAD_WEEKS - 1);
+  return found;
+}

@@ -1,0 +1,45 @@
+import type { Activity } from '../model/schedule';
+import { dayOf, mondayOnOrBefore, type Day } from '../model/wall-time';
+
+/** Dates are compared, not times: work due on the reference date is not late. */
+export function isLate(activity: Activity, referenceDay: Day): boolean {
+  const { finish } = activity;
+  return !activity.isComplete && activity.percentComplete < 100 && finish !== null && dayOf(finish) < referenceDay;
+}
+
+export function isInProgress(activity: Activity): boolean {
+  return activity.actualStart !== null && activity.actualFinish === null && !activity.isComplete;
+}
+
+/** Project stores a slack of 0 on finished tasks, but finished work can delay nothing. */
+export function isCritical(activity: Activity): boolean {
+  const { totalFloatDays } = activity;
+  return !activity.isComplete && (activity.isCritical || (totalFloatDays !== null && totalFloatDays <= 0));
+}
+
+export function isDueThisWeek({ finish }: Activity, referenceDay: Day): boolean {
+  if (finish === null) return false;
+  const sinceMonday = dayOf(finish) - mondayOnOrBefore(referenceDay);
+  return sinceMonday >= 0 && sinceMonday < 7;
+}
+
+export type Status = 'complete' | 'late' | 'critical' | 'normal';
+
+/** The one status that a bar shows. */
+export function statusOf(activity: Activity, referenceDay: Day): Status {
+  if (activity.isComplete) return 'complete';
+  if (isLate(activity, referenceDay)) return 'late';
+  return isCritical(activity) ? 'critical' : 'normal';
+}
+
+export type StatusTag = Exclude<Status, 'normal'> | 'milestone';
+
+/** Every status that applies. */
+export function tagsOf(activity: Activity, referenceDay: Day): StatusTag[] {
+  const tags: StatusTag[] = [];
+  if (activity.isComplete) tags.push('complete');
+  if (isLate(activity, referenceDay)) tags.push('late');
+  if (isCritical(activity)) tags.push('critical');
+  if (activity.isMilestone) tags.push('milestone');
+  return tags;
+}

@@ -1,0 +1,68 @@
+import { oncePer } from '../model/once-per';
+import type { Activity, Project, WbsNode } from '../model/schedule';
+import { firstDayOf, lastDayOf } from '../model/span';
+import type { Day } from '../model/wall-time';
+import { nodesById } from '../model/wbs-path';
+
+export type OutlineRow = WbsNode | Activity;
+
+export function isNode(row: OutlineRow): row is WbsNode {
+  return 'depth' in row;
+}
+
+/** Indexed by `sortOrder`. A parent of -1 is the top. */
+export const treeOf = oncePer((project: Project): { rows: OutlineRow[]; parents: Int32Array } => {
+  const nodes = nodesById(project);
+  const rows = new Array<OutlineRow>(project.wbs.length + project.activities.length);
+  const parents = new Int32Array(rows.length);
+  const add = (row: OutlineRow, parentId: string | null): void => {
+    rows[row.sortOrder] = row;
+    parents[row.sortOrder] = parentId === null ? -1 : nodes.get(parentId)!.sortOrder;
+  };
+  project.wbs.forEach((node) => add(node, node.parentId));
+  project.activities.forEach((activity) => add(activity, activity.wbsId));
+  return { rows, parents };
+});
+
+/** How far a row is indented. */
+export function depthOf(project: Project, row: OutlineRow): number {
+  if (isNode(row)) return row.depth;
+  return row.wbsId === null ? 0 : nodesById(project).get(row.wbsId)!.depth + 1;
+}
+
+/** By `sortOrder`: 1 for each of these activities, and for a node how many of them lie under it. */
+export function countPerRow(project: Project, activities: readonly Activity[]): Int32Array {
+  const { parents } = treeOf(project);
+  const counts = new Int32Array(parents.length);
+  for (let i = 0; i < activities.length; i++) counts[activities[i].sortOrder] = 1;
+  for (let row = parents.length - 1; row >= 0; row--) if (parents[row] >= 0) counts[parents[row]] += counts[row];
+  return counts;
+}
+
+export interface DaySpan {
+  first: Day;
+  /** Inclusive. */
+  last: Day;
+}
+
+const spansOf = oncePer((project: Project): { firsts: Float64Array; lasts: Float64Array } => {
+  const { parents } = treeOf(project);
+  const firsts = new Float64Array(parents.length).fill(Infinity);
+  const lasts = new Float64Array(parents.length).fill(-Infinity);
+  project.activities.forEach((activity) => {
+    firsts[activity.sortOrder] = firstDayOf(activity) ?? Infinity;
+    lasts[activity.sortOrder] = lastDayOf(activity) ?? -Infinity;
+  });
+  for (let row = parents.length - 1; row >= 0; row--) {
+    const parent = parents[row];
+    if (parent >= 0 && firsts[row] < firsts[parent]) firsts[parent] = firsts[row];
+    if (parent >= 0 && lasts[row] > lasts[parent]) lasts[parent] = lasts[row];
+  }
+  return { firsts, lasts };
+});
+
+/** The days of an activity, or of all the work under a node. Null without dates. */
+export function spanOf(project: Project, { sortOrder }: OutlineRow): DaySpan | null {
+  const { firsts, lasts } = spansOf(project);
+  return firsts[sortOrder] === Infinity ? null : { first: firsts[sortOrder], last: lasts[sortOrder] };
+}

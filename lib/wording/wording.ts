@@ -1,0 +1,72 @@
+import { I18n, useMakePlural as fromCldrRule } from 'i18n-js';
+import * as pluralRules from 'make-plural/plurals';
+
+import type { Messages } from '../../data/locales';
+import type { Day } from '../model/wall-time';
+import { createDateWriter, type DateStyle } from './dates';
+import { isRightToLeft, primaryTagOf, regionOf, type Language } from './languages';
+
+type KeysOf<Tree> = {
+  [Key in keyof Tree & string]: Tree[Key] extends string | { other: string } ? Key : `${Key}.${KeysOf<Tree[Key]>}`;
+}[keyof Tree & string];
+
+export type MessageKey = KeysOf<Messages>;
+
+/** All that turns keys, dates and numbers into the user's language. Screens and exports share one. */
+export interface Wording {
+  language: Language;
+  isRightToLeft: boolean;
+  /** The device's country, which picks the paper size. */
+  region: string | null;
+  /** A numeric `count` picks the plural form. */
+  t(key: MessageKey, values?: Record<string, string | number>): string;
+  date(day: Day, style: DateStyle): string;
+  /** With at most two decimals. */
+  number(value: number): string;
+  /** Whole percent that never rounds unfinished work up to 100, or started work down to 0. */
+  percent(value: number): string;
+  capitals(text: string): string;
+}
+
+/** `deviceLocale` lends its country, so that English in Britain reads "2 Mar" and in the US "Mar 2". */
+export function createWording(language: Language, messages: object, deviceLocale: string): Wording {
+  const primaryTag = primaryTagOf(language);
+  const region = regionOf(deviceLocale);
+  // Schedules are Gregorian and their IDs use Latin digits, whatever the country's own habit.
+  const locale = `${region && language === primaryTag ? `${language}-${region}` : language}-u-ca-gregory-nu-latn`;
+
+  const i18n = new I18n({ [language]: messages }, { locale: language, defaultLocale: language });
+  const pluralizer = (pluralRules as unknown as Record<string, (count: number) => string>)[primaryTag];
+  i18n.pluralization.register(language, fromCldrRule({ pluralizer, includeZero: false }));
+
+  let numbers: Intl.NumberFormat | undefined;
+  const number = (value: number): string =>
+    (numbers ??= new Intl.NumberFormat(locale, { maximumFractionDigits: 2 })).format(
+      Math.round(value * 100) / 100 || 0,
+    );
+
+  // i18n-js would expand "$&" or "%{count}" inside a value, and values come from schedules.
+  i18n.interpolate = (_, message, values) =>
+    message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
+      name === 'count' ? number(values.count as number) : String(values[name]),
+    );
+
+  const percents: string[] = [];
+  return {
+    language,
+    isRightToLeft: isRightToLeft(language),
+    region,
+    t: (key, values) => i18n.t(key, values),
+    date: createDateWriter(locale),
+    number,
+    percent: (value) => {
+      const whole = wholePercent(value);
+      return (percents[whole] ??= i18n.t('unit.percent', { value: whole }));
+    },
+    capitals: (text) => (language === 'tr' ? text.replaceAll('i', 'İ') : text).toUpperCase(),
+  };
+}
+
+function wholePercent(value: number): number {
+  return value <= 0 || value >= 100 ? Math.round(value) : Math.min(99, Math.max(1, Math.round(value)));
+}
