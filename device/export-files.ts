@@ -1,0 +1,75 @@
+import { appendFile, CachesDirectoryPath, mkdir, moveFile, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { pathOfUri, uriOfPath } from '@/device/file-uri';
+import { bestEffort } from '@/device/storage-error';
+import { uniqueName } from '@/device/unique-name';
+import type { Pacer } from '@/lib/io/pacer';
+
+export interface SavedExport {
+  path: string;
+}
+
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
+const EXPORTS = `${CachesDirectoryPath}/exports`;
+const PRINTER_OUTPUT = `${CachesDirectoryPath}/Print`;
+const PIECE_BYTES = 192 * 1024;
+
+/** Each export has a folder of its own, so that it never overwrites one that a mail app has yet to read. */
+async function createExport(fileName: string, write: (path: string) => Promise<void>): Promise<SavedExport> {
+  const folder = `${EXPORTS}/${uniqueName()}`;
+  const path = `${folder}/${fileName.replaceAll('/', '-')}`;
+  try {
+    await mkdir(folder);
+    await write(path);
+    return { path };
+  } catch (error) {
+    await bestEffort(unlink(folder));
+    throw error;
+  }
+}
+
+export function saveExport(fileName: string, chunks: Uint8Array[], pacer: Pacer): Promise<SavedExport> {
+  const total = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  return createExport(fileName, async (path) => {
+    await writeFile(path, '', 'base64');
+    let written = 0;
+    for (const chunk of chunks) {
+      for (let start = 0; start < chunk.length; start += PIECE_BYTES) {
+        const piece = chunk.subarray(start, start + PIECE_BYTES) as Uint8Array<ArrayBuffer>;
+        await appendFile(path, toBase64(piece), 'base64');
+        written += piece.length;
+        await pacer.step(written / total);
+      }
+    }
+  });
+}
+
+/** `page` is in points, and wider than high for landscape: Android ignores the `orientation` option. */
+export function printExport(fileName: string, html: string, page: PageSize): Promise<SavedExport> {
+  return createExport(fileName, async (path) => {
+    try {
+      const { uri } = await printToFileAsync({ html, width: page.width, height: page.height });
+      await moveFile(pathOfUri(uri), path);
+    } catch (error) {
+      await bestEffort(unlink(PRINTER_OUTPUT));
+      throw error;
+    }
+  });
+}
+
+/** Android goes by `mimeType` and iOS by the extension. Neither tells whether the file was sent. */
+export function shareExport(saved: SavedExport, mimeType: string): Promise<void> {
+  return shareAsync(uriOfPath(saved.path), { mimeType });
+}
+
+/** For the next start, since the app that the user picked may read its file at any time before then. */
+export async function clearOldExports(): Promise<void> {
+  await Promise.all([EXPORTS, PRINTER_OUTPUT].map((folder) => bestEffort(unlink(folder))));
+}

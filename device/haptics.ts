@@ -1,0 +1,7 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+import { bestEffort } from '@/device/storage-error';
+
+export function tapLightly(): void {
+  void bestEffort(impactAsync(ImpactFeedbackStyle.Light));
+}

@@ -1,0 +1,39 @@
+import { AppState } from 'react-native';
+
+import { fieldsOf, forget, loadSaved, save } from '@/device/saved-state';
+import { bestEffort } from '@/device/storage-error';
+
+export interface Reading {
+  fileName: string;
+  sourceUri: string | null;
+}
+
+let watched: Reading | null = null;
+
+function leaveNote(appState: string): Promise<void> {
+  // The system ends background apps for many reasons, and the user's swipe also passes through the background.
+  const isInFront = appState !== 'background' && appState !== 'inactive';
+  return bestEffort(watched && isInFront ? save('reading', watched) : forget('reading'));
+}
+
+/** Running out of memory ends the process and no `catch` runs, so a note stands for as long as `read` runs in front. */
+export async function watchForKill<Result>(reading: Reading, read: () => Promise<Result>): Promise<Result> {
+  watched = reading;
+  const subscription = AppState.addEventListener('change', leaveNote);
+  try {
+    await leaveNote(AppState.currentState);
+    return await read();
+  } finally {
+    subscription.remove();
+    if (watched === reading) watched = null;
+    await leaveNote(AppState.currentState);
+  }
+}
+
+/** What the last run was reading when the system ended it. It is told once. */
+export async function takeKilledReading(): Promise<Reading | null> {
+  const { fileName, sourceUri } = fieldsOf(await loadSaved('reading'));
+  if (typeof fileName !== 'string') return null;
+  await bestEffort(forget('reading'));
+  return { fileName, sourceUri: typeof sourceUri === 'string' ? sourceUri : null };
+}

@@ -1,0 +1,25 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import type { RefObject } from 'react';
+import { PixelRatio, Platform, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** The size to lay a view out at, so that its capture has these pixels: iOS crops to the asked size and never scales. */
+export function layoutSizeFor(pixels: Size): Size {
+  return { width: pixels.width / PixelRatio.get(), height: pixels.height / PixelRatio.get() };
+}
+
+/** `view` is mounted, opaque, not collapsable and of `layoutSizeFor(pixels)`. It may be off the screen. */
+export async function capturePng(view: View | RefObject<View | null>, pixels: Size): Promise<Uint8Array> {
+  // iOS takes points. Android and the web take whole pixels.
+  const size =
+    Platform.OS === 'ios'
+      ? layoutSizeFor(pixels)
+      : { width: Math.round(pixels.width), height: Math.round(pixels.height) };
+  // As base64, since Android may put a temporary file on shared storage.
+  return fromBase64(await captureRef(view, { ...size, format: 'png', result: 'base64', useRenderInContext: true }));
+}

@@ -1,0 +1,50 @@
+import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { RecentStore } from '@/device/recent-file';
+import { createRecentStore } from '@/device/recent-store';
+import { deviceParser } from '@/device/schedule-parser';
+import type { ScheduleParser } from '@/lib/formats/parse';
+import exportReducer from '@/store/export-slice';
+import filterReducer from '@/store/filter-slice';
+import type { ImportJob } from '@/store/import-job';
+import importReducer from '@/store/import-slice';
+import openReducer from '@/store/open-slice';
+import recentsReducer from '@/store/recents-slice';
+import settingsReducer from '@/store/settings-slice';
+
+export interface Services {
+  parser: ScheduleParser;
+  recentStore: RecentStore;
+}
+
+interface ThunkContext extends Services {
+  /** What is under way and cannot be kept in the state. */
+  running: { importJob: ImportJob | null };
+}
+
+const reducer = combineReducers({
+  settings: settingsReducer,
+  recents: recentsReducer,
+  import: importReducer,
+  open: openReducer,
+  filter: filterReducer,
+  export: exportReducer,
+});
+
+function configure(extraArgument: ThunkContext) {
+  return configureStore({ reducer, middleware: (getDefault) => getDefault({ thunk: { extraArgument } }) });
+}
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppStore = ReturnType<typeof configure>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
+
+export function createAppStore(services: Partial<Services> = {}): AppStore {
+  return configure({
+    parser: deviceParser,
+    recentStore: createRecentStore(),
+    ...services,
+    running: { importJob: null },
+  });
+}

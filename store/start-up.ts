@@ -1,0 +1,36 @@
+import { applyDirection } from '@/device/direction';
+import { clearOldExports } from '@/device/export-files';
+import { clearIncomingLeftovers, listenForFiles } from '@/device/incoming-files';
+import { takeKilledReading } from '@/device/kill-watch';
+import { tooLarge } from '@/lib/io/read-error';
+import type { AppThunk } from '@/store';
+import { importFile } from '@/store/import-file';
+import { failureOf, importChanged } from '@/store/import-state';
+import { recentsChanged } from '@/store/recents-slice';
+import { loadSettings, settingsLoaded } from '@/store/settings-slice';
+
+/** A reload ends this run well within this time. If none comes, the app starts as it is. */
+const RELOAD_WAIT_MS = 3000;
+
+/** Resolves when the first screen may draw. A file that launched the app is by then being imported. */
+export function startUp(): AppThunk<Promise<void>> {
+  return async (dispatch, _, { recentStore }) => {
+    const settings = await loadSettings();
+    // First, so that the file that launched the app is still waiting after the reload.
+    if (await applyDirection(settings.language)) await new Promise((resolve) => setTimeout(resolve, RELOAD_WAIT_MS));
+
+    const [killed] = await Promise.all([takeKilledReading(), clearIncomingLeftovers(), clearOldExports()]);
+    if (killed) dispatch(importChanged(failureOf(killed.fileName, tooLarge())));
+    try {
+      dispatch(recentsChanged(await recentStore.load()));
+    } catch (error) {
+      dispatch(importChanged(failureOf('', error)));
+    }
+    dispatch(settingsLoaded(settings));
+
+    const launchFile = listenForFiles((file) => void dispatch(importFile(file)));
+    // The file that ended the last run would end this one too, before the user had seen why.
+    const wouldKillAgain = launchFile?.uri != null && launchFile.uri === killed?.sourceUri;
+    if (launchFile && !wouldKillAgain) void dispatch(importFile(launchFile));
+  };
+}
