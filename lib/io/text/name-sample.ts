@@ -16,6 +16,19 @@ interface CodePageContext {
 const HIGH_BYTE = /[^\0-\x7F]/;
 const SAMPLE_BYTES = 4096;
 const PHRASE_BYTES = 160;
+const WESTERN = 'windows-1252';
+/** In different bytes outside ASCII. */
+const THIN_EVIDENCE = 6;
+const NEAR_TIE = 0.5;
+/** Where jschardet knows a Windows code page under another name. */
+const LIBRARY_NAMES: Record<string, string> = {
+  'windows-1258': 'cp1258',
+  'windows-874': 'cp874',
+  gbk: 'gb18030',
+  big5: 'big5hkscs',
+  shift_jis: 'cp932',
+  'euc-kr': 'cp949',
+};
 
 /**
  * Collects the names and notes of a file that names no code page, so that jschardet can name one. The rest of the
@@ -58,10 +71,24 @@ export class NameSample {
   private async detect(fullDecoder: unknown): Promise<string> {
     // jschardet tests its candidates with the global decoder, and Expo's knows only UTF-8.
     Object.assign(globalThis, { TextDecoder: fullDecoder });
-    const { detect } = await import('jschardet');
-    const { encoding } = detect(Array.from(this.phrases).join('\n'), { detectEncodings: [...CODE_PAGES] });
-    return encoding ?? 'windows-1252';
+    const { detectAll } = await import('jschardet');
+    const sample = Array.from(this.phrases).join('\n');
+    const ranked = detectAll(sample, { detectEncodings: CODE_PAGES.map(libraryName), minimumThreshold: 0 });
+    const confidenceIn = new Map(ranked.map(({ encoding, confidence }) => [labelOf(encoding), confidence]));
+    // One or two accents fit many code pages about as well, and most files are Western.
+    const isThin = new Set(sample.replace(/[\0-\x7F]+/g, '')).size <= THIN_EVIDENCE;
+    const isNearTie = (confidenceIn.get(WESTERN) ?? 0) >= ranked[0].confidence * NEAR_TIE;
+    return isThin && isNearTie ? WESTERN : labelOf(ranked[0].encoding);
   }
+}
+
+function libraryName(label: string): string {
+  return LIBRARY_NAMES[label] ?? label;
+}
+
+function labelOf(encoding: string | null): string {
+  const name = encoding?.toLowerCase();
+  return CODE_PAGES.find((label) => label === name || libraryName(label) === name) ?? WESTERN;
 }
 
 /** Cuts only at spaces and tags, which are never the second byte of a double-byte character. */

@@ -1,0 +1,34 @@
+import type { Pacer } from '../../io/pacer';
+import type { Decode } from '../../io/text/name-sample';
+import type { P6Activity, P6Records, P6WbsNode } from '../../p6/records';
+
+const NEEDS_WORK = /[^ !#-~]/;
+
+/** Turns every kept field from the file's bytes into text, in place. */
+export async function decodeRecords(records: P6Records, decode: Decode, pacer: Pacer): Promise<void> {
+  const text = (field: string): string => decode(field).replace(/""/g, '"').replace(/\x7F+/g, '\n');
+  const name = (field: string): string =>
+    (NEEDS_WORK.test(field) ? text(field).replace(/[\0-\x1F]+/g, ' ') : field).trim();
+  const decodeRow = (row: P6Activity | P6WbsNode): void => {
+    row.code = name(row.code);
+    row.name = name(row.name);
+  };
+
+  for (const project of records.projects) {
+    project.name = name(project.name);
+    await pacer.each(project.wbs, decodeRow);
+    await pacer.each(project.activities, decodeRow);
+  }
+  // Every project of an XER shares one map of details.
+  await pacer.each(Array.from(records.projects[0]?.details.values() ?? []), ({ notes }) => {
+    for (let i = 0; i < notes.length; i++) notes[i].html = text(notes[i].html);
+  });
+  for (const names of [records.resourceNames, records.codeTypeNames, records.topicNames]) {
+    await pacer.each(Array.from(names.keys()), (id) => names.set(id, name(names.get(id)!)));
+  }
+  await pacer.each(Array.from(records.calendars.values()), (calendar) => (calendar.name = name(calendar.name)));
+  await pacer.each(Array.from(records.codeValues.values()), (value) => {
+    value.description = name(value.description);
+    value.shortName = name(value.shortName);
+  });
+}

@@ -1,0 +1,48 @@
+import type { ByteSource } from '../../io/byte-source';
+import type { Pacer } from '../../io/pacer';
+import { unreadable } from '../../io/read-error';
+import { readLines, type LinesRead } from '../../io/text/lines';
+import { assembleProjects } from '../../p6/assemble';
+import type { P6Records } from '../../p6/records';
+import type { Reader } from '../reader';
+import type { DateOrder } from './dates';
+import { decodeRecords } from './decode-records';
+import { RowScanner } from './rows';
+import { XerTables } from './tables';
+import { Values } from './values';
+
+interface Scan {
+  records: P6Records;
+  values: Values;
+  marked: LinesRead['marked'];
+  hasEnded: boolean;
+}
+
+const SCAN_SHARE = 0.85;
+
+export const readXer: Reader = async (source, context) => {
+  const { pacer, warnings } = context;
+  pacer.stage(0, SCAN_SHARE);
+  let scan = await scanFile(source, 'dayFirst', pacer);
+  // P6 writes the year first. Only a respelled file can call for another order, and so for a second reading.
+  const order = scan.values.dates.settledOrder;
+  if (order !== null && order !== scan.values.dates.order) scan = await scanFile(source, order, pacer);
+  const { records, values, marked, hasEnded } = scan;
+  if (order === null || values.dates.isMostlyUnread) throw unreadable('ambiguousDates');
+  warnings.unreadableValues += values.unreadableCount;
+  warnings.mayBeIncomplete = !hasEnded;
+
+  pacer.stage(SCAN_SHARE, 1);
+  await decodeRecords(records, await values.names.decoder(marked, context), pacer);
+  return assembleProjects(records, pacer);
+};
+
+async function scanFile(source: ByteSource, order: DateOrder, pacer: Pacer): Promise<Scan> {
+  const values = new Values(order);
+  const tables = new XerTables(values);
+  const rows = new RowScanner(tables.readers);
+  const { marked, endsWithLineEnd } = await readLines(source, pacer, rows.line);
+  if (!rows.hasEnded && !endsWithLineEnd) throw unreadable(rows.hasTables ? 'cutShort' : 'unknownKind');
+  rows.flush();
+  return { records: tables.finish(), values, marked, hasEnded: rows.hasEnded };
+}

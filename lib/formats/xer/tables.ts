@@ -1,0 +1,204 @@
+import { MAX_ACTIVITIES } from '../../io/limits';
+import { tooLarge } from '../../io/read-error';
+import { detailsOf, emptyRecords, type P6Details, type P6Project, type P6Records } from '../../p6/records';
+import { CRITICAL_PATH_TYPES, LINK_TYPES } from '../../p6/vocabulary';
+import { readCalendarData } from './calendar-data';
+import type { Cells, Columns, TableReader } from './rows';
+import { taskReader } from './task-table';
+import { idIn, type Values } from './values';
+
+type RowReader = (cells: Cells) => void;
+
+/** Gathers the tables that a viewer needs, in whatever order they come. */
+export class XerTables {
+  private readonly records = emptyRecords();
+  private readonly details = new Map<string, P6Details>();
+  /** By `proj_id`. Rows that name no project gather under the empty id. */
+  private readonly projects = new Map<string, P6Project>();
+  /** The projects that have a PROJECT row, in its order, and whether each was exported. */
+  private readonly listed = new Map<P6Project, boolean>();
+  private activityCount = 0;
+
+  readonly readers = new Map<string, TableReader>([
+    ['PROJECT', (column) => this.projectRows(column)],
+    ['PROJWBS', (column) => this.wbsRows(column)],
+    ['CALENDAR', (column) => this.calendarRows(column)],
+    ['TASK', (column) => this.taskRows(column)],
+    ['TASKPRED', (column) => this.linkRows(column)],
+    ['TASKMEMO', (column) => this.noteRows(column)],
+    ['ACTVCODE', (column) => this.codeValueRows(column)],
+    ['TASKRSRC', (column) => this.attachedIds(column('task_id'), column('rsrc_id'), 'resourceIds')],
+    ['TASKACTV', (column) => this.attachedIds(column('task_id'), column('actv_code_id'), 'codeValueIds')],
+    [
+      'RSRC',
+      (column) => this.names('resourceNames', column('rsrc_id'), column('rsrc_name'), column('rsrc_short_name')),
+    ],
+    ['ACTVTYPE', (column) => this.names('codeTypeNames', column('actv_code_type_id'), column('actv_code_type'))],
+    ['MEMOTYPE', (column) => this.names('topicNames', column('memo_type_id'), column('memo_type'))],
+  ]);
+
+  constructor(private readonly values: Values) {}
+
+  /** Projects that are only referred to are left out. Work whose PROJECT row is missing is not. */
+  finish(): P6Records {
+    const listed = Array.from(this.listed.keys());
+    const exported = listed.filter((project) => this.listed.get(project));
+    const offered = exported.length > 0 ? exported : listed;
+    this.projects.forEach((project) => {
+      if (project.id !== '' && !this.listed.has(project) && project.activities.length > 0) offered.push(project);
+    });
+    const unplaced = this.projects.get('');
+    if (unplaced && offered.length === 0 && unplaced.activities.length > 0) offered.push(unplaced);
+    else if (unplaced && offered.length > 0 && !offered.includes(unplaced)) adopt(offered[0], unplaced);
+    return { ...this.records, projects: offered };
+  }
+
+  private project(cell: string | undefined): P6Project {
+    const id = idIn(cell) ?? '';
+    let project = this.projects.get(id);
+    if (!project) {
+      project = {
+        id,
+        name: '',
+        dataDate: null,
+        defaultCalendarId: null,
+        usesLongestPath: false,
+        criticalFloatHours: null,
+        floatBasis: null,
+        wbs: [],
+        activities: [],
+        details: this.details,
+        baselineActivities: [],
+      };
+      this.projects.set(id, project);
+    }
+    return project;
+  }
+
+  private projectRows(column: Columns): RowReader {
+    const { values } = this;
+    const [id, shortName, dataDate, calendarId] = ['proj_id', 'proj_short_name', 'last_recalc_date', 'clndr_id'].map(
+      column,
+    );
+    const [exported, pathType, floatLimit] = ['export_flag', 'critical_path_type', 'critical_drtn_hr_cnt'].map(column);
+    return (cells) => {
+      const project = this.project(cells[id]);
+      project.name ||= values.text(cells[shortName]);
+      project.dataDate = values.date(cells[dataDate]);
+      project.defaultCalendarId = idIn(cells[calendarId]);
+      project.usesLongestPath = values.word(cells[pathType], CRITICAL_PATH_TYPES) === 'longestPath';
+      project.criticalFloatHours = values.number(cells[floatLimit]);
+      this.listed.set(project, values.flag(cells[exported]) === true);
+    };
+  }
+
+  private wbsRows(column: Columns): RowReader {
+    const { values } = this;
+    const [id, projectId, parentId, isRoot] = ['wbs_id', 'proj_id', 'parent_wbs_id', 'proj_node_flag'].map(column);
+    const [code, name, sequence] = ['wbs_short_name', 'wbs_name', 'seq_num'].map(column);
+    return (cells) => {
+      const project = this.project(cells[projectId]);
+      if (values.flag(cells[isRoot])) {
+        project.name = values.text(cells[name]) || project.name;
+        return;
+      }
+      project.wbs.push({
+        id: idIn(cells[id]) ?? '',
+        parentId: idIn(cells[parentId]),
+        code: values.text(cells[code]),
+        name: values.text(cells[name]),
+        sequence: values.number(cells[sequence]),
+      });
+    };
+  }
+
+  private calendarRows(column: Columns): RowReader {
+    const { values } = this;
+    const [id, name, baseId, isDefault] = ['clndr_id', 'clndr_name', 'base_clndr_id', 'default_flag'].map(column);
+    const [dayHours, data] = ['day_hr_cnt', 'clndr_data'].map(column);
+    return (cells) => {
+      const key = idIn(cells[id]) ?? '';
+      this.records.calendars.set(key, {
+        id: key,
+        name: values.text(cells[name]),
+        baseId: idIn(cells[baseId]),
+        isDefault: values.flag(cells[isDefault]) === true,
+        hoursPerDay: values.number(cells[dayHours]),
+        ...readCalendarData(cells[data] ?? '', (text) => values.lose(text)),
+      });
+    };
+  }
+
+  private taskRows(column: Columns): RowReader {
+    const projectId = column('proj_id');
+    const read = taskReader(column, this.values);
+    return (cells) => {
+      if (++this.activityCount > MAX_ACTIVITIES) throw tooLarge();
+      this.project(cells[projectId]).activities.push(read(cells, this.activityCount));
+    };
+  }
+
+  private linkRows(column: Columns): RowReader {
+    const { values } = this;
+    const [successor, predecessor, kind, lag] = ['task_id', 'pred_task_id', 'pred_type', 'lag_hr_cnt'].map(column);
+    return (cells) => {
+      const successorId = idIn(cells[successor]);
+      const predecessorId = idIn(cells[predecessor]);
+      if (successorId === null || predecessorId === null) return;
+      const type = values.word(cells[kind], LINK_TYPES) ?? 'FS';
+      const lagHours = values.number(cells[lag]);
+      detailsOf(this.details, successorId).predecessors.push({ predecessorId, type, lagHours });
+    };
+  }
+
+  private noteRows(column: Columns): RowReader {
+    const [activityId, topicId, memo] = ['task_id', 'memo_type_id', 'task_memo'].map(column);
+    return (cells) => {
+      // A stray byte-order mark would pass for evidence of UTF-8.
+      const html = this.values.text(cells[memo]?.replace(/^\xEF\xBB\xBF/, ''));
+      detailsOf(this.details, idIn(cells[activityId]) ?? '').notes.push({ topicId: idIn(cells[topicId]), html });
+    };
+  }
+
+  private codeValueRows(column: Columns): RowReader {
+    const [id, typeId, name, shortName] = ['actv_code_id', 'actv_code_type_id', 'actv_code_name', 'short_name'].map(
+      column,
+    );
+    return (cells) =>
+      this.records.codeValues.set(idIn(cells[id]) ?? '', {
+        typeId: idIn(cells[typeId]) ?? '',
+        description: this.values.text(cells[name]),
+        shortName: this.values.text(cells[shortName]),
+      });
+  }
+
+  private attachedIds(activityId: number, attachedId: number, list: 'resourceIds' | 'codeValueIds'): RowReader {
+    // An activity's rows come together, so one look-up serves them all.
+    let lastCell: string | undefined;
+    let ids: string[] = [];
+    return (cells) => {
+      const id = idIn(cells[attachedId]);
+      if (id === null) return;
+      if (cells[activityId] !== lastCell) {
+        lastCell = cells[activityId];
+        ids = detailsOf(this.details, idIn(lastCell) ?? '')[list];
+      }
+      ids.push(id);
+    };
+  }
+
+  private names(
+    list: 'resourceNames' | 'codeTypeNames' | 'topicNames',
+    id: number,
+    name: number,
+    spare = name,
+  ): RowReader {
+    return (cells) => this.records[list].set(idIn(cells[id]) ?? '', this.values.text(cells[name] || cells[spare]));
+  }
+}
+
+function adopt(project: P6Project, unplaced: P6Project): void {
+  project.name = unplaced.name || project.name;
+  project.wbs = project.wbs.concat(unplaced.wbs);
+  project.activities = project.activities.concat(unplaced.activities);
+}
