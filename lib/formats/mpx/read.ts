@@ -1,0 +1,120 @@
+import type { Pacer } from '../../io/pacer';
+import { unreadable } from '../../io/read-error';
+import type { Decode } from '../../io/text/name-sample';
+import { MINUTES_PER_DAY } from '../../model/wall-time';
+import { assembleProject } from '../../msproject/assemble';
+import { emptyRecords, type ProjectRecords, type TaskRecord } from '../../msproject/records';
+import type { Reader } from '../reader';
+import { settleValues } from './dialect';
+import { NOTE_BREAK, RECORD } from './layout';
+import { PLAIN_LINK } from './predecessors';
+import { calendarRecords } from './read-calendars';
+import { readRecords } from './record-reader';
+import { MpxRows, withoutPadding, type TaskRow } from './rows';
+
+/** `ANSI` is left out: it stands for whatever code page the sender's Windows had. */
+const NAMED_CODE_PAGES = new Map([
+  ['MAC', 'macintosh'],
+  ['RU', 'windows-1251'],
+  ['ZH', 'gbk'],
+  ['437', '437'],
+  ['850', '850'],
+]);
+
+export const readMpx: Reader = async (source, context) => {
+  const { pacer, warnings } = context;
+  const rows = new MpxRows();
+  pacer.stage(0, 0.6);
+  const file = await readRecords(source, pacer, (record, fields, separator) => rows.add(record, fields, separator));
+  const project = rows.settings.get(RECORD.project);
+  if (rows.tasks.length === 0 && !project) throw unreadable('noProject');
+  // The format has no end marker, but Project ends every record with a line end.
+  if (!file.endsWithLineEnd && (rows.endsInShortTask || rows.tasks.length === 0)) throw unreadable('cutShort');
+  warnings.mayBeIncomplete = !file.endsWithLineEnd;
+
+  pacer.stage(0.6, 0.75);
+  const title = rows.sample.add(project?.[1] ?? '');
+  const codePage = NAMED_CODE_PAGES.get(withoutPadding(file.header).pop()!.trim().toUpperCase());
+  const decode = await rows.sample.decoder(file.marked, context, codePage);
+  const { minutesPerDay, clock } = await settleValues(rows, file.separator, decode, pacer);
+
+  const records = emptyRecords();
+  records.title = decode(title);
+  records.minutesPerDay = minutesPerDay;
+  records.calendarName = decode(project?.[4] ?? '').trim();
+  records.calendars = await calendarRecords(rows, clock, decode, pacer);
+  await pacer.track(rows.tasks, (row) => records.tasks.push(taskRecord(row, minutesPerDay, decode)));
+  await addLinks(rows, records, pacer);
+  await addResources(rows, records, decode, pacer);
+  warnings.unreadableValues += rows.unreadableValues;
+
+  pacer.stage(0.75, 1);
+  return [await assembleProject(records, pacer)];
+};
+
+function taskRecord(row: TaskRow, minutesPerDay: number, decode: Decode): TaskRecord {
+  const { task } = row;
+  task.name = decode(task.name).trim();
+  task.wbsCode = task.wbsCode && decode(task.wbsCode).trim();
+  task.notes = task.notes && decode(task.notes).split(NOTE_BREAK).join('\n');
+  for (let i = 0; i < task.fields.length; i++) task.fields[i].value = decode(task.fields[i].value as string).trim();
+
+  task.actualStart = row.actualStart.value;
+  task.actualFinish = row.actualFinish.value;
+  task.start = row.start.value ?? task.actualStart;
+  task.finish = row.finish.value ?? task.actualFinish;
+  task.baselineFinish = row.baselineFinish.value;
+
+  const duration = row.duration.value;
+  task.isElapsed = duration !== null && duration.isElapsed;
+  const dayLength = task.isElapsed ? MINUTES_PER_DAY : minutesPerDay;
+  task.durationMinutes = duration && duration.days * dayLength;
+  task.totalSlackMinutes = row.slack.value && row.slack.value.days * dayLength;
+  task.percentComplete = row.percent.value ?? 0;
+  task.isCritical = row.critical.value === true;
+  task.isMilestone = duration ? duration.days === 0 && row.milestone.value !== false : row.milestone.value === true;
+  return task;
+}
+
+async function addLinks(rows: MpxRows, records: ProjectRecords, pacer: Pacer): Promise<void> {
+  const uidByRowId = new Map<number, number>();
+  await pacer.each(records.tasks, ({ rowId, uid }) => uidByRowId.has(rowId) || uidByRowId.set(rowId, uid));
+  await pacer.each(rows.links, ({ successorUid, predecessor, isByUid, terms }) => {
+    const predecessorUid = isByUid ? predecessor : uidByRowId.get(predecessor);
+    const link = terms.text === '' ? PLAIN_LINK : terms.value;
+    if (predecessorUid === undefined || !link) return;
+    const { type, lag, isPercent, isElapsed } = link;
+    records.links.push({ predecessorUid, successorUid, type, lag, isPercent, isElapsed });
+  });
+}
+
+/** Resources are numbered by their place in the list, since the file may give them neither kind of ID. */
+async function addResources(rows: MpxRows, records: ProjectRecords, decode: Decode, pacer: Pacer): Promise<void> {
+  const byUid = new Map<number | null, number>();
+  const byRowId = new Map<number | null, number>();
+  const byName = new Map<string, number>();
+  const add = (name: string, group: string | null): number => {
+    const uid = records.resources.length + 1;
+    records.resources.push({ uid, name, group });
+    byName.set(name, uid);
+    return uid;
+  };
+  await pacer.each(rows.resources, ({ id, uid, name, group }) => {
+    const place = add(decode(name).trim(), decode(group));
+    byRowId.set(id, place);
+    if (uid !== null) byUid.set(uid, place);
+  });
+  await pacer.each(rows.assignments, ({ taskUid, id, uid }) => {
+    const resourceUid = byUid.get(uid) ?? byRowId.get(id);
+    if (resourceUid !== undefined) records.assignments.push({ taskUid, resourceUid });
+  });
+  await pacer.each(rows.tasks, ({ task, resourceNames }) => {
+    if (resourceNames === '') return;
+    // As in `Carpenter[200%],Crane`. Project allows none of these marks in a name.
+    const list = decode(resourceNames).replace(/\[[^[\]]*\]/g, '');
+    list.split(/[,;]/).forEach((listed) => {
+      const name = listed.trim();
+      if (name) records.assignments.push({ taskUid: task.uid, resourceUid: byName.get(name) ?? add(name, null) });
+    });
+  });
+}
