@@ -1,0 +1,101 @@
+import { tooLarge } from '../../io/read-error';
+import { element, record, type Shape, type ValuesOf } from '../../io/xml/shape';
+import { MAX_TASK_ROWS } from '../../msproject/assemble';
+import type { LinkRecord, ProjectRecords, TaskRecord } from '../../msproject/records';
+import { isElapsedUnit, isPercentUnit, linkTypeOf, TENTHS_PER_MINUTE } from '../../msproject/vocabulary';
+import { OUTLINE_CODE, TEXT_FIELD, type CustomFields } from './custom-fields';
+import type { MspdiValues } from './values';
+
+const LINK = element(['PredecessorUID', 'Type', 'CrossProject', 'LinkLag', 'LagFormat']);
+const TASK = element(
+  [
+    'UID',
+    'ID',
+    'Name',
+    'WBS',
+    'OutlineLevel',
+    'CalendarUID',
+    'Notes',
+    'IsNull',
+    'Active',
+    'Summary',
+    'IsSubproject',
+    'ExternalTask',
+    'Critical',
+    'Milestone',
+    'Start',
+    'Finish',
+    'ActualStart',
+    'ActualFinish',
+    'Duration',
+    'DurationFormat',
+    'PercentComplete',
+    'TotalSlack',
+  ],
+  {
+    PredecessorLink: LINK,
+    Baseline: element(['Number', 'Finish']),
+    ExtendedAttribute: TEXT_FIELD,
+    OutlineCode: OUTLINE_CODE,
+  },
+);
+const FINISH_TO_START = 1;
+
+export function taskShape({ tasks, links }: ProjectRecords, read: MspdiValues, customFields: CustomFields): Shape {
+  return record(TASK, (values) => {
+    if (read.flag(values.IsNull) || Object.keys(values).length === 0) return;
+    const task = taskOf(values, tasks.length + 1, read, customFields);
+    if (tasks.push(task) > MAX_TASK_ROWS) throw tooLarge();
+    values.PredecessorLink?.forEach((linkValues) => {
+      const link = linkOf(linkValues, task.uid, read);
+      if (link) links.push(link);
+    });
+  });
+}
+
+function taskOf(task: ValuesOf<typeof TASK>, row: number, read: MspdiValues, customFields: CustomFields): TaskRecord {
+  const slack = read.number(task.TotalSlack);
+  const baseline = task.Baseline?.find((each) => read.number(each.Number ?? '0') === 0);
+  return {
+    // A task without a key gets one that no link or assignment can name.
+    uid: read.number(task.UID) ?? -1 - row,
+    rowId: read.number(task.ID) ?? row,
+    name: task.Name ?? '',
+    wbsCode: task.WBS ?? null,
+    outlineLevel: read.number(task.OutlineLevel) ?? (task.UID === '0' && task.ID === '0' ? 0 : 1),
+    isSummary: read.flag(task.Summary) === true || read.flag(task.IsSubproject) === true,
+    isActive: read.flag(task.Active) ?? true,
+    isExternal: read.flag(task.ExternalTask) ?? false,
+    start: read.time(task.Start),
+    finish: read.time(task.Finish),
+    actualStart: read.time(task.ActualStart),
+    actualFinish: read.time(task.ActualFinish),
+    baselineFinish: read.time(baseline?.Finish),
+    durationMinutes: read.minutes(task.Duration),
+    isElapsed: isElapsedUnit(read.number(task.DurationFormat) ?? 0),
+    percentComplete: read.number(task.PercentComplete) ?? 0,
+    totalSlackMinutes: slack === null ? null : slack / TENTHS_PER_MINUTE,
+    isCritical: read.flag(task.Critical) ?? false,
+    isMilestone: read.flag(task.Milestone) ?? false,
+    notes: task.Notes ?? null,
+    calendarUid: read.reference(task.CalendarUID),
+    fields: customFields.fieldsOf(task.ExtendedAttribute, task.OutlineCode),
+  };
+}
+
+/** Null for a link that leaves the file. */
+function linkOf(link: ValuesOf<typeof LINK>, successorUid: number, read: MspdiValues): LinkRecord | null {
+  const predecessorUid = read.number(link.PredecessorUID);
+  if (predecessorUid === null || read.flag(link.CrossProject)) return null;
+  const unit = read.number(link.LagFormat) ?? 0;
+  const lag = read.number(link.LinkLag) ?? 0;
+  const isPercent = isPercentUnit(unit);
+  return {
+    predecessorUid,
+    successorUid,
+    type: linkTypeOf(read.number(link.Type) ?? FINISH_TO_START),
+    lag: isPercent ? lag : lag / TENTHS_PER_MINUTE,
+    isPercent,
+    isElapsed: isElapsedUnit(unit),
+  };
+}

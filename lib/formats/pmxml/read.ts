@@ -1,0 +1,46 @@
+import { readXml } from '../../io/xml/read-xml';
+import { element, record, type Shape } from '../../io/xml/shape';
+import { assembleProjects } from '../../p6/assemble';
+import { emptyRecords, type P6Records } from '../../p6/records';
+import type { Reader } from '../reader';
+import { calendarShape } from './calendars';
+import { Projects, ROLE_PREFIX } from './projects';
+import { PmxmlValues } from './values';
+
+export const readPmxml: Reader = async (source, context) => {
+  const { pacer } = context;
+  const records = emptyRecords();
+  const read = new PmxmlValues(context.warnings);
+  const projects = new Projects(records, read);
+  const shared = {
+    Calendar: calendarShape(records, read),
+    ActivityCodeType: nameShape(records.codeTypeNames),
+    ActivityCode: codeValueShape(records),
+  };
+  const root = element([], {
+    ...shared,
+    Resource: nameShape(records.resourceNames),
+    Role: nameShape(records.resourceNames, ROLE_PREFIX),
+    NotebookTopic: nameShape(records.topicNames),
+    Project: projects.projectShape(shared),
+    BaselineProject: projects.baselineShape(),
+  });
+  pacer.stage(0, 0.9);
+  await readXml(source, context, 'APIBusinessObjects', root);
+  await projects.attachBaselines(pacer);
+  pacer.stage(0.9, 1);
+  return assembleProjects(records, pacer);
+};
+
+function nameShape(names: Map<string, string>, idPrefix = ''): Shape {
+  return record(element(['ObjectId', 'Name']), ({ ObjectId, Name }) => {
+    if (ObjectId && Name) names.set(idPrefix + ObjectId, Name);
+  });
+}
+
+function codeValueShape({ codeValues }: P6Records): Shape {
+  return record(element(['ObjectId', 'CodeTypeObjectId', 'CodeValue', 'Description']), (values) => {
+    const { ObjectId: id, CodeTypeObjectId: typeId, CodeValue: shortName = '', Description: description = '' } = values;
+    if (id && typeId) codeValues.set(id, { typeId, shortName, description });
+  });
+}
