@@ -17,6 +17,7 @@ export class XerTables {
   private readonly projects = new Map<string, P6Project>();
   /** The projects that have a PROJECT row, in its order, and whether each was exported. */
   private readonly listed = new Map<P6Project, boolean>();
+  private latest: { cell: string; details: P6Details } | undefined;
   private activityCount = 0;
 
   readonly readers = new Map<string, TableReader>([
@@ -27,8 +28,9 @@ export class XerTables {
     ['TASKPRED', (column) => this.linkRows(column)],
     ['TASKMEMO', (column) => this.noteRows(column)],
     ['ACTVCODE', (column) => this.codeValueRows(column)],
-    ['TASKRSRC', (column) => this.attachedIds(column('task_id'), column('rsrc_id'), 'resourceIds')],
-    ['TASKACTV', (column) => this.attachedIds(column('task_id'), column('actv_code_id'), 'codeValueIds')],
+    ['TASKRSRC', (column) => this.assignmentRows(column)],
+    ['TASKACTV', (column) => this.activityCodeRows(column)],
+    ['ROLES', (column) => this.roleRows(column)],
     [
       'RSRC',
       (column) => this.names('resourceNames', column('rsrc_id'), column('rsrc_name'), column('rsrc_short_name')),
@@ -142,12 +144,11 @@ export class XerTables {
     const { values } = this;
     const [successor, predecessor, kind, lag] = ['task_id', 'pred_task_id', 'pred_type', 'lag_hr_cnt'].map(column);
     return (cells) => {
-      const successorId = idIn(cells[successor]);
       const predecessorId = idIn(cells[predecessor]);
-      if (successorId === null || predecessorId === null) return;
+      if (predecessorId === null) return;
       const type = values.word(cells[kind], LINK_TYPES) ?? 'FS';
       const lagHours = values.number(cells[lag]);
-      detailsOf(this.details, successorId).predecessors.push({ predecessorId, type, lagHours });
+      this.detailsFor(cells[successor]).predecessors.push({ predecessorId, type, lagHours });
     };
   }
 
@@ -156,7 +157,7 @@ export class XerTables {
     return (cells) => {
       // A stray byte-order mark would pass for evidence of UTF-8.
       const html = this.values.text(cells[memo]?.replace(/^\xEF\xBB\xBF/, ''));
-      detailsOf(this.details, idIn(cells[activityId]) ?? '').notes.push({ topicId: idIn(cells[topicId]), html });
+      this.detailsFor(cells[activityId]).notes.push({ topicId: idIn(cells[topicId]), html });
     };
   }
 
@@ -172,19 +173,27 @@ export class XerTables {
       });
   }
 
-  private attachedIds(activityId: number, attachedId: number, list: 'resourceIds' | 'codeValueIds'): RowReader {
-    // An activity's rows come together, so one look-up serves them all.
-    let lastCell: string | undefined;
-    let ids: string[] = [];
-    return (cells) => {
-      const id = idIn(cells[attachedId]);
-      if (id === null) return;
-      if (cells[activityId] !== lastCell) {
-        lastCell = cells[activityId];
-        ids = detailsOf(this.details, idIn(lastCell) ?? '')[list];
-      }
-      ids.push(id);
-    };
+  private activityCodeRows(column: Columns): RowReader {
+    const [activityId, valueId] = ['task_id', 'actv_code_id'].map(column);
+    return (cells) => this.detailsFor(cells[activityId]).codeValueIds.push(idIn(cells[valueId]) ?? '');
+  }
+
+  /** Until a crew is named, its role is all that says which trade does the work. */
+  private assignmentRows(column: Columns): RowReader {
+    const [activityId, resourceId, roleId] = ['task_id', 'rsrc_id', 'role_id'].map(column);
+    return (cells) =>
+      this.detailsFor(cells[activityId]).resourceIds.push(idIn(cells[resourceId]) ?? roleKey(cells[roleId]));
+  }
+
+  private roleRows(column: Columns): RowReader {
+    const [id, name] = ['role_id', 'role_name'].map(column);
+    return (cells) => this.records.resourceNames.set(roleKey(cells[id]), this.values.text(cells[name]));
+  }
+
+  /** An activity's rows come together, so one look-up serves them all. */
+  private detailsFor(cell = ''): P6Details {
+    if (this.latest?.cell !== cell) this.latest = { cell, details: detailsOf(this.details, cell.trim()) };
+    return this.latest.details;
   }
 
   private names(
@@ -195,6 +204,10 @@ export class XerTables {
   ): RowReader {
     return (cells) => this.records[list].set(idIn(cells[id]) ?? '', this.values.text(cells[name] || cells[spare]));
   }
+}
+
+function roleKey(cell: string | undefined): string {
+  return `role:${idIn(cell)}`;
 }
 
 function adopt(project: P6Project, unplaced: P6Project): void {
