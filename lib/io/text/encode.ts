@@ -14,6 +14,7 @@ type Encode = (text: string) => Uint8Array;
 
 const PIECE_CHARACTERS = 32 * 1024;
 const NOT_ASCII = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[^\0-\x7F]/g;
+const KANA = /[\u3041-\u30FA]/;
 const WINDOWS_CODE_PAGES = CODE_PAGES.filter((label) => label !== 'utf-8');
 
 /** Gathers the lines of a text file, and encodes them in a Windows code page. Lines end in CRLF. */
@@ -30,9 +31,12 @@ export class CodePageWriter {
     if (this.length >= PIECE_CHARACTERS) this.closePiece();
   }
 
-  /** Uses the first of the candidates that loses the fewest characters. */
-  async encode(pacer: Pacer, candidates: readonly string[] = WINDOWS_CODE_PAGES): Promise<EncodedText> {
+  /** Uses the first allowed code page that loses the fewest characters. */
+  async encode(pacer: Pacer, allowed: readonly string[] = WINDOWS_CODE_PAGES): Promise<EncodedText> {
     if (this.lines.length > 0) this.closePiece();
+    // The Chinese code page holds kana too, but a Japanese reader would not use it.
+    const isJapanese = allowed.includes('shift_jis') && KANA.test(Array.from(this.counts.keys()).join(''));
+    const candidates = isJapanese ? ['shift_jis', ...allowed] : allowed;
     let best = await this.fit(candidates[0], Infinity, pacer);
     for (const label of candidates.slice(1)) {
       if (best.lostCharacters === 0) break;
