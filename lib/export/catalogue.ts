@@ -1,0 +1,54 @@
+import type { Pacer } from '../io/pacer';
+import type { ExportDraft, Exporter, ExportRequest } from './exporter';
+import { exportFileName, type ExportSource } from './file-name';
+import { exporterOf } from './schedule-file';
+
+export type { ExportOutput, ExportRequest } from './exporter';
+export type { ExportSource };
+
+export type ExportKind =
+  'LA_PDF' | 'LA_IMAGE' | 'LA_TEXT' | 'LA_ICS' | 'GANTT_PDF' | 'LIST_PDF' | 'XLSX' | 'CSV' | 'MSPDI' | 'XER' | 'MPX';
+
+const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+/** In the export sheet's order. XER and MPX have no registered type, and as text a mail app might paste them in. */
+export const EXPORTS: Record<ExportKind, { source: ExportSource; extension: string; mimeType: string }> = {
+  LA_PDF: { source: 'lookAhead', extension: 'pdf', mimeType: 'application/pdf' },
+  LA_IMAGE: { source: 'lookAhead', extension: 'png', mimeType: 'image/png' },
+  LA_TEXT: { source: 'lookAhead', extension: 'txt', mimeType: 'text/plain' },
+  LA_ICS: { source: 'lookAhead', extension: 'ics', mimeType: 'text/calendar' },
+  GANTT_PDF: { source: 'gantt', extension: 'pdf', mimeType: 'application/pdf' },
+  LIST_PDF: { source: 'list', extension: 'pdf', mimeType: 'application/pdf' },
+  XLSX: { source: 'list', extension: 'xlsx', mimeType: XLSX_TYPE },
+  CSV: { source: 'list', extension: 'csv', mimeType: 'text/csv' },
+  MSPDI: { source: 'schedule', extension: 'xml', mimeType: 'application/xml' },
+  XER: { source: 'schedule', extension: 'xer', mimeType: 'application/octet-stream' },
+  MPX: { source: 'schedule', extension: 'mpx', mimeType: 'application/octet-stream' },
+};
+
+/** Exporters load on first use, so that an export pays only for its own. */
+const LOADERS: Record<ExportKind, () => Promise<Exporter>> = {
+  LA_PDF: async () => (await import('./page/look-ahead')).exportLookAheadPdf,
+  LA_IMAGE: async () => (await import('./page/look-ahead')).exportLookAheadImage,
+  LA_TEXT: async () => (await import('./text')).exportText,
+  LA_ICS: async () => (await import('./ics')).exportIcs,
+  GANTT_PDF: async () => (await import('./page/gantt')).exportGanttPdf,
+  LIST_PDF: async () => (await import('./page/list')).exportListPdf,
+  XLSX: async () => (await import('./xlsx')).exportXlsx,
+  CSV: async () => (await import('./csv')).exportCsv,
+  MSPDI: async () => exporterOf('MSPDI', (await import('../formats/mspdi/write')).writeMspdi),
+  XER: async () => exporterOf('XER', (await import('../formats/xer/write')).writeXer),
+  MPX: async () => exporterOf('MPX', (await import('../formats/mpx/write')).writeMpx),
+};
+
+export interface PreparedExport extends ExportDraft {
+  fileName: string;
+}
+
+/** Does what it takes to know the warnings, and leaves the rest to `render`. May throw `TooManyRowsError`. */
+export async function prepareExport(kind: ExportKind, request: ExportRequest, pacer: Pacer): Promise<PreparedExport> {
+  const exporter = await LOADERS[kind]();
+  await pacer.step();
+  const { source, extension } = EXPORTS[kind];
+  return { ...(await exporter(request, pacer)), fileName: exportFileName(request, source, extension) };
+}

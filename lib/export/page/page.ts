@@ -1,0 +1,46 @@
+import type { PathLayer } from '../../drawing/bar-paths';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Box extends Size {
+  x: number;
+  y: number;
+}
+
+export interface PathShape extends PathLayer {
+  type: 'path';
+}
+
+export interface RectShape extends Box {
+  type: 'rect';
+  fill: string;
+  stroke: string;
+  strokeWidth: number;
+}
+
+/** One line. It carries its own direction controls, so `start` is always its left end, whatever the script. */
+export interface TextShape {
+  type: 'text';
+  text: string;
+  x: number;
+  /** The baseline. */
+  y: number;
+  anchor: 'start' | 'middle' | 'end';
+  size: number;
+  isBold: boolean;
+  fill: string;
+}
+
+export type Shape = PathShape | RectShape | TextShape;
+
+/** In points, with the shapes in the order that they are painted. */
+export interface Page extends Size {
+  shapes: Shape[];
+}
+
+/** Line widths are estimated for these. Android reads the first two as Roboto. */
+export const FONT_FAMILIES = ['Helvetica', 'Arial', 'Liberation Sans', 'Roboto', 'sans-serif'];
+export const BOLD_WEIGHT = '800';

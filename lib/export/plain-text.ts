@@ -1,0 +1,37 @@
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+/** Embeddings, overrides and isolates reach past the text that holds them. */
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+const NEEDS_TIDYING = /[^ -~]|^ | $| {2}/;
+
+/** Schedule text made fit to stand inside a line of ours: no line ends, control characters or runs of spaces. */
+export function oneLine(text: string): string {
+  if (!NEEDS_TIDYING.test(text)) return text;
+  return text
+    .replace(DIRECTION_CONTROLS, '')
+    .replace(/[\s\0-\x1f\x7f-\x9f]+/g, ' ')
+    .trim();
+}
+
+export function hasRightToLeft(text: string): boolean {
+  return RIGHT_TO_LEFT.test(text);
+}
+
+/** By its first letter or direction mark. */
+export function startsRightToLeft(text: string): boolean {
+  return hasRightToLeft(text) && /^[^\p{L}\u200e]*[\u200f\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u.test(text);
+}
+
+/** The invisible mark that keeps `text` from pulling a neighbouring date or number into its own direction. */
+export function directionMark(text: string, isRightToLeft: boolean): string {
+  if (isRightToLeft) return '\u200f';
+  return hasRightToLeft(text) ? '\u200e' : '';
+}
+
+/** Leaves out empty parts, and keeps the others in reading order whatever their scripts. */
+export function joinParts(parts: readonly string[], isRightToLeft: boolean, separator = ' · '): string {
+  const mark = directionMark(parts.join(''), isRightToLeft);
+  return parts
+    .filter((part) => part !== '')
+    .map((part) => mark + part + mark)
+    .join(separator);
+}
