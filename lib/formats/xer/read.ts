@@ -11,10 +11,9 @@ import { RowScanner } from './rows';
 import { XerTables } from './tables';
 import { Values } from './values';
 
-interface Scan {
+interface Scan extends LinesRead {
   records: P6Records;
   values: Values;
-  marked: LinesRead['marked'];
   hasEnded: boolean;
 }
 
@@ -41,8 +40,8 @@ async function scanFile(source: ByteSource, order: DateOrder, pacer: Pacer): Pro
   const values = new Values(order);
   const tables = new XerTables(values);
   const rows = new RowScanner(tables.readers);
-  const { marked, endsWithLineEnd } = await readLines(source, pacer, rows.line);
-  if (!rows.hasEnded && !endsWithLineEnd) throw unreadable(rows.hasTables ? 'cutShort' : 'unknownKind');
+  const lines = await readLines(source, pacer, rows.line);
+  if (!rows.hasEnded && !lines.endsWithLineEnd) throw unreadable(rows.hasTables ? 'cutShort' : 'unknownKind');
   rows.flush();
-  return { records: tables.finish(), values, marked, hasEnded: rows.hasEnded };
+  return { ...lines, records: tables.finish(), values, hasEnded: rows.hasEnded };
 }

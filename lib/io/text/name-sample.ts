@@ -2,7 +2,7 @@ import { latin1fromString } from '@exodus/bytes/single-byte.js';
 
 import { unreadable } from '../read-error';
 import { CODE_PAGES } from './code-pages';
-import type { LinesRead } from './lines';
+import type { Marked } from './pieces';
 
 /** Turns a kept field, held as one character per byte, into text. */
 export type Decode = (field: string) => string;
@@ -53,11 +53,7 @@ export class NameSample {
    * A byte-order mark decides first, then the user's choice, then `declared`: the WHATWG label of a code page that
    * the file names. Without a mark or a declaration, the warnings say which was used.
    */
-  async decoder(
-    marked: LinesRead['marked'],
-    context: CodePageContext,
-    declared: string | null = null,
-  ): Promise<Decode> {
+  async decoder(marked: Marked, context: CodePageContext, declared: string | null = null): Promise<Decode> {
     if (marked === 'utf-16' || this.size === 0) return (field) => field;
     const { TextDecoder, normalizeEncoding } = await import('@exodus/bytes/encoding.js');
     const named = marked ?? context.encoding ?? declared ?? (await this.detect(TextDecoder));

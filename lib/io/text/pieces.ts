@@ -1,0 +1,40 @@
+import { CHUNK_BYTES, type ByteSource } from '../byte-source';
+import type { Pacer } from '../pacer';
+
+/**
+ * What a file's first bytes say of its encoding. With `utf-16` its pieces are text already. Otherwise they hold one
+ * character per byte, so decode a field before you trim it or change its case.
+ */
+export type Marked = 'utf-8' | 'utf-16' | null;
+
+/** Small enough that decoding or splitting one piece never holds the thread for long. */
+const PIECE_BYTES = CHUNK_BYTES / 12;
+
+/** Visits a text file piece by piece, without its byte-order mark. Progress fills the pacer's current stage. */
+export async function readPieces(
+  source: ByteSource,
+  pacer: Pacer,
+  visit: (piece: string, marked: Marked) => void | Promise<void>,
+): Promise<Marked> {
+  const head = await source.readBinary(0, 4);
+  const utf16 = utf16LabelOf(head);
+  const decoder = utf16 ? new (await import('@exodus/bytes/encoding-lite.js')).TextDecoder(utf16) : null;
+  const marked = utf16 ? 'utf-16' : head.startsWith('\xEF\xBB\xBF') ? 'utf-8' : null;
+  for (let position = marked === 'utf-8' ? 3 : 0; position < source.size;) {
+    const chunk = await (decoder ? source.readBytes(position, CHUNK_BYTES) : source.readBinary(position, CHUNK_BYTES));
+    if (chunk.length === 0) break;
+    for (let offset = 0; offset < chunk.length; offset += PIECE_BYTES) {
+      const piece = chunk.slice(offset, offset + PIECE_BYTES);
+      await visit(typeof piece === 'string' ? piece : decoder!.decode(piece, { stream: true }), marked);
+      await pacer.step((position + offset + piece.length) / source.size);
+    }
+    position += chunk.length;
+  }
+  return marked;
+}
+
+/** These formats start with ASCII, so UTF-16 shows in its zero bytes even without a mark. */
+function utf16LabelOf(head: string): string | null {
+  if (/^(?:\xFF\xFE|[^\0]\0[^\0]\0)/.test(head)) return 'utf-16le';
+  return /^(?:\xFE\xFF|\0[^\0]\0[^\0])/.test(head) ? 'utf-16be' : null;
+}
