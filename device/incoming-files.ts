@@ -28,14 +28,24 @@ function takeFile(url: string | null): IncomingFile | null {
   // The system keeps every URL, warm ones too, and would hand it over again after a reload.
   clearInitialURL();
   // A share that comes while the app is starting leaves a payload and no URL. On iOS there is no share extension to ask.
-  const [payload] = Platform.OS === 'android' ? getSharedPayloads() : [];
-  if (payload) {
-    clearSharedPayloads();
-    // Shared words and links are never opened, whatever they say.
-    return { uri: payload.value.startsWith('content://') ? payload.value : null, name: null };
-  }
+  const shared = Platform.OS === 'android' ? takeSharedValue() : undefined;
+  // Shared words and links are never opened, whatever they say.
+  if (shared !== undefined) return { uri: shared.startsWith('content://') ? shared : null, name: null };
   if (url !== null && SHARE_URL.test(url)) return { uri: null, name: null };
   return url !== null && FILE_URL.test(url) ? { uri: url, name: null } : null;
+}
+
+function takeSharedValue(): string | undefined {
+  try {
+    const [payload] = getSharedPayloads();
+    // Only then, since a share may arrive between the two calls.
+    if (payload) clearSharedPayloads();
+    return payload?.value;
+  } catch {
+    // It unpacks the sender's extras and asks the sender's provider for a type, and either can throw.
+    clearSharedPayloads();
+    return '';
+  }
 }
 
 /** Call this before `listenForFiles`. It spares the file that launched the app. */

@@ -1,16 +1,13 @@
 import { I18nManager, Platform, Settings } from 'react-native';
 
-/** Android's Java still spells these the way they were before 1989. */
-const OLD_LANGUAGE_CODES: Record<string, string> = { in: 'id', iw: 'he' };
-
 /** Reads `pt_BR`, Android's `zh_CN_#Hans` and Apple's `zh-Hans_CN@calendar=chinese`. */
 function partsOf(identifier: unknown): { language?: string; script?: string; region?: string } {
   if (typeof identifier !== 'string') return {};
   const [language, ...rest] = identifier.replace(/@.*/, '').split(/[-_#]+/);
   return {
-    language: OLD_LANGUAGE_CODES[language] ?? language,
+    language,
     script: rest.find((part) => /^[A-Z][a-z]{3}$/.test(part)),
-    region: rest.find((part) => /^(?:[A-Z]{2}|\d{3})$/.test(part)),
+    region: rest.findLast((part) => /^(?:[A-Z]{2}|\d{3})$/.test(part)),
   };
 }
 

@@ -46,29 +46,25 @@ async function recoverRow(localPath: string): Promise<RecentFile> {
 }
 
 /** The index, or where it is unreadable or disagrees with the folder, what is left of it and every labelled copy. */
-async function readRows(paths: string[]): Promise<{ rows: RecentFile[]; isComplete: boolean }> {
+async function readRows(paths: string[]): Promise<RecentFile[]> {
   const index = await loadSaved('recents');
-  const indexed = Array.isArray(index) ? index.filter(isRecentFile).filter((row) => paths.includes(row.localPath)) : [];
-  if (Array.isArray(index) && indexed.length === index.length) return { rows: indexed, isComplete: true };
-  const unlisted = paths.filter(
-    (path) => paths.includes(labelOf(path)) && !indexed.some((row) => row.localPath === path),
-  );
-  const rows = [...indexed];
-  let isComplete = true;
-  for (const path of unlisted) {
+  const rows = Array.isArray(index) ? index.filter(isRecentFile).filter((row) => paths.includes(row.localPath)) : [];
+  if (Array.isArray(index) && rows.length === index.length) return rows;
+  for (const path of paths) {
+    if (!paths.includes(labelOf(path)) || rows.some((row) => row.localPath === path)) continue;
     try {
       rows.push(await recoverRow(path));
     } catch (error) {
-      if (!(error instanceof ReadError)) isComplete = false;
+      // A copy that is no schedule may go. One that cannot be read just now may not.
+      if (!(error instanceof ReadError)) throw error;
     }
   }
-  return { rows: rows.sort((a, b) => b.lastOpenedAt - a.lastOpenedAt), isComplete };
+  return rows.sort((a, b) => b.lastOpenedAt - a.lastOpenedAt);
 }
 
 async function load(): Promise<RecentFile[]> {
   const paths = await listCopies();
-  const { rows, isComplete } = await readRows(paths);
-  if (!isComplete) return rows;
+  const rows = await readRows(paths);
   await bestEffort(save('recents', rows));
   const kept = rows.flatMap((row) => [row.localPath, labelOf(row.localPath)]);
   for (const path of paths) if (!kept.includes(path)) await bestEffort(removeFile(path));
@@ -100,9 +96,11 @@ async function stage(file: IncomingFile): Promise<StagedCopy> {
 }
 
 async function update(change: (rows: RecentFile[]) => RecentFile[]): Promise<RecentFile[]> {
-  const { rows: before, isComplete } = await readRows(await listCopies());
-  if (!isComplete) throw new Error('The recent files cannot be read');
+  const paths = await listCopies();
+  const before = await readRows(paths);
   const after = change(before);
+  // Another browser tab that starts takes this one's staged copy for a leftover.
+  if (!after.every((row) => paths.includes(row.localPath))) throw new Error('The new copy is gone');
   const missingFrom = (rows: RecentFile[]) => (row: RecentFile) => !rows.some(({ id }) => id === row.id);
   for (const row of after.filter(missingFrom(before))) await writeText(labelOf(row.localPath), toStoredText(row));
   // The one step that commits: before it the earlier rows and copies are whole, and after it the new ones are.

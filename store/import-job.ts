@@ -71,7 +71,7 @@ export function runImport(fileName: string, work: (job: ImportJob) => Promise<Im
       job.throwIfAborted();
       dispatch(showSchedule(recent, schedule, projectId));
       job.report(IDLE);
-      void dispatch(fillContentHash(recent, job.signal));
+      void dispatch(fillContentHash(recent));
     } catch (error) {
       job.report(failureOf(job.fileName, error));
     }

@@ -43,11 +43,11 @@ export function amendRecent(id: string, fields: Partial<RecentFile>): AppThunk<P
     );
 }
 
-/** A hash that is interrupted is made again when the file is next opened. */
-export function fillContentHash(recent: RecentFile, signal: AbortSignal): AppThunk<Promise<void>> {
+/** A hash that fails, or that the app does not live to finish, is made again when the file is next opened. */
+export function fillContentHash(recent: RecentFile): AppThunk<Promise<void>> {
   return async (dispatch, _, { recentStore }) => {
     if (recent.contentHash !== '') return;
-    const hashing = recentStore.hash(recent, new Pacer({ signal, sliceMs: HASH_SLICE_MS }));
+    const hashing = recentStore.hash(recent, new Pacer({ sliceMs: HASH_SLICE_MS }));
     await bestEffort(hashing.then((contentHash) => dispatch(amendRecent(recent.id, { contentHash }))));
   };
 }

@@ -4,7 +4,7 @@ import { Appearance } from 'react-native';
 import { applyDirection } from '@/device/direction';
 import { deviceLocale } from '@/device/locale';
 import { fieldsOf, loadSaved, save } from '@/device/saved-state';
-import { matchLanguage } from '@/lib/wording/languages';
+import { matchLanguage, type Language } from '@/lib/wording/languages';
 import type { AppThunk } from '@/store';
 
 const THEMES = ['LIGHT', 'DARK', 'SITE'] as const;
@@ -12,7 +12,7 @@ const START_MODES = ['TODAY', 'DATA_DATE'] as const;
 
 export interface Settings {
   theme: (typeof THEMES)[number];
-  language: string;
+  language: Language;
   lastStartMode: (typeof START_MODES)[number];
 }
 

@@ -3,3 +3,31 @@ const nodeBuffer = globalThis.Buffer;
 delete globalThis.Buffer;
 jest.requireActual('@exodus/bytes/encoding.js');
 globalThis.Buffer = nodeBuffer;
+
+jest.mock('../../node_modules/@dr.pogodin/react-native-fs/lib/module/NativeReactNativeFs', () => ({
+  __esModule: true,
+  default: jest.requireActual('../fakes/native-files').reactNativeFs,
+}));
+jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('../fakes/disk').asyncStorage);
+jest.mock('expo-file-system', () => jest.requireActual('../fakes/native-files').expoFileSystem);
+jest.mock('expo-linking', () => jest.requireActual('../fakes/phone').expoLinking);
+jest.mock('expo-sharing', () => jest.requireActual('../fakes/phone').expoSharing);
+jest.mock('expo-document-picker', () => jest.requireActual('../fakes/phone').expoDocumentPicker);
+jest.mock('expo-print', () => jest.requireActual('../fakes/phone').expoPrint);
+jest.mock('react-native-view-shot', () => jest.requireActual('../fakes/phone').viewShot);
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn(async () => {}) }));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(async () => true),
+  hideAsync: jest.fn(async () => {}),
+  hide: jest.fn(),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native/Libraries/Settings/Settings', () => ({ __esModule: true, default: {} }));
+
+const { connectPhone, phone } = jest.requireActual('../fakes/phone');
+connectPhone();
+phone.reset();
