@@ -17,7 +17,7 @@ export async function inPlannerOrder(activities: readonly Activity[], pacer: Pac
   const place = (activity: Activity): void => {
     activity.sortOrder = ordered.push(activity) - 1;
   };
-  const starts = Array.from(Float64Array.from(byStart.keys()).sort());
+  const starts = Array.from(new Float64Array(Array.from(byStart.keys())).sort());
   await pacer.each(starts, (start) => byStart.get(start)!.sort(byCode).forEach(place));
   return ordered;
 }

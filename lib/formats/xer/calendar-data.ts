@@ -66,7 +66,9 @@ function minuteOf(text: string): number | null {
 
 export function calendarDataOf({ week, exceptions }: WorkCalendar): string {
   const weekdays = week.map((_, i) => node(i + 1, '', rangeNodes(week[(i + 6) % 7])));
-  const days = Array.from(Int32Array.from(exceptions.keys()).sort()).filter((day) => day > SERIAL_EPOCH);
+  const days = Array.from(exceptions.keys())
+    .filter((day) => day > SERIAL_EPOCH)
+    .sort((a, b) => a - b);
   const dated = days.map((day, i) => node(i, `d|${day - SERIAL_EPOCH}`, rangeNodes(exceptions.get(day)!)));
   const sections = [node('DaysOfWeek', '', weekdays), node('VIEW', 'ShowTotal|Y', []), node('Exceptions', '', dated)];
   return node('CalendarData', '', sections);
