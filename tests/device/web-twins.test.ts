@@ -30,6 +30,7 @@ const link = () => ({
 Object.assign(globalThis, {
   Blob,
   URL,
+  Response: runInThisContext('Response'),
   structuredClone: runInThisContext('structuredClone'),
   document: { documentElement: {}, createElement: link },
 });
@@ -55,6 +56,14 @@ test('recents live in IndexedDB, survive a reload and a lost index, and leave no
   expect(openProject(store).name).toBe('Depot');
   await store.dispatch(removeRecent(store.getState().recents[0].id));
   expect(await listFolder('copies')).toEqual([]);
+});
+
+test('a picked file is read through once, since its original may be moved or changed later', async () => {
+  const stream = jest.spyOn(Blob.prototype, 'stream');
+  const store = await launch();
+  await pick(store, 'photo.xer', 'not a schedule');
+  expect(stream).toHaveBeenCalledTimes(1);
+  stream.mockRestore();
 });
 
 test("two tabs keep each other's recents", async () => {
