@@ -1,6 +1,6 @@
 import { unreadable } from '../read-error';
 import { NameSample, type Decode } from '../text/name-sample';
-import type { Marked } from './pieces';
+import type { Marked } from '../text/pieces';
 
 export interface EncodingContext {
   /** The user's choice, which mends a file that declares the wrong encoding. */

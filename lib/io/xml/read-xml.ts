@@ -2,10 +2,10 @@ import type { ByteSource } from '../byte-source';
 import { MEGABYTE } from '../limits';
 import type { Pacer } from '../pacer';
 import { tooLarge } from '../read-error';
+import { readPieces } from '../text/pieces';
 import { XmlEncoding, type EncodingContext } from './encoding';
 import { Framer, type FramedRecord } from './framer';
 import { addTo, parseElements, type ElementValues, type ParsedElement } from './parse-elements';
-import { readPieces } from './pieces';
 import type { Shape } from './shape';
 
 export interface XmlContext extends EncodingContext {
