@@ -2,11 +2,18 @@ import { tooLarge } from '../../io/read-error';
 import { element, record, type Shape, type ValuesOf } from '../../io/xml/shape';
 import { MAX_TASK_ROWS } from '../../msproject/assemble';
 import type { LinkRecord, ProjectRecords, TaskRecord } from '../../msproject/records';
-import { isElapsedUnit, isPercentUnit, linkTypeOf, TENTHS_PER_MINUTE } from '../../msproject/vocabulary';
+import { DURATION_UNIT, isElapsedUnit, isPercentUnit, linkTypeOf, TENTHS_PER_MINUTE } from '../../msproject/vocabulary';
 import { OUTLINE_CODE, TEXT_FIELD, type CustomFields } from './custom-fields';
 import type { MspdiValues } from './values';
 
-const LINK = element(['PredecessorUID', 'Type', 'CrossProject', 'LinkLag', 'LagFormat']);
+const FINISH_TO_START = 1;
+const IN_DAYS = String(DURATION_UNIT.days);
+
+const LINK = element(
+  ['PredecessorUID', 'Type', 'CrossProject', 'LinkLag', 'LagFormat'],
+  {},
+  { Type: String(FINISH_TO_START), CrossProject: '0', LinkLag: '0', LagFormat: IN_DAYS },
+);
 const TASK = element(
   [
     'UID',
@@ -34,12 +41,23 @@ const TASK = element(
   ],
   {
     PredecessorLink: LINK,
-    Baseline: element(['Number', 'Finish']),
+    Baseline: element(['Number', 'Finish'], {}, { Number: '0' }),
     ExtendedAttribute: TEXT_FIELD,
     OutlineCode: OUTLINE_CODE,
   },
+  {
+    CalendarUID: '-1',
+    IsNull: '0',
+    Active: '1',
+    Summary: '0',
+    IsSubproject: '0',
+    ExternalTask: '0',
+    Critical: '0',
+    Milestone: '0',
+    DurationFormat: IN_DAYS,
+    PercentComplete: '0',
+  },
 );
-const FINISH_TO_START = 1;
 
 export function taskShape({ tasks, links }: ProjectRecords, read: MspdiValues, customFields: CustomFields): Shape {
   return record(TASK, (values) => {
@@ -72,7 +90,7 @@ function taskOf(task: ValuesOf<typeof TASK>, row: number, read: MspdiValues, cus
     actualFinish: read.time(task.ActualFinish),
     baselineFinish: read.time(baseline?.Finish),
     durationMinutes: read.minutes(task.Duration),
-    isElapsed: isElapsedUnit(read.number(task.DurationFormat) ?? 0),
+    isElapsed: isElapsedUnit(read.number(task.DurationFormat) ?? DURATION_UNIT.days),
     percentComplete: read.number(task.PercentComplete) ?? 0,
     totalSlackMinutes: slack === null ? null : slack / TENTHS_PER_MINUTE,
     isCritical: read.flag(task.Critical) ?? false,
@@ -87,7 +105,7 @@ function taskOf(task: ValuesOf<typeof TASK>, row: number, read: MspdiValues, cus
 function linkOf(link: ValuesOf<typeof LINK>, successorUid: number, read: MspdiValues): LinkRecord | null {
   const predecessorUid = read.number(link.PredecessorUID);
   if (predecessorUid === null || read.flag(link.CrossProject)) return null;
-  const unit = read.number(link.LagFormat) ?? 0;
+  const unit = read.number(link.LagFormat) ?? DURATION_UNIT.days;
   const lag = read.number(link.LinkLag) ?? 0;
   const isPercent = isPercentUnit(unit);
   return {

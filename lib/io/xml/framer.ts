@@ -79,7 +79,7 @@ export class Framer {
     if (match[TEXT_NAME] !== undefined) {
       const wanted = selector.wanted.get(match[TEXT_NAME]);
       if (wanted?.selector) this.passEmpty(this.prefix + match[TEXT_NAME]);
-      else if (wanted) this.keepElement(wanted, match[TEXT]);
+      else if (wanted) this.keepElement(wanted, match[TEXT], match[TEXT].length);
     } else if (match[OPENED_NAME] !== undefined) this.start(this.prefix + match[OPENED_NAME], '');
     else if (match[CLOSED_NAME] !== undefined) this.close(this.prefix + match[CLOSED_NAME]);
     else return false;
@@ -133,7 +133,7 @@ export class Framer {
     const prefix = name.slice(0, -localName.length);
     this.prefix = /^\w+:$/.test(prefix) ? prefix : '';
     this.cutter = new Selector(NOTHING_WANTED, this.prefix);
-    return { startTag: '', endTag: '', selector: new Selector(this.root, this.prefix) };
+    return { startTag: '', endTag: '', defaultText: undefined, selector: new Selector(this.root, this.prefix) };
   }
 
   private close(name: string): void {
@@ -141,19 +141,17 @@ export class Framer {
     if (closed?.name !== name) throw unreadable('damaged');
     const { wanted, selector, kept } = closed;
     if (selector?.shape.visit) this.records.push({ shape: selector.shape, children: kept });
-    else if (wanted && kept.length > 0 && this.open.length > 0) {
-      this.open[this.open.length - 1].kept.push(wanted.startTag + kept.join('') + wanted.endTag);
-    }
+    else if (wanted && this.open.length > 0) this.keepElement(wanted, kept.join(''), 0);
     this.isRootClosed = this.open.length === 0;
   }
 
-  private keepElement(wanted: Wanted, text: string): void {
-    if (text) this.keep(wanted.startTag + text + wanted.endTag);
+  private keepElement(wanted: Wanted, content: string, newBytes: number): void {
+    if (content && content !== wanted.defaultText) this.keep(wanted.startTag + content + wanted.endTag, newBytes);
   }
 
-  private keep(markup: string): void {
+  private keep(markup: string, newBytes = markup.length): void {
     const { kept, record } = this.open[this.open.length - 1];
-    record.bytes += markup.length + PIECE_BYTES;
+    record.bytes += newBytes + PIECE_BYTES;
     if (record.bytes > MAX_RECORD_BYTES) throw tooLarge();
     kept.push(markup);
   }

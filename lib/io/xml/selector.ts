@@ -15,6 +15,8 @@ export const CLOSED_NAME = 6;
 export interface Wanted {
   startTag: string;
   endTag: string;
+  /** Content that is not worth keeping. */
+  defaultText: string | undefined;
   /** Null for a child that holds text. */
   selector: Selector | null;
 }
@@ -39,22 +41,35 @@ export class Selector {
     this.wantsAttributes = texts.length < shape.texts.length;
     for (const name of [...texts, ...children]) {
       const selector = children.includes(name) ? new Selector(shape.children[name], prefix) : null;
-      this.wanted.set(name, { startTag: `<${name}>`, endTag: `</${name}>`, selector });
+      this.wanted.set(name, {
+        startTag: `<${name}>`,
+        endTag: `</${name}>`,
+        defaultText: shape.defaults[name],
+        selector,
+      });
     }
-    this.next = nextPattern(texts, children, prefix);
+    this.next = nextPattern(texts, children, shape, prefix);
   }
 }
 
-function nextPattern(texts: string[], children: string[], prefix: string): RegExp {
+function nextPattern(texts: string[], children: string[], { defaults }: Shape, prefix: string): RegExp {
   const start = `<${prefix}`;
   const end = `</${prefix}`;
+  const wantedTags = [
+    ...texts.map((name) => (defaults[name] === undefined ? `${name}>` : `${name}>(?!${defaults[name]}</)`)),
+    ...children.map((name) => `${name}>`),
+  ];
   const innerLeaves = `(?:${start}(\\w+)>[^<]*${end}\\2>[^<]*)${REPEATS}`;
-  const unwanted = `${noneOf([...texts, ...children], '>')}(\\w+)>[^<]*${innerLeaves}${end}\\1>`;
-  const empty = `${noneOf(children, '\\b')}\\w+(?: xsi:nil="true")? ?/>`;
+  const unwanted = `${noneOf(wantedTags)}(\\w+)>[^<]*${innerLeaves}${end}\\1>`;
+  const empty = `${noneOf(children.map((name) => `${name}\\b`))}\\w+(?: xsi:nil="true")? ?/>`;
   const taken = `${start}(\\w+)>([^<]*)${end}\\${TEXT_NAME}>|${start}(\\w+)>|${end}(\\w+)>`;
   return new RegExp(`[^<]*(?:${start}(?:${unwanted}|${empty})[^<]*)${REPEATS}(?:${taken})?`, 'y');
 }
 
-function noneOf(names: string[], after: string): string {
-  return names.length > 0 ? `(?!(?:${names.join('|')})${after})` : '';
+/** Hermes tries alternatives one by one, so those with the same first letter share one try. */
+function noneOf(patterns: string[]): string {
+  const byInitial = new Map<string, string[]>();
+  for (const pattern of patterns) byInitial.set(pattern[0], [...(byInitial.get(pattern[0]) ?? []), pattern.slice(1)]);
+  const groups = Array.from(byInitial, ([initial, rests]) => `${initial}(?:${rests.join('|')})`);
+  return groups.length > 0 ? `(?!${groups.join('|')})` : '';
 }

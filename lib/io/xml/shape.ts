@@ -3,6 +3,8 @@ export interface Shape<Values = unknown> {
   /** Children that hold text, by local name. On a record, `@name` is an attribute. */
   readonly texts: readonly string[];
   readonly children: Readonly<Record<string, Shape>>;
+  /** Texts that mean the same as no element at all. They are cut out too. */
+  readonly defaults: Readonly<Record<string, string | undefined>>;
   visit?(values: Values): void;
 }
 
@@ -17,8 +19,9 @@ type Fields<Text extends string, Children> = { readonly [Name in Text]?: string 
 export function element<const Text extends string, Children extends Record<string, Shape> = Record<never, Shape>>(
   texts: readonly Text[],
   children: Children = {} as Children,
+  defaults: { readonly [Name in NoInfer<Text>]?: string } = {},
 ): Shape<Fields<Text, Children>> {
-  return { texts, children };
+  return { texts, children, defaults };
 }
 
 /** An element that is split off and visited when it closes, and so after the records inside it. */
