@@ -123,7 +123,7 @@ export class MpxRows {
     const finish = fields[at.finish] || fields[at.earlyFinish];
     this.current = null;
     // A blank row still takes a row number.
-    if (!fields[at.name] && !/\d/.test(`${start}${finish}${fields[at.duration]}`)) return;
+    if (!fields[at.name] && !/\d/.test(`${start}${finish}${fields[at.duration]}${fields[at.percent]}`)) return;
     if (this.tasks.length >= MAX_TASK_ROWS) throw tooLarge();
 
     // Where only some rows lack a unique ID, their row number could be another task's.
