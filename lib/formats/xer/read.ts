@@ -39,7 +39,7 @@ export const readXer: Reader = async (source, context) => {
 async function scanFile(source: ByteSource, order: DateOrder, pacer: Pacer): Promise<Scan> {
   const values = new Values(order);
   const tables = new XerTables(values);
-  const rows = new RowScanner(tables.readers);
+  const rows = new RowScanner(tables.readers, (line) => values.lose(line));
   const lines = await readLines(source, pacer, rows.line);
   if (!rows.hasEnded && !lines.endsWithLineEnd) throw unreadable(rows.hasTables ? 'cutShort' : 'unknownKind');
   rows.flush();
