@@ -14,6 +14,7 @@ interface CodePageContext {
 }
 
 const HIGH_BYTE = /[^\0-\x7F]/;
+const FOREIGN_WORD = /[^\0-\x7F]{3}/;
 const SAMPLE_BYTES = 4096;
 const PHRASE_BYTES = 160;
 const WESTERN = 'windows-1252';
@@ -68,11 +69,12 @@ export class NameSample {
     // jschardet tests its candidates with the global decoder, and Expo's knows only UTF-8.
     Object.assign(globalThis, { TextDecoder: fullDecoder });
     const { detectAll } = await import('jschardet');
-    const sample = Array.from(this.phrases).join('\n');
+    // The last line end rules out a code page in which the sample stops halfway through a character.
+    const sample = `${Array.from(this.phrases).join('\n')}\n`;
     const ranked = detectAll(sample, { detectEncodings: CODE_PAGES.map(libraryName), minimumThreshold: 0 });
     const confidenceIn = new Map(ranked.map(({ encoding, confidence }) => [labelOf(encoding), confidence]));
     // One or two accents fit many code pages about as well, and most files are Western.
-    const isThin = new Set(sample.replace(/[\0-\x7F]+/g, '')).size <= THIN_EVIDENCE;
+    const isThin = !FOREIGN_WORD.test(sample) && new Set(sample.replace(/[\0-\x7F]+/g, '')).size <= THIN_EVIDENCE;
     const isNearTie = (confidenceIn.get(WESTERN) ?? 0) >= ranked[0].confidence * NEAR_TIE;
     return isThin && isNearTie ? WESTERN : labelOf(ranked[0].encoding);
   }
@@ -90,7 +92,9 @@ function labelOf(encoding: string | null): string {
 /** Cuts only at spaces and tags, which are never the second byte of a double-byte character. */
 function phraseAround(field: string, first: number): string {
   const before = field.slice(Math.max(0, first - PHRASE_BYTES / 2), first);
-  const after = field.slice(first, first + SAMPLE_BYTES);
-  const rest = after.slice(PHRASE_BYTES).search(/[ <]/);
-  return before.slice(before.lastIndexOf('>') + 1) + (rest < 0 ? after : after.slice(0, PHRASE_BYTES + rest));
+  const rest = field.slice(first + PHRASE_BYTES).search(/[ <]/);
+  const end = rest < 0 ? field.length : first + PHRASE_BYTES + rest;
+  const phrase = before.slice(before.lastIndexOf('>') + 1) + field.slice(first, end);
+  // English words around an accent help to place it. Beside a word in another script they only drown it out.
+  return FOREIGN_WORD.test(phrase) ? phrase.replace(/(?:^| )[!-~]+(?= |$)/g, '') : phrase;
 }
