@@ -5,7 +5,7 @@ import type { Shifts, WorkCalendar } from '../model/calendar';
 import { dayOf, weekdayOf, type Day, type WallTime } from '../model/wall-time';
 import type { CalendarRecord, DayRange, ProjectRecords, TaskRecord, WeekRecord } from './records';
 import { daysOf, everyNthDay, rankOf } from './recurrence';
-import { DEFAULT_SHIFTS } from './shifts';
+import { areSameShifts, DEFAULT_SHIFTS } from './shifts';
 
 const MONDAY_TO_FRIDAY: readonly Shifts[] = [0, 1, 2, 3, 4, 5, 6].map((weekday) => (weekday < 5 ? DEFAULT_SHIFTS : []));
 const UNSTATED_CALENDAR: CalendarRecord = {
@@ -111,7 +111,7 @@ class Flattener {
             const weekday = weekdayOf(day);
             const shifts = workWeek.week[weekday];
             if (!shifts || level < lastToState[weekday]) return;
-            if (areSame(shifts, week[weekday])) exceptions.delete(day);
+            if (areSameShifts(shifts, week[weekday])) exceptions.delete(day);
             else exceptions.set(day, shifts);
           },
         );
@@ -146,8 +146,4 @@ class Flattener {
     this.daysLeft -= days;
     if (this.daysLeft < 0) throw tooLarge();
   }
-}
-
-function areSame(a: Shifts, b: Shifts): boolean {
-  return a.length === b.length && a.every((shift, index) => shift.from === b[index].from && shift.to === b[index].to);
 }

@@ -24,3 +24,7 @@ export function workingShifts(periods: readonly Shift[]): Shifts {
     });
   return shifts.length > 0 ? shifts : DEFAULT_SHIFTS;
 }
+
+export function areSameShifts(a: Shifts, b: Shifts): boolean {
+  return a.length === b.length && a.every((shift, index) => shift.from === b[index].from && shift.to === b[index].to);
+}

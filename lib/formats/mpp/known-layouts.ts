@@ -1,3 +1,4 @@
+import { unreadable } from '../../io/read-error';
 import { OUTLINE_CODE_FIELDS, TEXT_FIELDS } from '../../msproject/vocabulary';
 import type { Layout } from './field-map';
 import {
@@ -96,7 +97,7 @@ const KNOWN: Record<TableName, KnownTable> = {
   },
   TBkndOutlCode: {
     flagsSize: 10,
-    laterFlagsSizes: [[10, 9, 11], [10, 9, 11], [10, 9, 11], []],
+    laterFlagsSizes: [[10], [10], [10], []],
     columns: {
       [LOOKUP.uid]: [4],
       [MPP9_LOOKUP.uid]: [0],
@@ -109,6 +110,8 @@ const KNOWN: Record<TableName, KnownTable> = {
 
 /** The usual layout of each release, for a file that lacks its field maps. */
 export function knownLayout(name: TableName, { format, release }: Version, fields: readonly number[]): Layout {
+  // Project 2010 saves the older formats with either of two task records, and a wrong guess would give wrong dates.
+  if (name === 'TBkndTask' && release === 14 && format !== 14) throw unreadable('damaged');
   const era = [format === 14 && release >= 15, format === 14, format === 12, true].indexOf(true);
   const pick = <Value>(values: ByEra<Value>): Value => values[Math.min(era, values.length - 1)];
   const { flagsSize, laterFlagsSizes = [[]], columns, mpp9Keys = {} } = KNOWN[name];
