@@ -10,7 +10,7 @@ export interface EncodingContext {
 
 const DECLARED = /^[^<]*<\?xml\s[^>]*?encoding\s*=\s*["']\s*([^"'\s]+)/i;
 /** .NET declares UTF-16 on text that is then saved as UTF-8. Real UTF-16 shows in the first bytes. */
-const WIDE = /^(?:utf-?16|ucs-?2|unicode)/i;
+const WIDE = /utf-?16|ucs-?2|unicode/i;
 /** These spell letters with the bytes of `<` and `>`, so their markup cannot be found before decoding. */
 const SHIFTING = /2022|^utf-?7$|^hz/i;
 const NOT_ASCII = /[^\0-\x7F]/;
@@ -28,8 +28,9 @@ export class XmlEncoding {
     private readonly context: EncodingContext,
   ) {
     const label = DECLARED.exec(head)?.[1];
-    this.declared = label === undefined || marked !== null || WIDE.test(label) ? 'utf-8' : label;
-    if (SHIFTING.test(this.declared)) throw unreadable('codePage', this.declared);
+    this.declared = label === undefined || WIDE.test(label) ? 'utf-8' : label;
+    const chosen = context.encoding ?? this.declared;
+    if (marked === null && (SHIFTING.test(chosen) || WIDE.test(chosen))) throw unreadable('codePage', chosen);
   }
 
   async decode(markups: string[]): Promise<string[]> {

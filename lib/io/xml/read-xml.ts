@@ -12,6 +12,8 @@ export interface XmlContext extends EncodingContext {
   pacer: Pacer;
 }
 
+/** Room for the XML declaration. */
+const HEAD_BYTES = 4096;
 /** One call of the library cannot be interrupted. This much markup takes it a few milliseconds on Hermes. */
 const BATCH_LENGTH = 12 * 1024;
 const REMEMBERED_ELEMENTS = 20_000;
@@ -25,9 +27,10 @@ const BYTES_PER_CHILD = 20;
 /** Visits the records of `root` as each one closes. Progress fills the pacer's current stage. */
 export async function readXml(source: ByteSource, context: XmlContext, rootName: string, root: Shape): Promise<void> {
   const framer = new Framer(rootName, root);
+  const head = await source.readBinary(0, HEAD_BYTES);
   let parser: RecordParser | undefined;
   await readPieces(source, context.pacer, (piece, marked) => {
-    parser ??= new RecordParser(context.pacer, new XmlEncoding(piece, marked, context));
+    parser ??= new RecordParser(context.pacer, new XmlEncoding(head, marked, context));
     framer.push(piece);
     return parser.visit(framer.takeRecords());
   });
