@@ -45,7 +45,7 @@ export class CalendarBook {
     return {
       id,
       name,
-      hoursPerDay: hoursPerDay !== null && hoursPerDay > 0 ? hoursPerDay : averageDayHours(week),
+      hoursPerDay: hoursPerDay !== null && hoursPerDay * 60 >= 1 ? hoursPerDay : averageDayHours(week),
       week,
       exceptions: this.exceptionsOf(record),
     };

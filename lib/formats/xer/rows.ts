@@ -9,6 +9,8 @@ export type TableReader = (column: Columns) => (cells: Cells) => void;
 
 /** Real schedules keep about a dozen rows for each activity. */
 const MAX_KEPT_ROWS = MAX_ACTIVITIES * 20;
+/** Several times the widest table. */
+const MAX_CELLS = 1024;
 /** The marker's own cell, which is blanked. */
 const ABSENT = 0;
 const PERCENT_SIGN = 37;
@@ -55,7 +57,7 @@ export class RowScanner {
     this.row = null;
     if (!this.visit) throw unreadable('noColumns');
     if (++this.keptRows > MAX_KEPT_ROWS) throw tooLarge();
-    let cells = this.freeText < 0 ? row.split('\t', this.cellsNeeded) : row.split('\t');
+    let cells = row.split('\t', this.freeText < 0 ? this.cellsNeeded : MAX_CELLS);
     if (this.freeText >= 0 && cells.length > this.names.length) this.rejoinFreeText(cells);
     if (row.includes('"')) cells = cells.map(unquoted);
     cells[ABSENT] = '';
@@ -87,8 +89,8 @@ export class RowScanner {
     if (!this.table || this.hasEnded || !/[^\t "]/.test(line)) return;
     if (this.row === null) return this.lose(line);
     // A line with more cells than the row has room for is another row, whose marker is damaged.
-    const moreCells = line.trimEnd().split('\t').length - 1;
-    this.rowWidth ||= this.row.split('\t').length;
+    const moreCells = line.trimEnd().split('\t', MAX_CELLS).length - 1;
+    this.rowWidth ||= this.row.split('\t', MAX_CELLS).length;
     if (moreCells > 0 && this.rowWidth + moreCells > this.names.length) return this.lose(line);
     this.rowWidth += moreCells;
     this.row += `\n${line}`;
@@ -132,7 +134,7 @@ export class RowScanner {
 }
 
 function namesIn(line: string): string[] {
-  return line.split('\t').map((name) => unquoted(name.trim()).trim().toLowerCase());
+  return line.split('\t', MAX_CELLS).map((name) => unquoted(name.trim()).trim().toLowerCase());
 }
 
 /** P6 never quotes a cell, but a spreadsheet that saved the file again does. */

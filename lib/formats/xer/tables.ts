@@ -19,6 +19,7 @@ export class XerTables {
   private readonly listed = new Map<P6Project, boolean>();
   private latest: { cell: string; details: P6Details } | undefined;
   private activityCount = 0;
+  private otherCount = 0;
 
   readonly readers = new Map<string, TableReader>([
     ['PROJECT', (column) => this.projectRows(column)],
@@ -55,10 +56,16 @@ export class XerTables {
     return { ...this.records, projects: offered };
   }
 
+  /** Projects, WBS nodes and calendars weigh as much as activities. */
+  private countOther(): void {
+    if (++this.otherCount > MAX_ACTIVITIES) throw tooLarge();
+  }
+
   private project(cell: string | undefined): P6Project {
     const id = idIn(cell) ?? '';
     let project = this.projects.get(id);
     if (!project) {
+      this.countOther();
       project = {
         id,
         name: '',
@@ -104,6 +111,7 @@ export class XerTables {
         project.name = values.text(cells[name]) || project.name;
         return;
       }
+      this.countOther();
       project.wbs.push({
         id: idIn(cells[id]) ?? '',
         parentId: idIn(cells[parentId]),
@@ -119,6 +127,7 @@ export class XerTables {
     const [id, name, baseId, isDefault] = ['clndr_id', 'clndr_name', 'base_clndr_id', 'default_flag'].map(column);
     const [dayHours, data] = ['day_hr_cnt', 'clndr_data'].map(column);
     return (cells) => {
+      this.countOther();
       const key = idIn(cells[id]) ?? '';
       this.records.calendars.set(key, {
         id: key,
