@@ -32,7 +32,7 @@ const library = new XMLParser({
 const FORBIDDEN = /[\0-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF]/g;
 const LONG_MARKUP = 4096;
 /** A run of text ends neither inside a reference nor inside a CRLF. */
-const TAG_OR_RUN = /<!\[CDATA\[[^]*?\]\]>|<[^>]*>|([^<>]{1,4096}(?:#?\w{0,31};|\n)?)/g;
+const TAG_OR_RUN = /<!\[CDATA\[[^]*?\]\]>|<[^>]*>|([^<]{1,4096}(?:#?\w{0,31};|\n)?)/g;
 
 /** Has the library parse the markup of whole elements in one call. The results are in the same order. */
 export function parseElements(markups: readonly string[]): ParsedElement[] {
@@ -54,7 +54,7 @@ function inShortRuns(markup: string): string {
   if (markup.length < LONG_MARKUP) return markup;
   return markup.replace(TAG_OR_RUN, (match, run?: string) => {
     if (run === undefined) return match;
-    return run.includes('&') ? `${run}<![CDATA[]]>` : `<![CDATA[${run}]]>`;
+    return /&|\]\]>/.test(run) ? `${run}<![CDATA[]]>` : `<![CDATA[${run}]]>`;
   });
 }
 

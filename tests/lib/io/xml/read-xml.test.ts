@@ -88,6 +88,13 @@ describe('text', () => {
     }
   });
 
+  test('long text with bare angle brackets reaches the library in short runs', async () => {
+    const parse = jest.spyOn(XMLParser.prototype, 'parse');
+    expect(await nameIn('&lt;p>'.repeat(20_000))).toBe('<p>'.repeat(20_000));
+    const runs = parse.mock.calls[0][0].split('<');
+    expect(Math.max(...runs.map((run) => run.length))).toBeLessThan(5000);
+  });
+
   test('no entity of a DTD is expanded', async () => {
     const doctype = `<!DOCTYPE Root SYSTEM "root.dtd" [
       <!-- it's ]> not over --> <!ENTITY a "<Row>]>"> <!ENTITY b "&a;&a;"> <!ENTITY c SYSTEM 'other.txt'>
