@@ -2,7 +2,7 @@ import type { DayMark } from '../queries/day-marks';
 import type { Status } from '../queries/status';
 
 /** The colours that a drawing needs. Screen and print each bring their own. */
-export type Inks = Record<Status | 'milestone' | 'page' | 'text' | 'muted', string>;
+export type Inks = Record<Status | 'milestone' | 'page' | 'band' | 'text' | 'muted', string>;
 
 export interface PathLayer {
   d: string;

@@ -1,0 +1,78 @@
+import type { Status, StatusTag } from '../../queries/status';
+import type { Wording } from '../../wording/wording';
+import { PLAIN, rounded, type Canvas } from './canvas';
+import type { Box } from './page';
+import { textWidth } from './text-width';
+import { wrap } from './wrap';
+
+export const MARK_WIDTH = 10;
+const SAMPLE_WIDTH = 20;
+const LINE_HEIGHT = 14;
+const GAP = { inside: 3, between: 10 };
+
+export interface LegendItem {
+  label: string;
+  mark?: StatusTag;
+  /** Draws a sample that starts at `x`, with its middle at `y`. */
+  sample?(canvas: Canvas, x: number, y: number, width: number): void;
+}
+
+/** ▲ ! ✓ ◆, drawn because fonts may lack them or set them as emoji. `x` and `y` are the middle. */
+export function drawMark(canvas: Canvas, tag: StatusTag, x: number, y: number): void {
+  const from = `M${rounded(x)} ${rounded(y)}`;
+  if (tag === 'critical') canvas.fill(`${from}m0 -4l4 7.5h-8z`, tag);
+  else if (tag === 'late') canvas.fill(`${from}m-1.5 -4.5h3l-.6 5.7h-1.8zm.3 6.7h2.4v2.3h-2.4z`, tag);
+  else if (tag === 'milestone') canvas.fill(`${from}m0 -4l4 4l-4 4l-4 -4z`, tag);
+  else canvas.stroke(`${from}m-3.5 0l2.5 3l4.5 -6.5`, 1.6, tag);
+}
+
+/** The bars and marks that the look-ahead and the Gantt share. */
+export function barLegend(wording: Wording): LegendItem[] {
+  const bar = (status: Status): LegendItem['sample'] => {
+    return (canvas, x, y, width) => canvas.bars.bar(status, x, y, width);
+  };
+  return [
+    { label: wording.t('page.work'), sample: bar('normal') },
+    ...(['critical', 'late', 'complete'] as const).map((status) => {
+      return { label: wording.t(`status.${status}`), mark: status, sample: bar(status) };
+    }),
+    { label: wording.t('status.milestone'), mark: 'milestone' },
+  ];
+}
+
+export interface Legend {
+  height: number;
+  draw(canvas: Canvas, x: number, y: number): void;
+}
+
+/** Items flow onto further lines where a language needs the room. */
+export function layOutLegend(items: readonly LegendItem[], width: number): Legend {
+  let next = 0;
+  let top = 0;
+  const placed = items.map((item) => {
+    const widths = [item.sample ? SAMPLE_WIDTH : 0, item.mark ? MARK_WIDTH : 0, textWidth(item.label, PLAIN)];
+    if (next + widths[0] + widths[1] + widths[2] + 2 * GAP.inside > width) {
+      next = 0;
+      top += LINE_HEIGHT;
+    }
+    const boxes = widths.map((partWidth): Box => {
+      const x = next;
+      if (partWidth > 0) next += partWidth + GAP.inside;
+      return { x, y: top, width: partWidth, height: LINE_HEIGHT };
+    });
+    next += GAP.between;
+    return { item, boxes };
+  });
+
+  return {
+    height: top + LINE_HEIGHT,
+    draw: (canvas, x, y) =>
+      placed.forEach(({ item, boxes }) => {
+        const [sample, mark, label] = boxes.map((box) => canvas.mirror({ ...box, x: x + box.x, y: y + box.y }));
+        const middle = label.y + LINE_HEIGHT / 2;
+        item.sample?.(canvas, sample.x, middle, sample.width);
+        if (item.mark) drawMark(canvas, item.mark, mark.x + MARK_WIDTH / 2, middle);
+        canvas.text(wrap(item.label, label.width, PLAIN, 1), label, PLAIN);
+      }),
+  };
+}

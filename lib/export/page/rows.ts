@@ -1,0 +1,96 @@
+import type { Pacer } from '../../io/pacer';
+import type { Activity } from '../../model/schedule';
+import { dayOf, type Day } from '../../model/wall-time';
+import type { Outline } from '../../queries/outline';
+import { pathText } from '../../queries/place';
+import { tagsOf } from '../../queries/status';
+import { depthOf, isNode, spanOf, type DaySpan } from '../../queries/tree';
+import type { MessageKey, Wording } from '../../wording/wording';
+import type { ExportRequest } from '../exporter';
+import { joinParts, oneLine } from '../plain-text';
+import type { Align } from './canvas';
+import type { PageColumn, Row } from './table-layout';
+
+const MAX_ID_WIDTH = 125;
+const MAX_DATE_WIDTH = 74;
+/** The columns that every report starts with. */
+const LEADING_COUNT = 4;
+
+export function column(wording: Wording, key: MessageKey, align: Align, maxWidth: number): PageColumn {
+  return { heading: wording.capitals(wording.t(key)), align, maxWidth };
+}
+
+/** ID, name, start and finish. */
+export function leadingColumns(wording: Wording): PageColumn[] {
+  return [
+    column(wording, 'field.id', 'start', MAX_ID_WIDTH),
+    column(wording, 'page.activity', 'start', Infinity),
+    column(wording, 'field.start', 'end', MAX_DATE_WIDTH),
+    column(wording, 'field.finish', 'end', MAX_DATE_WIDTH),
+  ];
+}
+
+export const PERCENT_COLUMN: PageColumn = { heading: '%', align: 'end', maxWidth: 44 };
+
+/** The texts of the leading columns, with the dates as stored. */
+export function leadingTexts({ code, name, start, finish }: Activity, dateText: (day: Day) => string): string[] {
+  return [
+    oneLine(code),
+    oneLine(name),
+    start === null ? '' : dateText(dayOf(start)),
+    finish === null ? '' : dateText(dayOf(finish)),
+  ];
+}
+
+export function periodText(span: DaySpan | null, wording: Wording): string {
+  if (span === null) return '';
+  return joinParts([wording.date(span.first, 'full'), wording.date(span.last, 'full')], wording.isRightToLeft, ' – ');
+}
+
+export interface OutlineRows {
+  rows: Row[];
+  /** Of all the rows together. */
+  span: DaySpan | null;
+}
+
+/** The rows of the Gantt and the list. `moreTexts` fills an activity's columns after the leading ones. */
+export async function outlineRows(
+  { project, referenceDay, wording }: ExportRequest,
+  outline: Outline,
+  columnCount: number,
+  moreTexts: (activity: Activity) => string[],
+  pacer: Pacer,
+): Promise<OutlineRows> {
+  const dateText = (day: Day): string => wording.date(day, 'full');
+  const blanks = new Array<string>(columnCount - LEADING_COUNT).fill('');
+  const rows: Row[] = [];
+  const whole = { first: Infinity, last: -Infinity };
+  await pacer.step();
+  await pacer.each(outline.rows, (item) => {
+    const span = spanOf(project, item);
+    if (span) {
+      whole.first = Math.min(whole.first, span.first);
+      whole.last = Math.max(whole.last, span.last);
+    }
+    const depth = depthOf(project, item);
+    const placeName = (): string => pathText(project, isNode(item) ? item.parentId : item.wbsId);
+    if (isNode(item)) {
+      const dates = span ? [dateText(span.first), dateText(span.last)] : ['', ''];
+      const texts = [oneLine(item.code), oneLine(item.name)].concat(dates, blanks);
+      rows.push({ look: 'summary', texts, depth, marks: [], item, placeName });
+    } else {
+      const texts = leadingTexts(item, dateText).concat(moreTexts(item));
+      rows.push({ look: 'activity', texts, depth, marks: tagsOf(item, referenceDay), item, placeName });
+    }
+  });
+  return { rows, span: whole.first <= whole.last ? whole : null };
+}
+
+/** How many activities are listed, and how many more lie in folded branches. */
+export function outlineCounts({ activities, matchCount }: Outline, wording: Wording): string[] {
+  const folded = matchCount - activities.length;
+  return [
+    wording.t('unit.activities', { count: activities.length }),
+    folded > 0 ? wording.t('page.folded', { count: folded }) : '',
+  ];
+}

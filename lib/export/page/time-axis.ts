@@ -1,0 +1,106 @@
+import { civilDateOf, dayAt, type Day } from '../../model/wall-time';
+import { periodsBetween, type Period, type TimeUnit } from '../../queries/time-scale';
+import type { DaySpan } from '../../queries/tree';
+import type { Wording } from '../../wording/wording';
+import { across, BOLD, down, PLAIN, RULE, type Canvas } from './canvas';
+import type { Box } from './page';
+import { textWidth, type Font } from './text-width';
+import { wrap } from './wrap';
+
+export const TIER_HEIGHT = 13.5;
+const LABEL_MARGIN = 2;
+const YEAR_STEPS = [2, 5, 10, 20, 50];
+
+export interface Tick extends Period {
+  label: string;
+}
+
+/** Two tiers of periods over the same days. */
+export interface TimeAxis extends Period {
+  upper: Tick[];
+  lower: Tick[];
+}
+
+type Tier = [unit: TimeUnit, labelOf: (day: Day) => string];
+
+/** The finest scale whose labels all fit, widened to whole periods so that each has its label. */
+export function fitTimeAxis(span: DaySpan, width: number, wording: Wording): TimeAxis {
+  const part = (name: 'year' | 'month' | 'dayOfMonth') => (day: Day) => String(civilDateOf(day)[name]);
+  const monthAndYear = (day: Day): string => wording.date(day, 'monthAndYear');
+  const quarter = (day: Day): string => wording.t('page.quarter', { number: (civilDateOf(day).month + 2) / 3 });
+  const years: Tier = ['year', part('year')];
+  const scales: [upper: Tier, lower: Tier, maxDays: number][] = [
+    [['week', (day) => wording.date(day, 'full')], ['day', part('dayOfMonth')], 50],
+    [['month', monthAndYear], ['week', part('dayOfMonth')], 300],
+    [['quarter', monthAndYear], ['month', (day) => wording.date(day, 'month')], 800],
+    [['quarter', monthAndYear], ['month', part('month')], 1000],
+    [years, ['month', part('month')], 1000],
+    [years, ['quarter', quarter], 3000],
+    [years, ['quarter', () => ''], 6000],
+  ];
+  for (const [upper, lower, maxDays] of scales) {
+    // Spares listing thousands of periods that cannot fit.
+    if (span.last - span.first > maxDays) continue;
+    const axis = axisOver(ticksOf(upper, span), lower);
+    if (fits(axis, width)) return axis;
+  }
+
+  const single = ticksOf(years, span);
+  const axes = YEAR_STEPS.map((step) => {
+    const starts = single.filter((_, index) => index % step === 0);
+    const upper = starts.map((tick) => ({ ...tick, days: dayAt(Number(tick.label) + step, 1, 1) - tick.first }));
+    return axisOver(upper, ['year', () => '']);
+  });
+  return axes.find((axis) => fits(axis, width)) ?? axes[axes.length - 1];
+}
+
+function ticksOf([unit, labelOf]: Tier, { first, last }: DaySpan): Tick[] {
+  return periodsBetween(unit, first, last).map((period) => ({ ...period, label: labelOf(period.first) }));
+}
+
+function axisOver(upper: Tick[], lowerTier: Tier): TimeAxis {
+  const { first } = upper[0];
+  const end = upper[upper.length - 1].first + upper[upper.length - 1].days;
+  // A week that the axis cuts has too little room for its label.
+  const lower = ticksOf(lowerTier, { first, last: end - 1 }).map((tick): Tick => {
+    const from = Math.max(tick.first, first);
+    const days = Math.min(tick.first + tick.days, end) - from;
+    return days === tick.days ? tick : { first: from, days, label: '' };
+  });
+  return { first, days: end - first, upper, lower };
+}
+
+function fits({ days, upper, lower }: TimeAxis, width: number): boolean {
+  const hasRoom = (font: Font) => (tick: Tick) =>
+    tick.label === '' || textWidth(tick.label, font) + LABEL_MARGIN <= (tick.days * width) / days;
+  return upper.every(hasRoom(BOLD)) && lower.every(hasRoom(PLAIN));
+}
+
+export function xOfDay({ first, days }: Period, box: Box, day: Day): number {
+  return box.x + ((day - first) * box.width) / days;
+}
+
+/** A line where each tick but the first begins. */
+export function tickLines(axis: Period, ticks: Period[], box: Box): string {
+  return ticks.map(({ first }, index) => (index > 0 ? down(xOfDay(axis, box, first), box.y, box.height) : '')).join('');
+}
+
+export function drawLabels(canvas: Canvas, axis: Period, ticks: Tick[], box: Box, font: Font): void {
+  ticks.forEach(({ first, days, label }) => {
+    const cell = { ...box, x: xOfDay(axis, box, first), width: (days * box.width) / axis.days };
+    if (label !== '') canvas.text(wrap(label, cell.width, font, 1), cell, font, 'middle');
+  });
+}
+
+/** The upper tier's labels and all the rules. Gives the box that is left for the lower tier's labels. */
+export function drawAxisHead(canvas: Canvas, axis: TimeAxis, box: Box): Box {
+  const upperBox = { ...box, y: box.y + RULE.thick / 2, height: TIER_HEIGHT };
+  const lowerTop = upperBox.y + TIER_HEIGHT;
+  const lowerBox = { ...box, y: lowerTop, height: box.y + box.height - lowerTop - RULE.thick / 2 };
+  drawLabels(canvas, axis, axis.upper, upperBox, BOLD);
+  canvas.stroke(across(box.x, lowerTop, box.width) + tickLines(axis, axis.lower, lowerBox), RULE.fine);
+  // Months begin inside weeks, and their lines must not cross the weeks' labels.
+  const isNested = axis.upper.every(({ first }) => axis.lower.some((tick) => tick.first === first));
+  canvas.stroke(tickLines(axis, axis.upper, isNested ? box : upperBox), RULE.medium);
+  return lowerBox;
+}

@@ -1,0 +1,112 @@
+import type { Pacer } from '../io/pacer';
+import type { Activity, Project, Relation } from '../model/schedule';
+import { dayOf, type WallTime } from '../model/wall-time';
+import { resourcesOf } from '../queries/links';
+import { outlineOf } from '../queries/outline';
+import { pathText } from '../queries/place';
+import { tagsOf, type StatusTag } from '../queries/status';
+import type { MessageKey } from '../wording/wording';
+import type { ExportRequest } from './exporter';
+
+/** A missing field is null or empty text, and stays blank. */
+export type Column = { heading: string } & (
+  | { type: 'text'; cellOf(activity: Activity): string }
+  | { type: 'number' | 'day'; cellOf(activity: Activity): number | null }
+);
+
+export interface Table {
+  columns: Column[];
+  /** Those that the activity list shows. */
+  activities: Activity[];
+}
+
+/** What CSV and XLSX both hold. */
+export async function tableOf(request: ExportRequest, pacer: Pacer): Promise<Table> {
+  const { project, referenceDay, wording } = request;
+  const { activities } = outlineOf(project, request);
+  const { predecessors, successors } = await linkTextsOf(project, pacer);
+  const codeTypes = new Set<string>();
+  await pacer.each(activities, ({ codes }) => codes.forEach(({ type }) => codeTypes.add(type)));
+
+  const text = (key: MessageKey, cellOf: (activity: Activity) => string): Column => {
+    return { heading: wording.t(key), type: 'text', cellOf };
+  };
+  const number = (key: MessageKey, read: (activity: Activity) => number | null): Column => {
+    return { heading: wording.t(key), type: 'number', cellOf: (activity) => nullOr(read(activity), toHundredths) };
+  };
+  const day = (key: MessageKey, read: (activity: Activity) => WallTime | null): Column => {
+    return { heading: wording.t(key), type: 'day', cellOf: (activity) => nullOr(read(activity), dayOf) };
+  };
+  const paths = new Map<string | null, string>();
+  await pacer.each(project.wbs, ({ id }) => paths.set(id, pathText(project, id)));
+  const tagNames: Partial<Record<StatusTag, string>> = {};
+  const tagName = (tag: StatusTag): string => (tagNames[tag] ??= wording.t(`status.${tag}`));
+
+  const columns = [
+    text('field.id', ({ code }) => code),
+    text('field.name', ({ name }) => name),
+    day('field.start', ({ start }) => start),
+    day('field.finish', ({ finish }) => finish),
+    // Unfinished work must not round up to 100.
+    number('field.percentComplete', ({ percentComplete: percent }) => (percent < 100 ? Math.min(percent, 99.99) : 100)),
+    number('page.durationDays', ({ durationDays }) => durationDays),
+    number('page.totalFloatDays', ({ totalFloatDays }) => totalFloatDays),
+    text('page.status', (activity) => listText(tagsOf(activity, referenceDay).map(tagName))),
+    text('field.wbs', ({ wbsId }) => paths.get(wbsId) ?? ''),
+    text('field.resources', (activity) => listText(resourcesOf(project, activity).map(({ name }) => name))),
+    day('field.actualStart', ({ actualStart }) => actualStart),
+    day('field.actualFinish', ({ actualFinish }) => actualFinish),
+    day('field.baselineFinish', ({ baselineFinish }) => baselineFinish),
+    text('field.predecessors', ({ id }) => predecessors.get(id) ?? ''),
+    text('field.successors', ({ id }) => successors.get(id) ?? ''),
+    text('field.calendar', ({ calendar }) => calendar.name),
+    ...Array.from(codeTypes, codeColumn),
+    text('field.notes', ({ notes }) => notes ?? ''),
+  ];
+  return { columns, activities };
+}
+
+const listText = (items: string[]): string => items.join(', ');
+const toHundredths = (value: number): number => Math.round(value * 100) / 100;
+
+function nullOr(value: number | null, convert: (value: number) => number): number | null {
+  return value === null ? null : convert(value);
+}
+
+function codeColumn(type: string): Column {
+  return {
+    heading: type,
+    type: 'text',
+    cellOf: ({ codes }) => {
+      for (let i = 0; i < codes.length; i++) if (codes[i].type === type) return codes[i].value;
+      return '';
+    },
+  };
+}
+
+/** By activity id: `A1000 FS, A1005 SS+2d`. An elapsed lag is in `ed`, as Project writes it. */
+async function linkTextsOf(
+  project: Project,
+  pacer: Pacer,
+): Promise<Record<'predecessors' | 'successors', Map<string, string>>> {
+  const codes = new Map<string, string>();
+  await pacer.each(project.activities, ({ id, code }) => codes.set(id, code));
+  await pacer.each(project.wbs, ({ id, code, name }) => codes.set(id, name || code));
+  const predecessors = new Map<string, string>();
+  const successors = new Map<string, string>();
+  const add = (texts: Map<string, string>, id: string, link: string): void => {
+    const before = texts.get(id);
+    texts.set(id, before === undefined ? link : `${before}, ${link}`);
+  };
+  await pacer.each(project.relations, (relation) => {
+    const kind = kindOf(relation);
+    add(predecessors, relation.successorId, `${codes.get(relation.predecessorId)} ${kind}`);
+    add(successors, relation.predecessorId, `${codes.get(relation.successorId)} ${kind}`);
+  });
+  return { predecessors, successors };
+}
+
+function kindOf({ type, lagDays, isElapsed }: Relation): string {
+  const lag = toHundredths(lagDays);
+  return lag === 0 ? type : `${type}${lag > 0 ? '+' : ''}${lag}${isElapsed ? 'ed' : 'd'}`;
+}

@@ -1,0 +1,10 @@
+import { escapeUTF8 } from 'entities/escape';
+
+const NEEDS_CARE = /[^ !#-%(-;=?-~]/;
+/** XML cannot hold these, not even as references. */
+const FORBIDDEN = /[\0-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
+
+/** Safe between tags and inside a quoted attribute. */
+export function xmlText(text: string): string {
+  return NEEDS_CARE.test(text) ? escapeUTF8(text.replace(FORBIDDEN, ' ')) : text;
+}
