@@ -1,16 +1,23 @@
-import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import { closeSync, fstatSync, openSync, readSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
 
 import { readSchedule } from '@/lib/formats/parse';
 import type { ByteSource } from '@/lib/io/byte-source';
 import type { Schedule } from '@/lib/model/schedule';
 
+import { Failure, fileFailure } from './failure';
+
 export async function readScheduleFile(path: string, encoding: string | null = null): Promise<Schedule> {
-  const descriptor = openSync(path, 'r');
+  let descriptor: number | undefined;
   try {
+    // Readers seek, and a pipe would pass for an empty file.
+    if (!statSync(path).isFile()) throw new Failure(`Cannot read ${path}: it is not a regular file.`);
+    descriptor = openSync(path, 'r');
     return await readSchedule(sourceOverDescriptor(basename(path), descriptor), { encoding, sliceMs: Infinity });
+  } catch (error) {
+    throw fileFailure(error, 'read', path);
   } finally {
-    closeSync(descriptor);
+    if (descriptor !== undefined) closeSync(descriptor);
   }
 }
 

@@ -1,7 +1,14 @@
-import { dumpLine } from './dump';
+import { run, type Terminal } from './run';
 
-async function main([, ...files]: string[]): Promise<void> {
-  for (const file of files) console.log(await dumpLine(file, null));
-}
+// A reader such as `head` may close the pipe once it has enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') console.error(`Cannot write the output: ${error.message}`);
+  process.exit(error.code === 'EPIPE' ? 0 : 1);
+});
 
-void main(process.argv.slice(2));
+const terminal: Terminal = {
+  print: (text) => new Promise((resolve) => process.stdout.write(text, (error) => error || resolve())),
+  warn: (line) => console.error(line),
+};
+
+void run(process.argv.slice(2), terminal).then((code) => (process.exitCode = code));

@@ -1,0 +1,54 @@
+import { version } from '@/package.json';
+
+import { encodingOf, parseArguments, type Options } from './arguments';
+import { dumpLine } from './dump';
+import { Failure, usageFailure } from './failure';
+import { HELP } from './help';
+
+export interface Terminal {
+  /** Resolves once the text is taken, so that a slow pipe holds the work back. */
+  print(text: string): Promise<void>;
+  warn(line: string): void;
+}
+
+/** Gives the exit code. */
+export async function run(args: readonly string[], terminal: Terminal): Promise<number> {
+  return exitCodeOf(terminal, async () => {
+    const { values: options, positionals } = parseArguments(args);
+    const [command, ...operands] = positionals;
+    if (options.help) await terminal.print(HELP);
+    else if (options.version) await terminal.print(`${version}\n`);
+    else if (command === 'dump') return dump(operands, options, terminal);
+    else if (command === 'lookahead') await (await import('./commands')).printLookAhead(operands, options, terminal);
+    else if (command === 'export') await (await import('./commands')).writeExport(operands, options, terminal);
+    else throw usageFailure(`${command ? `Unknown command "${command}". ` : ''}Use lookahead, export or dump.`);
+    return 0;
+  });
+}
+
+/** A file that cannot be opened does not stop the others. */
+async function dump(files: string[], options: Options, terminal: Terminal): Promise<number> {
+  const stray = Object.keys(options).find((name) => name !== 'encoding');
+  if (stray) throw usageFailure(`dump takes no --${stray}.`);
+  if (files.length === 0) throw usageFailure('dump needs at least one FILE.');
+  const encoding = encodingOf(options);
+  let worst = 0;
+  for (const file of files) {
+    const code = await exitCodeOf(terminal, async () => {
+      await terminal.print(`${await dumpLine(file, encoding)}\n`);
+      return 0;
+    });
+    worst = Math.max(worst, code);
+  }
+  return worst;
+}
+
+async function exitCodeOf(terminal: Terminal, work: () => Promise<number>): Promise<number> {
+  try {
+    return await work();
+  } catch (error) {
+    if (!(error instanceof Failure)) throw error;
+    terminal.warn(error.message);
+    return error.exitCode;
+  }
+}
