@@ -1,3 +1,4 @@
+import { unreadable } from '../../io/read-error';
 import { readXml } from '../../io/xml/read-xml';
 import { element, record, type Shape } from '../../io/xml/shape';
 import { assembleProject } from '../../msproject/assemble';
@@ -17,6 +18,8 @@ export const readMspdi: Reader = async (source, context) => {
   const customFields = new CustomFields(records, read);
   pacer.stage(0, 0.9);
   await readXml(source, context, 'Project', projectShape(records, read, customFields));
+  // Build files and the like have a root of the same name.
+  if (records.tasks.length === 0 && records.calendars.length === 0 && !records.title) throw unreadable('otherXml');
   await customFields.fillLookups(pacer);
   pacer.stage(0.9, 1);
   return [await assembleProject(records, pacer)];

@@ -61,7 +61,8 @@ const TASK = element(
 
 export function taskShape({ tasks, links }: ProjectRecords, read: MspdiValues, customFields: CustomFields): Shape {
   return record(TASK, (values) => {
-    if (read.flag(values.IsNull) || Object.keys(values).length === 0) return;
+    const isEmpty = !(values.UID ?? values.ID ?? values.Name ?? values.Start ?? values.Finish);
+    if (isEmpty || read.flag(values.IsNull)) return;
     const task = taskOf(values, tasks.length + 1, read, customFields);
     if (tasks.push(task) > MAX_TASK_ROWS) throw tooLarge();
     values.PredecessorLink?.forEach((linkValues) => {

@@ -130,6 +130,12 @@ test('each outline code has its own table, though their entries share numbers', 
   ]);
 });
 
+test('an empty schedule opens, and another kind of file with the same root does not', async () => {
+  expect(await projectOf({ tasks: [] })).toMatchObject({ name: 'Depot', activities: [] });
+  const buildFile = '<Project Sdk="Microsoft.NET.Sdk"><PropertyGroup><Name>App</Name></PropertyGroup></Project>';
+  await expect(read(buildFile)).rejects.toMatchObject({ reason: 'otherXml' });
+});
+
 test('stops at too many rows, before the end of the file', async () => {
   const unfinished = `<Project><Tasks>${'<Task><ID>1</ID></Task>'.repeat(2 * MAX_ACTIVITIES)}`;
   await expect(read(unfinished)).rejects.toMatchObject({ code: 'TOO_LARGE' });
