@@ -129,3 +129,11 @@ describe('calendars', () => {
     ]);
   });
 });
+
+test('the order holds across thousands of activities', async () => {
+  const scrambled = Array.from({ length: 2600 }, (_, i) => (i * 7919) % 2600);
+  const { activities } = await assemble(
+    scrambled.map((n) => ({ code: `A${1000 + n}`, start: MON + Math.floor(n / 50) })),
+  );
+  expect(activities.map(({ code }) => code)).toEqual(scrambled.map((_, n) => `A${1000 + n}`));
+});
