@@ -8,6 +8,8 @@ const FLAGS = new Map([
   ...['y', 'yes', 'true', '1'].map((word) => [word, true] as const),
   ...['n', 'no', 'false', '0'].map((word) => [word, false] as const),
 ]);
+/** P6 writes its day 0 for some dates that were never set. */
+const NO_DATE = '1899-12-30 00:00';
 const DECIMAL = /^[-+]?(?:\d+\.?\d*|\.\d+)(?:e[-+]?\d+)?$/i;
 /** Past this, a count of hours or units is damage. */
 const LARGEST_NUMBER = 1e12;
@@ -29,7 +31,7 @@ export class Values {
   }
 
   date(cell: Cell): WallTime | null {
-    return cell ? (this.dates.read(cell) ?? this.lose(cell)) : null;
+    return cell && cell !== NO_DATE ? (this.dates.read(cell) ?? this.lose(cell)) : null;
   }
 
   number(cell: Cell): number | null {

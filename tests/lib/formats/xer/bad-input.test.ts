@@ -63,3 +63,12 @@ test.each([
 ])('too many %s', async (_, body) => {
   await expect(read(`ERMHDR\n${body()}\n%E`)).rejects.toMatchObject({ code: 'TOO_LARGE' });
 });
+
+test.each([
+  ['00000', 1],
+  ['1899-12-30 00:00', 0],
+])('%s is no date', async (cell, unreadableValues) => {
+  const { projects, warnings } = await read(xer({ TASK: [task(1, { act_start_date: cell })] }));
+  expect(projects[0].activities[0]).toMatchObject({ actualStart: null, start: at('2026-03-02 08:00') });
+  expect(warnings.unreadableValues).toBe(unreadableValues);
+});
