@@ -28,7 +28,8 @@ interface Reading {
   times: (WallTime | null)[];
   /** Dates that do not exist in this order, or fall on another weekday than they name. */
   misfits: number;
-  hasUnknownYear: boolean;
+  /** Dates without a year that the project's dates leave open. */
+  unknownYears: number;
 }
 
 /** Settles all dates in one order. Counts the unreadable ones, and refuses the file where it would have to guess. */
@@ -51,7 +52,8 @@ export async function settleDates(
       chosen = agree ? best[0] : undefined;
     }
   }
-  if (!chosen || chosen.hasUnknownYear) throw unreadable('ambiguousDates');
+  const slips = dates.length > 1 ? SLIPS_ALLOWED : 0;
+  if (!chosen || chosen.unknownYears > slips) throw unreadable('ambiguousDates');
   const { times } = chosen;
   return settle(spellings, (_, index) => times[index], pacer);
 }
@@ -67,7 +69,7 @@ async function readIn(
     const parts = date && partsOf(date, order);
     return (parts?.year && wallTimeAt(parts.year, parts.month, parts.day)) ?? [];
   });
-  const reading: Reading = { times: [], misfits: 0, hasUnknownYear: false };
+  const reading: Reading = { times: [], misfits: 0, unknownYears: 0 };
   await pacer.each(dates, (date) => {
     const parts = date && partsOf(date, order);
     let time: WallTime | null = null;
@@ -77,7 +79,7 @@ async function readIn(
       if (parts.year !== null) time = wallTimeAt(parts.year, parts.month, parts.day);
       else if (wallTimeAt(FIRST_YEAR, parts.month, parts.day) !== null) {
         time = nearSpan(parts, span, fitsWeekday);
-        if (time === null) reading.hasUnknownYear = true;
+        if (time === null) reading.unknownYears++;
       }
       if (time === null || !fitsWeekday(time)) reading.misfits++;
     } else if (date) reading.misfits++;

@@ -1,50 +1,45 @@
-const QUOTE = 34;
-const SPACE = 32;
-const OPENS_QUOTE = /^ *"/;
-const QUOTED = /^ *"([^]*)" *$/;
+/** Far more than any record has. It bounds the cost of a line that is all separators. */
+const MAX_FIELDS = 4096;
 
 /**
  * Splits a record. A quote that never closes gives null, since the record may go on in the next line, unless
  * `isWhole` says that it does not: then the quote is plain text.
  */
 export function splitFields(record: string, separator: string, isWhole: boolean): string[] | null {
-  const pieces = record.split(separator);
-  if (!record.includes('"')) return pieces;
-  let kept = 0;
-  let canClose = true;
-  for (let index = 0; index < pieces.length; index++) {
-    let field = pieces[index];
-    const first = field.charCodeAt(0);
-    if (canClose && (first === QUOTE || (first === SPACE && OPENS_QUOTE.test(field)))) {
-      const last = closingPiece(pieces, index);
-      if (last >= 0) {
-        field = unquoted(last === index ? field : pieces.slice(index, last + 1).join(separator));
-        index = last;
-      } else if (isWhole) canClose = false;
-      else return null;
-    }
-    pieces[kept++] = field;
+  let quote = record.indexOf('"');
+  if (quote < 0) return record.split(separator, MAX_FIELDS);
+  let fields: string[] = [];
+  let from = 0;
+  while (quote >= 0 && fields.length < MAX_FIELDS) {
+    const start = record.lastIndexOf(separator, quote) + 1;
+    // A quote inside a field, as in `6" pipe`, opens nothing.
+    const opens = isBlank(record, start, quote);
+    const close = opens ? closingQuote(record, quote) : quote;
+    if (close < 0 && !isWhole) return null;
+    if (close < 0) break;
+    const next = record.indexOf(separator, close);
+    const end = next < 0 ? record.length : next;
+    if (start > from) fields = fields.concat(record.slice(from, start - 1).split(separator, MAX_FIELDS));
+    const isQuoted = opens && isBlank(record, close + 1, end);
+    fields.push(isQuoted ? undoubled(record.slice(quote + 1, close)) : record.slice(start, end));
+    from = end + 1;
+    quote = record.indexOf('"', from);
   }
-  pieces.length = kept;
-  return pieces;
+  return from > record.length ? fields : fields.concat(record.slice(from).split(separator, MAX_FIELDS));
 }
 
-/** The first piece at whose end the quotes pair up, or -1. */
-function closingPiece(pieces: readonly string[], from: number): number {
-  let isOpen = false;
-  for (let index = from; index < pieces.length; index++) {
-    const piece = pieces[index];
-    for (let at = piece.indexOf('"'); at >= 0; at = piece.indexOf('"', at + 1)) isOpen = !isOpen;
-    if (!isOpen) return index;
-  }
-  return -1;
+function closingQuote(record: string, opening: number): number {
+  let at = record.indexOf('"', opening + 1);
+  while (at >= 0 && record[at + 1] === '"') at = record.indexOf('"', at + 2);
+  return at;
 }
 
-/** A name such as `"A" block` only starts with a quote, and stays as it is. */
-function unquoted(field: string): string {
-  const last = field.length - 1;
-  if (field.charCodeAt(0) === QUOTE && field.indexOf('"', 1) === last) return field.slice(1, last);
-  return QUOTED.exec(field)?.[1].replace(/""/g, '"') ?? field;
+function isBlank(record: string, from: number, to: number): boolean {
+  return from === to || /^ *$/.test(record.slice(from, to));
+}
+
+function undoubled(text: string): string {
+  return text.includes('"') ? text.replace(/""/g, '"') : text;
 }
 
 export function joinFields(fields: readonly (string | number)[], separator: string): string {

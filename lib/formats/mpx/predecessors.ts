@@ -13,9 +13,10 @@ const OPEN_LAG = /[+-] *\d+$/;
 const DIGITS_THEN_UNIT = /^\d+ *[^\d ]/;
 
 /** Splits at either list mark. Where a comma may also be the decimal mark, `3FS+0,5d` stays whole. */
-export function splitPredecessors(list: string, hasDecimalComma: boolean): string[] {
-  const items = list.split(list.includes(';') ? ';' : list.includes('\t') ? '\t' : ',');
-  if (!hasDecimalComma || items.length === 1) return items;
+export function splitPredecessors(list: string, separator: string, hasDecimalComma: boolean): string[] {
+  const mark = list.includes(';') ? ';' : separator !== ',' && list.includes(separator) ? separator : ',';
+  const items = list.split(mark);
+  if (mark !== ',' || !hasDecimalComma || items.length === 1) return items;
   const joined: string[] = [];
   items.forEach((item) => {
     const last = joined.length - 1;

@@ -43,6 +43,7 @@ export const readMpx: Reader = async (source, context) => {
   records.minutesPerDay = minutesPerDay;
   records.calendarName = decode(project?.[4] ?? '').trim();
   records.calendars = await calendarRecords(rows, clock, decode, pacer);
+  await pacer.each(rows.textValues, (text) => (text.value = decode(String(text.value)).trim()));
   await pacer.track(rows.tasks, (row) => records.tasks.push(taskRecord(row, minutesPerDay, decode)));
   await addLinks(rows, records, pacer);
   await addResources(rows, records, decode, pacer);
@@ -57,7 +58,6 @@ function taskRecord(row: TaskRow, minutesPerDay: number, decode: Decode): TaskRe
   task.name = decode(task.name).trim();
   task.wbsCode = task.wbsCode && decode(task.wbsCode).trim();
   task.notes = task.notes && decode(task.notes).split(NOTE_BREAK).join('\n');
-  for (let i = 0; i < task.fields.length; i++) task.fields[i].value = decode(task.fields[i].value as string).trim();
 
   task.actualStart = row.actualStart.value;
   task.actualFinish = row.actualFinish.value;

@@ -50,6 +50,7 @@ export interface CalendarRow {
 
 /** Links, assignments and the like, all together. It stops a file before they fill the memory. */
 const MAX_OTHER_ROWS = 10 * MAX_TASK_ROWS;
+const LINK = /^ *(\d+)(\D[^]*)$/;
 
 /** Keeps what matters of each record, as written. */
 export class MpxRows {
@@ -66,6 +67,8 @@ export class MpxRows {
   readonly calendars: CalendarRow[] = [];
   readonly resources: { id: number; uid: number | null; name: string; group: string }[] = [];
   readonly tasks: TaskRow[] = [];
+  /** Each distinct value of a text field. Tasks share these. */
+  readonly textValues: FieldValueRecord[] = [];
   readonly links: LinkRow[] = [];
   readonly assignments: { taskUid: number; id: number | null; uid: number | null }[] = [];
   unreadableValues = 0;
@@ -75,12 +78,13 @@ export class MpxRows {
   private readonly resourceHeadings = new ColumnHeadings();
   private resourcePlaces: Record<keyof typeof RESOURCE_COLUMNS, number> | null = null;
   private taskPlaces: Record<keyof typeof TASK_COLUMNS, number> | null = null;
-  private textPlaces: { place: number; field: number }[] = [];
+  private textPlaces: { place: number; field: number; known: Map<string, FieldValueRecord> }[] = [];
   private current: TaskRow | null = null;
-  private previous = { id: 0, level: 1 };
+  private previous = { id: 0, level: 1, wbsCode: '' };
   /** Null before the first task, and 0 once two have differed. */
   private usualWidth: number | null = null;
   private otherRows = 0;
+  private hasDecimalComma: boolean | null = null;
 
   add(record: number, fields: string[], separator: string): void {
     this.endsInShortTask = false;
@@ -129,9 +133,13 @@ export class MpxRows {
     // Where only some rows lack a unique ID, their row number could be another task's.
     const task = newTask(this.wholeNumber(fields[at.uid]) ?? (at.uid === NO_PLACE ? id : -id), id);
     task.outlineLevel = level ?? (id === 0 ? 0 : Math.max(previous.level, 1));
+    // Only summary rows keep their WBS code, and it takes the next row to show that one is.
+    if (task.outlineLevel > previous.level && this.tasks.length > 0) {
+      this.tasks[this.tasks.length - 1].task.wbsCode = sample.add(previous.wbsCode);
+    }
     previous.level = task.outlineLevel;
+    previous.wbsCode = fields[at.wbs] ?? '';
     task.name = sample.add(fields[at.name] ?? '');
-    task.wbsCode = sample.add(fields[at.wbs] ?? '');
     if (this.textPlaces.length > 0) task.fields = this.textFields(fields);
     this.current = {
       task,
@@ -148,7 +156,7 @@ export class MpxRows {
       percent: this.percents.of(fields[at.percent]),
       milestone: flags.of(fields[at.milestone]),
       critical: flags.of(fields[at.critical]),
-      resourceNames: sample.add(fields[at.resourceNames] ?? ''),
+      resourceNames: fields[at.resourceNames] ? sample.add(fields[at.resourceNames]) : '',
     };
     this.tasks.push(this.current);
     if (fields[at.notes]) this.addNotes(fields[at.notes]);
@@ -164,6 +172,7 @@ export class MpxRows {
     this.textPlaces = TEXT_COLUMNS.map((column, index) => ({
       place: this.taskHeadings.placeOf(column),
       field: TEXT_FIELDS[index],
+      known: new Map(),
     })).filter(({ place }) => place !== NO_PLACE);
     return (this.taskPlaces = places);
   }
@@ -171,20 +180,31 @@ export class MpxRows {
   private textFields(fields: string[]): FieldValueRecord[] {
     const values: FieldValueRecord[] = [];
     for (let i = 0; i < this.textPlaces.length; i++) {
-      const value = fields[this.textPlaces[i].place];
-      if (value) values.push({ field: this.textPlaces[i].field, value: this.sample.add(value) });
+      const { place, field, known } = this.textPlaces[i];
+      const text = fields[place];
+      if (!text) continue;
+      let value = known.get(text);
+      if (value === undefined) {
+        known.set(text, (value = { field, value: this.sample.add(text) }));
+        this.textValues.push(value);
+      }
+      values.push(value);
     }
     return values;
   }
 
   private addLinks(successorUid: number, list: string, isByUid: boolean, separator: string): void {
-    const items = splitPredecessors(list, separator !== ',' || this.settings.get(RECORD.currency)?.[5] === ',');
+    this.hasDecimalComma ??= separator !== ',' || this.settings.get(RECORD.currency)?.[5] === ',';
+    const items = splitPredecessors(list, separator, this.hasDecimalComma);
     this.count(items.length);
     for (let i = 0; i < items.length; i++) {
-      const match = /^ *(\d{1,9})(\D[^]*)?$/.exec(items[i]);
-      if (match) this.links.push({ successorUid, predecessor: +match[1], isByUid, terms: this.linkTerms.of(match[2]) });
+      // Most are a bare number, which needs no pattern.
+      const match = +items[i] > 0 ? null : LINK.exec(items[i]);
+      const predecessor = +(match ? match[1] : items[i]);
+      if (predecessor > 0)
+        this.links.push({ successorUid, predecessor, isByUid, terms: this.linkTerms.of(match?.[2]) });
       // A path names a task in another file, and such links are not shown.
-      else if (/\d/.test(items[i]) && !items[i].includes('\\')) this.unreadableValues++;
+      else if (/[1-9]/.test(items[i]) && !items[i].includes('\\')) this.unreadableValues++;
     }
   }
 
@@ -225,8 +245,8 @@ export class MpxRows {
 
   private wholeNumber(field: string | undefined): number | null {
     if (!field) return null;
-    const number = Number(field);
-    if (Number.isInteger(number) && (number !== 0 || field.includes('0'))) return number;
+    const number = +field;
+    if (number % 1 === 0 && (number !== 0 || field.includes('0'))) return number;
     if (/\d/.test(field)) this.unreadableValues++;
     return null;
   }

@@ -1,4 +1,3 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { XMLBuilder } from 'fast-xml-parser';
 
 /** An element's children by name. An undefined child is left out, and a list repeats its name. */
@@ -9,8 +8,8 @@ export interface Content {
 const NAMESPACE = 'http://schemas.microsoft.com/project';
 /** Small enough that building and encoding one batch never holds the thread for long. */
 const CHUNK_CHARACTERS = 64 * 1024;
-/** Without `jPath`, the builder does not spell out the path of every element. */
-const BUILDER_OPTIONS = { processEntities: false, jPath: false };
+/** Inside a stop node the builder does not track the path of every element, which is most of its cost. */
+const BUILDER_OPTIONS = { processEntities: false, stopNodes: ['Task', 'Assignment'] };
 const SPECIAL = /[&<>\0-\x08\x0B-\x1F\uFFFE\uFFFF]/g;
 const ESCAPES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '\r': '&#13;' };
 
@@ -54,7 +53,7 @@ export class XmlStream {
 
   private flush(): void {
     this.pending.push('');
-    this.chunks.push(utf8fromStringLoose(this.pending.join('\n')));
+    this.chunks.push(new TextEncoder().encode(this.pending.join('\n')));
     this.pending = [];
     this.pendingLength = 0;
   }
