@@ -34,7 +34,7 @@ export function dayGridOf({ project, referenceDay, wording }: ExportRequest, fir
     const text = wording.t('page.daysLate', { count: referenceDay - dayOf(activity.finish!) });
     const cell = inset(box, CELL_PADDING);
     canvas.rect(inset(box, RULE.medium / 2), 'page');
-    canvas.text(wrap(text, cell.width, BOLD, 1), cell, BOLD, 'start', 'late');
+    canvas.text(wrap(text, cell.width, BOLD, 1), cell, BOLD);
   };
 
   return {

@@ -9,10 +9,10 @@ import { tableWidthFor } from './frame';
 import { barLegend, type LegendItem } from './legend';
 import { printDraftOf } from './print';
 import { layOutReport, type Chart, type Report } from './report';
-import { leadingColumns, outlineCounts, outlineRows, periodText } from './rows';
+import { leadingColumns, marksBesideBar, outlineCounts, outlineRows, periodText } from './rows';
 import { drawAxisHead, drawLabels, fitTimeAxis, tickLines, TIER_HEIGHT, xOfDay, type TimeAxis } from './time-axis';
 
-const CHART_SHARE = 0.48;
+const CHART_SHARE = 0.46;
 /** A day of a long job is thinner than a printer's dot. */
 const LEAST_BAR_WIDTH = 2.5;
 const DASH = 3;
@@ -27,7 +27,8 @@ export const exportGanttPdf: Exporter = async (request, pacer) => {
   const { project, filter, today, wording } = request;
   const outline = outlineOf(project, { ...request, datedOnly: true });
   const columns = leadingColumns(wording);
-  const { rows, span } = await outlineRows(request, outline, columns.length, () => [], pacer);
+  const cells = { columnCount: columns.length, moreTexts: () => [], marksOf: marksBesideBar };
+  const { rows, span } = await outlineRows(request, outline, cells, pacer);
   const width = tableWidthFor(wording.region) * CHART_SHARE;
   const axis = fitTimeAxis(span ?? { first: today, last: today }, width, wording);
   const lines = dateLinesOf(request).filter(({ day }) => span && day >= axis.first && day < axis.first + axis.days);

@@ -2,6 +2,7 @@ import type { Activity } from '../../model/schedule';
 import { isFiltering } from '../../queries/filter';
 import { resourcesOf } from '../../queries/links';
 import { outlineOf } from '../../queries/outline';
+import { tagsOf } from '../../queries/status';
 import type { Exporter } from '../exporter';
 import { oneLine } from '../plain-text';
 import { printDraftOf } from './print';
@@ -19,7 +20,7 @@ export const exportListPdf: Exporter = async (request, pacer) => {
     PERCENT_COLUMN,
     column(wording, 'page.durationDays', 'end', 80),
     column(wording, 'page.totalFloatDays', 'end', 80),
-    ...(hasResources ? [column(wording, 'field.resources', 'start', 135)] : []),
+    ...(hasResources ? [{ ...column(wording, 'field.resources', 'start', 190), leastWidth: 100 }] : []),
   ];
 
   // Few values recur, and formatting one is slow on a phone.
@@ -41,7 +42,8 @@ export const exportListPdf: Exporter = async (request, pacer) => {
       );
     return texts;
   };
-  const { rows, span } = await outlineRows(request, outline, columns.length, moreTexts, pacer);
+  const cells = { columnCount: columns.length, moreTexts, marksOf: tagsOf };
+  const { rows, span } = await outlineRows(request, outline, cells, pacer);
 
   const report: Report = {
     title: wording.t('tab.activities'),

@@ -3,7 +3,6 @@ import type { Activity, Project } from '../../model/schedule';
 import { civilDateOf, type Day } from '../../model/wall-time';
 import { LOOK_AHEAD_DAYS, lookAheadOf } from '../../queries/look-ahead';
 import { pathText, placeOf } from '../../queries/place';
-import { tagsOf } from '../../queries/status';
 import type { DaySpan } from '../../queries/tree';
 import type { Wording } from '../../wording/wording';
 import type { Exporter, ExportRequest } from '../exporter';
@@ -12,7 +11,7 @@ import { dayGridOf } from './day-grid';
 import { barLegend } from './legend';
 import { printDraftOf } from './print';
 import { layOutReport, type PagedReport, type Report } from './report';
-import { leadingColumns, leadingTexts, PERCENT_COLUMN, periodText } from './rows';
+import { leadingColumns, leadingTexts, marksBesideBar, PERCENT_COLUMN, periodText } from './rows';
 import { bandRow, type Row } from './table-layout';
 
 export const exportLookAheadPdf: Exporter = async (request, pacer) =>
@@ -38,7 +37,7 @@ async function layOutLookAhead(request: ExportRequest, pacer: Pacer): Promise<Pa
     await pacer.each(await groupsByPlace(project, activities, pacer), ({ activity, place, isFirst }) => {
       if (isFirst && place !== '') rows.push(bandRow('place', place, section));
       const texts = leadingTexts(activity, dateText).concat(wording.percent(activity.percentComplete));
-      const marks = tagsOf(activity, referenceDay).filter((tag) => tag !== 'milestone');
+      const marks = marksBesideBar(activity, referenceDay);
       const placeName = (): string => joinParts([section, place], wording.isRightToLeft);
       rows.push({ look: 'activity', texts, depth: 0, marks, item: activity, placeName });
     });

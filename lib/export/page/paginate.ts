@@ -1,8 +1,9 @@
 import type { Pacer } from '../../io/pacer';
-import type { MeasuredRow, Row } from './table-layout';
+import { isBand, type MeasuredRow, type Row } from './table-layout';
 
 /** In points. Headings that are taller together with their first row stay behind, or the next page could overflow. */
 const MAX_HEIGHT_MOVED = 240;
+const MAX_ADDED_HEIGHT = 9;
 
 /** No page ends on the heading of what follows, and each later page first says where its rows belong. */
 export async function paginate(
@@ -22,7 +23,7 @@ export async function paginate(
       const reminder = reminderFor(moved[0] ?? row);
       pages.push(page);
       page = reminder ? [measure(reminder), ...moved] : moved;
-      used = page.reduce((sum, { height }) => sum + height, 0);
+      used = heightOf(page);
     }
     page.push(row);
     used += row.height;
@@ -30,6 +31,14 @@ export async function paginate(
   pages.push(page);
   return pages;
 }
+
+/** Gives the rows of a short list some of the page's spare room, so that they read from a step away. */
+export function spread(rows: MeasuredRow[], room: number): MeasuredRow[] {
+  const added = Math.min(MAX_ADDED_HEIGHT, (room - heightOf(rows)) / rows.length);
+  return rows.map((row) => ({ ...row, height: row.height + (isBand(row) ? added / 3 : added) }));
+}
+
+const heightOf = (rows: MeasuredRow[]): number => rows.reduce((sum, { height }) => sum + height, 0);
 
 /** Where the headings of `next` begin at the end of the page. */
 function startOfHeadings(page: MeasuredRow[], next: MeasuredRow): number {

@@ -6,7 +6,7 @@ import { across, BOLD, down, inset, RULE, type Canvas } from './canvas';
 import { frameOf, type FrameContent } from './frame';
 import { drawMark, MARK_WIDTH } from './legend';
 import type { Box, Page } from './page';
-import { paginate } from './paginate';
+import { paginate, spread } from './paginate';
 import {
   bandRow,
   CELL_PADDING,
@@ -80,14 +80,15 @@ export async function layOutReport(report: Report, request: ExportRequest, pacer
   };
   const rows = report.rows.length > 0 ? report.rows : [bandRow('place', report.emptyText)];
   pacer.stage(0, LAYOUT_SHARE);
-  const pages = await paginate(rows, body.height - headHeight, layout.measure, reminderFor, pacer);
+  const room = body.height - headHeight;
+  const pages = await paginate(rows, room, layout.measure, reminderFor, pacer);
   return {
     title: oneLine(`${project.name || fileName} · ${report.title}`),
     pageCount: pages.length,
     countAfterFirstPage: () => countActivities(rows) - countActivities(pages[0]),
     draw: (index, notice = '') => {
       const canvas = frame.open();
-      drawTable(canvas, table, pages[index]);
+      drawTable(canvas, table, pages.length === 1 ? spread(pages[0], room) : pages[index]);
       frame.close(canvas, wording.t('page.number', { number: index + 1, total: pages.length }), notice);
       return canvas.finish();
     },
@@ -150,7 +151,8 @@ function drawTable(canvas: Canvas, table: Table, rows: MeasuredRow[]): void {
   );
   canvas.stroke(rulesAbove(isBand), RULE.medium);
   canvas.paintBars();
-  chart?.drawLines?.(canvas, chartBox(top, bottom - top));
+  const belowBand = top + (isBand(rows[0]) ? rows[0].height : 0);
+  chart?.drawLines?.(canvas, chartBox(belowBand, bottom - belowBand));
   canvas.stroke(across(body.x, top, body.width), RULE.thick);
   canvas.rect({ ...body, height: bottom - body.y }, 'none', RULE.thick);
 }

@@ -3,7 +3,7 @@ import type { Activity } from '../../model/schedule';
 import { dayOf, type Day } from '../../model/wall-time';
 import type { Outline } from '../../queries/outline';
 import { pathText } from '../../queries/place';
-import { tagsOf } from '../../queries/status';
+import { tagsOf, type StatusTag } from '../../queries/status';
 import { depthOf, isNode, spanOf, type DaySpan } from '../../queries/tree';
 import type { MessageKey, Wording } from '../../wording/wording';
 import type { ExportRequest } from '../exporter';
@@ -11,8 +11,8 @@ import { joinParts, oneLine } from '../plain-text';
 import type { Align } from './canvas';
 import type { PageColumn, Row } from './table-layout';
 
-const MAX_ID_WIDTH = 125;
-const MAX_DATE_WIDTH = 74;
+const ID_WIDTH = { most: 130, least: 62 };
+const MAX_DATE_WIDTH = 88;
 /** The columns that every report starts with. */
 const LEADING_COUNT = 4;
 
@@ -23,7 +23,7 @@ export function column(wording: Wording, key: MessageKey, align: Align, maxWidth
 /** ID, name, start and finish. */
 export function leadingColumns(wording: Wording): PageColumn[] {
   return [
-    column(wording, 'field.id', 'start', MAX_ID_WIDTH),
+    { ...column(wording, 'field.id', 'start', ID_WIDTH.most), leastWidth: ID_WIDTH.least },
     column(wording, 'page.activity', 'start', Infinity),
     column(wording, 'field.start', 'end', MAX_DATE_WIDTH),
     column(wording, 'field.finish', 'end', MAX_DATE_WIDTH),
@@ -42,6 +42,11 @@ export function leadingTexts({ code, name, start, finish }: Activity, dateText: 
   ];
 }
 
+/** Beside a chart, where a milestone has its diamond already. */
+export function marksBesideBar(activity: Activity, referenceDay: Day): StatusTag[] {
+  return tagsOf(activity, referenceDay).filter((tag) => tag !== 'milestone');
+}
+
 export function periodText(span: DaySpan | null, wording: Wording): string {
   if (span === null) return '';
   return joinParts([wording.date(span.first, 'full'), wording.date(span.last, 'full')], wording.isRightToLeft, ' – ');
@@ -53,12 +58,18 @@ export interface OutlineRows {
   span: DaySpan | null;
 }
 
-/** The rows of the Gantt and the list. `moreTexts` fills an activity's columns after the leading ones. */
+export interface OutlineCells {
+  columnCount: number;
+  /** An activity's texts after the leading ones. */
+  moreTexts(activity: Activity): string[];
+  marksOf(activity: Activity, referenceDay: Day): StatusTag[];
+}
+
+/** The rows of the Gantt and the list. */
 export async function outlineRows(
   { project, referenceDay, wording }: ExportRequest,
   outline: Outline,
-  columnCount: number,
-  moreTexts: (activity: Activity) => string[],
+  { columnCount, moreTexts, marksOf }: OutlineCells,
   pacer: Pacer,
 ): Promise<OutlineRows> {
   const dateText = (day: Day): string => wording.date(day, 'full');
@@ -80,7 +91,7 @@ export async function outlineRows(
       rows.push({ look: 'summary', texts, depth, marks: [], item, placeName });
     } else {
       const texts = leadingTexts(item, dateText).concat(moreTexts(item));
-      rows.push({ look: 'activity', texts, depth, marks: tagsOf(item, referenceDay), item, placeName });
+      rows.push({ look: 'activity', texts, depth, marks: marksOf(item, referenceDay), item, placeName });
     }
   });
   return { rows, span: whole.first <= whole.last ? whole : null };

@@ -12,11 +12,9 @@ const ROW_PADDING = 4;
 const MAX_LINES = 18;
 const MAX_BAND_LINES = 3;
 const INDENT = 8;
-const LEAST_NAME_WIDTH = 170;
-const LEAST_ID_WIDTH = 62;
+const LEAST_NAME_WIDTH = 150;
 
-/** Every table starts with these two. The name takes the width that the others leave. */
-const ID_COLUMN = 0;
+/** It takes the width that the others leave. */
 export const NAME_COLUMN = 1;
 
 export interface PageColumn {
@@ -24,6 +22,8 @@ export interface PageColumn {
   align: Align;
   /** Longer texts wrap. */
   maxWidth: number;
+  /** Where set, the column shrinks to this before the name gets too narrow. */
+  leastWidth?: number;
 }
 
 export interface Row {
@@ -81,10 +81,13 @@ export async function layOutTable(
   const widths = columns.map(({ maxWidth }, i) =>
     i === NAME_COLUMN ? 0 : Math.min(needed[i] + 2 * CELL_PADDING, maxWidth),
   );
-  const left = widths.reduce((rest, taken) => rest - taken, width - chartWidth);
-  const borrowed = Math.max(0, Math.min(LEAST_NAME_WIDTH + marksWidth - left, widths[ID_COLUMN] - LEAST_ID_WIDTH));
-  widths[ID_COLUMN] -= borrowed;
-  widths[NAME_COLUMN] = left + borrowed;
+  widths[NAME_COLUMN] = widths.reduce((rest, taken) => rest - taken, width - chartWidth);
+  for (let i = columns.length - 1; i >= 0; i--) {
+    const wanted = LEAST_NAME_WIDTH + marksWidth - widths[NAME_COLUMN];
+    const lent = Math.max(0, Math.min(wanted, widths[i] - (columns[i].leastWidth ?? Infinity)));
+    widths[i] -= lent;
+    widths[NAME_COLUMN] += lent;
+  }
 
   const measure = (row: Row): MeasuredRow => {
     const { look, texts, depth, marks, item, placeName } = row;

@@ -9,7 +9,7 @@ import { wrap } from './wrap';
 
 export const TIER_HEIGHT = 13.5;
 const LABEL_MARGIN = 2;
-const YEAR_STEPS = [2, 5, 10, 20, 50];
+const YEAR_STEPS = [3, 5, 10, 25, 100];
 
 export interface Tick extends Period {
   label: string;
@@ -45,13 +45,20 @@ export function fitTimeAxis(span: DaySpan, width: number, wording: Wording): Tim
     if (fits(axis, width)) return axis;
   }
 
-  const single = ticksOf(years, span);
-  const axes = YEAR_STEPS.map((step) => {
-    const starts = single.filter((_, index) => index % step === 0);
-    const upper = starts.map((tick) => ({ ...tick, days: dayAt(Number(tick.label) + step, 1, 1) - tick.first }));
-    return axisOver(upper, ['year', () => '']);
+  const axes = YEAR_STEPS.flatMap((step) => {
+    const upper = yearRuns(span, step);
+    return [axisOver(upper, ['year', (day) => part('year')(day).slice(2)]), axisOver(upper, ['year', () => ''])];
   });
   return axes.find((axis) => fits(axis, width)) ?? axes[axes.length - 1];
+}
+
+function yearRuns({ first, last }: DaySpan, step: number): Tick[] {
+  const runs: Tick[] = [];
+  for (let { year } = civilDateOf(first); dayAt(year, 1, 1) <= last; year += step) {
+    const start = dayAt(year, 1, 1);
+    runs.push({ first: start, days: dayAt(year + step, 1, 1) - start, label: `${year}–${year + step - 1}` });
+  }
+  return runs;
 }
 
 function ticksOf([unit, labelOf]: Tier, { first, last }: DaySpan): Tick[] {

@@ -26,9 +26,7 @@ function breakLines(text: string, width: number, font: Font, maxLines: number): 
       lines.push(text.slice(start, lastBreak(text, start, end, keepsLettersWhole) ?? end).trimEnd() + ELLIPSIS);
       break;
     }
-    if (end < text.length) {
-      end = lastBreak(text, start, end, isBetweenWords) ?? lastBreak(text, start, end, keepsLettersWhole) ?? end;
-    }
+    if (end < text.length) end = bestBreak(text, start, end);
     lines.push(text.slice(start, end).trimEnd());
     start = text[end] === ' ' ? end + 1 : end;
   }
@@ -51,9 +49,16 @@ function lastBreak(text: string, start: number, end: number, allows: BreakRule):
 
 const keepsLettersWhole: BreakRule = (before, after) => !NEVER_FIRST.test(after) && !NEVER_LAST.test(before);
 
-const isBetweenWords: BreakRule = (before, after) => {
-  if (after === ' ') return true;
-  // A hyphen before a digit may be a minus sign, as in "Level -1".
-  const isJoint = before === '/' || before === '_' || (before === '-' && !(after >= '0' && after <= '9'));
-  return (isJoint || IDEOGRAPH.test(before + after)) && keepsLettersWhole(before, after);
-};
+const isBetweenWords: BreakRule = (before, after) =>
+  after === ' ' || (IDEOGRAPH.test(before + after) && keepsLettersWhole(before, after));
+
+/** Inside a long ID or file name. */
+const isAfterJoint: BreakRule = (before, after) => '-_/.'.includes(before) && keepsLettersWhole(before, after);
+
+const BEST_FIRST = [isBetweenWords, isAfterJoint, keepsLettersWhole];
+
+function bestBreak(text: string, start: number, end: number): number {
+  let at: number | null = null;
+  for (let i = 0; at === null && i < BEST_FIRST.length; i++) at = lastBreak(text, start, end, BEST_FIRST[i]);
+  return at ?? end;
+}

@@ -1,0 +1,38 @@
+import { PRINT_PALETTE } from '@/constants/palettes';
+import { messagesOf } from '@/data/locales';
+import { prepareExport } from '@/lib/export/catalogue';
+import { Pacer } from '@/lib/io/pacer';
+import { NO_FILTER } from '@/lib/queries/filter';
+import { ALL_EXPANDED } from '@/lib/queries/outline';
+import { createWording } from '@/lib/wording/wording';
+import { day } from '@/tests/builders/model';
+
+export const wordingFor = (language, locale = language) => createWording(language, messagesOf(language), locale);
+
+/** A Wednesday, so the three weeks run from 2 to 22 March 2026. */
+export const TODAY = day('2026-03-04');
+
+export function requestFor(project, { filter, ...fields } = {}) {
+  return {
+    project,
+    fileName: 'depot.xer',
+    filter: { ...NO_FILTER, ...filter },
+    referenceDay: TODAY,
+    shiftWeeks: 0,
+    isOverdueOpen: false,
+    folds: ALL_EXPANDED,
+    today: TODAY,
+    now: Date.UTC(2026, 2, 4, 9, 30),
+    wording: wordingFor('en', 'en-GB'),
+    inks: PRINT_PALETTE,
+    ...fields,
+  };
+}
+
+export const prepared = (kind, project, fields, pacer = new Pacer()) =>
+  prepareExport(kind, requestFor(project, fields), pacer);
+
+export const exported = async (kind, project, fields) => (await prepared(kind, project, fields)).render();
+
+export const exportedBytes = async (kind, project, fields) =>
+  Buffer.concat((await exported(kind, project, fields)).chunks);
