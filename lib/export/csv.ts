@@ -1,8 +1,8 @@
+import { Utf8Writer } from '../io/text/utf8-writer';
 import type { Activity } from '../model/schedule';
 import { isoDay } from '../model/wall-time';
 import type { Exporter } from './exporter';
 import { tableOf, type Column } from './table';
-import { Utf8Writer } from './utf8';
 
 /** Without it, Excel reads the file in the local code page. */
 const BYTE_ORDER_MARK = '\ufeff';

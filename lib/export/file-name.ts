@@ -2,7 +2,7 @@ import { isoDay, mondayOnOrBefore } from '../model/wall-time';
 import { chosenNames } from '../queries/trade-options';
 import type { ExportRequest } from './exporter';
 import { oneLine } from './plain-text';
-import { splitByBytes } from './utf8';
+import { splitByBytes } from './split-bytes';
 
 /** The screen that offers an export. */
 export type ExportSource = 'lookAhead' | 'gantt' | 'list' | 'schedule';

@@ -1,3 +1,4 @@
+import { Utf8Writer } from '../io/text/utf8-writer';
 import type { Activity } from '../model/schedule';
 import { firstDayOf, lastDayOf } from '../model/span';
 import { isoDay, type Day } from '../model/wall-time';
@@ -10,7 +11,7 @@ import { createTitleWriter } from './activity-title';
 import { createEventIds } from './event-ids';
 import type { Exporter, ExportRequest } from './exporter';
 import { oneLine } from './plain-text';
-import { splitByBytes, Utf8Writer } from './utf8';
+import { splitByBytes } from './split-bytes';
 
 /** RFC 5545 allows 75 bytes a line, and a continued line spends one on its leading space. */
 const LINE_BYTES = 74;

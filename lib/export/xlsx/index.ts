@@ -1,5 +1,3 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-
 import type { Exporter } from '../exporter';
 import { tableOf } from '../table';
 import { packageParts, SHEET_PATH, STRINGS_PATH } from './package';
@@ -19,7 +17,7 @@ export const exportXlsx: Exporter = async (request, pacer) => {
 
   const parts: Record<string, Uint8Array[]> = {};
   for (const [path, xml] of Object.entries(packageParts(wording.t('tab.activities'), writer.range))) {
-    parts[path] = [utf8fromStringLoose(xml)];
+    parts[path] = [new TextEncoder().encode(xml)];
   }
   return {
     warnings: writer.cutCount > 0 ? [wording.t('page.cellsCut', { count: writer.cutCount })] : [],

@@ -1,7 +1,7 @@
+import { Utf8Writer } from '../../io/text/utf8-writer';
 import type { Activity } from '../../model/schedule';
 import { dayAt, isoDay } from '../../model/wall-time';
 import type { Column } from '../table';
-import { Utf8Writer } from '../utf8';
 import { xmlText } from '../xml-text';
 import { openingOf, STYLE } from './package';
 
