@@ -8,6 +8,8 @@ const NO_CODES: readonly ActivityCode[] = [];
 interface CodeType {
   name: string;
   isOutlineCode: boolean;
+  /** The list that it last went into. */
+  lastList: ActivityCode[] | null;
   /** Null for a value that shows as nothing. */
   codes: Map<string | number, ActivityCode | null>;
 }
@@ -24,7 +26,12 @@ export class CodeBook {
       const alias = aliases.get(field)?.trim() || fieldName;
       const name = taken.has(alias) ? `${alias} (${fieldName})` : alias;
       taken.add(name);
-      this.types.set(field, { name, isOutlineCode: OUTLINE_CODE_FIELDS.includes(field), codes: new Map() });
+      this.types.set(field, {
+        name,
+        isOutlineCode: OUTLINE_CODE_FIELDS.includes(field),
+        lastList: null,
+        codes: new Map(),
+      });
     });
   }
 
@@ -34,8 +41,10 @@ export class CodeBook {
     const codes: ActivityCode[] = [];
     for (let i = 0; i < fields.length; i++) {
       const type = this.types.get(fields[i].field);
-      const code = type ? this.codeFor(type, fields[i].value) : null;
-      if (code && !hasType(codes, code.type)) codes.push(code);
+      const code = type && type.lastList !== codes ? this.codeFor(type, fields[i].value) : null;
+      if (!type || !code) continue;
+      type.lastList = codes;
+      codes[codes.length] = code;
     }
     return codes;
   }
@@ -60,9 +69,4 @@ export class CodeBook {
     }
     return path.map(({ text }) => text).join('.');
   }
-}
-
-function hasType(codes: readonly ActivityCode[], type: string): boolean {
-  for (let i = 0; i < codes.length; i++) if (codes[i].type === type) return true;
-  return false;
 }

@@ -1,4 +1,4 @@
-import { i32, u32, u8 } from '../../io/ole/binary';
+import { i32, u32 } from '../../io/ole/binary';
 import type { CompoundFile } from '../../io/ole/compound-file';
 import type { Stream } from '../../io/ole/stream';
 import { unreadable } from '../../io/read-error';
@@ -100,19 +100,20 @@ function halfOf(meta: Stream, data: Stream, entrySizes: readonly number[], recor
 function rowReader(first: Half, later: Half, uid: FixedColumn | undefined, warnings: ReadWarnings): Table['rowAt'] {
   if (first.rowCount > 0 && (uid?.part !== PART.record || first.data.size === 0)) throw unreadable('damaged');
   const uidAt = uid?.offset ?? 0;
+  const { meta, data, entrySize, recordSize } = first;
   return (index): Row | null => {
-    const flags = first.meta.slice(META_HEADER_SIZE + index * first.entrySize, first.entrySize);
-    const status = u8(flags, 0);
+    const flags = meta.slice(META_HEADER_SIZE + index * entrySize, entrySize);
+    const status = flags.charCodeAt(0);
     if (status & STATUS.deleted) return null;
     const isBlank = (status & STATUS.blank) !== 0;
-    const record = first.data.slice(u32(flags, RECORD_OFFSET_AT), isBlank ? BLANK_RECORD_SIZE : first.recordSize);
+    const record = data.slice(i32(flags, RECORD_OFFSET_AT), isBlank ? BLANK_RECORD_SIZE : recordSize);
     if (record === '') {
       warnings.mayBeIncomplete = true;
       return null;
     }
     const hasLater = index < later.rowCount && !isBlank;
     const laterFlags = hasLater ? later.meta.slice(META_HEADER_SIZE + index * later.entrySize, later.entrySize) : '';
-    const laterRecord = hasLater ? later.data.slice(u32(laterFlags, RECORD_OFFSET_AT), later.recordSize) : '';
+    const laterRecord = hasLater ? later.data.slice(i32(laterFlags, RECORD_OFFSET_AT), later.recordSize) : '';
     return { uid: i32(record, isBlank ? 0 : uidAt), isBlank, parts: [record, flags, laterRecord, laterFlags] };
   };
 }

@@ -39,7 +39,7 @@ export type OpenTable = (name: TableName, uidField: number, fields: readonly num
 
 /** Project's own texts end at 255 characters. */
 const MAX_TEXT_BYTES = 16 * 1024;
-const MAX_ROWS = 3 * MAX_TASK_ROWS;
+export const MAX_ROWS = 3 * MAX_TASK_ROWS;
 
 export function hasField(table: Table, field: number): boolean {
   return table.fixed.has(field) || table.variable.has(field);
@@ -73,19 +73,27 @@ export function flagColumn(table: Table, field: number, absent = false): Column<
 }
 
 export function bytesColumn(table: Table, field: number): Column<Binary> {
-  const size = table.fixed.get(field)?.size ?? Infinity;
-  return column(table, field, (bytes, at) => (size === Infinity ? bytes : bytes.slice(at, at + size)), '');
+  const size = table.fixed.get(field)?.size ?? 0;
+  return table.variable.get(field) ?? column(table, field, (bytes, at) => bytes.slice(at, at + size), '');
 }
 
 export function textOf(bytes: Binary, warnings: ReadWarnings): string {
-  if (bytes.length <= MAX_TEXT_BYTES) return bytes === '' ? '' : wideText(bytes);
+  if (bytes.length <= MAX_TEXT_BYTES) return wideText(bytes);
   warnings.unreadableValues += 1;
   return '';
 }
 
+/** Names repeat from floor to floor, and decoding costs far more than looking up. */
 export function textColumn(table: Table, field: number, warnings: ReadWarnings): Column<string> {
   const bytesOf = bytesColumn(table, field);
-  return (row) => textOf(bytesOf(row), warnings);
+  const known = new Map<Binary, string>();
+  return (row) => {
+    const bytes = bytesOf(row);
+    if (bytes === '') return '';
+    let text = known.get(bytes);
+    if (text === undefined) known.set(bytes, (text = textOf(bytes, warnings)));
+    return text;
+  };
 }
 
 /** What `read` makes of each row that is not deleted. Of two rows with one unique ID, the later counts. */
@@ -98,17 +106,19 @@ export async function readRows<Item>(
   if (table.rowCount > 2 * MAX_ROWS) throw tooLarge();
   const items: Item[] = [];
   const places = new Map<number, number>();
+  let highestUid = -Infinity;
   await pacer.track(new Array<undefined>(table.rowCount), (_, index) => {
     const row = table.rowAt(index);
     const item = row && read(row);
     if (!row || item === null) return;
-    const place = row.isBlank ? undefined : places.get(row.uid);
-    if (place !== undefined) {
-      items[place] = item;
-      return;
+    let place = items.length;
+    if (!row.isBlank) {
+      if (row.uid > highestUid) highestUid = row.uid;
+      else place = places.get(row.uid) ?? place;
+      places.set(row.uid, place);
     }
-    if (!row.isBlank) places.set(row.uid, items.length);
-    if (items.push(item) > limit) throw tooLarge();
+    if (place >= limit) throw tooLarge();
+    items[place] = item;
   });
   return items;
 }

@@ -15,7 +15,10 @@ const SPARE_READ_BYTES = 256 * 1024;
 
 /** A stream kept in the pieces that it was read in, since joining a large one would stall the thread. */
 export class PiecedStream implements Stream {
-  private current = 0;
+  /** The piece last read from, which most reads hit again. */
+  private piece = '';
+  private pieceStart = 0;
+  private pieceEnd = 0;
   private allowance: number;
 
   /** A piece is shorter than the way to the next start only where the file ends early. */
@@ -28,17 +31,28 @@ export class PiecedStream implements Stream {
   }
 
   slice(offset: number, length: number): Binary {
-    const end = offset + length < this.size ? offset + length : this.size;
-    if (offset < 0 || offset >= end) return '';
-    this.allowance -= end - offset;
-    if (this.allowance < 0) throw unreadable('damaged');
-    let from = offset - this.starts[this.current];
-    if (from < 0 || from >= this.pieces[this.current].length) {
-      this.current = this.pieceAt(offset);
-      from = offset - this.starts[this.current];
+    const { pieceStart } = this;
+    if (offset >= pieceStart && offset + length <= this.pieceEnd && (this.allowance -= length) >= 0) {
+      return this.piece.slice(offset - pieceStart, offset - pieceStart + length);
     }
-    const first = this.pieces[this.current].slice(from, from + end - offset);
-    return first.length === end - offset ? first : this.joinFrom(first, offset, end);
+    return this.gather(offset, Math.min(offset + length, this.size));
+  }
+
+  private gather(offset: number, end: number): Binary {
+    if (offset < 0 || offset >= end) return '';
+    if ((this.allowance -= end - offset) < 0) throw unreadable('damaged');
+    const parts: Binary[] = [];
+    for (let index = this.pieceAt(offset), reached = offset; reached < end; index++) {
+      const start = this.starts[index];
+      const isThere = start <= reached && reached < start + this.pieces[index].length;
+      if (!isThere) throw unreadable('cutShort');
+      this.piece = this.pieces[index];
+      this.pieceStart = start;
+      this.pieceEnd = Math.min(start + this.piece.length, this.size);
+      parts.push(this.piece.slice(reached - start, end - start));
+      reached = this.pieceEnd;
+    }
+    return parts.join('');
   }
 
   private pieceAt(offset: number): number {
@@ -50,16 +64,5 @@ export class PiecedStream implements Stream {
       else high = middle - 1;
     }
     return low;
-  }
-
-  private joinFrom(first: Binary, offset: number, end: number): Binary {
-    const parts = [first];
-    for (let index = this.current + 1, reached = offset + first.length; reached < end; index++) {
-      if (this.starts[index] !== reached) throw unreadable('cutShort');
-      const part = this.pieces[index].slice(0, end - reached);
-      parts.push(part);
-      reached += part.length;
-    }
-    return parts.join('');
   }
 }
