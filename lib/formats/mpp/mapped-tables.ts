@@ -50,6 +50,7 @@ export function mappedTables(
       halfOf(meta, isMasked ? unmask(data) : data, entrySizes, recordSizeOf(fixed, part));
     const first = half(flags, records, [layout.flagsSize], PART.record);
     const later = half(laterFlags, laterRecords, layout.laterFlagsSizes, PART.laterRecord);
+    if (first.isShort || later.isShort) context.warnings.mayBeIncomplete = true;
     if (later.rowCount === 0) fixed.forEach(({ part }, field) => part >= PART.laterRecord && fixed.delete(field));
     return {
       rowCount: first.rowCount,
@@ -81,20 +82,24 @@ interface Half {
   meta: Stream;
   data: Stream;
   rowCount: number;
+  /** It states more rows than it has. */
+  isShort: boolean;
   entrySize: number;
   recordSize: number;
 }
 
 /** A quick save leaves old entries after the last row, so the stated count decides and not the stream's size. */
 function halfOf(meta: Stream, data: Stream, entrySizes: readonly number[], recordSize: number): Half {
-  if (meta.size === 0 || entrySizes.length === 0) return { meta, data, rowCount: 0, entrySize: 0, recordSize };
+  if (meta.size === 0 || entrySizes.length === 0)
+    return { meta, data, rowCount: 0, isShort: false, entrySize: 0, recordSize };
   const header = meta.slice(0, META_HEADER_SIZE);
   if (header.length < META_HEADER_SIZE || u32(header, 0) !== META_MARK) throw unreadable('damaged');
   const stated = u32(header, META_COUNT_AT);
   const room = meta.size - META_HEADER_SIZE;
   const entrySize =
     entrySizes.find((size) => size * stated === room) ?? entrySizes.find((size) => room % size === 0) ?? entrySizes[0];
-  return { meta, data, rowCount: Math.min(stated, Math.floor(room / entrySize)), entrySize, recordSize };
+  const rowCount = Math.min(stated, Math.floor(room / entrySize));
+  return { meta, data, rowCount, isShort: rowCount < stated, entrySize, recordSize };
 }
 
 function rowReader(first: Half, later: Half, uid: FixedColumn | undefined, warnings: ReadWarnings): Table['rowAt'] {

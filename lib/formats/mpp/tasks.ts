@@ -32,7 +32,7 @@ interface Line extends Ordered {
   task: TaskRecord | null;
 }
 
-/** In the order that Project shows them. This fills the progress bar from 10% to 65%. */
+/** In the order that Project shows them, without the project's own row. This fills the progress bar from 10% to 65%. */
 export async function readTasks(
   open: OpenTable,
   lookups: Lookups,
@@ -70,7 +70,7 @@ export async function readTasks(
   const firstRowId = lines[0]?.task?.uid === PROJECT_ROW_UID ? 0 : 1;
   const tasks: TaskRecord[] = [];
   await pacer.each(lines, ({ task }, index) => {
-    if (!task) return;
+    if (!task || task.uid === PROJECT_ROW_UID || task.outlineLevel === 0) return;
     if (format !== 8) task.rowId = firstRowId + index;
     tasks.push(task);
   });
@@ -122,7 +122,7 @@ function taskColumn(table: Table, fieldsOf: Column<TaskRecord['fields']>, warnin
       rowId: rowId(row),
       name: name(row),
       wbsCode: wbsCode(row) || null,
-      outlineLevel: row.uid === PROJECT_ROW_UID ? 0 : outlineLevel(row),
+      outlineLevel: outlineLevel(row),
       isSummary: isSummary(row),
       isActive: isActive(row),
       isExternal: isExternal(row),
