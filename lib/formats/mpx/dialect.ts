@@ -23,14 +23,14 @@ const DEFAULT_UNITS: readonly TimeUnit[] = ['minute', 'hour', 'day', 'week'];
 export async function settleValues(rows: MpxRows, separator: string, decode: Decode, pacer: Pacer): Promise<Dialect> {
   const setting = (record: number, field: number): string => fold(decode(rows.settings.get(record)?.[field] ?? ''));
   const choice = <Option>(options: readonly Option[], text: string): Option | undefined => options[parseInt(text, 10)];
-  const dates = await rows.dates.decoded(decode, pacer);
-  const durations = await rows.durations.decoded(decode, pacer);
-  const percents = await rows.percents.decoded(decode, pacer);
-  const flags = await rows.flags.decoded(decode, pacer);
-  const linkTerms = await rows.linkTerms.decoded(decode, pacer);
+  const dates = await rows.values.dates.decoded(decode, pacer);
+  const durations = await rows.values.durations.decoded(decode, pacer);
+  const percents = await rows.values.percents.decoded(decode, pacer);
+  const flags = await rows.values.flags.decoded(decode, pacer);
+  const linkTerms = await rows.values.linkTerms.decoded(decode, pacer);
 
   const words = new Set<string>();
-  await pacer.each(rows.taskHeadings.labels, (label) => words.add(fold(decode(label))));
+  await pacer.each(rows.tasks.headings.labels, (label) => words.add(fold(decode(label))));
   await pacer.each(flags, ({ text }) => words.add(text));
   const unitWords = new Set<string>();
   await pacer.each(durations, ({ text }) => unitWords.add(unitWordOf(text)));
@@ -53,7 +53,7 @@ export async function settleValues(rows: MpxRows, separator: string, decode: Dec
   const declaredOrder = choice(DATE_ORDERS, setting(RECORD.dateStyle, 1));
   const projectDates = [setting(RECORD.project, 5), setting(RECORD.project, 6)];
 
-  rows.unreadableValues +=
+  rows.values.unreadableValues +=
     (await settleDates(dates, { declaredOrder, clock, weekdays, projectDates }, pacer)) +
     (await settle(durations, (text) => parseDuration(text, style), pacer)) +
     (await settle(percents, (text) => parsePercent(text, thousands), pacer)) +
@@ -61,7 +61,7 @@ export async function settleValues(rows: MpxRows, separator: string, decode: Dec
   await pacer.each(linkTerms, (spelling) => {
     const { terms, isWhole } = parseLinkTerms(spelling.text, style);
     spelling.value = terms;
-    if (!isWhole) rows.unreadableValues += spelling.uses;
+    if (!isWhole) rows.values.unreadableValues += spelling.uses;
   });
   return { minutesPerDay, clock };
 }

@@ -126,10 +126,15 @@ export interface Language {
   weekdays: readonly string[];
 }
 
-/** Lower case and without accents. */
+/** Lower case, without accents, and with plain spaces and digits. */
 export function fold(text: string): string {
   const lower = text.trim().toLowerCase();
-  return /[\u0080-\uffff]/.test(lower) ? lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : lower;
+  return /[\u0080-\uffff]/.test(lower)
+    ? lower
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .normalize('NFC')
+    : lower;
 }
 
 /**

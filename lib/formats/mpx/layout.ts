@@ -21,6 +21,8 @@ export const RECORD = {
 export const NOTE_BREAK = '\x7F';
 /** Where an assignment holds the resource's unique ID, counting the record number as field 0. */
 export const ASSIGNED_UID_FIELD = 13;
+/** For one task. */
+export const MAX_ASSIGNMENTS = 100;
 
 export interface Column {
   /** The same in every language. */

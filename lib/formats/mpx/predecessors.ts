@@ -9,11 +9,12 @@ export type LinkTerms = Pick<LinkRecord, 'type' | 'lag' | 'isPercent' | 'isElaps
 export const PLAIN_LINK: LinkTerms = { type: 'FS', lag: 0, isPercent: false, isElapsed: false };
 
 const TERMS = /^([^\s+-]*)\s*([+-].*)?$/;
-const OPEN_LAG = /[+-] *\d+$/;
+const OPEN_LAG = /^[^+-]*[+-] *\d+$/;
 const DIGITS_THEN_UNIT = /^\d+ *[^\d ]/;
 
 /** Splits at either list mark. Where a comma may also be the decimal mark, `3FS+0,5d` stays whole. */
-export function splitPredecessors(list: string, separator: string, hasDecimalComma: boolean): string[] {
+export function splitPredecessors(list: string, separator: string, decimalMark: string | undefined): string[] {
+  const hasDecimalComma = separator !== ',' || decimalMark === ',';
   const mark = list.includes(';') ? ';' : separator !== ',' && list.includes(separator) ? separator : ',';
   const items = list.split(mark);
   if (mark !== ',' || !hasDecimalComma || items.length === 1) return items;

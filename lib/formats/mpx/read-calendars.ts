@@ -29,7 +29,7 @@ export async function calendarRecords(
       const from = parseClock(times[i], clock);
       const to = parseClock(times[i + 1], clock);
       if (from !== null && to !== null) periods.push({ from, to });
-      else rows.unreadableValues++;
+      else rows.values.unreadableValues++;
     }
     return workingShifts(periods);
   };

@@ -6,11 +6,12 @@ import { assembleProject } from '../../msproject/assemble';
 import { emptyRecords, type ProjectRecords, type TaskRecord } from '../../msproject/records';
 import type { Reader } from '../reader';
 import { settleValues } from './dialect';
-import { NOTE_BREAK, RECORD } from './layout';
+import { MAX_ASSIGNMENTS, NOTE_BREAK, RECORD } from './layout';
 import { PLAIN_LINK } from './predecessors';
 import { calendarRecords } from './read-calendars';
 import { readRecords } from './record-reader';
-import { MpxRows, withoutPadding, type TaskRow } from './rows';
+import { MpxRows, withoutPadding } from './rows';
+import type { TaskRow } from './task-rows';
 
 /** `ANSI` is left out: it stands for whatever code page the sender's Windows had. */
 const NAMED_CODE_PAGES = new Map([
@@ -27,15 +28,15 @@ export const readMpx: Reader = async (source, context) => {
   pacer.stage(0, 0.6);
   const file = await readRecords(source, pacer, (record, fields, separator) => rows.add(record, fields, separator));
   const project = rows.settings.get(RECORD.project);
-  if (rows.tasks.length === 0 && !project) throw unreadable('noProject');
+  if (rows.tasks.rows.length === 0 && !project) throw unreadable('noProject');
   // The format has no end marker, but Project ends every record with a line end.
-  if (!file.endsWithLineEnd && (rows.endsInShortTask || rows.tasks.length === 0)) throw unreadable('cutShort');
+  if (!file.endsWithLineEnd && (rows.tasks.endInShortRow || rows.tasks.rows.length === 0)) throw unreadable('cutShort');
   warnings.mayBeIncomplete = !file.endsWithLineEnd;
 
   pacer.stage(0.6, 0.75);
-  const title = rows.sample.add(project?.[1] ?? '');
+  const title = rows.values.sample.add(project?.[1] ?? '');
   const codePage = NAMED_CODE_PAGES.get(withoutPadding(file.header).pop()!.trim().toUpperCase());
-  const decode = await rows.sample.decoder(file.marked, context, codePage);
+  const decode = await rows.values.sample.decoder(file.marked, context, codePage);
   const { minutesPerDay, clock } = await settleValues(rows, file.separator, decode, pacer);
 
   const records = emptyRecords();
@@ -43,11 +44,11 @@ export const readMpx: Reader = async (source, context) => {
   records.minutesPerDay = minutesPerDay;
   records.calendarName = decode(project?.[4] ?? '').trim();
   records.calendars = await calendarRecords(rows, clock, decode, pacer);
-  await pacer.each(rows.textValues, (text) => (text.value = decode(String(text.value)).trim()));
-  await pacer.track(rows.tasks, (row) => records.tasks.push(taskRecord(row, minutesPerDay, decode)));
+  await pacer.each(rows.tasks.textValues, (text) => (text.value = decode(String(text.value)).trim()));
+  await pacer.track(rows.tasks.rows, (row) => records.tasks.push(taskRecord(row, minutesPerDay, decode)));
   await addLinks(rows, records, pacer);
   await addResources(rows, records, decode, pacer);
-  warnings.unreadableValues += rows.unreadableValues;
+  warnings.unreadableValues += rows.values.unreadableValues + file.strayLines;
 
   pacer.stage(0.75, 1);
   return [await assembleProject(records, pacer)];
@@ -79,7 +80,7 @@ function taskRecord(row: TaskRow, minutesPerDay: number, decode: Decode): TaskRe
 async function addLinks(rows: MpxRows, records: ProjectRecords, pacer: Pacer): Promise<void> {
   const uidByRowId = new Map<number, number>();
   await pacer.each(records.tasks, ({ rowId, uid }) => uidByRowId.has(rowId) || uidByRowId.set(rowId, uid));
-  await pacer.each(rows.links, ({ successorUid, predecessor, isByUid, terms }) => {
+  await pacer.each(rows.tasks.links, ({ successorUid, predecessor, isByUid, terms }) => {
     const predecessorUid = isByUid ? predecessor : uidByRowId.get(predecessor);
     const link = terms.text === '' ? PLAIN_LINK : terms.value;
     if (predecessorUid === undefined || !link) return;
@@ -104,15 +105,15 @@ async function addResources(rows: MpxRows, records: ProjectRecords, decode: Deco
     byRowId.set(id, place);
     if (uid !== null) byUid.set(uid, place);
   });
-  await pacer.each(rows.assignments, ({ taskUid, id, uid }) => {
+  await pacer.each(rows.tasks.assignments, ({ taskUid, id, uid }) => {
     const resourceUid = byUid.get(uid) ?? byRowId.get(id);
     if (resourceUid !== undefined) records.assignments.push({ taskUid, resourceUid });
   });
-  await pacer.each(rows.tasks, ({ task, resourceNames }) => {
+  await pacer.each(rows.tasks.rows, ({ task, resourceNames }) => {
     if (resourceNames === '') return;
     // As in `Carpenter[200%],Crane`. Project allows none of these marks in a name.
     const list = decode(resourceNames).replace(/\[[^[\]]*\]/g, '');
-    list.split(/[,;]/).forEach((listed) => {
+    list.split(/[,;]/, MAX_ASSIGNMENTS).forEach((listed) => {
       const name = listed.trim();
       if (name) records.assignments.push({ taskUid: task.uid, resourceUid: byName.get(name) ?? add(name, null) });
     });

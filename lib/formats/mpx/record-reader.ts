@@ -9,6 +9,8 @@ export interface RecordsRead extends LinesRead {
   separator: string;
   /** The fields of the first record. */
   header: string[];
+  /** Lines after the header that hold text but start no record. Each may have been a task. */
+  strayLines: number;
 }
 
 /** `fields[0]` is the record's number as written. */
@@ -23,12 +25,13 @@ export async function readRecords(source: ByteSource, pacer: Pacer, visit: Visit
   const lines = await readLines(source, pacer, (line) => framer.push(line));
   if (framer.header.length === 0) throw unreadable('unknownKind');
   if (!framer.closeOpenRecord() && !lines.endsWithLineEnd) throw unreadable('cutShort');
-  return { ...lines, separator: framer.separator, header: framer.header };
+  return { ...lines, separator: framer.separator, header: framer.header, strayLines: framer.strayLines };
 }
 
 class RecordFramer {
   separator = '';
   header: string[] = [];
+  strayLines = 0;
   /** The lines of a record with an open quote. A spreadsheet writes line breaks in notes that way. */
   private open: string[] = [];
   private openLength = 0;
@@ -38,7 +41,11 @@ class RecordFramer {
   push(line: string): void {
     if (this.separator === '') return this.findHeader(line);
     const record = this.numberOf(line);
-    if (record < 0) return this.open.length > 0 ? this.keepOpen(line) : undefined;
+    if (record < 0) {
+      if (this.open.length > 0) this.keepOpen(line);
+      else if (/\w/.test(line)) this.strayLines++;
+      return;
+    }
     if (this.open.length > 0) this.closeOpenRecord();
     const fields = splitFields(line, this.separator, false);
     if (fields) this.visit(record, fields, this.separator);
@@ -51,6 +58,7 @@ class RecordFramer {
     const text = this.open.join('\n');
     const whole = splitFields(text, this.separator, false);
     this.visit(this.numberOf(text), whole ?? splitFields(this.open[0], this.separator, true)!, this.separator);
+    if (!whole) this.strayLines += this.open.length - 1;
     this.open = [];
     this.openLength = 0;
     return whole !== null;

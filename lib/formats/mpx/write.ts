@@ -7,13 +7,12 @@ import { planExport, type ExportPlan } from '../../msproject/export-plan';
 import { weekdayOfDayType } from '../../msproject/vocabulary';
 import { TooManyRowsError, type Loss, type Writer } from '../writer';
 import { joinFields } from './fields';
-import { RECORD, RESOURCE_COLUMNS, TEXT_COLUMNS, type Column } from './layout';
+import { MAX_ASSIGNMENTS, RECORD, RESOURCE_COLUMNS, TEXT_COLUMNS, type Column } from './layout';
 import { assignmentFields, noteText, taskColumns, textColumns, textValues } from './write-tasks';
 import { DATE_STYLE, DateWriter, hoursFields, numberText, shortDate } from './write-values';
 
 const MAX_ROWS = 9999;
 const MAX_EXCEPTIONS = 250;
-const MAX_ASSIGNMENTS = 100;
 const DAY_TYPES = [1, 2, 3, 4, 5, 6, 7];
 
 class RecordWriter extends CodePageWriter {

@@ -30,6 +30,8 @@ describe('MPX dates', () => {
     [MONTH_FIRST, '1/7/03 12:15 AM', '2003-01-07 00:15'],
     [MONTH_FIRST, '1/7/03 12:15 p.m.', '2003-01-07 12:15'],
     ['12,2,0', '2003年1月7日 下午1:00', '2003-01-07 13:00'],
+    ['12,2,0', '2003년 1월 7일 오후 1:00', '2003-01-07 13:00'],
+    [MONTH_FIRST, '1/7/03\u00A01:15\u202FPM', '2003-01-07 13:15'],
     ['12,2,0', '03/01/07', '2003-01-07 00:00'],
   ])('under %s read %s', async (setting, text, expected) => {
     expect(await datesOf([text], setting)).toEqual([expected]);

@@ -225,9 +225,21 @@ describe('bad input', () => {
     await expect(read(text, { name: 'job.mpx' })).rejects.toMatchObject({ code: 'UNREADABLE', reason });
   });
 
+  it('counts a line whose record number is damaged', async () => {
+    const { activities, warnings } = await readMpxRecords(['61,1,40', '7O,Dig,2d', ',,', '70,Fill,1d', '\x1A']);
+    expect([names(activities), warnings.unreadableValues]).toEqual([['Fill'], 1]);
+  });
+
   it('warns of a file without its last line end', async () => {
     const { projects, warnings } = await read(WHOLE.trimEnd());
     expect([projects[0].activities.length, warnings.mayBeIncomplete]).toEqual([3, true]);
+  });
+
+  it('ends on endless lists of lags and of resource names', async () => {
+    const lags = `1+1${',1d+1'.repeat(100_000)}`;
+    const crews = Array.from({ length: 1000 }, (_, index) => `Crew ${index}`).join();
+    const { resources } = await readMpxRecords(['10,$,1,2,.,","', '61,1,40,70,72', `70,Dig,1d,"${lags}","${crews}"`]);
+    expect(resources).toHaveLength(100);
   });
 
   it('is refused past the limit of one record', async () => {
