@@ -88,6 +88,10 @@ module.exports = defineConfig([
             ':not([callee.object.callee.object.name="Object"])',
           message: `Iterator helpers: ${NOT_ON_HERMES}`,
         },
+        {
+          selector: 'CallExpression[callee.object.name=/\\dArray$/][callee.property.name="from"]',
+          message: 'Hermes can make an empty typed array from an iterator. Construct it from a plain array.',
+        },
       ],
     },
   },

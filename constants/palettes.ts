@@ -19,6 +19,8 @@ export interface Palette {
   scrim: string;
 }
 
+export type Ink = Exclude<keyof Palette, 'isDark'>;
+
 export const PALETTES = {
   LIGHT: {
     isDark: false,

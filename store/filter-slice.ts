@@ -28,8 +28,18 @@ const initialState: FilterState = {
   searchFolds: ALL_EXPANDED,
 };
 
-export function foldsKeyOf(state: FilterState): 'folds' | 'searchFolds' {
+function foldsKeyOf(state: FilterState): 'folds' | 'searchFolds' {
   return state.activities.query.trim() === '' ? 'folds' : 'searchFolds';
+}
+
+/** What decides the rows of a screen, and so of its exports. */
+export interface Listing extends Pick<FilterState, 'shiftWeeks' | 'isOverdueOpen' | 'folds'> {
+  filter: ActivityFilter;
+}
+
+export function listingOf(state: FilterState): Listing {
+  const { activities: filter, shiftWeeks, isOverdueOpen } = state;
+  return { filter, shiftWeeks, isOverdueOpen, folds: state[foldsKeyOf(state)] };
 }
 
 function narrowed(state: FilterState, change: Partial<ActivityFilter>): FilterState {

@@ -64,7 +64,7 @@ const totalsOf = oncePer((calendar: WorkCalendar): RunningTotals => {
   const usual = calendar.week.map((shifts) => minutesIn(shifts));
   const beforeWeekday = [0];
   usual.forEach((minutes, weekday) => beforeWeekday.push(beforeWeekday[weekday] + minutes));
-  const exceptionDays = Int32Array.from(calendar.exceptions.keys()).sort();
+  const exceptionDays = new Int32Array(Array.from(calendar.exceptions.keys())).sort();
   const adjustmentBefore = [0];
   exceptionDays.forEach((day, i) =>
     adjustmentBefore.push(adjustmentBefore[i] + minutesIn(shiftsOn(calendar, day)) - usual[weekdayOf(day)]),

@@ -64,5 +64,5 @@ function sortedBy(activities: Activity[], rankOf: (activity: Activity) => number
     if (bucket) bucket.push(activity);
     else buckets.set(rank, [activity]);
   });
-  return Array.from(Int32Array.from(buckets.keys()).sort()).flatMap((rank) => buckets.get(rank)!);
+  return Array.from(new Int32Array(Array.from(buckets.keys())).sort()).flatMap((rank) => buckets.get(rank)!);
 }

@@ -1,0 +1,72 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { navigationThemeOf } from '@/constants/library-themes';
+import { useImportRouting } from '@/hooks/use-import-routing';
+import { useLook } from '@/hooks/use-look';
+import { OpenProjectContext, useOpenProject, useOpenProjectFromStore } from '@/hooks/use-open-project';
+import type { StackRoutes } from '@/hooks/use-routes';
+import { useWording } from '@/hooks/use-wording';
+
+import { CodePageScreen } from './code-page';
+import { DetailScreen } from './detail';
+import { ExportScreen } from './export';
+import { HomeScreen } from './home';
+import { ImportScreen } from './import';
+import { ProjectsScreen } from './projects';
+import { SettingsScreen } from './settings';
+import { ScheduleTabs } from './tabs/schedule-tabs';
+import { TradesScreen } from './trades';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function Navigator(): ReactElement {
+  const { palette } = useLook();
+  const { t, isRightToLeft } = useWording();
+  const theme = useMemo(() => navigationThemeOf(palette), [palette]);
+  const container = useNavigationContainerRef<StackRoutes>();
+  const openProject = useOpenProjectFromStore();
+  const [isReady, setIsReady] = useState(false);
+
+  useImportRouting(container, isReady);
+
+  return (
+    <OpenProjectContext value={openProject}>
+      <NavigationContainer
+        ref={container}
+        theme={theme}
+        direction={isRightToLeft ? 'rtl' : 'ltr'}
+        documentTitle={{ formatter: () => t('app.name') }}
+        onReady={() => setIsReady(true)}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} options={{ gestureEnabled: false, animation: 'fade' }} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Projects" component={ProjectsScreen} />
+          <Stack.Group screenLayout={({ children }) => <WithOpenProject>{children}</WithOpenProject>}>
+            <Stack.Screen name="Schedule" component={ScheduleTabs} />
+            <Stack.Screen name="Detail" component={DetailScreen} />
+            <Stack.Screen name="Trades" component={TradesScreen} />
+            <Stack.Screen name="CodePage" component={CodePageScreen} />
+            <Stack.Screen
+              name="Export"
+              component={ExportScreen}
+              options={{
+                presentation: 'transparentModal',
+                animation: 'fade',
+                contentStyle: { backgroundColor: 'transparent' },
+              }}
+            />
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </OpenProjectContext>
+  );
+}
+
+/** A screen that is sliding away may outlive its project. */
+function WithOpenProject({ children }: { children: ReactElement }): ReactElement | null {
+  return useOpenProject() ? children : null;
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from '@/components/tab-bar';
+import { useOpenProject } from '@/hooks/use-open-project';
+import type { TabRoutes } from '@/hooks/use-routes';
+
+import { ActivitiesScreen } from './activities';
+import { GanttScreen } from './gantt';
+import { LookAheadScreen } from './look-ahead';
+import { OverviewScreen } from './overview';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function ScheduleTabs(): ReactElement {
+  const { project } = useOpenProject();
+  return (
+    // The key gives another project fresh tabs, without the last one's zoom and scroll positions.
+    <Tabs.Navigator key={project.id} tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Overview" component={OverviewScreen} />
+      <Tabs.Screen name="Activities" component={ActivitiesScreen} />
+      <Tabs.Screen name="Gantt" component={GanttScreen} />
+      <Tabs.Screen name="LookAhead" component={LookAheadScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,76 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/constants/metrics';
+import { useOpenProject } from '@/hooks/use-open-project';
+import { useWording } from '@/hooks/use-wording';
+import type { Activity } from '@/lib/model/schedule';
+import type { Day } from '@/lib/model/wall-time';
+import { pauseOf } from '@/lib/queries/day-marks';
+import { placeOf } from '@/lib/queries/place';
+import { tagsOf } from '@/lib/queries/status';
+import { activityDatesText, dayText, joinFacts } from '@/lib/wording/spans';
+
+import { StatusTags } from './status-tags';
+import { Label } from './ui/label';
+import { Fill, Line } from './ui/line';
+import { ListRow } from './ui/list-row';
+import { WeekStrip } from './week-strip';
+
+interface ActivityRowProps {
+  activity: Activity;
+  onPress: (activity: Activity) => void;
+  indent?: number;
+  /** Outside the WBS tree, a row says where its work is. */
+  showsPlace?: boolean;
+  /** Draws the activity's days in the week from this Monday. */
+  monday?: Day;
+}
+
+export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps): ReactElement {
+  const { activity, onPress, indent = 0, showsPlace, monday } = props;
+  const wording = useWording();
+  const { t } = wording;
+  const { project, referenceDay, today } = useOpenProject();
+  const tags = tagsOf(activity, referenceDay);
+  const place = showsPlace ? placeOf(project, activity.wbsId) : '';
+  const pause = pauseOf(activity, project.dataDate);
+  // Under a week's heading the year is plain from that heading.
+  const anchor = monday ?? today;
+  const facts = joinFacts(wording, [
+    activity.code,
+    activityDatesText(wording, activity, anchor),
+    wording.percent(activity.percentComplete),
+    pause ? t('lookAhead.resumes', { date: dayText(wording, pause.resumes, anchor) }) : '',
+  ]);
+  const label = [activity.name, place, facts, ...tags.map((tag) => t(`status.${tag}`))].filter(Boolean).join(', ');
+  const factsLabel = (
+    <Label size="small" ink="muted">
+      {facts}
+    </Label>
+  );
+
+  return (
+    <ListRow label={label} onPress={() => onPress(activity)} style={{ paddingStart: SPACE.md + indent }}>
+      <Line wraps style={styles.title}>
+        <Label weight="medium" ink={activity.isComplete ? 'muted' : 'text'}>
+          {activity.name}
+        </Label>
+        <StatusTags tags={tags} />
+      </Line>
+      {place !== '' && <Label size="small">{place}</Label>}
+      {monday === undefined ? (
+        factsLabel
+      ) : (
+        <Line>
+          <Fill>{factsLabel}</Fill>
+          <WeekStrip activity={activity} monday={monday} />
+        </Line>
+      )}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  title: { rowGap: 2 },
+});

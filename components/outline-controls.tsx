@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { tapLightly } from '@/device/haptics';
+import { useOpenProject } from '@/hooks/use-open-project';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useWording } from '@/hooks/use-wording';
+import { isFiltering } from '@/lib/queries/filter';
+import { allBranchesSet, filterCleared } from '@/store/filter-slice';
+
+import { Button } from './ui/button';
+import { EmptyState } from './ui/empty-state';
+import { IconButton } from './ui/icon-button';
+
+export function FoldButtons(): ReactElement {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const setAll = (expanded: boolean) => (): void => {
+    tapLightly();
+    dispatch(allBranchesSet(expanded));
+  };
+  return (
+    <>
+      <IconButton variant="framed" icon="unfold-more-horizontal" label={t('list.expandAll')} onPress={setAll(true)} />
+      <IconButton
+        variant="framed"
+        icon="unfold-less-horizontal"
+        label={t('list.collapseAll')}
+        onPress={setAll(false)}
+      />
+    </>
+  );
+}
+
+export function ClearFilterButton(): ReactElement | null {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  if (!useAppSelector((state) => isFiltering(state.filter.activities))) return null;
+  return <Button variant="plain" title={t('filter.clear')} onPress={() => dispatch(filterCleared())} />;
+}
+
+/** Why the list or the Gantt has no rows. */
+export function NoRows(): ReactElement {
+  const { t } = useWording();
+  const { project } = useOpenProject();
+  const isFiltered = useAppSelector((state) => isFiltering(state.filter.activities));
+  const withActivities = isFiltered ? 'filter.noMatch' : 'gantt.noDates';
+  return (
+    <EmptyState message={t(project.activities.length === 0 ? 'project.empty' : withActivities)}>
+      <ClearFilterButton />
+    </EmptyState>
+  );
+}

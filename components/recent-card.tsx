@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BORDER } from '@/constants/metrics';
+import { useLook } from '@/hooks/use-look';
+import { useToday } from '@/hooks/use-today';
+import { useWording } from '@/hooks/use-wording';
+import { MEGABYTE } from '@/lib/io/limits';
+import type { ScheduleFormat } from '@/lib/model/schedule';
+import { clockText, localDayOf, type Day } from '@/lib/model/wall-time';
+import type { Wording } from '@/lib/wording/wording';
+import type { RecentFile } from '@/store/recents-slice';
+
+import { IconButton } from './ui/icon-button';
+import { Label } from './ui/label';
+import { Line } from './ui/line';
+import { PanelButton } from './ui/panel';
+import { Tag } from './ui/tag';
+
+const FORMAT_NAMES: Record<ScheduleFormat, string> = {
+  MPP: 'MPP',
+  MPX: 'MPX',
+  XER: 'XER',
+  MSPDI: 'PROJECT XML',
+  PMXML: 'P6 XML',
+};
+
+interface RecentCardProps {
+  recent: RecentFile;
+  onOpen: () => void;
+  onRemove: () => void;
+}
+
+export function RecentCard({ recent, onOpen, onRemove }: RecentCardProps): ReactElement {
+  const wording = useWording();
+  const { target } = useLook();
+  const today = useToday();
+  const { displayName, projectName } = recent;
+  const format = FORMAT_NAMES[recent.format];
+  const facts = `${sizeText(wording, recent.sizeBytes)} · ${openedText(wording, recent.lastOpenedAt, today)}`;
+  return (
+    <View>
+      <PanelButton
+        label={[displayName, projectName, format, facts].filter(Boolean).join(', ')}
+        onPress={onOpen}
+        onLongPress={onRemove}
+        style={{ paddingEnd: target }}
+      >
+        <Label weight="bold">{displayName}</Label>
+        {projectName !== '' && <Label>{projectName}</Label>}
+        <Line wraps>
+          <Tag ink="normal">{format}</Tag>
+          <Label size="small" ink="muted">
+            {facts}
+          </Label>
+        </Line>
+      </PanelButton>
+      <View style={styles.corner}>
+        <IconButton
+          icon="trash-can-outline"
+          label={wording.t('home.removeFile', { file: displayName })}
+          onPress={onRemove}
+        />
+      </View>
+    </View>
+  );
+}
+
+function sizeText({ t, number }: Wording, bytes: number): string {
+  if (bytes < MEGABYTE) return t('unit.kilobytes', { value: number(Math.ceil(bytes / 1024)) });
+  return t('unit.megabytes', { value: number(Math.round((bytes / MEGABYTE) * 10) / 10) });
+}
+
+function openedText({ t, date }: Wording, openedAt: number, today: Day): string {
+  const instant = new Date(openedAt);
+  const day = localDayOf(instant);
+  const time = clockText(instant.getHours() * 60 + instant.getMinutes());
+  if (day === today) return t('home.openedToday', { time });
+  return day === today - 1 ? t('home.openedYesterday', { time }) : date(day, 'full');
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: BORDER.frame, end: BORDER.frame },
+});

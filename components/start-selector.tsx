@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/metrics';
+import { useOpenProject } from '@/hooks/use-open-project';
+import { useAppDispatch } from '@/hooks/use-store';
+import { useWording } from '@/hooks/use-wording';
+import { dayOf, type Day } from '@/lib/model/wall-time';
+import type { StartMode } from '@/lib/queries/reference-day';
+import { dayText } from '@/lib/wording/spans';
+import type { Wording } from '@/lib/wording/wording';
+import { startModeChosen } from '@/store/filter-slice';
+import { changeSettings } from '@/store/settings-slice';
+
+import { Chip } from './ui/chip';
+import { Label } from './ui/label';
+import { Line } from './ui/line';
+
+/** Picks the one reference date of every tab, and says how old the schedule's status is. */
+export function StartSelector(): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const dispatch = useAppDispatch();
+  const { project, today, startMode } = useOpenProject();
+  const dataDay = project.dataDate === null ? null : dayOf(project.dataDate);
+
+  const choice = (mode: StartMode, name: string, day: Day | null): ReactElement => (
+    <Chip
+      role="radio"
+      title={day === null ? name : `${name} · ${dayText(wording, day, today)}`}
+      isOn={startMode === mode}
+      disabled={day === null}
+      onPress={() => {
+        dispatch(startModeChosen(mode));
+        void dispatch(changeSettings({ lastStartMode: mode }));
+      }}
+    />
+  );
+  return (
+    <View style={styles.selector}>
+      <Line wraps role="radiogroup" aria-label={t('reference.title')}>
+        {choice('TODAY', t('reference.today'), today)}
+        {choice('DATA_DATE', t('field.dataDate'), dataDay)}
+      </Line>
+      <Label size="small" ink="muted">
+        {statusAgeText(wording, dataDay, today)}
+      </Label>
+    </View>
+  );
+}
+
+function statusAgeText({ t, date }: Wording, dataDay: Day | null, today: Day): string {
+  if (dataDay === null) return t('reference.noDataDate');
+  const values = { date: date(dataDay, 'full'), count: Math.abs(today - dataDay) };
+  if (dataDay === today) return t('reference.statusToday', values);
+  return t(dataDay < today ? 'reference.statusAgo' : 'reference.statusAhead', values);
+}
+
+const styles = StyleSheet.create({
+  selector: { gap: SPACE.xs },
+});

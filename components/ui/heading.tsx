@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BORDER, SPACE } from '@/constants/metrics';
+import { useLook } from '@/hooks/use-look';
+
+import { Label } from './label';
+
+interface HeadingProps {
+  children: string;
+  /** For a heading that is text from the schedule. */
+  keepsCase?: boolean;
+}
+
+/** Heads a run of list rows. */
+export function Heading({ children, keepsCase }: HeadingProps): ReactElement {
+  const { palette } = useLook();
+  return (
+    <Label role="heading" capitals={!keepsCase} weight="heavy" style={[styles.heading, { borderColor: palette.frame }]}>
+      {children}
+    </Label>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexShrink: 0,
+    marginHorizontal: SPACE.md,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.xs,
+    borderBottomWidth: BORDER.frame,
+  },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from './icon';
+import { Label } from './label';
+import { Fill, Line } from './line';
+import { ListRow } from './list-row';
+
+interface OptionRowProps {
+  title: string;
+  hint?: string;
+  /** A count or the like, at the row's end. */
+  trailing?: string;
+  onPress: () => void;
+  /** A checkbox or radio draws its own mark, and a plain action brings an icon. */
+  mark: { role: 'checkbox' | 'radio'; isOn: boolean } | { role: 'button'; icon: IconName };
+}
+
+const MARKS = {
+  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
+  radio: ['radiobox-blank', 'radiobox-marked'],
+} as const;
+
+export function OptionRow({ title, hint, trailing, onPress, mark }: OptionRowProps): ReactElement {
+  const isOn = mark.role === 'button' ? undefined : mark.isOn;
+  const label = [title, hint, trailing].filter(Boolean).join(', ');
+  return (
+    <ListRow role={mark.role} aria-checked={isOn} label={label} onPress={onPress}>
+      <Line>
+        <Icon name={mark.role === 'button' ? mark.icon : MARKS[mark.role][Number(isOn)]} ink="normal" />
+        <Fill>
+          <Label weight={isOn === false ? 'medium' : 'bold'}>{title}</Label>
+          {hint ? (
+            <Label size="small" ink="muted">
+              {hint}
+            </Label>
+          ) : null}
+        </Fill>
+        {trailing ? <Label weight="bold">{trailing}</Label> : null}
+      </Line>
+    </ListRow>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/metrics';
+import type { Ink } from '@/constants/palettes';
+import { useLook } from '@/hooks/use-look';
+
+import { frameStyle } from './frame';
+
+interface PanelProps {
+  children: ReactNode;
+  ink?: Ink;
+  role?: 'alert';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Panel({ children, ink = 'frame', role, style }: PanelProps): ReactElement {
+  const { palette } = useLook();
+  return (
+    <View role={role} style={[styles.panel, frameStyle(palette[ink]), { backgroundColor: palette.page }, style]}>
+      {children}
+    </View>
+  );
+}
+
+interface PanelButtonProps extends Pick<PanelProps, 'children' | 'style'>, Pick<PressableProps, 'onLongPress'> {
+  label: string;
+  onPress: () => void;
+  isDimmed?: boolean;
+}
+
+export function PanelButton({ children, label, isDimmed, style, ...presses }: PanelButtonProps): ReactElement {
+  const { palette } = useLook();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      {...presses}
+      style={({ pressed }) => [
+        styles.panel,
+        frameStyle(isDimmed ? palette.muted : palette.frame, pressed),
+        { backgroundColor: isDimmed ? palette.band : palette.page },
+        style,
+      ]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: SPACE.sm + SPACE.xs, gap: SPACE.xs, borderRadius: RADIUS.panel },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import { useWording } from '@/hooks/use-wording';
+
+import { Button } from './button';
+import { Label } from './label';
+import { Panel } from './panel';
+
+interface QuestionProps {
+  title: string;
+  detail: string;
+  onCancel: () => void;
+  /** The answers, as buttons. Cancel follows them. */
+  children: ReactNode;
+}
+
+export function Question({ title, detail, onCancel, children }: QuestionProps): ReactElement {
+  const { t } = useWording();
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onCancel}
+        overlayAccessibilityLabel={t('action.close')}
+        contentContainerStyle={styles.modal}
+      >
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <Panel style={styles.panel}>
+            <Label role="heading" capitals size="lead">
+              {title}
+            </Label>
+            <Label>{detail}</Label>
+            {children}
+            <Button variant="plain" title={t('action.cancel')} onPress={onCancel} />
+          </Panel>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { width: '100%', maxWidth: COLUMN_WIDTH * 0.7, maxHeight: '100%', alignSelf: 'center', boxShadow: 'none' },
+  content: { padding: SPACE.md },
+  panel: { padding: SPACE.md, gap: SPACE.md },
+});

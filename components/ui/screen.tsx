@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BORDER, COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import { useLook } from '@/hooks/use-look';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The tab bar keeps clear of the home bar itself. */
+  isTab?: boolean;
+}
+
+export function Screen({ children, isTab }: ScreenProps): ReactElement {
+  const { palette } = useLook();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clearance = { paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingHorizontal: Math.max(left, right) };
+  return <View style={[styles.screen, clearance, { backgroundColor: palette.page }]}>{children}</View>;
+}
+
+/** Scrolls, and stays a readable width. */
+export function ScrollColumn({ children }: { children: ReactNode }): ReactElement {
+  return <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>;
+}
+
+/** Panels and buttons, inside the screen's margins. */
+export function Stacked({ style, ...rest }: ViewProps): ReactElement {
+  return <View {...rest} style={[styles.stacked, style]} />;
+}
+
+/** Stays under the thumb while the rest scrolls. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  const { palette } = useLook();
+  return <View style={[styles.footer, { borderColor: palette.band }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingBottom: SPACE.sm },
+  stacked: { padding: SPACE.md, gap: SPACE.md },
+  footer: {
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.sm + SPACE.xs,
+    borderTopWidth: BORDER.rule,
+  },
+});

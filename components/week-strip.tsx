@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { TYPE_SIZE } from '@/constants/metrics';
+import { useLook } from '@/hooks/use-look';
+import { useOpenProject } from '@/hooks/use-open-project';
+import { useWording } from '@/hooks/use-wording';
+import { BarPaths } from '@/lib/drawing/bar-paths';
+import type { Activity } from '@/lib/model/schedule';
+import { civilDateOf, type Day } from '@/lib/model/wall-time';
+import { dayMarksOf } from '@/lib/queries/day-marks';
+import { statusOf } from '@/lib/queries/status';
+
+import { BarLayers } from './bar-layers';
+import { Directed } from './ui/direction';
+import { Label } from './ui/label';
+
+const CELL = 20;
+const WIDTH = 7 * CELL;
+const HEIGHT = 22;
+const BAR_HEIGHT = 16;
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const CELLS = WEEKDAYS.map((day) => `M${day * CELL + 1} 0h${CELL - 2}v${HEIGHT}h${2 - CELL}z`).join('');
+
+/** An activity's seven days. Time runs left to right in every language. */
+export function WeekStrip({ activity, monday }: { activity: Activity; monday: Day }): ReactElement {
+  const { palette } = useLook();
+  const { project, referenceDay } = useOpenProject();
+  const bars = new BarPaths(BAR_HEIGHT);
+  bars.days(statusOf(activity, referenceDay), dayMarksOf(activity, project.dataDate, monday, 7), 0, HEIGHT / 2, CELL);
+  return (
+    <Svg width={WIDTH} height={HEIGHT}>
+      <Path d={CELLS} fill={palette.band} />
+      <BarLayers bars={bars} />
+    </Svg>
+  );
+}
+
+/** The weekday and date over each cell of the strips. */
+export function WeekStripHeader({ monday }: { monday: Day }): ReactElement {
+  const { date } = useWording();
+  const { palette } = useLook();
+  const { today } = useOpenProject();
+  return (
+    <Directed direction="ltr" aria-hidden style={styles.days}>
+      {WEEKDAYS.map((weekday) => {
+        const day = monday + weekday;
+        const text = { centred: true, allowFontScaling: false, style: styles.text };
+        const ink = day === today ? 'page' : 'text';
+        return (
+          <View key={weekday} style={[styles.day, day === today && { backgroundColor: palette.text }]}>
+            <Label {...text} ink={ink}>
+              {date(day, 'weekdayLetter')}
+            </Label>
+            <Label {...text} ink={ink} weight="heavy">
+              {String(civilDateOf(day).dayOfMonth)}
+            </Label>
+          </View>
+        );
+      })}
+    </Directed>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexDirection: 'row' },
+  day: { width: CELL },
+  // The cells have one width, so their text has one size. Each row also gives its dates in words.
+  text: { fontSize: TYPE_SIZE.caption },
+});

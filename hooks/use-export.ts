@@ -1,0 +1,46 @@
+import { useCallback, useEffect, useRef } from 'react';
+
+import { PRINT_PALETTE } from '@/constants/palettes';
+import type { ExportKind } from '@/lib/export/catalogue';
+import { runExport, type ExportSheet } from '@/store/export-job';
+import { exportDismissed, type ExportJob } from '@/store/export-slice';
+import { listingOf } from '@/store/filter-slice';
+
+import { useOpenProject } from './use-open-project';
+import { useAppDispatch, useAppSelector } from './use-store';
+import { useWording } from './use-wording';
+
+interface ExportControls {
+  job: ExportJob | null;
+  start(kind: ExportKind): void;
+  acceptWarnings(): void;
+  cancel(): void;
+}
+
+/** Exports what the screen lists. Leaving the sheet cancels the job. */
+export function useExport(drawPng: ExportSheet['drawPng']): ExportControls {
+  const dispatch = useAppDispatch();
+  const wording = useWording();
+  const { project, fileName, referenceDay, today } = useOpenProject();
+  const filterState = useAppSelector((state) => state.filter);
+  const job = useAppSelector((state) => state.export);
+  const controller = useRef<AbortController>(null);
+  const giveConsent = useRef<() => void>(null);
+
+  const cancel = useCallback(() => {
+    controller.current?.abort();
+    dispatch(exportDismissed());
+  }, [dispatch]);
+  useEffect(() => cancel, [cancel]);
+
+  const start = (kind: ExportKind): void => {
+    cancel();
+    controller.current = new AbortController();
+    const listing = { ...listingOf(filterState), referenceDay };
+    const request = { ...listing, project, fileName, today, now: Date.now(), wording, inks: PRINT_PALETTE };
+    const awaitConsent = (): Promise<void> => new Promise((resolve) => (giveConsent.current = resolve));
+    void dispatch(runExport(kind, request, { signal: controller.current.signal, awaitConsent, drawPng }));
+  };
+
+  return { job, start, cancel, acceptWarnings: () => giveConsent.current?.() };
+}

@@ -1,0 +1,184 @@
+import { useState } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  clamp,
+  useAnimatedReaction,
+  useSharedValue,
+  withDecay,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Day } from '@/lib/model/wall-time';
+import type { DaySpan } from '@/lib/queries/tree';
+
+/** Widths of one day, at which the zoom buttons stop: months, weeks and days. */
+const ZOOM_STOPS = [2, 8, 24];
+const NARROWEST_DAY = 1.5;
+const WIDEST_DAY = 48;
+/** How much is drawn on each side of the view, as a share of its width. */
+const OVERSCAN = 0.75;
+/** Where in the view a day lands when the chart jumps to it. */
+const LANDING = 0.3;
+/** A pinch stretches the drawing by at most this before it is drawn afresh. */
+const MOST_STRETCH = 2;
+
+export type Scale = 'day' | 'week' | 'month';
+
+export function scaleOf(dayWidth: number): Scale {
+  if (dayWidth >= 18) return 'day';
+  return dayWidth >= 4 ? 'week' : 'month';
+}
+
+/** The stretch of time that is drawn. The fingers move and stretch that drawing until it runs out. */
+export interface Drawn {
+  first: Day;
+  days: number;
+  dayWidth: number;
+}
+
+/** Where the view is, frame by frame. */
+export interface Viewport {
+  /** The day at the left edge, with its fraction. */
+  left: SharedValue<number>;
+  dayWidth: SharedValue<number>;
+  /** Offsets count from here, so that they stay small enough for a transform's precision. */
+  origin: Day;
+}
+
+interface Timeline {
+  viewport: Viewport;
+  drawn: Drawn;
+  gesture: ComposedGesture;
+  /** A mouse ends a drag with a click, which must not open the row under it. */
+  wasJustDragged(): boolean;
+  jumpTo(day: Day): void;
+  /** Null at the last stop. */
+  zoomIn: (() => void) | null;
+  zoomOut: (() => void) | null;
+}
+
+interface TimelineOptions {
+  range: DaySpan;
+  openingDay: Day;
+  /** Of the chart, and where it begins within the view that takes the gesture. */
+  width: number;
+  offset: number;
+}
+
+function drawingFor(left: number, dayWidth: number, width: number): Drawn {
+  'worklet';
+  const daysInView = width / dayWidth;
+  return {
+    first: Math.floor(left - daysInView * OVERSCAN),
+    days: Math.ceil(daysInView * (1 + 2 * OVERSCAN)),
+    dayWidth,
+  };
+}
+
+export function useTimeline({ range, openingDay, width, offset }: TimelineOptions): Timeline {
+  const openingWidth = ZOOM_STOPS[1];
+  const openingLeft = openingDay - (LANDING * width) / openingWidth;
+  const [origin] = useState(openingDay);
+  const [drawn, setDrawn] = useState(() => drawingFor(openingLeft, openingWidth, width));
+  const left = useSharedValue(openingLeft);
+  const dayWidth = useSharedValue(openingWidth);
+  const ordered = useSharedValue(drawn);
+  const pinchStart = useSharedValue({ day: 0, dayWidth: 0, scale: 1 });
+  const didDrag = useSharedValue(false);
+  const { first, last } = range;
+
+  const limits = (): [number, number] => {
+    'worklet';
+    const daysInView = width / dayWidth.get();
+    return [first - daysInView / 2, last + 1 - daysInView * LANDING];
+  };
+  const moveTo = (day: number): void => {
+    'worklet';
+    const [least, most] = limits();
+    left.set(clamp(day, least, most));
+  };
+  const redraw = (): void => {
+    'worklet';
+    const next = drawingFor(left.get(), dayWidth.get(), width);
+    ordered.set(next);
+    scheduleOnRN(setDrawn, next);
+  };
+
+  // Each callback says 'worklet' itself, since React Compiler moves them where the Worklets plugin would not look.
+  useAnimatedReaction(
+    () => {
+      'worklet';
+      return { day: left.get(), size: dayWidth.get() };
+    },
+    ({ day, size }) => {
+      'worklet';
+      const current = ordered.get();
+      const daysInView = width / size;
+      const spare = Math.min(day - current.first, current.first + current.days - day - daysInView);
+      if (spare < daysInView * OVERSCAN * 0.2 || size > current.dayWidth * MOST_STRETCH) redraw();
+    },
+  );
+
+  const pan = Gesture.Pan()
+    .maxPointers(1)
+    .activeOffsetX([-10, 10])
+    .failOffsetY([-10, 10])
+    .onBegin(() => {
+      'worklet';
+      cancelAnimation(left);
+      didDrag.set(false);
+    })
+    .onChange(({ changeX }) => {
+      'worklet';
+      didDrag.set(true);
+      moveTo(left.get() - changeX / dayWidth.get());
+    })
+    .onEnd(({ velocityX }, didFinish) => {
+      'worklet';
+      if (didFinish) left.set(withDecay({ velocity: -velocityX / dayWidth.get(), clamp: limits() }));
+    });
+
+  const pinch = Gesture.Pinch()
+    .withTestId('gantt-pinch')
+    .onStart(({ focalX, scale }) => {
+      'worklet';
+      cancelAnimation(left);
+      pinchStart.set({ day: left.get() + (focalX - offset) / dayWidth.get(), dayWidth: dayWidth.get(), scale });
+    })
+    .onUpdate(({ focalX, scale, numberOfPointers }) => {
+      'worklet';
+      // When one finger lifts, the focus jumps to the other.
+      if (numberOfPointers < 2) return;
+      const start = pinchStart.get();
+      dayWidth.set(clamp((start.dayWidth * scale) / start.scale, NARROWEST_DAY, WIDEST_DAY));
+      moveTo(start.day - (focalX - offset) / dayWidth.get());
+    })
+    .onEnd(redraw);
+
+  const show = (day: number, size: number): void => {
+    const next = day - (LANDING * width) / size;
+    const drawing = drawingFor(next, size, width);
+    ordered.set(drawing);
+    dayWidth.set(size);
+    left.set(next);
+    setDrawn(drawing);
+  };
+  const zoomTo = (size: number | undefined): (() => void) | null =>
+    size === undefined ? null : () => show(left.get() + (LANDING * width) / dayWidth.get(), size);
+
+  return {
+    viewport: { left, dayWidth, origin },
+    drawn,
+    gesture: Gesture.Simultaneous(pan, pinch),
+    wasJustDragged: () => {
+      const answer = didDrag.get();
+      didDrag.set(false);
+      return answer;
+    },
+    jumpTo: (day) => show(day + 0.5, dayWidth.get()),
+    zoomIn: zoomTo(ZOOM_STOPS.find((stop) => stop > drawn.dayWidth)),
+    zoomOut: zoomTo(ZOOM_STOPS.findLast((stop) => stop < drawn.dayWidth)),
+  };
+}

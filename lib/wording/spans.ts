@@ -1,0 +1,35 @@
+import type { Activity } from '../model/schedule';
+import { civilDateOf, dayOf, type Day } from '../model/wall-time';
+import type { Wording } from './wording';
+
+const NEAR_DAYS = 150;
+
+/** Short when it is near `anchor` and in the same year. Otherwise it carries its year, so that it can't be mistaken. */
+export function dayText(wording: Wording, day: Day, anchor: Day): string {
+  const isPlain = Math.abs(day - anchor) <= NEAR_DAYS && civilDateOf(day).year === civilDateOf(anchor).year;
+  return wording.date(day, isPlain ? 'short' : 'full');
+}
+
+export function spanText(wording: Wording, first: Day, last: Day, anchor: Day): string {
+  if (first === last) return dayText(wording, first, anchor);
+  return `${dayText(wording, first, anchor)} – ${dayText(wording, last, anchor)}`;
+}
+
+/** Start and finish as stored. */
+export function activityDatesText(wording: Wording, { start, finish }: Activity, anchor: Day): string {
+  const first = start ?? finish;
+  if (first === null) return wording.t('list.noDates');
+  return spanText(wording, dayOf(first), dayOf(finish ?? first), anchor);
+}
+
+/** On a right-to-left line, a mark after each fact keeps Latin IDs and numbers from running into their neighbours. */
+export function joinFacts({ isRightToLeft }: Wording, facts: string[]): string {
+  const mark = isRightToLeft ? '\u200f' : '';
+  return mark + facts.filter(Boolean).join(`${mark} · `);
+}
+
+/** A duration, float or lag. */
+export function daysText({ t }: Wording, days: number, isElapsed: boolean): string {
+  // Rounded first, so that the plural form agrees with the number that is shown.
+  return t(isElapsed ? 'unit.elapsedDays' : 'unit.days', { count: Math.round(days * 100) / 100 });
+}
