@@ -3,6 +3,7 @@ import type { Shifts, WorkCalendar } from '../model/calendar';
 import type { Project } from '../model/schedule';
 import { weekdayOf } from '../model/wall-time';
 import type { DayRange } from './records';
+import { areSameShifts } from './shifts';
 
 export interface ExceptionRun extends DayRange {
   shifts: Shifts;
@@ -36,8 +37,4 @@ export async function exceptionRuns({ week, exceptions }: WorkCalendar, pacer: P
 export function atMostPeriods(shifts: Shifts, count: number): Shifts {
   if (shifts.length <= count) return shifts;
   return [...shifts.slice(0, count - 1), { from: shifts[count - 1].from, to: shifts[shifts.length - 1].to }];
-}
-
-function areSameShifts(a: Shifts, b: Shifts): boolean {
-  return a.length === b.length && a.every((shift, index) => shift.from === b[index].from && shift.to === b[index].to);
 }
