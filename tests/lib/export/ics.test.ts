@@ -1,0 +1,80 @@
+import * as fc from 'fast-check';
+import ICAL from 'ical.js';
+
+import { oneLine } from '@/lib/export/plain-text';
+import { node, project } from '@/tests/builders/model';
+
+import { smallJob, work } from './jobs';
+import { exportedBytes } from './request';
+
+function eventsIn(bytes) {
+  const calendar = new ICAL.Component(ICAL.parse(bytes.toString()));
+  return calendar.getAllSubcomponents('vevent').map((event) => new ICAL.Event(event));
+}
+
+const eventsOf = async (job, fields) => eventsIn(await exportedBytes('LA_ICS', await job, fields));
+const daysOf = ({ startDate, endDate }) => [startDate.toString(), endDate.toString()];
+const uidsOf = async (job, fields) => (await eventsOf(job, fields)).map(({ uid }) => uid);
+const inMarch = (code, name, fields) => work(code, name, '2026-03-03', '2026-03-04', fields);
+
+test('has one all-day event per listed activity, ending the day after its finish', async () => {
+  const events = await eventsOf(smallJob(), { isOverdueOpen: true });
+  expect(events.map((event) => [event.summary, ...daysOf(event)])).toEqual([
+    ['A0900 Temporary power', '2025-12-15', '2026-02-21'],
+    ['A1040 Strip forms', '2026-02-26', '2026-03-04'],
+    ['A1010 Pour slab [Level 2 › Structure]', '2026-03-03', '2026-03-10'],
+    ['A1020 Inspection', '2026-03-06', '2026-03-07'],
+    ['A1030 Pour slab [Level 3 › Structure]', '2026-03-12', '2026-03-18'],
+    ['A1000 Set out ✓', '2026-03-02', '2026-03-03'],
+  ]);
+  expect(events[2].description).toBe(
+    'Riverside Depot\nLevel 2 › Structure\nCritical\nPercent complete: 40%\nResources: Concrete',
+  );
+  expect(events[0].component.getFirstPropertyValue('dtstamp').toString()).toBe('2026-03-04T09:30:00Z');
+});
+
+test('gives one day to work that finishes before it starts', async () => {
+  const [event] = await eventsOf(project({ activities: [work('A', 'Odd', '2026-03-10', '2026-03-05')] }));
+  expect(daysOf(event)).toEqual(['2026-03-10', '2026-03-11']);
+});
+
+test('folds by bytes and escapes, so that any name comes back', async () => {
+  const piece = fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom('\\n', ';', ',', '\r\nEND:VEVENT\r\n', '👷'));
+  const name = fc.array(piece, { maxLength: 20, size: 'max' }).map((pieces) => pieces.join(''));
+  await fc.assert(
+    fc.asyncProperty(name, async (text) => {
+      const bytes = await exportedBytes('LA_ICS', await project({ activities: [inMarch('A', text)] }));
+      for (const line of bytes.toString('latin1').split('\r\n')) {
+        expect(line).toMatch(/^[^\r\n]{0,75}$/);
+        expect(() => new TextDecoder('utf-8', { fatal: true }).decode(Buffer.from(line, 'latin1'))).not.toThrow();
+      }
+      expect(eventsIn(bytes).map(({ summary }) => summary)).toEqual([oneLine(`A ${text}`)]);
+    }),
+  );
+});
+
+describe('UIDs', () => {
+  test('outlive new keys, names, dates and file names in P6', async () => {
+    const before = await uidsOf(project({ activities: [inMarch('A10', 'Pour', { id: '7' })] }));
+    const update = project({
+      id: '2',
+      activities: [work('A10', 'Pour slab', '2026-03-09', '2026-03-12', { id: '90' })],
+    });
+    expect(await uidsOf(update, { fileName: 'depot-update-2.xer' })).toEqual(before);
+  });
+
+  test('outlive a row added above in Project', async () => {
+    const job = (...activities) => project({ wbs: [node('W', 'Level 1')], activities });
+    const [before] = await uidsOf(job(inMarch('2', 'Pour', { wbsId: 'W' })));
+    const after = await uidsOf(job(inMarch('2', 'Form', { wbsId: 'W' }), inMarch('3', 'Pour', { wbsId: 'W' })));
+    expect(after.indexOf(before)).toBe(1);
+  });
+
+  test('differ between jobs and between twins, whatever the filter', async () => {
+    const job = (name) =>
+      project({ name, activities: [inMarch('A', 'Pour'), inMarch('A', 'Pour', { isCritical: true })] });
+    const depot = await uidsOf(job('Depot'));
+    expect(new Set([...depot, ...(await uidsOf(job('School')))]).size).toBe(4);
+    expect(await uidsOf(job('Depot'), { filter: { criticalOnly: true } })).toEqual([depot[1]]);
+  });
+});
