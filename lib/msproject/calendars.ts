@@ -23,7 +23,7 @@ const MARGIN_DAYS = 2 * 366;
 const MAX_RULE_DAYS = 1_000_000;
 const DAYS_PER_STEP = 4000;
 
-export interface CalendarsInUse {
+interface CalendarsInUse {
   projectCalendar: WorkCalendar;
   byUid: ReadonlyMap<number | null, WorkCalendar>;
 }

@@ -10,12 +10,12 @@ export function linkTypeOf(code: number): RelationType {
 /** Durations, slack and lags are stored in tenths of a minute, whatever unit the planner typed. */
 export const TENTHS_PER_MINUTE = 10;
 
-export const DURATION_UNIT = { days: 7, elapsedDays: 8, percent: 19, elapsedPercent: 20, projectDefault: 21 } as const;
+export const DURATION_UNIT = { days: 7, elapsedDays: 8, percent: 19, elapsedPercent: 20 } as const;
 
 const ELAPSED_UNITS = new Set([4, 6, DURATION_UNIT.elapsedDays, 10, 12, DURATION_UNIT.elapsedPercent]);
 
 /** The next bit up only marks an estimate, as in "5 days?". */
-export function plainUnit(code: number): number {
+function plainUnit(code: number): number {
   return code & 0x1f;
 }
 

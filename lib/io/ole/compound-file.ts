@@ -19,7 +19,7 @@ const MAX_MEMBERS = 2000;
 const SMALL_FILE_BYTES = 2 * CHUNK_BYTES;
 
 /** The names of the storages that lead to a stream, then its own. */
-export type StreamPath = readonly string[];
+type StreamPath = readonly string[];
 
 /** An OLE compound file, as in [MS-CFB]: a small file system inside one file. */
 export class CompoundFile {
