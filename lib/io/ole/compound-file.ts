@@ -1,4 +1,5 @@
 import { CHUNK_BYTES } from '../byte-source';
+import { MEGABYTE } from '../limits';
 import type { Pacer } from '../pacer';
 import { unreadable } from '../read-error';
 import { u16, u32, u8, wideText, type Binary } from './binary';
@@ -15,6 +16,8 @@ const MINI_SECTOR_SIZE = 64;
 const MINI_STREAM_LIMIT = 4096;
 /** Far more than any storage of a schedule holds. */
 const MAX_MEMBERS = 2000;
+/** For the streams that are asked for. Reading a schedule takes about six times their size in memory on Hermes. */
+const MAX_READ_BYTES = 64 * MEGABYTE;
 /** Up to this size, one read of everything is cheaper than a dozen reads of parts. */
 const SMALL_FILE_BYTES = 2 * CHUNK_BYTES;
 
@@ -50,7 +53,7 @@ export class CompoundFile {
     };
 
     const [fatEntries] = await read(await fatSectorsOf(source, header, sectorSize, pacer));
-    const fat = new AllocationTable(fatEntries, Math.ceil(source.size / sectorSize) - 1);
+    const fat = new AllocationTable(fatEntries, Math.ceil(source.size / sectorSize) - 1, MAX_READ_BYTES / sectorSize);
     const [directory, miniFatEntries] = await read(
       await fat.chain(u32(header, HEADER.directory), pacer),
       await fat.chain(u32(header, HEADER.miniFat), pacer),

@@ -1,6 +1,6 @@
 import { CHUNK_BYTES, type ByteSource } from '../byte-source';
 import type { Pacer } from '../pacer';
-import { unreadable } from '../read-error';
+import { tooLarge, unreadable } from '../read-error';
 import { u32, type Binary } from './binary';
 import { PiecedStream, type Stream } from './stream';
 
@@ -21,6 +21,8 @@ export class AllocationTable {
   constructor(
     private readonly entries: Stream,
     private readonly sectorCount: number,
+    /** How many sectors all chains together may have before the file is too large. */
+    private allowance = Infinity,
   ) {
     this.taken = new Uint8Array(sectorCount);
   }
@@ -41,6 +43,7 @@ export class AllocationTable {
       if (!isSector(sector)) return false;
       if (sector >= this.sectorCount) throw unreadable(sector * 4 < this.entries.size ? 'cutShort' : 'damaged');
       if (this.taken[sector]) throw unreadable('damaged');
+      if (--this.allowance < 0) throw tooLarge();
       this.taken[sector] = 1;
       sectors.push(sector);
     }

@@ -53,6 +53,12 @@ test('reads a large file in few reads, and passes over streams that nobody asks 
   expect(lengths.reduce((sum, length) => sum + length)).toBeLessThan(2_200_000);
 });
 
+test('refuses to read over 64 MB of streams, but passes over that much', async () => {
+  const bytes = compoundFile({ ...ONE, Huge: Buffer.alloc(65 * 1024 * 1024) }, { sectorSize: 4096 });
+  expect(await contents(bytes, ['Data'])).toEqual(asBinary(ONE));
+  await expect(contents(bytes, ['Huge'])).rejects.toMatchObject({ code: 'TOO_LARGE' });
+});
+
 test('a last sector may lack its padding, but none of the stream', async () => {
   const bytes = compoundFile(ONE);
   expect(await contents(bytes.subarray(0, -120), ['Data'])).toEqual(asBinary(ONE));
