@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 
+import { Directed } from '@/components/ui/direction';
 import { BOLD_WEIGHT, FONT_FAMILIES, type Page, type Shape, type TextShape } from '@/lib/export/page/page';
 
 /**
@@ -24,19 +25,19 @@ interface PageDrawingProps {
 const needsShaping = (shape: Shape): shape is TextShape => shape.type === 'text' && NEEDS_SHAPING.test(shape.text);
 const weightOf = ({ isBold }: TextShape): typeof BOLD_WEIGHT | '400' => (isBold ? BOLD_WEIGHT : '400');
 
-/** A printed page as a view, to be captured as an image. */
+/** A printed page as a view, to be captured as an image. It is already mirrored where its language asks for that. */
 export function PageDrawing({ page, width }: PageDrawingProps): ReactElement {
   const scale = width / page.width;
   const height = page.height * scale;
   return (
-    <View collapsable={false} style={[styles.page, { width, height }]}>
+    <Directed direction="ltr" collapsable={false} style={[styles.page, { width, height }]}>
       <Svg width={width} height={height} viewBox={`0 0 ${page.width} ${page.height}`}>
         {page.shapes.map((shape, index) => !needsShaping(shape) && <SvgShape key={index} shape={shape} />)}
       </Svg>
       {page.shapes.filter(needsShaping).map((shape, index) => (
         <ShapedText key={index} shape={shape} scale={scale} pageWidth={width} />
       ))}
-    </View>
+    </Directed>
   );
 }
 
@@ -75,7 +76,7 @@ function ShapedText({ shape, scale, pageWidth }: { shape: TextShape; scale: numb
 }
 
 const styles = StyleSheet.create({
-  page: { direction: 'ltr', overflow: 'hidden' },
+  page: { overflow: 'hidden' },
   line: { position: 'absolute' },
   text: { fontFamily: FONT_FAMILY, includeFontPadding: false },
 });

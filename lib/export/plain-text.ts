@@ -12,7 +12,7 @@ export function oneLine(text: string): string {
     .trim();
 }
 
-export function hasRightToLeft(text: string): boolean {
+function hasRightToLeft(text: string): boolean {
   return RIGHT_TO_LEFT.test(text);
 }
 

@@ -7,9 +7,10 @@ import { chromium } from 'playwright-core';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const onPath = NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
-  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find((path) => existsSync(path));
+  const chosen = process.env.CHROMIUM_PATH;
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const onPath = NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
+  const found = (chosen ? [chosen] : onPath).find((path) => existsSync(path));
   if (found) return found;
   throw new Error(`These tests need Chromium. Install one of ${NAMES.join(', ')}, or point CHROMIUM_PATH at it.`);
 }

@@ -40,7 +40,7 @@ export function barLegend(wording: Wording): LegendItem[] {
   ];
 }
 
-export interface Legend {
+interface Legend {
   height: number;
   draw(canvas: Canvas, x: number, y: number): void;
 }

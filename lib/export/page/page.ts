@@ -10,11 +10,11 @@ export interface Box extends Size {
   y: number;
 }
 
-export interface PathShape extends PathLayer {
+interface PathShape extends PathLayer {
   type: 'path';
 }
 
-export interface RectShape extends Box {
+interface RectShape extends Box {
   type: 'rect';
   fill: string;
   stroke: string;

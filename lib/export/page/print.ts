@@ -1,7 +1,7 @@
 import type { Pacer } from '../../io/pacer';
+import { xmlText } from '../../io/xml/xml-text';
 import type { Wording } from '../../wording/wording';
 import type { ExportDraft } from '../exporter';
-import { xmlText } from '../xml-text';
 import { sheetFor } from './paper';
 import { LAYOUT_SHARE, type PagedReport } from './report';
 import { svgOf } from './svg';

@@ -30,10 +30,9 @@ export interface Chart {
   width: number;
   headHeight: number;
   drawHead(canvas: Canvas, box: Box): void;
-  /** Under the bars. */
   drawGrid(canvas: Canvas, box: Box): void;
   drawRow(canvas: Canvas, item: OutlineRow, box: Box): void;
-  /** Over the bars. */
+  /** Over the rows' rules, but under the bars, since a line would hide a short one. */
   drawLines?(canvas: Canvas, box: Box): void;
 }
 
@@ -150,9 +149,9 @@ function drawTable(canvas: Canvas, table: Table, rows: MeasuredRow[]): void {
     RULE.fine,
   );
   canvas.stroke(rulesAbove(isBand), RULE.medium);
-  canvas.paintBars();
   const belowBand = top + (isBand(rows[0]) ? rows[0].height : 0);
   chart?.drawLines?.(canvas, chartBox(belowBand, bottom - belowBand));
+  canvas.paintBars();
   canvas.stroke(across(body.x, top, body.width), RULE.thick);
   canvas.rect({ ...body, height: bottom - body.y }, 'none', RULE.thick);
 }

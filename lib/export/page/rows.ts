@@ -52,13 +52,13 @@ export function periodText(span: DaySpan | null, wording: Wording): string {
   return joinParts([wording.date(span.first, 'full'), wording.date(span.last, 'full')], wording.isRightToLeft, ' – ');
 }
 
-export interface OutlineRows {
+interface OutlineRows {
   rows: Row[];
   /** Of all the rows together. */
   span: DaySpan | null;
 }
 
-export interface OutlineCells {
+interface OutlineCells {
   columnCount: number;
   /** An activity's texts after the leading ones. */
   moreTexts(activity: Activity): string[];

@@ -1,4 +1,4 @@
-import { xmlText } from '../xml-text';
+import { xmlText } from '../../io/xml/xml-text';
 import { PLAIN, rounded } from './canvas';
 import { BOLD_WEIGHT, FONT_FAMILIES, type Page, type Shape } from './page';
 

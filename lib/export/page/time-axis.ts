@@ -1,4 +1,4 @@
-import { civilDateOf, dayAt, type Day } from '../../model/wall-time';
+import { civilDateOf, dayAt, type CivilDate, type Day } from '../../model/wall-time';
 import { periodsBetween, type Period, type TimeUnit } from '../../queries/time-scale';
 import type { DaySpan } from '../../queries/tree';
 import type { Wording } from '../../wording/wording';
@@ -23,24 +23,43 @@ export interface TimeAxis extends Period {
 
 type Tier = [unit: TimeUnit, labelOf: (day: Day) => string];
 
+/** No period is labelled or ruled at less than this many points. */
+const LEAST_TICK_WIDTH = 5;
+const USUAL_DAYS: Record<TimeUnit, number> = { day: 1, week: 7, month: 30, quarter: 91, year: 365 };
+
+const part = (name: keyof CivilDate) => (day: Day) => String(civilDateOf(day)[name]);
+
+/** From the finest to the coarsest. */
+function scalesIn(wording: Wording): [upper: Tier, lower: Tier][] {
+  const quarterText = (key: 'page.quarter' | 'page.quarterOfYear') => (day: Day) => {
+    const { year, month } = civilDateOf(day);
+    return wording.t(key, { number: (month + 2) / 3, year });
+  };
+  const days: Tier = ['day', part('dayOfMonth')];
+  const datedWeeks: Tier = ['week', (day) => wording.date(day, 'full')];
+  const weeks: Tier = ['week', part('dayOfMonth')];
+  const datedMonths: Tier = ['month', (day) => wording.date(day, 'monthAndYear')];
+  const namedMonths: Tier = ['month', (day) => wording.date(day, 'month')];
+  const months: Tier = ['month', part('month')];
+  const datedQuarters: Tier = ['quarter', quarterText('page.quarterOfYear')];
+  const quarters: Tier = ['quarter', quarterText('page.quarter')];
+  const bareQuarters: Tier = ['quarter', () => ''];
+  const years: Tier = ['year', part('year')];
+  return [
+    [datedWeeks, days],
+    [datedMonths, weeks],
+    [datedQuarters, namedMonths],
+    [datedQuarters, months],
+    [years, months],
+    [years, quarters],
+    [years, bareQuarters],
+  ];
+}
+
 /** The finest scale whose labels all fit, widened to whole periods so that each has its label. */
 export function fitTimeAxis(span: DaySpan, width: number, wording: Wording): TimeAxis {
-  const part = (name: 'year' | 'month' | 'dayOfMonth') => (day: Day) => String(civilDateOf(day)[name]);
-  const monthAndYear = (day: Day): string => wording.date(day, 'monthAndYear');
-  const quarter = (day: Day): string => wording.t('page.quarter', { number: (civilDateOf(day).month + 2) / 3 });
-  const years: Tier = ['year', part('year')];
-  const scales: [upper: Tier, lower: Tier, maxDays: number][] = [
-    [['week', (day) => wording.date(day, 'full')], ['day', part('dayOfMonth')], 50],
-    [['month', monthAndYear], ['week', part('dayOfMonth')], 300],
-    [['quarter', monthAndYear], ['month', (day) => wording.date(day, 'month')], 800],
-    [['quarter', monthAndYear], ['month', part('month')], 1000],
-    [years, ['month', part('month')], 1000],
-    [years, ['quarter', quarter], 3000],
-    [years, ['quarter', () => ''], 6000],
-  ];
-  for (const [upper, lower, maxDays] of scales) {
-    // Spares listing thousands of periods that cannot fit.
-    if (span.last - span.first > maxDays) continue;
+  for (const [upper, lower] of scalesIn(wording)) {
+    if ((USUAL_DAYS[lower[0]] * width) / (span.last + 1 - span.first) < LEAST_TICK_WIDTH) continue;
     const axis = axisOver(ticksOf(upper, span), lower);
     if (fits(axis, width)) return axis;
   }

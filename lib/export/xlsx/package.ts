@@ -1,4 +1,4 @@
-import { xmlText } from '../xml-text';
+import { xmlText } from '../../io/xml/xml-text';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const RELATIONSHIPS = `${SCHEMAS}/officeDocument/2006/relationships`;

@@ -1,8 +1,8 @@
 import { Utf8Writer } from '../../io/text/utf8-writer';
+import { xmlText } from '../../io/xml/xml-text';
 import type { Activity } from '../../model/schedule';
 import { dayAt, isoDay } from '../../model/wall-time';
 import type { Column } from '../table';
-import { xmlText } from '../xml-text';
 import { openingOf, STYLE } from './package';
 
 const MAX_CELL_CHARACTERS = 32_767;

@@ -1,10 +1,11 @@
 import type { Pacer } from '../../io/pacer';
+import { xmlText } from '../../io/xml/xml-text';
 import type { Shifts, WorkCalendar } from '../../model/calendar';
 import { clockText, isoDay, MINUTES_PER_DAY } from '../../model/wall-time';
 import { atMostPeriods, exceptionRuns, type ExceptionRun } from '../../msproject/export-calendars';
 import { UniqueNames, type TextFitter } from '../../msproject/export-text';
 import { RECURRENCE, weekdayOfDayType } from '../../msproject/vocabulary';
-import { xmlText, type Content, type XmlStream } from './write-stream';
+import type { Content, XmlStream } from './write-stream';
 
 const MAX_PERIODS = 5;
 const DAY_TYPES = [1, 2, 3, 4, 5, 6, 7];

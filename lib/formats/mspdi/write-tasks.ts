@@ -1,10 +1,11 @@
+import { xmlText } from '../../io/xml/xml-text';
 import type { WorkCalendar } from '../../model/calendar';
 import type { Activity } from '../../model/schedule';
 import { isoWallTime, MINUTES_PER_DAY, type WallTime } from '../../model/wall-time';
 import { summaryMinutes, type ExportPlan } from '../../msproject/export-plan';
 import { wholePercent, type ExportRow } from '../../msproject/export-rows';
 import { DURATION_UNIT, LINK_TYPES, TASK_FIELD_BASE, TENTHS_PER_MINUTE, TEXT_FIELDS } from '../../msproject/vocabulary';
-import { xmlText, type Content } from './write-stream';
+import type { Content } from './write-stream';
 
 const FIXED_DURATION = 1;
 const START_NO_EARLIER_THAN = 4;

@@ -1,9 +1,10 @@
+import { xmlText } from '../../io/xml/xml-text';
 import type { TextField } from '../../msproject/export-fields';
 import { planExport } from '../../msproject/export-plan';
 import { FIELD_NAMES, TASK_FIELD_BASE, TEXT_FIELDS } from '../../msproject/vocabulary';
 import type { Loss, Writer } from '../writer';
 import { writeCalendars } from './write-calendars';
-import { XmlStream, xmlText, type Content } from './write-stream';
+import { XmlStream, type Content } from './write-stream';
 import { TaskElements, timeText } from './write-tasks';
 
 /** The first version with manually scheduled tasks. */

@@ -13,7 +13,7 @@ const wording = wordingFor('en', 'en-GB');
 test.each([
   ['2026-03-20', '2 Mar 2026', '2'],
   ['2026-06-20', 'Mar 2026', ''],
-  ['2026-12-20', 'Jan 2026', 'Jan'],
+  ['2026-12-20', 'Q1 2026', 'Jan'],
   ['2029-12-20', '2026', 'Q1'],
   ['2055-12-20', '2026–2030', ''],
 ])('a job from March 2026 to %s starts with %j over %j', (last, upper, lower) => {
