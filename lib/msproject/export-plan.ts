@@ -6,7 +6,7 @@ import { TextFields } from './export-fields';
 import { exportRows, type ExportRow } from './export-rows';
 import { TextFitter } from './export-text';
 
-export interface ExportResource {
+interface ExportResource {
   /** From 1. It serves as the unique ID too. */
   id: number;
   name: string;

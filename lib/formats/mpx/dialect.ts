@@ -11,7 +11,7 @@ import type { MpxRows } from './rows';
 import { settle } from './spellings';
 
 /** What the rest of the reader needs to know of how this file writes its values. */
-export interface Dialect {
+interface Dialect {
   minutesPerDay: number;
   clock: ClockStyle;
 }

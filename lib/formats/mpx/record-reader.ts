@@ -5,7 +5,7 @@ import { tooLarge, unreadable } from '../../io/read-error';
 import { readLines, type LinesRead } from '../../io/text/lines';
 import { splitFields } from './fields';
 
-export interface RecordsRead extends LinesRead {
+interface RecordsRead extends LinesRead {
   separator: string;
   /** The fields of the first record. */
   header: string[];

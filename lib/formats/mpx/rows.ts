@@ -4,7 +4,7 @@ import type { Spelling } from './spellings';
 import { TaskRows } from './task-rows';
 import { ValuePool } from './value-pool';
 
-export interface CalendarRow {
+interface CalendarRow {
   fields: string[];
   hours: string[][];
   exceptions: { from: Spelling<WallTime>; to: Spelling<WallTime>; fields: string[] }[];

@@ -6,7 +6,7 @@ import { daysText, flagText, numberText, type DateWriter } from './write-values'
 
 type Field = string | number;
 
-export interface WrittenColumn {
+interface WrittenColumn {
   column: Column;
   valueOf: (row: ExportRow) => Field;
 }
