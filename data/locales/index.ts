@@ -1,7 +1,4 @@
-import page from './en-page.json';
-import screens from './en.json';
-
-const en = { ...screens, ...page };
+import en from './en.json';
 
 export type Messages = typeof en;
 
