@@ -14,7 +14,7 @@ export interface ExportRequest extends LookAheadOptions {
   fileName: string;
   folds: Folds;
   today: Day;
-  /** Milliseconds since 1970, to stamp calendar events. */
+  /** Milliseconds since 1970, to stamp calendar events and workbooks. */
   now: number;
   wording: Wording;
   inks: Inks;

@@ -25,7 +25,11 @@ export const exportXlsx: Exporter = async (request, pacer) => {
       pacer.stage(WRITING_SHARE, 1);
       return {
         type: 'file',
-        chunks: await zipParts({ ...parts, [SHEET_PATH]: sheet, [STRINGS_PATH]: strings }, pacer),
+        chunks: await zipParts(
+          { ...parts, [SHEET_PATH]: sheet, [STRINGS_PATH]: strings },
+          new Date(request.now),
+          pacer,
+        ),
       };
     },
   };

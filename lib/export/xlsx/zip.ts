@@ -16,13 +16,13 @@ const MAX_COMPRESSED_BYTES = 3 * MEGABYTE;
  * jszip yields only by `setImmediate`, which on a phone lets no touch through, and it has no event until an entry is
  * done. So it is let run for a few turns at a time, and paused while the pacer has its say.
  */
-export async function zipParts(parts: Record<string, Uint8Array[]>, pacer: Pacer): Promise<Uint8Array[]> {
+export async function zipParts(parts: Record<string, Uint8Array[]>, date: Date, pacer: Pacer): Promise<Uint8Array[]> {
   const zip = new JSZip();
   let total = 0;
   for (const [path, pieces] of Object.entries(parts)) {
     const bytes = joined(pieces);
     const compression = bytes.length > MAX_COMPRESSED_BYTES ? 'STORE' : 'DEFLATE';
-    zip.file(path, bytes, { createFolders: false, compression, compressionOptions: { level: 1 } });
+    zip.file(path, bytes, { date, createFolders: false, compression, compressionOptions: { level: 1 } });
     total += bytes.length;
     await pacer.step();
   }
