@@ -1,11 +1,13 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 
 import { Directed } from '@/components/ui/direction';
 import { paperThemeOf } from '@/constants/library-themes';
@@ -40,7 +42,9 @@ export function Root({ services }: { services?: Partial<Services> }): ReactEleme
 }
 
 function WhenLoaded(): ReactElement | null {
-  return useAppSelector((state) => state.settings.isLoaded) ? <StyledApp /> : null;
+  const hasSettings = useAppSelector((state) => state.settings.isLoaded);
+  const [hasIcons, iconError] = useFonts(MaterialCommunityIcons.font);
+  return hasSettings && (hasIcons || iconError) ? <StyledApp /> : null;
 }
 
 function StyledApp(): ReactElement {

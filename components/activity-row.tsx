@@ -37,16 +37,14 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps): R
   const pause = pauseOf(activity, project.dataDate);
   // Under a week's heading the year is plain from that heading.
   const anchor = monday ?? today;
-  const facts = joinFacts(wording, [
-    activity.code,
-    activityDatesText(wording, activity, anchor),
-    wording.percent(activity.percentComplete),
-    pause ? t('lookAhead.resumes', { date: dayText(wording, pause.resumes, anchor) }) : '',
-  ]);
-  const label = [activity.name, place, facts, ...tags.map((tag) => t(`status.${tag}`))].filter(Boolean).join(', ');
-  const factsLabel = (
-    <Label size="small" ink="muted">
-      {facts}
+  const dates = activityDatesText(wording, activity, anchor);
+  const done = wording.percent(activity.percentComplete);
+  const resumes = pause ? t('lookAhead.resumes', { date: dayText(wording, pause.resumes, anchor) }) : '';
+  const statuses = tags.map((tag) => t(`status.${tag}`));
+  const label = [activity.name, place, activity.code, dates, done, resumes, ...statuses].filter(Boolean).join(', ');
+  const facts = (parts: string[], ink?: 'muted'): ReactElement => (
+    <Label size="small" ink={ink}>
+      {joinFacts(wording, parts)}
     </Label>
   );
 
@@ -58,14 +56,16 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps): R
         </Label>
         <StatusTags tags={tags} />
       </Line>
-      {place !== '' && <Label size="small">{place}</Label>}
-      {monday === undefined ? (
-        factsLabel
+      {showsPlace ? (
+        <>
+          {facts([activity.code, place, done], 'muted')}
+          <Line>
+            <Fill>{facts([dates, resumes])}</Fill>
+            {monday !== undefined && <WeekStrip activity={activity} monday={monday} />}
+          </Line>
+        </>
       ) : (
-        <Line>
-          <Fill>{factsLabel}</Fill>
-          <WeekStrip activity={activity} monday={monday} />
-        </Line>
+        facts([activity.code, dates, done, resumes], 'muted')
       )}
     </ListRow>
   );

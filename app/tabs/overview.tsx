@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProjectBar } from '@/components/project-bar';
 import { ReadNotices } from '@/components/read-notices';
@@ -11,7 +11,7 @@ import { Line } from '@/components/ui/line';
 import { Meter } from '@/components/ui/meter';
 import { PanelButton } from '@/components/ui/panel';
 import { Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
-import { SPACE } from '@/constants/metrics';
+import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
 import type { Ink } from '@/constants/palettes';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
@@ -37,6 +37,8 @@ export function OverviewScreen(): ReactElement {
   const counts = useMemo(() => countStatuses(project, referenceDay), [project, referenceDay]);
   const total = t('unit.activities', { count: project.activities.length });
   const done = percent(project.percentComplete);
+  // Two cards to a row, and one where a long word or large text needs the width.
+  const halfRow = Math.floor((Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 3 * SPACE.md) / 2);
 
   const openList = (flag: StatusFlag | null): void => {
     dispatch(cardOpened(flag));
@@ -74,7 +76,7 @@ export function OverviewScreen(): ReactElement {
                 key={flag}
                 label={`${t(`flag.${flag}`)}: ${number(counts[flag])}`}
                 onPress={() => openList(flag)}
-                style={styles.card}
+                style={[styles.card, { minWidth: halfRow }]}
               >
                 <Label size="figure" weight="heavy" ink={CARD_INKS[flag]}>
                   {number(counts[flag])}
@@ -105,6 +107,5 @@ export function OverviewScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  // Two to a row, and one where a long word or large text needs the width.
-  card: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', gap: 0, paddingVertical: SPACE.sm },
+  card: { flexGrow: 1, maxWidth: '100%', gap: 0, paddingVertical: SPACE.sm },
 });

@@ -4,15 +4,19 @@ import type { Wording } from './wording';
 
 const NEAR_DAYS = 150;
 
-/** Short when it is near `anchor` and in the same year. Otherwise it carries its year, so that it can't be mistaken. */
-export function dayText(wording: Wording, day: Day, anchor: Day): string {
-  const isPlain = Math.abs(day - anchor) <= NEAR_DAYS && civilDateOf(day).year === civilDateOf(anchor).year;
-  return wording.date(day, isPlain ? 'short' : 'full');
+function isNear(day: Day, anchor: Day): boolean {
+  return Math.abs(day - anchor) <= NEAR_DAYS && civilDateOf(day).year === civilDateOf(anchor).year;
 }
 
+/** Short when it is near `anchor` and in the same year. Otherwise it carries its year, so that it can't be mistaken. */
+export function dayText(wording: Wording, day: Day, anchor: Day): string {
+  return wording.date(day, isNear(day, anchor) ? 'short' : 'full');
+}
+
+/** Both ends carry their year where either needs it. */
 export function spanText(wording: Wording, first: Day, last: Day, anchor: Day): string {
-  if (first === last) return dayText(wording, first, anchor);
-  return `${dayText(wording, first, anchor)} – ${dayText(wording, last, anchor)}`;
+  const style = isNear(first, anchor) && isNear(last, anchor) ? 'short' : 'full';
+  return first === last ? wording.date(first, style) : `${wording.date(first, style)} – ${wording.date(last, style)}`;
 }
 
 /** Start and finish as stored. */

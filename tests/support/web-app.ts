@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { launchChromium } from '@/scripts/chromium';
 import { WEB_FOLDER } from '@/scripts/web/build';
 import { serveFolder } from '@/scripts/web/serve';
-
-import { launchChromium } from './chromium';
 
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true, locale: 'en-GB' };
 

@@ -1,7 +1,8 @@
 import { lookAheadOf } from '@/lib/queries/look-ahead';
 import { LANGUAGES } from '@/lib/wording/languages';
 import { node, project } from '@/tests/builders/model';
-import { launchChromium, pdfOfHtml, poppler, textOfPdf, withHtml } from '@/tests/support/chromium';
+import { launchChromium } from '@/scripts/chromium';
+import { pdfOfHtml, poppler, textOfPdf, withHtml } from '@/tests/support/printing';
 
 import { manyScriptsJob, NAMES, smallJob, work } from '../jobs';
 import { exported, requestFor, wordingFor } from '../request';

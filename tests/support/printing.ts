@@ -1,30 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
-import { chromium } from 'playwright-core';
-
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const chosen = process.env.CHROMIUM_PATH;
-  const folders = (process.env.PATH ?? '').split(delimiter);
-  const onPath = NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
-  const found = (chosen ? [chosen] : onPath).find((path) => existsSync(path));
-  if (found) return found;
-  throw new Error(`These tests need Chromium. Install one of ${NAMES.join(', ')}, or point CHROMIUM_PATH at it.`);
-}
-
-export function launchChromium() {
-  return chromium.launch({
-    executablePath: findChromium(),
-    args: [
-      '--disable-background-networking',
-      '--disable-component-update',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-    ],
-  });
-}
 
 /** Opens the HTML for `inspect`. Fails if the page asks for anything outside itself. */
 export async function withHtml(browser, html, inspect) {

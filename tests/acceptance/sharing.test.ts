@@ -1,0 +1,157 @@
+import ICAL from 'ical.js';
+
+import { PRINT_PALETTE } from '@/constants/palettes';
+
+import { largeJob } from '../builders/site-job';
+import { pdfOfHtml, textOfPdf, withHtml } from '../support/printing';
+import { eachFreshInstall, expectShown } from '../support/each-fresh-install';
+
+const install = eachFreshInstall();
+
+async function exportAs(app, kind, opener = 'Export') {
+  await app.button(opener).tap();
+  return app.download(app.button(new RegExp(`^${kind}`)));
+}
+
+const shareAs = (app, kind) => exportAs(app, kind, /^Share \d/);
+const textOfPrint = async ({ bytes }) => textOfPdf(await pdfOfHtml(install.browser(), bytes.toString()));
+
+/** For each day column of a printed row, whether that ink fills its middle, and the point just off a diamond's corner. */
+function inkAlong(page, name, ink) {
+  return page.evaluate(
+    ([rowName, fill]) => {
+      const texts = [...document.querySelectorAll('text')];
+      const find = (wanted) => texts.find((text) => text.textContent.replace(/\p{Cf}/gu, '') === wanted).getBBox();
+      const paths = [...document.querySelectorAll(`path[fill="${fill}"]`)];
+      const isInked = (x, y) => paths.some((path) => path.isPointInFill(new DOMPoint(x, y)));
+      const row = find(rowName);
+      const y = row.y + row.height / 2;
+      return Array.from({ length: 21 }, (_, day) => find(String(day + 2)))
+        .map(({ x, width }) => x + width / 2)
+        .map((x) => (isInked(x, y) ? (isInked(x + 4.5, y + 3.5) ? '#' : '*') : '.'))
+        .join('');
+    },
+    [name, ink],
+  );
+}
+
+test("acceptance check 9: the PDF holds one resource's work in a 21-day grid, with its Saturday and its diamond", async () => {
+  const app = await install.open('Look-ahead');
+  await app.button('Trade').tap();
+  await app.control('checkbox', 'Concrete, 3').tap();
+  await app.button('Done').tap();
+  await expectShown(app.button('Share 3 activities'));
+  const file = await shareAs(app, 'Look-ahead PDF');
+
+  const text = await textOfPrint(file);
+  for (const listed of ['Riverside Depot', 'Concrete', 'Pour slab', 'Form walls', 'Slab inspected']) {
+    expect(text).toContain(listed);
+  }
+  expect(text).not.toMatch(/Lay conduit|Temporary power|Pull cable/);
+  expect(text.replace(/\s/g, '')).toContain(Array.from({ length: 21 }, (_, day) => day + 2).join(''));
+  await withHtml(install.browser(), file.bytes.toString(), async (page) => {
+    expect(await inkAlong(page, 'Pour slab', PRINT_PALETTE.critical)).toBe('...###.#.............');
+    expect(await inkAlong(page, 'Slab inspected', PRINT_PALETTE.milestone)).toBe('.........*...........');
+  });
+});
+
+test('acceptance check 10: the calendar has one event per listed activity, with its dates', async () => {
+  const app = await install.open('Look-ahead');
+  await expectShown(app.button('Share 4 activities'));
+  const { name, bytes } = await shareAs(app, 'Calendar');
+  expect(name).toMatch(/^depot.*\.ics$/);
+  const events = new ICAL.Component(ICAL.parse(bytes.toString())).getAllSubcomponents('vevent').map((one) => {
+    const { summary, startDate, endDate } = new ICAL.Event(one);
+    return `${summary} ${startDate} ${endDate}`;
+  });
+  expect(events).toEqual([
+    'A4 Lay conduit 2026-03-02 2026-03-05',
+    'A1 Pour slab 2026-03-05 2026-03-10',
+    'A2 Form walls 2026-03-10 2026-03-18',
+    'A3 Slab inspected 2026-03-11 2026-03-12',
+  ]);
+});
+
+test('acceptance check 11: the CSV has a row per visible activity, under the named headers', async () => {
+  const app = await install.open('Activities');
+  await app.button(/^Structure,/).tap();
+  await app.button('Export').tap();
+  await expectShown(app.text('3 activities, as listed on screen'));
+  const { bytes } = await app.download(app.button(/^CSV/));
+  const [header, ...rows] = bytes.toString().trim().split('\r\n');
+  expect(header.split(',')).toEqual(expect.arrayContaining(['ID', 'Name', 'Start', 'Finish', 'Percent complete']));
+  const visible = (await app.rows('activity-list')).filter((label) => label.includes('%'));
+  expect(rows.map((row) => row.split(',')[1])).toEqual(visible.map((label) => label.split(',')[0]));
+  expect(rows).toHaveLength(3);
+});
+
+test('the look-ahead is the same in UTC-8 and UTC+14', async () => {
+  const texts = [];
+  // Each instant is on 4 March there, and on another day in UTC.
+  for (const [timezoneId, now] of [
+    ['Etc/GMT+8', '2026-03-05T07:00Z'],
+    ['Pacific/Kiritimati', '2026-03-03T10:30Z'],
+  ]) {
+    const app = await install.open('Look-ahead', { timezoneId, now });
+    await expectShown(app.control('radio', 'Today · 4 Mar'));
+    texts.push((await shareAs(app, 'Text')).bytes.toString());
+  }
+  expect(texts[0]).toContain('Week of 2 Mar 2026: A1 Pour slab 5 Mar–9 Mar');
+  expect(texts[1]).toBe(texts[0]);
+});
+
+test('the first page is shared as a sharp PNG with ink on it', async () => {
+  const app = await install.open('Look-ahead');
+  const { name, bytes } = await shareAs(app, 'First-page image');
+  expect(name).toMatch(/\.png$/);
+  const picture = await app.page.evaluate(async (data) => {
+    const image = await createImageBitmap(new Blob([new Uint8Array(data)]));
+    const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
+    canvas.drawImage(image, 0, 0);
+    const pixels = new Uint32Array(canvas.getImageData(0, 0, image.width, image.height).data.buffer);
+    return { width: image.width, criticalRed: pixels.filter((pixel) => pixel === 0xff141ec8).length };
+  }, Array.from(bytes));
+  expect(picture.width).toBe(2400);
+  expect(picture.criticalRed).toBeGreaterThan(2000);
+});
+
+test('the list and the Gantt print what they show', async () => {
+  const app = await install.open('Activities');
+  await app.control('checkbox', 'Critical').tap();
+  const list = await textOfPrint(await exportAs(app, 'Activity list PDF'));
+  await app.tab('Gantt');
+  const gantt = await textOfPrint(await exportAs(app, 'Gantt PDF'));
+  for (const text of [list, gantt]) {
+    expect(text).toMatch(/Level 1[^]*Structure[^]*Pour slab/);
+    expect(text).not.toContain('Form walls');
+  }
+});
+
+test.each(['Project XML', 'P6 \\(XER\\)', 'MPX'])('the schedule exported as %s opens again whole', async (kind) => {
+  const app = await install.open('Overview');
+  await app.button('Export schedule').tap();
+  const downloaded = app.page.waitForEvent('download');
+  await app.button(new RegExp(`^${kind},`)).tap();
+  // MPX has no calendar per activity, and says so first.
+  if (kind === 'MPX') await app.button('Export anyway').tap();
+  const path = await (await downloaded).path();
+  await app.button('Back').tap();
+  await app.pick(path);
+  await expectShown(app.button('Complete: 0%, 6 activities'));
+  await expectShown(app.button('Milestones: 1'));
+});
+
+test('MPX past 9,999 rows is refused, and a long PDF says its pages before it starts', async () => {
+  const app = await install.open('Overview', { content: largeJob(10_000) });
+  await app.button('Export schedule').tap();
+  await app.button(/^MPX,/).tap();
+  await expectShown(app.text('MPX holds at most 9,999 rows. Export Project XML instead.'));
+  await app.button('Close').tap();
+
+  await app.tab('Activities');
+  await app.button('Export').tap();
+  await app.button(/^Activity list PDF/).tap();
+  await expectShown(app.text(/^This PDF will have \d{3} pages\.$/));
+  await app.button('Cancel').tap();
+  await expectShown(app.text('10,000 activities, as listed on screen'));
+});

@@ -1,0 +1,60 @@
+import { messagesOf } from '@/data/locales';
+import { CODE_PAGES } from '@/lib/io/text/code-pages';
+import { codePageName } from '@/lib/wording/code-page-names';
+import { matchLanguage, regionOf } from '@/lib/wording/languages';
+import { daysText, spanText } from '@/lib/wording/spans';
+import { createWording } from '@/lib/wording/wording';
+import { day } from '@/tests/builders/model';
+
+const wordingFor = (language, locale = language) => createWording(language, messagesOf(language), locale);
+const british = wordingFor('en', 'en-GB');
+
+test("the device's locale picks the language and lends its country", () => {
+  expect(['pt_PT', 'zh-Hans-CN', 'de_AT', 'sv-SE', ''].map(matchLanguage)).toEqual([
+    'pt-BR',
+    'zh-Hans',
+    'de',
+    'en',
+    'en',
+  ]);
+  expect(['en_US', 'zh-Hans-CN', 'zh-Hans', 'es-419'].map(regionOf)).toEqual(['US', 'CN', null, null]);
+  expect(british.date(day('2026-03-02'), 'full')).toBe('2 Mar 2026');
+  expect(wordingFor('en', 'en-US').date(day('2026-03-02'), 'full')).toBe('Mar 2, 2026');
+});
+
+test('dates are Gregorian and in Latin digits, also in Saudi Arabia', () => {
+  expect(wordingFor('ar', 'ar-SA').date(day('2026-03-02'), 'full')).toBe('2 مارس 2026');
+});
+
+test('text from a schedule is put into a message as it is', () => {
+  const names = { file: '$& %{kept}', kept: "$'", incoming: '{{file}}' };
+  expect(british.t('import.otherProject', names)).toBe(
+    "You already have a file named $& %{kept}. It holds “$'”, and this one holds “{{file}}”.",
+  );
+});
+
+test('counts take their plural form and their separators', () => {
+  expect([1, 16000].map((count) => british.t('unit.activities', { count }))).toEqual([
+    '1 activity',
+    '16,000 activities',
+  ]);
+  expect([1.001, -2.5].map((days) => daysText(british, days, false))).toEqual(['1 day', '-2.5 days']);
+});
+
+test('percent never shows unfinished work as done, or started work as untouched', () => {
+  expect([0, 0.2, 42.5, 99.8, 100].map(british.percent)).toEqual(['0%', '1%', '43%', '99%', '100%']);
+});
+
+test('dates carry their year where it could be mistaken', () => {
+  const span = (first, last) => spanText(british, day(first), day(last), day('2026-03-02'));
+  expect(span('2026-03-03', '2026-03-06')).toBe('3 Mar – 6 Mar');
+  expect(span('2026-03-03', '2027-03-06')).toBe('3 Mar 2026 – 6 Mar 2027');
+});
+
+test('Turkish capitals keep their dots', () => {
+  expect(wordingFor('tr').capitals('kritik işlı')).toBe('KRİTİK İŞLI');
+});
+
+test('every code page on offer is named by its script', () => {
+  for (const label of CODE_PAGES) expect(codePageName(british, label)).toMatch(/^[A-Z][\w ]+ \(.+\)$/);
+});
