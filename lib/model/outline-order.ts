@@ -32,21 +32,26 @@ export async function arrangeOutline(
   await pacer.each(Array.from(children.values()), sortSiblings);
 
   const ordered = { wbs: [] as WbsNode[], activities: [] as Activity[] };
-  let nextRow = 0;
-  const place = (parentId: string | null, depth: number): void => {
-    if (depth > MAX_NESTING) throw unreadable('nestedTooDeep');
-    children.get(parentId)?.forEach((row) => {
-      row.sortOrder = nextRow++;
-      if ('depth' in row) {
-        row.depth = depth;
-        ordered.wbs.push(row);
-        place(row.id, depth + 1);
-      } else {
-        ordered.activities.push(row);
-      }
-    });
+  const open = [{ rows: children.get(null) ?? [], next: 0 }];
+  const placeNext = (_: unknown, sortOrder: number): void => {
+    let branch = open[open.length - 1];
+    while (branch.next === branch.rows.length) {
+      open.pop();
+      branch = open[open.length - 1];
+    }
+    const row = branch.rows[branch.next++];
+    row.sortOrder = sortOrder;
+    if ('depth' in row) {
+      if (open.length > MAX_NESTING) throw unreadable('nestedTooDeep');
+      row.depth = open.length - 1;
+      ordered.wbs.push(row);
+      open.push({ rows: children.get(row.id) ?? [], next: 0 });
+    } else {
+      ordered.activities.push(row);
+    }
   };
-  place(null, 0);
+  // The outline is a tree by now, so the walk meets each row once.
+  await pacer.each(new Array(nodeList.length + activities.length), placeNext);
   return ordered;
 }
 
