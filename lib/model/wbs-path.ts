@@ -1,7 +1,11 @@
 import { oncePer } from './once-per';
 import type { Project, WbsNode } from './schedule';
 
-export const nodesById = oncePer((project: Project) => new Map(project.wbs.map((node) => [node.id, node])));
+export const nodesById = oncePer((project: Project) => {
+  const nodes = new Map<string, WbsNode>();
+  project.wbs.forEach((node) => nodes.set(node.id, node));
+  return nodes;
+});
 
 /** The node and those above it, from the top down. */
 export function wbsPath(project: Project, wbsId: string | null): WbsNode[] {

@@ -1,22 +1,24 @@
 import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
 
-const PLAIN_ASCII = /^[!-~]*(?: [!-~]+)*$/;
+const NOT_PLAIN = /[^ -~]/;
 /** Latin and Greek accents, and Arabic vowel marks and stretching. Indic and kana marks change the word, so they stay. */
-const ACCENTS = /[\u0300-\u036f\u0640\u064b-\u0655]/g;
+const ACCENTS = '\u0300-\u036f\u0640\u064b-\u0655';
 /** Letters that Unicode does not split into a base and an accent. */
 const BASE_LETTERS: Record<string, string> = { ß: 'ss', ı: 'i', ł: 'l', ø: 'o', đ: 'd', æ: 'ae', œ: 'oe', ς: 'σ' };
-const OWN_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+/** The white space that normalizing does not turn into a plain space. */
+const BREAKS = '\t\n\v\f\r\u1680\u2028\u2029\ufeff';
+/** One class for all three, since each pass of a pattern over 16,000 names takes 10 ms on Hermes. */
+const FOLDED = new RegExp(`[${ACCENTS}${Object.keys(BASE_LETTERS).join('')}${BREAKS}]`, 'g');
 
 /** The text without letter case, accents or doubled spaces. */
 export function searchForm(text: string): string {
-  if (PLAIN_ASCII.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(OWN_LETTERS, (letter) => BASE_LETTERS[letter])
-    .replace(/\s+/g, ' ');
+  const form = NOT_PLAIN.test(text) ? text.normalize('NFKD').toLowerCase().replace(FOLDED, fold) : text.toLowerCase();
+  return form.includes('  ') ? form.replace(/ +/g, ' ') : form;
+}
+
+function fold(character: string): string {
+  return BASE_LETTERS[character] ?? (BREAKS.includes(character) ? ' ' : '');
 }
 
 const searchTexts = oncePer((project: Project) => new Array<string>(project.wbs.length + project.activities.length));

@@ -1,10 +1,9 @@
-import { oncePer } from '../model/once-per';
 import type { Activity, ActivityCode, Project } from '../model/schedule';
 import { nodesById } from '../model/wbs-path';
 import type { TradeChoices } from './filter';
-import { pathText } from './place';
+import { placeOf } from './place';
 import { searchForm } from './search';
-import { countPerRow } from './tree';
+import { tally, tallyOfProject } from './trade-tally';
 
 export type TradeChoice =
   { kind: 'resourceIds' | 'trades' | 'wbsIds'; value: string } | { kind: 'codes'; value: ActivityCode };
@@ -50,10 +49,12 @@ export function tradeSectionsOf(project: Project, counted: readonly Activity[]):
     });
     return section('codes', options, type);
   });
+  const places = new Map<string | null, string>();
   const branches = project.wbs
     .filter(({ sortOrder }) => used.rows[sortOrder] > 0)
     .map(({ id, name, code, parentId, sortOrder }): TradeOption => {
-      const hint = pathText(project, parentId, 2);
+      let hint = places.get(parentId);
+      if (hint === undefined) places.set(parentId, (hint = placeOf(project, parentId)));
       return { choice: { kind: 'wbsIds', value: id }, label: name || code, hint, count: counts.rows[sortOrder] };
     });
   return [
@@ -62,39 +63,6 @@ export function tradeSectionsOf(project: Project, counted: readonly Activity[]):
     ...codeSections,
     section('wbsIds', branches),
   ].filter(({ options }) => options.length > 0);
-}
-
-interface Tally {
-  resources: Map<string, number>;
-  trades: Map<string, number>;
-  codes: Map<string, Map<string, number>>;
-  rows: Int32Array;
-}
-
-const tallyOfProject = oncePer((project: Project) => tally(project, project.activities));
-
-function tally(project: Project, activities: readonly Activity[]): Tally {
-  const tradeOf = new Map(project.resources.map(({ id, trade }) => [id, trade]));
-  const result: Tally = {
-    resources: new Map(),
-    trades: new Map(),
-    codes: new Map(),
-    rows: countPerRow(project, activities),
-  };
-  const add = (counts: Map<string, number>, key: string): unknown => counts.set(key, (counts.get(key) ?? 0) + 1);
-  activities.forEach(({ resourceIds, codes }) => {
-    resourceIds.forEach((id, index) => {
-      add(result.resources, id);
-      const trade = tradeOf.get(id);
-      // Two resources of one group on an activity are still one activity.
-      if (trade && resourceIds.findIndex((other) => tradeOf.get(other) === trade) === index) add(result.trades, trade);
-    });
-    codes.forEach(({ type, value }) => {
-      if (!result.codes.has(type)) result.codes.set(type, new Map());
-      add(result.codes.get(type)!, value);
-    });
-  });
-  return result;
 }
 
 /** "Level 2" before "Level 10", without a collator, which is slow per row on a phone. */
@@ -126,6 +94,6 @@ export function chosenNames(project: Project, { trades, resourceIds, codes, wbsI
     ...trades,
     ...project.resources.filter(({ id }) => resourceIds.includes(id)).map(({ name }) => name),
     ...codes.map(({ value }) => value),
-    ...wbsIds.filter((id) => nodesById(project).has(id)).map((id) => pathText(project, id, 2)),
+    ...wbsIds.filter((id) => nodesById(project).has(id)).map((id) => placeOf(project, id)),
   ];
 }

@@ -15,9 +15,14 @@ export const treeOf = oncePer((project: Project): { rows: OutlineRow[]; parents:
   const nodes = nodesById(project);
   const rows = new Array<OutlineRow>(project.wbs.length + project.activities.length);
   const parents = new Int32Array(rows.length);
+  let lastParentId: string | null = null;
+  let parent = -1;
+  // Siblings come in runs, so most rows need no look-up.
   const add = (row: OutlineRow, parentId: string | null): void => {
+    if (parentId !== lastParentId) parent = parentId === null ? -1 : nodes.get(parentId)!.sortOrder;
+    lastParentId = parentId;
     rows[row.sortOrder] = row;
-    parents[row.sortOrder] = parentId === null ? -1 : nodes.get(parentId)!.sortOrder;
+    parents[row.sortOrder] = parent;
   };
   project.wbs.forEach((node) => add(node, node.parentId));
   project.activities.forEach((activity) => add(activity, activity.wbsId));

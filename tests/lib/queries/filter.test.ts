@@ -69,6 +69,7 @@ test.each([
   ['أعمال الخرسانة', 'اعمال'],
   ['ＲＣ壁', 'rc壁'],
   ['Wall (east)', '(east'],
+  ['Strip\t\u00a0forms', 'strip forms'],
   ['Pour', 'x-10 pour'],
 ])('"%s" is found by "%s"', async (name, query) => {
   const job = await project({ activities: [activity('X-10', { name }), activity('Y-20', { name: 'Roofing' })] });
