@@ -19,6 +19,15 @@ test.each([
   ['Café fit-out', 'windows-1252', 'Caf\xE9 fit-out'],
   ['Owner’s review', 'windows-1252', 'Owner\x92s review'],
   ['Ø300 pipe', 'windows-1252', '\xD8300 pipe'],
+  ['Mise à jour', 'windows-1252', 'Mise \xE0 jour'],
+  ['INSTALAÇÕES', 'windows-1252', 'INSTALA\xC7\xD5ES'],
+  ['·\xA0\xA0\xA0\xA0Check ties', 'windows-1252', '\xB7\xA0\xA0\xA0\xA0Check ties'],
+  ['Temel kazısı ve dış cephe işleri', 'windows-1254', 'Temel kaz\xFDs\xFD ve d\xFD\xFE cephe i\xFEleri'],
+  [
+    'УСТРОЙСТВО ФУНДАМЕНТА',
+    'windows-1251',
+    '\xD3\xD1\xD2\xD0\xCE\xC9\xD1\xD2\xC2\xCE \xD4\xD3\xCD\xC4\xC0\xCC\xC5\xCD\xD2\xC0',
+  ],
   ['Wykop ław', 'windows-1250', 'Wykop \xB3aw'],
   ['Бетон', 'windows-1251', '\xC1\xE5\xF2\xEE\xED'],
   ['أعمال', 'windows-1256', '\xC3\xDA\xE3\xC7\xE1'],
@@ -31,6 +40,17 @@ test.each([
   ['Attività', 'utf-8', bytesOf('Attività')],
 ])('reads %s in %s', async (name, encoding, bytes) => {
   expect(await nameIn(fileWith(bytes))).toEqual([name, encoding]);
+});
+
+test.each([...'àäåæçèéñöøüß°²±½×µ£'])('a lone %s is never taken for another script', async (mark) => {
+  for (const name of [mark, `Pour ${mark} slab`, `Pipe ${mark}300`]) {
+    expect((await nameIn(fileWith(name)))[0]).not.toMatch(/[\u0370-\u1FFF\u3000-\uFFFF]/);
+  }
+});
+
+test('control characters in a note do not hide its script', async () => {
+  const file = fileWith('\xC1\xE5\xF2\xEE\xED', '\xCA\xF0\xEE\xE2\xEB\xFF\0\0');
+  expect(await nameIn(file)).toEqual(['Бетон', 'windows-1251']);
 });
 
 test('names no code page when the names are ASCII', async () => {
