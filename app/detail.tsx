@@ -19,7 +19,8 @@ import { findRow, linksOf, type LinkedRow } from '@/lib/queries/links';
 import { pathText } from '@/lib/queries/place';
 import { tagsOf } from '@/lib/queries/status';
 import { isNode, type OutlineRow } from '@/lib/queries/tree';
-import { daysText, joinFacts } from '@/lib/wording/spans';
+import { joinParts } from '@/lib/wording/plain-text';
+import { daysText } from '@/lib/wording/spans';
 import type { Wording } from '@/lib/wording/wording';
 
 export function DetailScreen({
@@ -97,9 +98,10 @@ function Description({ row }: { row: OutlineRow }): ReactElement {
 
 function linkText(wording: Wording, { row, relation }: LinkedRow): string {
   const { t } = wording;
-  return joinFacts(wording, [
+  const parts = [
     isNode(row) ? t('detail.summary') : row.code,
     t(`detail.relation.${relation.type}`),
     t('detail.lag', { days: daysText(wording, relation.lagDays, relation.isElapsed) }),
-  ]);
+  ];
+  return joinParts(parts, wording.isRightToLeft);
 }

@@ -9,7 +9,8 @@ import type { Day } from '@/lib/model/wall-time';
 import { pauseOf } from '@/lib/queries/day-marks';
 import { placeOf } from '@/lib/queries/place';
 import { tagsOf } from '@/lib/queries/status';
-import { activityDatesText, dayText, joinFacts } from '@/lib/wording/spans';
+import { joinParts } from '@/lib/wording/plain-text';
+import { activityDatesText, dayText } from '@/lib/wording/spans';
 
 import { StatusTags } from './status-tags';
 import { Label } from './ui/label';
@@ -44,7 +45,7 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps): R
   const label = [activity.name, place, activity.code, dates, done, resumes, ...statuses].filter(Boolean).join(', ');
   const facts = (parts: string[], ink?: 'muted'): ReactElement => (
     <Label size="small" ink={ink}>
-      {joinFacts(wording, parts)}
+      {joinParts(parts, wording.isRightToLeft)}
     </Label>
   );
 

@@ -36,7 +36,12 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
   return (
     <View style={styles.bar}>
       <Line style={styles.line}>
-        <SearchBox label={t('filter.search')} value={filter.query} onChange={(text) => dispatch(queryTyped(text))} />
+        <SearchBox
+          label={t('filter.search')}
+          placeholder={`${t('field.name')} / ${t('field.id')}`}
+          value={filter.query}
+          onChange={(text) => dispatch(queryTyped(text))}
+        />
         {children}
       </Line>
       <Line wraps style={styles.line}>

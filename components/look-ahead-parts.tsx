@@ -24,8 +24,10 @@ import { ListRow } from './ui/list-row';
 import { WeekStripHeader } from './week-strip';
 
 export function WeekShifter({ firstDay, shiftWeeks }: { firstDay: Day; shiftWeeks: number }): ReactElement {
-  const { t, date } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const dispatch = useAppDispatch();
+  const { today } = useOpenProject();
   const shiftTo = (weeks: number) => (): unknown => dispatch(weeksShifted(weeks));
   return (
     <Line>
@@ -37,7 +39,7 @@ export function WeekShifter({ firstDay, shiftWeeks }: { firstDay: Day; shiftWeek
       />
       <Fill>
         <Label capitals centred size="small" aria-live="polite">
-          {`${date(firstDay, 'short')} – ${date(firstDay + LOOK_AHEAD_DAYS - 1, 'full')}`}
+          {spanText(wording, firstDay, firstDay + LOOK_AHEAD_DAYS - 1, today)}
         </Label>
       </Fill>
       {shiftWeeks !== 0 && <IconButton icon="restore" label={t('lookAhead.reset')} onPress={shiftTo(0)} />}

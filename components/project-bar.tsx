@@ -22,7 +22,7 @@ export function ProjectBar({ isComplete, children }: ProjectBarProps): ReactElem
   const { schedule, project, fileName } = useOpenProject();
   const total = schedule.projects.length;
   const position = t('project.position', { number: schedule.projects.indexOf(project) + 1, total });
-  const fit = { numberOfLines: isComplete ? 4 : 1, maxFontSizeMultiplier: 1.3 };
+  const fit = { numberOfLines: isComplete ? 3 : 1, maxFontSizeMultiplier: 1.3 };
   const title = (
     <>
       <Label role="heading" weight="heavy" {...fit}>

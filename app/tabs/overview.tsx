@@ -1,9 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { ProjectBar } from '@/components/project-bar';
 import { ReadNotices } from '@/components/read-notices';
 import { StartSelector } from '@/components/start-selector';
+import { StatusCards } from '@/components/status-cards';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Label } from '@/components/ui/label';
@@ -11,34 +11,20 @@ import { Line } from '@/components/ui/line';
 import { Meter } from '@/components/ui/meter';
 import { PanelButton } from '@/components/ui/panel';
 import { Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
-import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
-import type { Ink } from '@/constants/palettes';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { STATUS_FLAGS, type StatusFlag } from '@/lib/queries/filter';
-import { countStatuses } from '@/lib/queries/overview';
+import type { StatusFlag } from '@/lib/queries/filter';
 import { cardOpened } from '@/store/filter-slice';
 
-const CARD_INKS: Record<StatusFlag, Ink> = {
-  lateOnly: 'late',
-  dueThisWeekOnly: 'text',
-  inProgressOnly: 'normal',
-  criticalOnly: 'critical',
-  milestonesOnly: 'milestone',
-};
-
 export function OverviewScreen(): ReactElement {
-  const { t, percent, number } = useWording();
+  const { t, percent } = useWording();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
-  const { schedule, project, referenceDay } = useOpenProject();
-  const counts = useMemo(() => countStatuses(project, referenceDay), [project, referenceDay]);
+  const { schedule, project } = useOpenProject();
   const total = t('unit.activities', { count: project.activities.length });
   const done = percent(project.percentComplete);
-  // Two cards to a row, and one where a long word or large text needs the width.
-  const halfRow = Math.floor((Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 3 * SPACE.md) / 2);
 
   const openList = (flag: StatusFlag | null): void => {
     dispatch(cardOpened(flag));
@@ -70,23 +56,7 @@ export function OverviewScreen(): ReactElement {
             </Line>
             <Meter label={t('overview.complete')} fraction={project.percentComplete / 100} />
           </PanelButton>
-          <View style={styles.cards}>
-            {STATUS_FLAGS.map((flag) => (
-              <PanelButton
-                key={flag}
-                label={`${t(`flag.${flag}`)}: ${number(counts[flag])}`}
-                onPress={() => openList(flag)}
-                style={[styles.card, { minWidth: halfRow }]}
-              >
-                <Label size="figure" weight="heavy" ink={CARD_INKS[flag]}>
-                  {number(counts[flag])}
-                </Label>
-                <Label capitals size="small">
-                  {t(`flag.${flag}`)}
-                </Label>
-              </PanelButton>
-            ))}
-          </View>
+          <StatusCards onOpen={openList} />
           <Button
             title={t('overview.seeLookAhead')}
             onPress={() => routes.navigate('Schedule', { screen: 'LookAhead' })}
@@ -104,8 +74,3 @@ export function OverviewScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  card: { flexGrow: 1, maxWidth: '100%', gap: 0, paddingVertical: SPACE.sm },
-});

@@ -22,6 +22,8 @@ import { LARGEST_NAME_SCALE, NAME_LINE_HEIGHT, RowBlock } from './row-block';
 import { TimeAxis } from './time-axis';
 
 const BLOCK_ROWS = 6;
+/** Kept in view above the row that the chart opens on, so that its branch shows. */
+const ROWS_ABOVE = 2;
 const NAME_SHARE = 0.38;
 const WIDEST_NAMES = 260;
 
@@ -39,7 +41,7 @@ export function GanttChart({ rows, folds, filter, width }: GanttChartProps): Rea
   const { project, today } = useOpenProject();
   const pressRow = useRowPress();
   const nameLines = 3 * smallestText * NAME_LINE_HEIGHT * Math.min(fontScale, LARGEST_NAME_SCALE);
-  const rowHeight = Math.max(target, Math.ceil(nameLines) + 3);
+  const rowHeight = Math.max(target, Math.ceil(nameLines) + SPACE.sm);
   const blockHeight = BLOCK_ROWS * rowHeight;
   const nameWidth = Math.min(Math.round(width * NAME_SHARE), WIDEST_NAMES);
 
@@ -56,10 +58,18 @@ export function GanttChart({ rows, folds, filter, width }: GanttChartProps): Rea
 
   const list = useRef<FlatList<OutlineRow[]>>(null);
   const shownFilter = useRef(filter);
+  const hasOpened = useRef(false);
+  const scrollToRow = (index: number): void =>
+    list.current?.scrollToOffset({ offset: Math.max(0, index - ROWS_ABOVE) * rowHeight, animated: false });
+  // Not `initialScrollIndex`, which leaves the rows before it blank in a list too short to scroll.
+  const scrollOnce = (): void => {
+    if (!hasOpened.current) scrollToRow(opening.index);
+    hasOpened.current = true;
+  };
   const showNearestWork = useEffectEvent(() => {
     const { index, day } = nearestWork();
     jumpTo(day);
-    list.current?.scrollToOffset({ offset: Math.max(0, index - 2) * rowHeight, animated: false });
+    scrollToRow(index);
   });
   useEffect(() => {
     if (shownFilter.current !== filter) showNearestWork();
@@ -79,7 +89,7 @@ export function GanttChart({ rows, folds, filter, width }: GanttChartProps): Rea
             initialNumToRender={2}
             maxToRenderPerBatch={1}
             windowSize={3}
-            initialScrollIndex={Math.floor(opening.index / BLOCK_ROWS)}
+            onContentSizeChange={scrollOnce}
             data={blocks}
             getItemLayout={(_, index) => ({ index, offset: index * blockHeight, length: blockHeight })}
             keyExtractor={(_, index) => String(index)}

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 /** For every long list: rows mount a few at a time and only near the viewport, and a tap works with the keyboard up. */
 export const LIST_SETTINGS = {
   initialNumToRender: 10,
@@ -5,5 +7,6 @@ export const LIST_SETTINGS = {
   updateCellsBatchingPeriod: 16,
   windowSize: 5,
   keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: 'on-drag',
+  // A browser counts any scroll as a drag, also the one that follows a keystroke in the search box.
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
 } as const;

@@ -38,8 +38,8 @@ export function PanelButton({ children, label, isDimmed, style, ...presses }: Pa
       {...presses}
       style={({ pressed }) => [
         styles.panel,
-        frameStyle(isDimmed ? palette.muted : palette.frame, pressed),
-        { backgroundColor: isDimmed ? palette.band : palette.page },
+        frameStyle(isDimmed ? palette.band : palette.frame, pressed),
+        { backgroundColor: palette.page },
         style,
       ]}
     >

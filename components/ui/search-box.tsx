@@ -10,11 +10,13 @@ import { IconButton } from './icon-button';
 
 interface SearchBoxProps {
   label: string;
+  /** Shorter than the label, where the box shares its line. */
+  placeholder?: string;
   value: string;
   onChange: (text: string) => void;
 }
 
-export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElement {
+export function SearchBox({ label, placeholder = label, value, onChange }: SearchBoxProps): ReactElement {
   const { palette, target } = useLook();
   const { t, isRightToLeft } = useWording();
   return (
@@ -23,7 +25,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElem
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={palette.muted}
         value={value}
         onChangeText={onChange}
@@ -32,7 +34,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElem
         enterKeyHint="search"
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={1.5}
-        style={[styles.input, { color: palette.text, textAlign: isRightToLeft ? 'right' : 'left' }]}
+        style={[styles.input, { color: palette.text }, isRightToLeft && styles.rightToLeft]}
       />
       {value !== '' && (
         <View style={styles.overBorder}>
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   input: { flex: 1, minWidth: 0, alignSelf: 'stretch', paddingHorizontal: SPACE.xs, fontSize: TYPE_SIZE.body },
+  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
   overBorder: { marginVertical: -BORDER.rule },
 });

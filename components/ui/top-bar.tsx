@@ -38,6 +38,6 @@ export function TopBar({ title, onBack, children }: TopBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs, borderBottomWidth: BORDER.frame },
-  title: { flex: 1, paddingVertical: SPACE.xs },
-  inset: { paddingHorizontal: SPACE.md - SPACE.xs },
+  title: { flex: 1, paddingVertical: SPACE.xs, paddingEnd: SPACE.sm },
+  inset: { paddingStart: SPACE.md - SPACE.xs },
 });

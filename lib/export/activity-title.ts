@@ -1,7 +1,7 @@
 import type { Pacer } from '../io/pacer';
 import type { Activity, Project } from '../model/schedule';
 import { placeOf } from '../queries/place';
-import { oneLine } from './plain-text';
+import { oneLine } from '../wording/plain-text';
 
 /** `A1010 Pour slab [Level 2 › Structure] ✓`. The place is there when other work of the project has the same name. */
 export async function createTitleWriter(project: Project, pacer: Pacer): Promise<(activity: Activity) => string> {

@@ -1,7 +1,7 @@
 import { isoDay, mondayOnOrBefore } from '../model/wall-time';
 import { chosenNames } from '../queries/trade-options';
 import type { ExportRequest } from './exporter';
-import { oneLine } from './plain-text';
+import { oneLine } from '../wording/plain-text';
 import { splitByBytes } from './split-bytes';
 
 /** The screen that offers an export. */

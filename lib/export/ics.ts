@@ -10,7 +10,7 @@ import { tagsOf } from '../queries/status';
 import { createTitleWriter } from './activity-title';
 import { createEventIds } from './event-ids';
 import type { Exporter, ExportRequest } from './exporter';
-import { oneLine } from './plain-text';
+import { oneLine } from '../wording/plain-text';
 import { splitByBytes } from './split-bytes';
 
 /** RFC 5545 allows 75 bytes a line, and a continued line spends one on its leading space. */

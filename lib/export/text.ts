@@ -4,7 +4,7 @@ import { lookAheadOf } from '../queries/look-ahead';
 import type { Wording } from '../wording/wording';
 import { createTitleWriter } from './activity-title';
 import type { Exporter } from './exporter';
-import { directionMark } from './plain-text';
+import { directionMark } from '../wording/plain-text';
 
 export const exportText: Exporter = async (request, pacer) => ({
   warnings: [],

@@ -26,12 +26,6 @@ export function activityDatesText(wording: Wording, { start, finish }: Activity,
   return spanText(wording, dayOf(first), dayOf(finish ?? first), anchor);
 }
 
-/** On a right-to-left line, a mark after each fact keeps Latin IDs and numbers from running into their neighbours. */
-export function joinFacts({ isRightToLeft }: Wording, facts: string[]): string {
-  const mark = isRightToLeft ? '\u200f' : '';
-  return mark + facts.filter(Boolean).join(`${mark} · `);
-}
-
 /** A duration, float or lag. */
 export function daysText({ t }: Wording, days: number, isElapsed: boolean): string {
   // Rounded first, so that the plural form agrees with the number that is shown.

@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { PRINT_PALETTE } from '@/constants/palettes';
 import { messagesOf } from '@/data/locales';
 import type { ExportRequest } from '@/lib/export/catalogue';
-import { oneLine } from '@/lib/export/plain-text';
+import { oneLine } from '@/lib/wording/plain-text';
 import { ReadError } from '@/lib/io/read-error';
 import type { Project, Schedule } from '@/lib/model/schedule';
 import { dayOf, localDayOf, parseWallTime, type Day } from '@/lib/model/wall-time';

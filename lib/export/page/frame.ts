@@ -2,7 +2,7 @@ import { dayOf } from '../../model/wall-time';
 import { STATUS_FLAGS } from '../../queries/filter';
 import { chosenNames } from '../../queries/trade-options';
 import type { ExportRequest } from '../exporter';
-import { joinParts, oneLine } from '../plain-text';
+import { joinParts, oneLine } from '../../wording/plain-text';
 import { BOLD, Canvas, inset, lineHeightOf, PLAIN, RULE } from './canvas';
 import { layOutLegend, type LegendItem } from './legend';
 import type { Box } from './page';

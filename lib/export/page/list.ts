@@ -4,7 +4,7 @@ import { resourcesOf } from '../../queries/links';
 import { outlineOf } from '../../queries/outline';
 import { tagsOf } from '../../queries/status';
 import type { Exporter } from '../exporter';
-import { oneLine } from '../plain-text';
+import { oneLine } from '../../wording/plain-text';
 import { printDraftOf } from './print';
 import { layOutReport, type Report } from './report';
 import { column, leadingColumns, outlineCounts, outlineRows, PERCENT_COLUMN, periodText } from './rows';

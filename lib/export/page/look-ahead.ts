@@ -6,7 +6,7 @@ import { pathText, placeOf } from '../../queries/place';
 import type { DaySpan } from '../../queries/tree';
 import type { Wording } from '../../wording/wording';
 import type { Exporter, ExportRequest } from '../exporter';
-import { joinParts, oneLine } from '../plain-text';
+import { joinParts, oneLine } from '../../wording/plain-text';
 import { dayGridOf } from './day-grid';
 import { barLegend } from './legend';
 import { printDraftOf } from './print';

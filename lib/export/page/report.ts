@@ -1,7 +1,7 @@
 import type { Pacer } from '../../io/pacer';
 import type { OutlineRow } from '../../queries/tree';
 import type { ExportRequest } from '../exporter';
-import { oneLine } from '../plain-text';
+import { oneLine } from '../../wording/plain-text';
 import { across, BOLD, down, inset, RULE, type Canvas } from './canvas';
 import { frameOf, type FrameContent } from './frame';
 import { drawMark, MARK_WIDTH } from './legend';

@@ -7,7 +7,7 @@ import { tagsOf, type StatusTag } from '../../queries/status';
 import { depthOf, isNode, spanOf, type DaySpan } from '../../queries/tree';
 import type { MessageKey, Wording } from '../../wording/wording';
 import type { ExportRequest } from '../exporter';
-import { joinParts, oneLine } from '../plain-text';
+import { joinParts, oneLine } from '../../wording/plain-text';
 import type { Align } from './canvas';
 import type { PageColumn, Row } from './table-layout';
 

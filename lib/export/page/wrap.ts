@@ -1,4 +1,4 @@
-import { startsRightToLeft } from '../plain-text';
+import { startsRightToLeft } from '../../wording/plain-text';
 import { pointsPerUnit, textWidth, unitWidth, type Font } from './text-width';
 
 const IDEOGRAPH = /[\u2e80-\u9fff\uf900-\ufaff\uff00-\uffef]/;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import ICAL from 'ical.js';
 
-import { oneLine } from '@/lib/export/plain-text';
+import { oneLine } from '@/lib/wording/plain-text';
 import { node, project } from '@/tests/builders/model';
 
 import { smallJob, work } from './jobs';

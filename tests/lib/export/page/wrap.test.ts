@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { PLAIN } from '@/lib/export/page/canvas';
 import { textWidth } from '@/lib/export/page/text-width';
 import { wrap } from '@/lib/export/page/wrap';
-import { oneLine } from '@/lib/export/plain-text';
+import { oneLine } from '@/lib/wording/plain-text';
 
 const wrapAfter = (fitting, text, maxLines = 9) => wrap(text, textWidth(fitting, PLAIN), PLAIN, maxLines);
 
