@@ -1,5 +1,6 @@
 import type { Activity, ActivityCode, Project } from '../model/schedule';
 import type { Day } from '../model/wall-time';
+import { crewsById, crewsOf } from './crews';
 import { queryMatcher } from './search';
 import { isCritical, isDueThisWeek, isInProgress, isLate } from './status';
 
@@ -67,8 +68,11 @@ export function filterActivities(project: Project, filter: ActivityFilter, refer
 
 function resourceTest(project: Project, { resourceIds, trades }: TradeChoices): Test | null {
   if (resourceIds.length + trades.length === 0) return null;
-  const wanted = new Set(resourceIds);
-  project.resources.forEach(({ id, trade }) => trade !== null && trades.includes(trade) && wanted.add(id));
+  const chosen = crewsOf(project, resourceIds);
+  const wanted = new Set<string>();
+  crewsById(project).forEach((crew, id) => {
+    if (chosen.has(crew) || (crew.trade !== null && trades.includes(crew.trade))) wanted.add(id);
+  });
   const isWanted = (id: string): boolean => wanted.has(id);
   return (activity) => activity.resourceIds.some(isWanted);
 }

@@ -1,5 +1,6 @@
 import type { Activity, ActivityCode, Project } from '../model/schedule';
 import { nodesById } from '../model/wbs-path';
+import { crewsOf } from './crews';
 import type { TradeChoices } from './filter';
 import { placeOf } from './place';
 import { searchForm } from './search';
@@ -30,7 +31,7 @@ export function tradeSectionsOf(project: Project, counted: readonly Activity[]):
   const section = (kind: TradeSection['kind'], options: TradeOption[], codeType = ''): TradeSection => ({
     kind,
     codeType,
-    options: kind === 'wbsIds' ? options : sortedByLabel(options),
+    options: kind === 'wbsIds' ? options : inPickingOrder(options),
   });
 
   const trades = Array.from(used.trades.keys(), (value): TradeOption => {
@@ -65,6 +66,12 @@ export function tradeSectionsOf(project: Project, counted: readonly Activity[]):
   ].filter(({ options }) => options.length > 0);
 }
 
+/** Choices that would list nothing come last. */
+function inPickingOrder(options: TradeOption[]): TradeOption[] {
+  const sorted = sortedByLabel(options);
+  return sorted.filter(({ count }) => count > 0).concat(sorted.filter(({ count }) => count === 0));
+}
+
 /** "Level 2" before "Level 10", without a collator, which is slow per row on a phone. */
 function sortedByLabel(options: TradeOption[]): TradeOption[] {
   return options
@@ -92,7 +99,7 @@ export function withChoiceToggled<Choices extends TradeChoices>(choices: Choices
 export function chosenNames(project: Project, { trades, resourceIds, codes, wbsIds }: TradeChoices): string[] {
   return [
     ...trades,
-    ...project.resources.filter(({ id }) => resourceIds.includes(id)).map(({ name }) => name),
+    ...Array.from(crewsOf(project, resourceIds), ({ name }) => name),
     ...codes.map(({ value }) => value),
     ...wbsIds.filter((id) => nodesById(project).has(id)).map((id) => placeOf(project, id)),
   ];

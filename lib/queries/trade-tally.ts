@@ -1,9 +1,11 @@
 import { oncePer } from '../model/once-per';
 import type { Activity, ActivityCode, Project } from '../model/schedule';
+import { crewsById } from './crews';
 import { countPerRow } from './tree';
 
 /** How many activities each choice of the trade picker would list. A choice that none has is absent. */
-export interface Tally {
+interface Tally {
+  /** By the id that stands for the crew. */
   resources: Map<string, number>;
   trades: Map<string, number>;
   /** By type, then by value. */
@@ -23,23 +25,30 @@ export function tally(project: Project, activities: readonly Activity[]): Tally 
 }
 
 function tallyResources(project: Project, activities: readonly Activity[]): Pick<Tally, 'resources' | 'trades'> {
-  const tradeOf = new Map<string, string>();
-  project.resources.forEach(({ id, trade }) => trade && tradeOf.set(id, trade));
+  const crews = crewsById(project);
   const resources = new Map<string, number>();
   const trades = new Map<string, number>();
-  const lastCounted = new Map<string, Activity>();
+  const addResource = countingOnce(resources);
+  const addTrade = countingOnce(trades);
   activities.forEach((activity) => {
     const { resourceIds } = activity;
     for (let i = 0; i < resourceIds.length; i++) {
-      add(resources, resourceIds[i], 1);
-      const trade = tradeOf.get(resourceIds[i]);
-      // Two resources of one group on an activity are still one activity.
-      if (trade === undefined || lastCounted.get(trade) === activity) continue;
-      lastCounted.set(trade, activity);
-      add(trades, trade, 1);
+      const { id, trade } = crews.get(resourceIds[i])!;
+      addResource(id, activity);
+      if (trade) addTrade(trade, activity);
     }
   });
   return { resources, trades };
+}
+
+/** Two resources of one crew or group on an activity are still one activity. */
+function countingOnce(counts: Map<string, number>): (key: string, activity: Activity) => void {
+  const lastCounted = new Map<string, Activity>();
+  return (key, activity) => {
+    if (lastCounted.get(key) === activity) return;
+    lastCounted.set(key, activity);
+    add(counts, key, 1);
+  };
 }
 
 /** Activities share their code objects, so one look-up counts a code. A large job has over 100,000 of them. */

@@ -52,11 +52,40 @@ test('the picker offers what is in use, in natural order, and each count is what
   }
 });
 
-test('counts can cover some activities alone, and a branch is named with its place', async () => {
+test('counts can cover some activities alone, empty choices come last, and a branch is named with its place', async () => {
   const job = await site();
   const [, resources] = tradeSectionsOf(job, job.activities.slice(2));
-  expect(resources.options.map(({ count }) => count)).toEqual([0, 0, 1]);
+  expect(resources.options.map(({ label, count }) => `${label} ${count}`)).toEqual([
+    'Electricians 1',
+    'Crew 2 0',
+    'Crew 10 0',
+  ]);
   expect(chosenNames(job, { ...NO_FILTER, wbsIds: ['slab'], codes: [north] })).toEqual(['North', 'Level 1 › Slab']);
+});
+
+test('resources of one name and group are one choice, which covers the work of them all', async () => {
+  const job = await project({
+    resources: [
+      { id: 'unused', name: 'Carpenter', trade: null },
+      { id: 'first', name: 'Carpenter', trade: null },
+      { id: 'second', name: 'Carpenter', trade: null },
+      { id: 'sub', name: 'Carpenter', trade: 'Fit-out' },
+    ],
+    activities: [
+      activity('A', { resourceIds: ['first'] }),
+      activity('B', { resourceIds: ['second'] }),
+      activity('C', { resourceIds: ['first', 'second'] }),
+      activity('D', { resourceIds: ['sub'] }),
+    ],
+  });
+  const { options } = tradeSectionsOf(job, job.activities).find(({ kind }) => kind === 'resourceIds');
+  expect(options.map(({ label, hint, count }) => [label, hint, count])).toEqual([
+    ['Carpenter', '', 3],
+    ['Carpenter', 'Fit-out', 1],
+  ]);
+  expect(matches(job, withChoiceToggled(NO_FILTER, options[0].choice))).toEqual(['A', 'B', 'C']);
+  expect(matches(job, { resourceIds: ['second'] })).toEqual(['A', 'B', 'C']);
+  expect(chosenNames(job, { ...NO_FILTER, resourceIds: ['first', 'second', 'gone'] })).toEqual(['Carpenter']);
 });
 
 test.each([
