@@ -50,7 +50,8 @@ export function mappedTables(
       halfOf(meta, isMasked ? unmask(data) : data, entrySizes, recordSizeOf(fixed, part));
     const first = half(flags, records, [layout.flagsSize], PART.record);
     const later = half(laterFlags, laterRecords, layout.laterFlagsSizes, PART.laterRecord);
-    if (first.isShort || later.isShort) context.warnings.mayBeIncomplete = true;
+    // Project itself overstates the second count of some tables.
+    if (first.isShort || (later.isShort && later.rowCount < first.rowCount)) context.warnings.mayBeIncomplete = true;
     if (later.rowCount === 0) fixed.forEach(({ part }, field) => part >= PART.laterRecord && fixed.delete(field));
     return {
       rowCount: first.rowCount,

@@ -93,6 +93,11 @@ test.each([
   expect([projects[0].activities.length, warnings.mayBeIncomplete]).toEqual([2, true]);
 });
 
+test('a table whose rows are all there is complete, whatever its second count says', async () => {
+  const { warnings } = await read(changed((streams) => streams[`${TASKS}Fixed2Meta`].writeUInt32LE(88, 8)));
+  expect(warnings.mayBeIncomplete).toBe(false);
+});
+
 describe('any damage ends in a schedule or a refusal', () => {
   const SEEDS = [
     ...[14, 12, 9].map((format) => mppStreams({ ...PLAN, format })),
