@@ -51,11 +51,19 @@ export async function settleDates(
       const agree = best.every(({ times }) => times.every((time, index) => time === best[0].times[index]));
       chosen = agree ? best[0] : undefined;
     }
+    if (isMixed(readings[DATE_ORDERS.indexOf('MDY')], readings[DATE_ORDERS.indexOf('DMY')])) chosen = undefined;
   }
   const slips = dates.length > 1 ? SLIPS_ALLOWED : 0;
   if (!chosen || chosen.unknownYears > slips) throw unreadable('ambiguousDates');
   const { times } = chosen;
   return settle(spellings, (_, index) => times[index], pacer);
+}
+
+/** Where some dates exist only month first and others only day first, 02/03 could be either. */
+function isMixed(monthFirst: Reading, dayFirst: Reading): boolean {
+  const onlyIn = (one: Reading, other: Reading): number =>
+    one.times.filter((time, index) => time !== null && other.times[index] === null).length;
+  return Math.min(onlyIn(monthFirst, dayFirst), onlyIn(dayFirst, monthFirst)) > SLIPS_ALLOWED;
 }
 
 async function readIn(

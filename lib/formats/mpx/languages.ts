@@ -105,11 +105,25 @@ const WORDINGS: readonly Wording[] = [
     weekdays: '星期一 星期二 星期三 星期四 星期五 星期六 星期日',
     months: '一月 二月 三月 四月 五月 六月 七月 八月 九月 十月 十一月 十二月',
   },
+  {
+    telltales: 'タスク名 期間 開始日 終了日 はい いいえ',
+    units: ['分', '時間 時', '日 日間', '週 週間', '月 か月 ヶ月', '年'],
+    elapsed: 'e%',
+    weekdays: '月曜 火曜 水曜 木曜 金曜 土曜 日曜',
+    months: '',
+  },
+  {
+    telltales: '이름 기간 시작 완료 예 아니요 아니오',
+    units: ['분', '시간 시', '일', '주', '달 개월', '년'],
+    elapsed: 'e%',
+    weekdays: '월요일 화요일 수요일 목요일 금요일 토요일 일요일',
+    months: '',
+  },
 ];
 
 /** These words mean the same in every language that has them, so they need no choice of language. */
-export const YES_WORDS = new Set('yes true 1 -1 ja oui si sim да 是'.split(' '));
-export const NO_WORDS = new Set('no false 0 nein non nao nej нет 否'.split(' '));
+export const YES_WORDS = new Set('yes true 1 -1 ja oui si sim да 是 はい 예'.split(' '));
+export const NO_WORDS = new Set('no false 0 nein non nao nej нет 否 いいえ 아니요 아니오'.split(' '));
 export const NO_VALUE_WORDS = new Set(['', ...'na n/a nv nc nd nod недоступно нд'.split(' ')]);
 export const LINK_TYPES = new Map<string, RelationType>(
   Object.entries({

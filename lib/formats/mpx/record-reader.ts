@@ -16,7 +16,8 @@ interface RecordsRead extends LinesRead {
 /** `fields[0]` is the record's number as written. */
 type Visit = (record: number, fields: string[], separator: string) => void;
 
-const HEADER = /^[ \t]*"?MPX"?([^\w ])/i;
+/** An unusual separator must recur before the version, or a title such as `MPX-export` would pass for the header. */
+const HEADER = /^[ \t]*"?MPX"?(?=[,;\t]|([^\w ]).*\1"?\d\.\d)(.)/i;
 const LONGEST_RECORD_NUMBER = 8;
 
 /** Visits each record after the header. Lines above the header, and others that are no record, are skipped. */
@@ -67,7 +68,7 @@ class RecordFramer {
   private findHeader(line: string): void {
     const match = HEADER.exec(line);
     if (!match) return;
-    this.separator = match[1];
+    this.separator = match[2];
     this.header = splitFields(line.trimStart(), this.separator, true)!;
   }
 

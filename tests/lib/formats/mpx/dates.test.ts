@@ -59,6 +59,11 @@ describe('MPX dates', () => {
     expect((await datesOf(['02/03/2026', '03/13/2026', '03/14/2026'], DAY_FIRST))[0]).toBe('2026-02-03 00:00');
   });
 
+  it.each([[DAY_FIRST], [MONTH_FIRST]])('refuse a mix of both orders, though %s declares one', async (declared) => {
+    const texts = ['02/03/2026', '20/03/2026', '21/03/2026', '03/13/2026', '03/14/2026', '03/15/2026', '03/16/2026'];
+    await expect(datesOf(texts, declared)).rejects.toMatchObject({ reason: 'ambiguousDates' });
+  });
+
   it("take a missing year from the project's dates", async () => {
     expect(await datesOf(['15/12', '20 Jan', 'mar 28/10'], DAY_FIRST, '30,Depot,,,,03/11/2025,27/02/2026')).toEqual([
       '2025-12-15 00:00',

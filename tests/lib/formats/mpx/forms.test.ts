@@ -6,7 +6,7 @@ import { readMpx } from '@/lib/formats/mpx/read';
 import { sourceOverBytes } from '@/lib/io/byte-source';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
 import { at } from '@/tests/builders/model';
-import { dateText, LANGUAGES, mpx, record } from '@/tests/builders/mpx';
+import { dateText, LANGUAGES, mpx, readMpxRecords, record } from '@/tests/builders/mpx';
 
 const SEED = 40_1998;
 const UNIT_DAYS = { minute: 1 / 480, hour: 1 / 8, day: 1, week: 5, elapsedDay: 1 };
@@ -41,7 +41,7 @@ const forms = fc.record({
   twelveHours: fc.boolean(),
   quoteAll: fc.boolean(),
   padding: fc.nat(3),
-  title: fc.constantFrom('', 'Sent on Friday\r\n'),
+  title: fc.constantFrom('', 'Sent on Friday\r\n', 'MPX-export: week 9\r\n'),
   lineEnd: fc.constantFrom('\r\n', '\n', '\r', '\r\n\r\n'),
   encoding: fc.constantFrom('own', 'utf-8', 'marked utf-8', 'utf-16'),
 });
@@ -131,4 +131,12 @@ describe('an MPX in any language and form', () => {
     });
     await fc.assert(property, { seed: SEED, numRuns: 60 });
   });
+});
+
+test.each([
+  ['2週', '4時間', 'はい'],
+  ['2주', '4시간', '예'],
+])('reads %s, %s and %s', async (weeks, hours, yes) => {
+  const { activities } = await readMpxRecords(['61,1,40,82', `70,Dig,${weeks},${yes}`, `70,Pour,${hours}`]);
+  expect(activities).toMatchObject([{ durationDays: 10, isCritical: true }, { durationDays: 0.5 }]);
 });
