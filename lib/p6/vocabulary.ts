@@ -7,18 +7,22 @@ class Vocabulary<Value extends string> {
 
   constructor(private readonly words: Record<Value, readonly string[]>) {
     for (const value of Object.keys(words) as Value[]) {
-      for (const word of words[value]) this.values.set(word, value).set(word.toLowerCase(), value);
+      for (const word of words[value]) this.values.set(word, value).set(folded(word), value);
     }
   }
 
-  /** Takes the XER or the P6 XML word, in any letter case. Null for any other. */
+  /** Takes the XER or the P6 XML word, in any letter case and with or without its spaces. Null for any other. */
   read(word: string): Value | null {
-    return this.values.get(word) ?? this.values.get(word.trim().toLowerCase()) ?? null;
+    return this.values.get(word) ?? this.values.get(folded(word)) ?? null;
   }
 
   xerWord(value: Value): string {
     return this.words[value][0];
   }
+}
+
+function folded(word: string): string {
+  return word.replace(/[\s_-]+/g, '').toLowerCase();
 }
 
 export const ACTIVITY_KINDS = new Vocabulary<ActivityKind>({

@@ -16,3 +16,13 @@ export const CODE_PAGES: readonly string[] = [
   'shift_jis',
   'euc-kr',
 ];
+
+/** The labels of the Windows code pages that are not called `windows-` and their number. */
+export const LABELS_BY_NUMBER: ReadonlyMap<number, string> = new Map([
+  [932, 'shift_jis'],
+  [936, 'gbk'],
+  [949, 'euc-kr'],
+  [950, 'big5'],
+  [10000, 'macintosh'],
+  [65001, 'utf-8'],
+]);

@@ -9,6 +9,9 @@ export interface LinesRead {
   endsWithLineEnd: boolean;
 }
 
+/** Old tools, and `copy` on Windows, leave it after the last line. */
+const DOS_END_OF_FILE = '\x1A';
+
 /** Visits each line that is not empty, without its LF, CRLF or CR. Progress fills the pacer's current stage. */
 export async function readLines(source: ByteSource, pacer: Pacer, visit: (line: string) => void): Promise<LinesRead> {
   const splitter = new LineSplitter(visit);
@@ -40,9 +43,10 @@ class LineSplitter {
 
   /** Visits a last line that has no line end, and says whether there was none. */
   end(): boolean {
-    if (this.openLength === 0) return true;
-    this.close('');
-    return false;
+    const rest = this.open.join('');
+    const line = rest.endsWith(DOS_END_OF_FILE) ? rest.slice(0, -1) : rest;
+    if (line !== '') this.visit(line);
+    return line === '';
   }
 
   private extend(text: string): void {

@@ -1,4 +1,5 @@
 import { unreadable } from '../read-error';
+import { LABELS_BY_NUMBER } from '../text/code-pages';
 import { NameSample, type Decode } from '../text/name-sample';
 import type { Marked } from '../text/pieces';
 
@@ -13,6 +14,8 @@ const DECLARED = /^[^<]*<\?xml\s[^>]*?encoding\s*=\s*["']\s*([^"'\s]+)/i;
 const WIDE = /utf-?16|ucs-?2|unicode/i;
 /** These spell letters with the bytes of `<` and `>`, so their markup cannot be found before decoding. */
 const SHIFTING = /2022|^utf-?7$|^hz/i;
+/** Java and Python name code pages this way, as in `MS949` and `cp932`. */
+const NUMBERED = /^(?:cp|ms|windows)-?(\d+)$/i;
 const NOT_ASCII = /[^\0-\x7F]/;
 const REPLACEMENT = '\uFFFD';
 const REPLACEMENT_IN_UTF8 = '\xEF\xBF\xBD';
@@ -27,8 +30,8 @@ export class XmlEncoding {
     private readonly marked: Marked,
     private readonly context: EncodingContext,
   ) {
-    const label = DECLARED.exec(head)?.[1];
-    this.declared = label === undefined || WIDE.test(label) ? 'utf-8' : label;
+    const label = DECLARED.exec(head)?.[1] ?? 'utf-8';
+    this.declared = WIDE.test(label) ? 'utf-8' : (LABELS_BY_NUMBER.get(Number(NUMBERED.exec(label)?.[1])) ?? label);
     const chosen = context.encoding ?? this.declared;
     if (marked === null && (SHIFTING.test(chosen) || WIDE.test(chosen))) throw unreadable('codePage', chosen);
   }

@@ -140,3 +140,11 @@ test('stops at too many rows, before the end of the file', async () => {
   const unfinished = `<Project><Tasks>${'<Task><ID>1</ID></Task>'.repeat(2 * MAX_ACTIVITIES)}`;
   await expect(read(unfinished)).rejects.toMatchObject({ code: 'TOO_LARGE' });
 });
+
+test('actual dates stand in for a missing start and finish', async () => {
+  const actuals = { ActualStart: '2026-02-02T08:00:00', ActualFinish: '2026-02-04T17:00:00' };
+  expect(await activityWith({ Start: undefined, Finish: undefined, ...actuals })).toMatchObject({
+    start: at('2026-02-02 08:00'),
+    finish: at('2026-02-04 17:00'),
+  });
+});

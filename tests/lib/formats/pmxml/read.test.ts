@@ -187,3 +187,7 @@ describe('calendars', () => {
     expect(week.slice(5)).toEqual([[], [{ from: 0, to: 1440 }]]);
   });
 });
+
+test.each(['StartMilestone', 'START_MILESTONE'])('%s, as other tools spell it, is a milestone', async (Type) => {
+  expect((await activityWith({ Type })).isMilestone).toBe(true);
+});

@@ -30,6 +30,7 @@ const CELL_FORMS = {
 const LINE_FORMS = {
   'blank lines': (text) => text.replaceAll('\r\n', '\r\n\r\n\t\t\r\n'),
   'a title above': (text) => `Weekly update\r\n${text}`,
+  'a DOS end mark': (text) => `${text.trimEnd()}\x1A`,
   'no last line end': (text) => text.trimEnd(),
 };
 const ENCODINGS = [

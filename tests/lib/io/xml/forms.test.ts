@@ -112,6 +112,15 @@ describe.each([
     for (const size of [3, 100_000]) expect(await readSchedule(chunkedSource(bytes, [size]))).toEqual(clean);
   });
 
+  test.each([
+    ['cp932', 'shift_jis', '表示'],
+    ['MS949', 'euc-kr', '기초'],
+    ['windows-936', 'gbk', '基础'],
+  ])('knows %s as %s', async (declared, label, name) => {
+    const bytes = createMultibyteEncoder(label)(sample(name).replace('UTF-8', declared));
+    expect(await read(bytes)).toEqual(await read(sample(name)));
+  });
+
   test('reports bytes that are not in the declared encoding, and takes the choice of another', async () => {
     const bytes = Buffer.from(sample('Béton'), 'latin1');
     expect((await read(bytes)).warnings).toMatchObject({ unreadableValues: 1, assumedEncoding: 'utf-8' });
