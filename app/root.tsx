@@ -13,7 +13,7 @@ import { Directed } from '@/components/ui/direction';
 import { paperThemeOf } from '@/constants/library-themes';
 import { messagesOf } from '@/data/locales';
 import { deviceLocale } from '@/device/locale';
-import { paintSystemBackground } from '@/device/system-bars';
+import { paintSystem } from '@/device/system-bars';
 import { LookContext, LOOKS } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
 import { WordingContext } from '@/hooks/use-wording';
@@ -53,7 +53,7 @@ function StyledApp(): ReactElement {
   const { palette } = look;
   const wording = useMemo(() => createWording(language, messagesOf(language), deviceLocale()), [language]);
   const paperTheme = useMemo(() => paperThemeOf(palette), [palette]);
-  useEffect(() => paintSystemBackground(palette.page), [palette]);
+  useEffect(() => paintSystem(palette), [palette]);
   useEffect(() => hideSplash(), []);
   return (
     <LookContext value={look}>

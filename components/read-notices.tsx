@@ -9,31 +9,30 @@ import { Chip } from './ui/chip';
 import { Label } from './ui/label';
 import { Panel } from './ui/panel';
 
-/** What the user should know about how the file was read. Nothing, for most files. */
-export function ReadNotices(): ReactElement | null {
+/** Warns when some of the file could not be read. */
+export function LossNotice(): ReactElement | null {
+  const { t } = useWording();
+  const { mayBeIncomplete, unreadableValues: count } = useOpenProject().schedule.warnings;
+  if (!mayBeIncomplete && count === 0) return null;
+  return (
+    <Panel ink="late">
+      {mayBeIncomplete && <Label weight="medium">{t('overview.mayBeIncomplete')}</Label>}
+      {count > 0 && <Label weight="medium">{t('overview.unreadableValues', { count })}</Label>}
+    </Panel>
+  );
+}
+
+/** Names the code page that was assumed, and offers the others. */
+export function CodePageNotice(): ReactElement | null {
   const wording = useWording();
   const { t } = wording;
   const routes = useRoutes();
-  const { mayBeIncomplete, unreadableValues, assumedEncoding } = useOpenProject().schedule.warnings;
-  const hasLoss = mayBeIncomplete || unreadableValues > 0;
-  if (!hasLoss && assumedEncoding === null) return null;
+  const { assumedEncoding } = useOpenProject().schedule.warnings;
+  if (assumedEncoding === null) return null;
   return (
-    <Panel ink={hasLoss ? 'late' : 'frame'}>
-      {mayBeIncomplete && <Label weight="medium">{t('overview.mayBeIncomplete')}</Label>}
-      {unreadableValues > 0 && (
-        <Label weight="medium">{t('overview.unreadableValues', { count: unreadableValues })}</Label>
-      )}
-      {assumedEncoding !== null && (
-        <>
-          <Label size="small">{t('overview.codePage', { name: codePageName(wording, assumedEncoding) })}</Label>
-          <Chip
-            role="button"
-            isOn={false}
-            title={t('overview.pickCodePage')}
-            onPress={() => routes.navigate('CodePage')}
-          />
-        </>
-      )}
+    <Panel>
+      <Label size="small">{t('overview.codePage', { name: codePageName(wording, assumedEncoding) })}</Label>
+      <Chip role="button" isOn={false} title={t('overview.pickCodePage')} onPress={() => routes.navigate('CodePage')} />
     </Panel>
   );
 }

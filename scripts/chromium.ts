@@ -12,8 +12,8 @@ export function findProgram(name: string): string | undefined {
 }
 
 export function findChromium(): string | undefined {
-  const { CHROMIUM_PATH } = process.env;
-  const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...NAMES.map(findProgram), MAC_CHROME];
+  const chosen: string | undefined = process.env.CHROMIUM_PATH;
+  const candidates = chosen ? [chosen] : [...NAMES.map(findProgram), MAC_CHROME];
   return candidates.find((path) => path !== undefined && existsSync(path));
 }
 

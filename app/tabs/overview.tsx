@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ProjectBar } from '@/components/project-bar';
-import { ReadNotices } from '@/components/read-notices';
+import { CodePageNotice, LossNotice } from '@/components/read-notices';
 import { StartSelector } from '@/components/start-selector';
 import { StatusCards } from '@/components/status-cards';
 import { Button } from '@/components/ui/button';
@@ -39,7 +39,7 @@ export function OverviewScreen(): ReactElement {
       <ScrollColumn>
         <Stacked>
           <StartSelector />
-          <ReadNotices />
+          <LossNotice />
           <PanelButton label={`${t('overview.complete')}: ${done}, ${total}`} onPress={() => openList(null)}>
             <Line wraps spread>
               <Line wraps>
@@ -57,6 +57,7 @@ export function OverviewScreen(): ReactElement {
             <Meter label={t('overview.complete')} fraction={project.percentComplete / 100} />
           </PanelButton>
           <StatusCards onOpen={openList} />
+          <CodePageNotice />
           <Button
             title={t('overview.seeLookAhead')}
             onPress={() => routes.navigate('Schedule', { screen: 'LookAhead' })}

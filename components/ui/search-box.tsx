@@ -32,7 +32,6 @@ export function SearchBox({ label, placeholder = label, value, onChange }: Searc
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={1.5}
         style={[styles.input, { color: palette.text }, isRightToLeft && styles.rightToLeft]}
       />

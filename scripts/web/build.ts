@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const PROJECT = join(__dirname, '../..');
@@ -14,4 +15,15 @@ export function buildWeb({ isQuiet = false } = {}): void {
     env: { ...env, NODE_ENV: 'production' },
     stdio: isQuiet ? 'pipe' : 'inherit',
   });
+  makeAddressesRelative();
+}
+
+/** Expo addresses its files from the server's root. Relative ones let the build run from any folder. */
+function makeAddressesRelative(): void {
+  const files = readdirSync(WEB_FOLDER, { recursive: true, encoding: 'utf8' }).filter((name) =>
+    /\.(html|js)$/.test(name),
+  );
+  for (const path of files.map((name) => join(WEB_FOLDER, name))) {
+    writeFileSync(path, readFileSync(path, 'utf8').replace(/"\/(?=_expo\/|assets\/|favicon\.ico")/g, '"./'));
+  }
 }

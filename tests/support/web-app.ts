@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { basename, dirname } from 'node:path';
 
 import { launchChromium } from '@/scripts/chromium';
 import { WEB_FOLDER } from '@/scripts/web/build';
@@ -8,20 +9,21 @@ const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile:
 
 /** The web build in Chromium. Each `start` is a fresh install on a phone-sized screen. */
 export async function launchWebApp(folder = WEB_FOLDER) {
-  const [server, browser] = await Promise.all([serveFolder(folder), launchChromium()]);
+  // From the folder above, which shows that the build needs no server's root.
+  const [server, browser] = await Promise.all([serveFolder(dirname(folder)), launchChromium()]);
   return {
     browser,
-    start: (options) => startApp(browser, server.url, options),
+    start: (options) => startApp(browser, `${server.url}${basename(folder)}/`, options),
     close: () => browser.close().finally(server.close),
   };
 }
 
-async function startApp(browser, origin, { now = '2026-03-04T10:00:00Z', path = '', ...options } = {}) {
+async function startApp(browser, address, { now = '2026-03-04T10:00:00Z', path = '', ...options } = {}) {
   const context = await browser.newContext({ ...PHONE, timezoneId: 'UTC', ...options });
   const outsideRequests = [];
   const errors = [];
   await context.route(
-    (url) => !url.href.startsWith(origin),
+    (url) => !url.href.startsWith(address),
     (route) => {
       outsideRequests.push(route.request().url());
       return route.abort();
@@ -39,7 +41,7 @@ async function startApp(browser, origin, { now = '2026-03-04T10:00:00Z', path = 
       static now() { return Real.now() + shift; }
     };
   }`);
-  await page.goto(origin + path);
+  await page.goto(address + path);
 
   const control = (role, name) => page.getByRole(role, { name, exact: typeof name === 'string' });
   const button = (name) => control('button', name);
