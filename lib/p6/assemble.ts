@@ -63,13 +63,14 @@ async function draftOf(
     });
   });
 
+  const wbs = await nodesOf(project, pacer);
   return {
     id: project.id,
     name: project.name,
     dataDate: project.dataDate,
     defaultCalendar,
-    wbs: await nodesOf(project, pacer),
-    activities: await inPlannerOrder(activities, pacer),
+    wbs,
+    activities: await inPlannerOrder(activities, wbs, pacer),
     relations,
     resources: Array.from(resources.values()),
   };

@@ -1,13 +1,40 @@
 import type { Pacer } from '../io/pacer';
 import type { Activity } from '../model/schedule';
 
+/** The most that are sorted in one go: as one of many small branches, and as one run of a large branch. */
+const SMALL_BRANCH = 64;
 const RUN_LENGTH = 512;
 
 /**
- * By start and then by ID, undated work last, numbered from 0. Short runs are sorted and then merged, because one sort
- * of them all would hold the thread too long.
+ * Branch by branch, and within each by start and then by ID, undated work last, numbered from 0. Work whose node is
+ * missing is ordered with that at the top, where it will stand.
  */
-export async function inPlannerOrder(activities: readonly Activity[], pacer: Pacer): Promise<Activity[]> {
+export async function inPlannerOrder(
+  activities: readonly Activity[],
+  nodes: readonly { id: string }[],
+  pacer: Pacer,
+): Promise<Activity[]> {
+  const top: Activity[] = [];
+  const byNode = new Map<string | null, Activity[]>([[null, top]]);
+  await pacer.each(nodes, ({ id }) => byNode.set(id, []));
+  await pacer.each(activities, (activity) => (byNode.get(activity.wbsId) ?? top).push(activity));
+
+  const ordered: Activity[] = [];
+  const append = (activity: Activity): void => {
+    activity.sortOrder = ordered.length;
+    ordered.push(activity);
+  };
+  const large: Activity[][] = [];
+  await pacer.each(Array.from(byNode.values()), (branch) => {
+    if (branch.length > SMALL_BRANCH) large.push(branch);
+    else branch.sort(compare).forEach(append);
+  });
+  for (const branch of large) await pacer.each(await sortedInRuns(branch, pacer), append);
+  return ordered;
+}
+
+/** Short runs are sorted and then merged, because one sort of them all would hold the thread too long. */
+async function sortedInRuns(activities: readonly Activity[], pacer: Pacer): Promise<Activity[]> {
   const runs: Activity[][] = [];
   for (let from = 0; from < activities.length; from += RUN_LENGTH) {
     runs.push(activities.slice(from, from + RUN_LENGTH).sort(compare));
@@ -17,9 +44,7 @@ export async function inPlannerOrder(activities: readonly Activity[], pacer: Pac
     runs.push(merged(runs.shift()!, runs.shift()!));
     await pacer.step();
   }
-  const ordered = runs[0] ?? [];
-  await pacer.each(ordered, (activity, index) => (activity.sortOrder = index));
-  return ordered;
+  return runs[0];
 }
 
 function merged(first: readonly Activity[], second: readonly Activity[]): Activity[] {

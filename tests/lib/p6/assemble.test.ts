@@ -137,3 +137,12 @@ test('the order holds across thousands of activities', async () => {
   );
   expect(activities.map(({ code }) => code)).toEqual(scrambled.map((_, n) => `A${1000 + n}`));
 });
+
+test('work whose node is missing takes its turn among the work at the top', async () => {
+  const { activities } = await assemble([
+    { code: 'C', start: MON + 2 },
+    { code: 'B', start: MON + 1, wbsId: 'gone' },
+    { code: 'A', start: MON },
+  ]);
+  expect(activities.map(({ code }) => code)).toEqual(['A', 'B', 'C']);
+});
