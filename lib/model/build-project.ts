@@ -7,6 +7,8 @@ import { ProgressTally } from './progress';
 import type { Activity, Project, Relation, Resource, WbsNode } from './schedule';
 import type { WallTime } from './wall-time';
 
+const SHORT_LIST = 8;
+
 /** A project as a family of formats understood it. `sortOrder` need only order siblings; ties keep the given order. */
 export interface ProjectDraft {
   id: string;
@@ -75,7 +77,14 @@ function settle(activity: Activity, resources: Map<string, Resource>): void {
   const { percentComplete, resourceIds } = activity;
   activity.percentComplete = percentComplete > 0 ? Math.min(percentComplete, 100) : 0;
   if (activity.isComplete) activity.totalFloatDays = null;
-  if (resourceIds.length > 1 || (resourceIds.length === 1 && !resources.has(resourceIds[0]))) {
+  if (!isPlainlySound(resourceIds, resources)) {
     activity.resourceIds = Array.from(new Set(resourceIds)).filter((id) => resources.has(id));
   }
+}
+
+/** Most lists are short and right as they are, and a `Set` for each is slow on Hermes. */
+function isPlainlySound(ids: readonly string[], resources: Map<string, Resource>): boolean {
+  if (ids.length > SHORT_LIST) return false;
+  for (let i = 0; i < ids.length; i++) if (!resources.has(ids[i]) || (i > 0 && ids.indexOf(ids[i]) < i)) return false;
+  return true;
 }
