@@ -13,27 +13,17 @@ interface CodePageContext {
   warnings: { assumedEncoding: string | null };
 }
 
-interface Candidate {
-  label: string;
-  confidence: number;
-}
-
 const HIGH_BYTE = /[^\0-\x7F]/;
 /** Three letters of another alphabet, or two double-byte characters that are no part of a Latin word. */
 const FOREIGN_WORD =
   /[\xC0-\xFF]{3}|[\xA1-\xFE]{4}|(?:^|[^A-Za-z\x80-\xFF])(?:[\x81-\xFE][@-~\x80-\xFE]){2,}(?![A-Za-z])/;
+/** They would pass for binary data. */
+const CONTROLS = /[\0-\x1F\x7F]+/g;
 const SAMPLE_BYTES = 4096;
 const PHRASE_BYTES = 160;
+/** The library judges an accent by the words around it. More of them would outweigh the letters of Polish or Turkish. */
+const LATIN_WORDS = 'Mobilize and fence the site\nExcavate footings\n';
 const WESTERN = 'windows-1252';
-const LATIN_PAGES = ['utf-8', WESTERN, 'windows-1250', 'windows-1254', 'windows-1257', 'windows-1258'];
-/** Their capitals and small letters lie where Latin-1 has its own. */
-const CASED_PAGES = [WESTERN, 'windows-1251', 'windows-1253'];
-/** Fewer are as likely a short Arabic or Chinese name. */
-const FEWEST_CAPITALS = 12;
-/** In different bytes outside ASCII. */
-const THIN_EVIDENCE = 2;
-/** The share of the best score with which Western still wins. */
-const NEAR_TIE = { onThinEvidence: 0.5, otherwise: 0.7 };
 /** Where jschardet knows a Windows code page under another name. */
 const LIBRARY_NAMES: Record<string, string> = {
   'windows-1258': 'cp1258',
@@ -81,35 +71,12 @@ export class NameSample {
   private async detect(fullDecoder: unknown): Promise<string> {
     // jschardet tests its candidates with the global decoder, and Expo's knows only UTF-8.
     Object.assign(globalThis, { TextDecoder: fullDecoder });
-    const { detectAll } = await import('jschardet');
+    const { detect } = await import('jschardet');
     // The last line end rules out a code page in which the sample stops halfway through a character.
-    const sample = `${Array.from(this.phrases).join('\n')}\n`;
-    const rank = (text: string, labels: readonly string[]): Candidate[] =>
-      detectAll(text, { detectEncodings: labels.map(libraryName), minimumThreshold: 0 }).map(
-        ({ encoding, confidence }) => ({ label: labelOf(encoding), confidence }),
-      );
-    // Offered every page, the library takes a lone à for a Russian word, and the ÇÃ of FUNDAÇÃO for Chinese.
-    if (!FOREIGN_WORD.test(sample)) return westernOnNearTie(rank(sample, LATIN_PAGES), sample);
-    const [best] = rank(sample, CODE_PAGES);
-    if (best.label === 'utf-8' || !isInCapitals(sample)) return best.label;
-    // It knows each language in small letters, and many planners write in capitals.
-    const [inSmallLetters] = rank(sample.toLowerCase(), CASED_PAGES);
-    return inSmallLetters.label !== WESTERN && inSmallLetters.confidence > best.confidence
-      ? inSmallLetters.label
-      : best.label;
+    const phrases = `${Array.from(this.phrases).join('\n')}\n`;
+    const sample = FOREIGN_WORD.test(phrases) ? phrases : LATIN_WORDS + phrases;
+    return labelOf(detect(sample, { detectEncodings: CODE_PAGES.map(libraryName), minimumThreshold: 0 }).encoding);
   }
-}
-
-/** A few accents fit many code pages about as well, and most files are Western. */
-function westernOnNearTie(ranked: readonly Candidate[], sample: string): string {
-  const isThin = new Set(sample.replace(/[\0-\x7F]+/g, '')).size <= THIN_EVIDENCE;
-  const needed = ranked[0].confidence * (isThin ? NEAR_TIE.onThinEvidence : NEAR_TIE.otherwise);
-  return ranked.some(({ label, confidence }) => label === WESTERN && confidence >= needed) ? WESTERN : ranked[0].label;
-}
-
-function isInCapitals(sample: string): boolean {
-  const capitals = sample.replace(/[^\xC0-\xDF]+/g, '').length;
-  return capitals >= FEWEST_CAPITALS && capitals > 3 * sample.replace(/[^\xE0-\xFF]+/g, '').length;
 }
 
 function libraryName(label: string): string {
@@ -127,8 +94,8 @@ function phraseAround(field: string, first: number): string {
   const rest = field.slice(first + PHRASE_BYTES).search(/[ <]/);
   const end = rest < 0 ? field.length : first + PHRASE_BYTES + rest;
   const phrase = (before.slice(before.lastIndexOf('>') + 1) + field.slice(first, end))
-    // Control characters would pass for binary data, and an indent of no-break spaces for a word.
-    .replace(/[\0-\x1F\x7F]+/g, ' ')
+    .replace(CONTROLS, ' ')
+    // An indent of no-break spaces would pass for a word.
     .replace(/\xA0{3,}/g, '\xA0');
   // English words around an accent help to place it. Beside a word in another script they only drown it out.
   return FOREIGN_WORD.test(phrase) ? phrase.replace(/(?:^| )[!-~]+(?= |$)/g, '') : phrase;
