@@ -1,3 +1,4 @@
+import { unreadable } from '../../io/read-error';
 import { readXml } from '../../io/xml/read-xml';
 import { element, record, type Shape } from '../../io/xml/shape';
 import { assembleProjects } from '../../p6/assemble';
@@ -12,13 +13,17 @@ export const readPmxml: Reader = async (source, context) => {
   const records = emptyRecords();
   const read = new PmxmlValues(context.warnings);
   const projects = new Projects(records, read);
+  let misplaced = 0;
+  const stray = { Activity: record(element(['Name']), () => misplaced++) };
   const shared = {
+    Activities: element([], stray),
     Calendar: calendarShape(records, read),
     ActivityCodeType: nameShape(records.codeTypeNames),
     ActivityCode: codeValueShape(records),
   };
   const root = element([], {
     ...shared,
+    ...stray,
     Resource: nameShape(records.resourceNames),
     Role: nameShape(records.resourceNames, ROLE_PREFIX),
     NotebookTopic: nameShape(records.topicNames),
@@ -27,6 +32,10 @@ export const readPmxml: Reader = async (source, context) => {
   });
   pacer.stage(0, 0.9);
   await readXml(source, context, 'APIBusinessObjects', root);
+  // P6 puts activities directly in their project. A file that has them elsewhere must not pass for an empty schedule.
+  if (misplaced > 0 && records.projects.every(({ activities }) => activities.length === 0))
+    throw unreadable('otherXml');
+  context.warnings.unreadableValues += misplaced;
   await projects.attachBaselines(pacer);
   pacer.stage(0.9, 1);
   return assembleProjects(records, pacer);

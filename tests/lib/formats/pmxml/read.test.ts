@@ -191,3 +191,10 @@ describe('calendars', () => {
 test.each(['StartMilestone', 'START_MILESTONE'])('%s, as other tools spell it, is a milestone', async (Type) => {
   expect((await activityWith({ Type })).isMilestone).toBe(true);
 });
+
+test('activities outside their place are refused or counted, and never pass for an empty project', async () => {
+  const wrapped = pmxml({ Project: project({ Activity: [], Activities: { Activity: activity(1) } }) });
+  const atTheTop = pmxml({ Project: project({ Activity: [] }), Activity: activity(1) });
+  for (const file of [wrapped, atTheTop]) await expect(read(file)).rejects.toMatchObject({ reason: 'otherXml' });
+  expect((await read(pmxml({ Activity: activity(2) }))).warnings.unreadableValues).toBe(1);
+});
