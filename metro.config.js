@@ -1,13 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { JSCHARDET_ENTRY } = require('./plugins/jschardet-transformer');
+
 const config = getDefaultConfig(__dirname);
 
-// jschardet's default build needs Node's zlib. Its browser build needs nothing that a phone lacks.
+config.transformer.babelTransformerPath = require.resolve('./plugins/jschardet-transformer');
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
-    name === 'jschardet' ? { ...context, unstable_conditionNames: ['browser'] } : context,
-    name,
-    platform,
-  );
+  context.resolveRequest(context, name === 'jschardet' ? JSCHARDET_ENTRY : name, platform);
 
 module.exports = config;
