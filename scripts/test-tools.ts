@@ -3,10 +3,10 @@ import { execFileSync, spawnSync } from 'node:child_process';
 
 import { findChromium, findProgram } from './chromium';
 
-function hasFontFor(language: string): boolean {
-  // Without fontconfig this is macOS or Windows, which come with these scripts.
+function hasFont(pattern: string): boolean {
+  // Without fontconfig this is macOS or Windows, which come with fonts that do.
   if (!findProgram('fc-list')) return process.platform !== 'linux';
-  return spawnSync('fc-list', [`:lang=${language}`]).stdout.length > 0;
+  return spawnSync('fc-list', [pattern]).stdout.length > 0;
 }
 
 /** Each Debian package, and whether what it gives is already here. */
@@ -14,8 +14,11 @@ const PACKAGES: Record<string, () => unknown> = {
   chromium: findChromium,
   'poppler-utils': () => findProgram('pdftotext'),
   'libreoffice-calc': () => findProgram('soffice'),
-  'fonts-noto-core': () => hasFontFor('ar') && hasFontFor('hi'),
-  'fonts-noto-cjk': () => hasFontFor('ja') && hasFontFor('ko'),
+  // Layout is measured in Android's font, and in one with the widths of Helvetica.
+  'fonts-roboto-unhinted': () => hasFont('Roboto'),
+  'fonts-liberation': () => hasFont('Liberation Sans'),
+  'fonts-noto-core': () => hasFont(':lang=ar') && hasFont(':lang=hi'),
+  'fonts-noto-cjk': () => hasFont(':lang=ja') && hasFont(':lang=ko'),
 };
 
 function aptGet(...parameters: string[]): void {

@@ -1,7 +1,7 @@
 import type { Project } from '../model/schedule';
 import { wbsPath } from '../model/wbs-path';
 
-export const PATH_SEPARATOR = ' › ';
+const PATH_SEPARATOR = ' › ';
 
 /** Where work is: the last two WBS levels. Many activities share a name, and this tells them apart. */
 export function placeOf(project: Project, wbsId: string | null): string {

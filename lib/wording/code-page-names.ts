@@ -1,7 +1,7 @@
 import type { MessageKey, Wording } from './wording';
 
 /** People know the script of their names, not the number of its code page. */
-export const SCRIPT_OF_CODE_PAGE: Record<string, MessageKey | undefined> = {
+const SCRIPT_OF_CODE_PAGE: Record<string, MessageKey | undefined> = {
   'utf-8': 'script.unicode',
   'windows-1252': 'script.western',
   'windows-1250': 'script.central',

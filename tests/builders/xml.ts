@@ -1,7 +1,7 @@
 import { sourceOverBytes } from '@/lib/io/byte-source';
 
 /** An array repeats its element, null is a nil one, and text goes in as markup, unescaped. */
-export function elements(values) {
+function elements(values) {
   return Object.entries(values)
     .flatMap(([name, value]) => [value].flat().map((each) => elementOf(name, each)))
     .join('');

@@ -10,7 +10,7 @@ import { day } from '@/tests/builders/model';
 export const wordingFor = (language, locale = language) => createWording(language, messagesOf(language), locale);
 
 /** A Wednesday, so the three weeks run from 2 to 22 March 2026. */
-export const TODAY = day('2026-03-04');
+const TODAY = day('2026-03-04');
 
 export function requestFor(project, { filter, ...fields } = {}) {
   return {
