@@ -39,11 +39,8 @@ export function createWording(language: Language, messages: object, deviceLocale
   const pluralizer = (pluralRules as unknown as Record<string, (count: number) => string>)[primaryTag];
   i18n.pluralization.register(language, fromCldrRule({ pluralizer, includeZero: false }));
 
-  let numbers: Intl.NumberFormat | undefined;
-  const number = (value: number): string =>
-    (numbers ??= new Intl.NumberFormat(locale, { maximumFractionDigits: 2 })).format(
-      Math.round(value * 100) / 100 || 0,
-    );
+  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const number = (value: number): string => numbers.format(Math.round(value * 100) / 100 || 0);
 
   // i18n-js would expand "$&" or "%{count}" inside a value, and values come from schedules.
   i18n.interpolate = (_, message, values) =>
