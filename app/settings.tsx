@@ -8,7 +8,7 @@ import { Line } from '@/components/ui/line';
 import { OptionRow } from '@/components/ui/option-row';
 import { Footer, Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
-import { PALETTES, type ThemeName } from '@/constants/palettes';
+import { THEMES } from '@/constants/palettes';
 import { shareText } from '@/device/share-text';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -16,7 +16,6 @@ import { useWording } from '@/hooks/use-wording';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/wording/languages';
 import { changeSettings, type Settings } from '@/store/settings-slice';
 
-const THEMES = Object.keys(PALETTES) as ThemeName[];
 const { version } = appConfig.expo;
 
 export function SettingsScreen(): ReactElement {

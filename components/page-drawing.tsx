@@ -3,7 +3,14 @@ import { Platform, StyleSheet, Text, View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { Directed } from '@/components/ui/direction';
-import { BOLD_WEIGHT, FONT_FAMILIES, type Page, type Shape, type TextShape } from '@/lib/export/page/page';
+import {
+  BOLD_WEIGHT,
+  FONT_FAMILIES,
+  SHARE_BEFORE_ANCHOR,
+  type Page,
+  type Shape,
+  type TextShape,
+} from '@/lib/export/page/page';
 
 /**
  * react-native-svg places glyphs one at a time, and on Android reverses right-to-left text itself. That suits Latin,
@@ -15,7 +22,6 @@ const FONT_FAMILY = Platform.select({ ios: FONT_FAMILIES[0], android: 'sans-seri
 const LINE_HEIGHT = 2;
 const BASELINE = 1.35;
 const ALIGNMENT = { start: 'flex-start', middle: 'center', end: 'flex-end' } as const;
-const SHARE_BEFORE_ANCHOR = { start: 0, middle: 0.5, end: 1 };
 
 interface PageDrawingProps {
   page: Page;

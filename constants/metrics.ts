@@ -1,6 +1,6 @@
-export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 
-export const TYPE_SIZE = { caption: 12, small: 14, body: 16, lead: 18, title: 24, figure: 32, hero: 48 } as const;
+export const TYPE_SIZE = { caption: 12, small: 14, body: 16, lead: 18, title: 24, figure: 32 } as const;
 
 export const WEIGHT = { regular: '400', medium: '600', bold: '800', heavy: '900' } as const;
 

@@ -76,6 +76,7 @@ export const PALETTES = {
 } satisfies Record<string, Palette>;
 
 export type ThemeName = keyof typeof PALETTES;
+export const THEMES = Object.keys(PALETTES) as ThemeName[];
 
 /** Paper is white whatever the screen shows, and a site office's printer loses grey. */
 export const PRINT_PALETTE: Palette = { ...PALETTES.LIGHT, muted: '#000000' };

@@ -6,15 +6,11 @@ import { shareAsync } from 'expo-sharing';
 import { pathOfUri, uriOfPath } from '@/device/file-uri';
 import { bestEffort } from '@/device/storage-error';
 import { uniqueName } from '@/device/unique-name';
+import type { Size } from '@/lib/export/page/page';
 import type { Pacer } from '@/lib/io/pacer';
 
 export interface SavedExport {
   path: string;
-}
-
-export interface PageSize {
-  width: number;
-  height: number;
 }
 
 const EXPORTS = `${CachesDirectoryPath}/exports`;
@@ -52,7 +48,7 @@ export function saveExport(fileName: string, chunks: Uint8Array[], pacer: Pacer)
 }
 
 /** `page` is in points, and wider than high for landscape: Android ignores the `orientation` option. */
-export function printExport(fileName: string, html: string, page: PageSize): Promise<SavedExport> {
+export function printExport(fileName: string, html: string, page: Size): Promise<SavedExport> {
   return createExport(fileName, async (path) => {
     try {
       const { uri } = await printToFileAsync({ html, width: page.width, height: page.height });

@@ -3,10 +3,7 @@ import type { RefObject } from 'react';
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/lib/export/page/page';
 
 /** The size to lay a view out at, so that its capture has these pixels: iOS crops to the asked size and never scales. */
 export function layoutSizeFor(pixels: Size): Size {

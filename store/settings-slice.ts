@@ -1,17 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { Appearance } from 'react-native';
 
+import { THEMES, type ThemeName } from '@/constants/palettes';
 import { applyDirection } from '@/device/direction';
 import { deviceLocale } from '@/device/locale';
 import { fieldsOf, loadSaved, save } from '@/device/saved-state';
 import { matchLanguage, type Language } from '@/lib/wording/languages';
 import type { AppThunk } from '@/store';
 
-const THEMES = ['LIGHT', 'DARK', 'SITE'] as const;
 const START_MODES = ['TODAY', 'DATA_DATE'] as const;
 
 export interface Settings {
-  theme: (typeof THEMES)[number];
+  theme: ThemeName;
   language: Language;
   lastStartMode: (typeof START_MODES)[number];
 }

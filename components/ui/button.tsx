@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
 
-import { DIMMED, frameStyle } from './frame';
+import { frameStyle } from './frame';
 import { Icon, type IconName } from './icon';
 import { Label } from './label';
 
@@ -14,10 +14,9 @@ interface ButtonProps {
   variant?: 'main' | 'plain';
   size?: 'regular' | 'large';
   icon?: IconName;
-  disabled?: boolean;
 }
 
-export function Button({ title, onPress, variant = 'main', size, icon, disabled }: ButtonProps): ReactElement {
+export function Button({ title, onPress, variant = 'main', size, icon }: ButtonProps): ReactElement {
   const { palette, target } = useLook();
   const isMain = variant === 'main';
   const ink = isMain ? 'onButton' : 'text';
@@ -25,14 +24,12 @@ export function Button({ title, onPress, variant = 'main', size, icon, disabled 
     <Pressable
       role="button"
       aria-label={title}
-      disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         frameStyle(isMain ? palette.buttonFrame : palette.frame, pressed),
         { minHeight: size === 'large' ? target + SPACE.lg : target },
         { backgroundColor: isMain ? palette.button : palette.page },
-        disabled && DIMMED,
       ]}
     >
       {icon && <Icon name={icon} ink={ink} />}

@@ -1,3 +1,4 @@
+import { toHundredths as round } from '../model/hundredths';
 import type { DayMark } from '../queries/day-marks';
 import type { Status } from '../queries/status';
 
@@ -11,12 +12,10 @@ export interface PathLayer {
   strokeWidth: number;
 }
 
-type Ink = keyof Inks | 'none';
+export type Ink = keyof Inks | 'none';
 
 /** Status colours are close in lightness, so the shape carries the meaning: thin, thick, hatched or hollow. */
 const HEIGHT_SHARE: Record<Status, number> = { normal: 0.5, critical: 1, late: 0.85, complete: 0.65 };
-
-const round = (value: number): number => Math.round(value * 100) / 100;
 
 function box(x: number, y: number, width: number, height: number): string {
   return `M${round(x)} ${round(y)}h${round(width)}v${round(height)}h${round(-width)}z`;

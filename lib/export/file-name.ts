@@ -1,4 +1,5 @@
-import { isoDay, mondayOnOrBefore } from '../model/wall-time';
+import { isoDay } from '../model/wall-time';
+import { firstMondayOf } from '../queries/look-ahead';
 import { chosenNames } from '../queries/trade-options';
 import type { ExportRequest } from './exporter';
 import { oneLine } from '../wording/plain-text';
@@ -19,7 +20,7 @@ export function exportFileName(request: ExportRequest, source: ExportSource, ext
   const { project, fileName, filter, referenceDay, shiftWeeks, today, wording } = request;
   const job = safePart(fileName.replace(/\.\w{1,5}$/, '')) || safePart(project.name);
   const view = source === 'schedule' ? [] : [wording.t(LABELS[source]), chosenNames(project, filter).join(', ')];
-  const day = source === 'lookAhead' ? mondayOnOrBefore(referenceDay) + shiftWeeks * 7 : today;
+  const day = source === 'lookAhead' ? firstMondayOf(referenceDay, shiftWeeks) : today;
   return `${[job, ...view.map(safePart), isoDay(day)].filter(Boolean).join(' - ')}.${extension}`;
 }
 

@@ -1,4 +1,5 @@
 import type { Pacer } from '../io/pacer';
+import { toHundredths } from '../model/hundredths';
 import type { Activity, Project, Relation } from '../model/schedule';
 import { dayOf, type WallTime } from '../model/wall-time';
 import { resourcesOf } from '../queries/links';
@@ -67,7 +68,6 @@ export async function tableOf(request: ExportRequest, pacer: Pacer): Promise<Tab
 }
 
 const listText = (items: string[]): string => items.join(', ');
-const toHundredths = (value: number): number => Math.round(value * 100) / 100;
 
 function nullOr(value: number | null, convert: (value: number) => number): number | null {
   return value === null ? null : convert(value);

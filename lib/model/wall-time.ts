@@ -12,6 +12,8 @@ export interface CivilDate {
 
 export const MINUTES_PER_DAY = 1440;
 export const MS_PER_DAY = 86_400_000;
+/** Day 0 of P6's calendar data, and of spreadsheets. */
+export const SERIAL_EPOCH = dayAt(1899, 12, 30);
 
 /** Outside these years a date is a slip or a placeholder, not work. */
 const FIRST_YEAR = 1900;

@@ -1,9 +1,9 @@
+import { pacedSort } from '../io/paced-sort';
 import type { Pacer } from '../io/pacer';
 import type { Activity } from '../model/schedule';
 
-/** The most that are sorted in one go: as one of many small branches, and as one run of a large branch. */
+/** The most that are sorted in one go, as one of many small branches. */
 const SMALL_BRANCH = 64;
-const RUN_LENGTH = 512;
 
 /**
  * Branch by branch, and within each by start and then by ID, undated work last, numbered from 0. Work whose node is
@@ -29,30 +29,8 @@ export async function inPlannerOrder(
     if (branch.length > SMALL_BRANCH) large.push(branch);
     else branch.sort(compare).forEach(append);
   });
-  for (const branch of large) await pacer.each(await sortedInRuns(branch, pacer), append);
+  for (const branch of large) await pacer.each(await pacedSort(branch, compare, pacer), append);
   return ordered;
-}
-
-/** Short runs are sorted and then merged, because one sort of them all would hold the thread too long. */
-async function sortedInRuns(activities: readonly Activity[], pacer: Pacer): Promise<Activity[]> {
-  const runs: Activity[][] = [];
-  for (let from = 0; from < activities.length; from += RUN_LENGTH) {
-    runs.push(activities.slice(from, from + RUN_LENGTH).sort(compare));
-    await pacer.step();
-  }
-  while (runs.length > 1) {
-    runs.push(merged(runs.shift()!, runs.shift()!));
-    await pacer.step();
-  }
-  return runs[0];
-}
-
-function merged(first: readonly Activity[], second: readonly Activity[]): Activity[] {
-  const both: Activity[] = [];
-  let i = 0;
-  let j = 0;
-  while (i < first.length && j < second.length) both.push(compare(first[i], second[j]) <= 0 ? first[i++] : second[j++]);
-  return both.concat(first.slice(i), second.slice(j));
 }
 
 function compare(a: Activity, b: Activity): number {

@@ -27,9 +27,14 @@ export interface LookAhead {
   listed: Activity[];
 }
 
+/** The Monday of week 1. */
+export function firstMondayOf(referenceDay: Day, shiftWeeks: number): Day {
+  return mondayOnOrBefore(referenceDay) + shiftWeeks * 7;
+}
+
 export function lookAheadOf(project: Project, options: LookAheadOptions): LookAhead {
   const { filter, referenceDay, shiftWeeks, isOverdueOpen } = options;
-  const firstDay = mondayOnOrBefore(referenceDay) + shiftWeeks * 7;
+  const firstDay = firstMondayOf(referenceDay, shiftWeeks);
   const overdue: Activity[] = [];
   const inWindow: Activity[] = [];
   filterActivities(project, filter, referenceDay).forEach((activity) => {

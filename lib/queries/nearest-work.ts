@@ -2,7 +2,7 @@ import type { Project } from '../model/schedule';
 import { firstDayOf, lastDayOf } from '../model/span';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
 import { filterActivities } from './filter';
-import { LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS, type LookAheadOptions } from './look-ahead';
+import { firstMondayOf, LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS, type LookAheadOptions } from './look-ahead';
 
 export interface NearbyWork {
   kind: 'later' | 'earlier' | 'firstUnfinished';
@@ -14,7 +14,7 @@ export interface NearbyWork {
 /** Where an empty look-ahead can jump to. */
 export function nearestWork(project: Project, { filter, referenceDay, shiftWeeks }: LookAheadOptions): NearbyWork[] {
   const thisMonday = mondayOnOrBefore(referenceDay);
-  const firstDay = thisMonday + shiftWeeks * 7;
+  const firstDay = firstMondayOf(referenceDay, shiftWeeks);
   let later = Infinity;
   let earlier = -Infinity;
   let firstUnfinished = Infinity;

@@ -1,3 +1,4 @@
+import { toHundredths } from '../model/hundredths';
 import type { Activity } from '../model/schedule';
 import { civilDateOf, dayOf, type Day } from '../model/wall-time';
 import type { Wording } from './wording';
@@ -29,5 +30,5 @@ export function activityDatesText(wording: Wording, { start, finish }: Activity,
 /** A duration, float or lag. */
 export function daysText({ t }: Wording, days: number, isElapsed: boolean): string {
   // Rounded first, so that the plural form agrees with the number that is shown.
-  return t(isElapsed ? 'unit.elapsedDays' : 'unit.days', { count: Math.round(days * 100) / 100 });
+  return t(isElapsed ? 'unit.elapsedDays' : 'unit.days', { count: toHundredths(days) });
 }

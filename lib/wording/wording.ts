@@ -2,6 +2,7 @@ import { I18n, useMakePlural as fromCldrRule } from 'i18n-js';
 import * as pluralRules from 'make-plural/plurals';
 
 import type { Messages } from '../../data/locales';
+import { toHundredths } from '../model/hundredths';
 import type { Day } from '../model/wall-time';
 import { createDateWriter, type DateStyle } from './dates';
 import { isRightToLeft, primaryTagOf, regionOf, type Language } from './languages';
@@ -40,7 +41,7 @@ export function createWording(language: Language, messages: object, deviceLocale
   i18n.pluralization.register(language, fromCldrRule({ pluralizer, includeZero: false }));
 
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
-  const number = (value: number): string => numbers.format(Math.round(value * 100) / 100 || 0);
+  const number = (value: number): string => numbers.format(toHundredths(value) || 0);
 
   // i18n-js would expand "$&" or "%{count}" inside a value, and values come from schedules.
   i18n.interpolate = (_, message, values) =>

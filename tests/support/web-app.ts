@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { basename, dirname } from 'node:path';
 
-import { launchChromium } from '@/scripts/chromium';
+import { dragFingers, launchChromium } from '@/scripts/chromium';
 import { WEB_FOLDER } from '@/scripts/web/build';
 import { serveFolder } from '@/scripts/web/serve';
 
@@ -70,15 +70,9 @@ async function startApp(browser, address, { now = '2026-03-04T10:00:00Z', path =
       const [file] = await Promise.all([page.waitForEvent('download'), target.tap()]);
       return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
     },
-    /** Moves fingers from the first list of points to the second, as real touch events. */
     async touch(from, to, steps = 12) {
       const session = await context.newCDPSession(page);
-      const send = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
-      const at = (share) =>
-        from.map(([x, y], id) => ({ id, x: x + (to[id][0] - x) * share, y: y + (to[id][1] - y) * share }));
-      await send('touchStart', at(0));
-      for (let step = 1; step <= steps; step++) await send('touchMove', at(step / steps));
-      await send('touchEnd', []);
+      await dragFingers(session, from, to, steps);
       await session.detach();
     },
   };

@@ -1,5 +1,6 @@
-import { BarPaths, type Inks } from '../../drawing/bar-paths';
-import type { Box, Page, Shape, Size, TextShape } from './page';
+import { BarPaths, type Ink, type Inks } from '../../drawing/bar-paths';
+import { toHundredths as round } from '../../model/hundredths';
+import { SHARE_BEFORE_ANCHOR, type Box, type Page, type Shape, type Size, type TextShape } from './page';
 import type { Font } from './text-width';
 
 export const PLAIN: Font = { size: 9, isBold: false };
@@ -8,13 +9,10 @@ export const RULE = { fine: 0.4, medium: 1.25, thick: 2.5 };
 export const BAR_HEIGHT = 10;
 
 export type Align = TextShape['anchor'];
-type Ink = keyof Inks | 'none';
 
 const FLIPPED: Record<Align, Align> = { start: 'end', middle: 'middle', end: 'start' };
-const SHARE_BEFORE: Record<Align, number> = { start: 0, middle: 0.5, end: 1 };
 
 export const lineHeightOf = ({ size }: Font): number => size * 1.25;
-export const rounded = (value: number): number => Math.round(value * 100) / 100;
 
 /** One page in the making. Its methods take true positions, and `mirror` gives those for a right-to-left page. */
 export class Canvas {
@@ -51,7 +49,7 @@ export class Canvas {
   /** Lines from `wrap`, centred in the box's height. `align` follows the reading direction. */
   text(lines: readonly string[], box: Box, font: Font, align: Align = 'start', ink: Ink = 'text'): void {
     const anchor = this.isRightToLeft ? FLIPPED[align] : align;
-    const x = box.x + box.width * SHARE_BEFORE[anchor];
+    const x = box.x + box.width * SHARE_BEFORE_ANCHOR[anchor];
     const lineHeight = lineHeightOf(font);
     const firstBaseline = box.y + (box.height - lineHeight * (lines.length - 1)) / 2 + font.size * 0.35;
     const fill = this.colour(ink);
@@ -78,8 +76,8 @@ export class Canvas {
   }
 }
 
-export const across = (x: number, y: number, width: number): string => `M${rounded(x)} ${rounded(y)}h${rounded(width)}`;
-export const down = (x: number, y: number, height: number): string => `M${rounded(x)} ${rounded(y)}v${rounded(height)}`;
+export const across = (x: number, y: number, width: number): string => `M${round(x)} ${round(y)}h${round(width)}`;
+export const down = (x: number, y: number, height: number): string => `M${round(x)} ${round(y)}v${round(height)}`;
 
 export function inset(box: Box, padding: number): Box {
   return { x: box.x + padding, y: box.y, width: box.width - 2 * padding, height: box.height };

@@ -1,6 +1,7 @@
 import type { Status, StatusTag } from '../../queries/status';
 import type { Wording } from '../../wording/wording';
-import { PLAIN, rounded, type Canvas } from './canvas';
+import { toHundredths as round } from '../../model/hundredths';
+import { PLAIN, type Canvas } from './canvas';
 import type { Box } from './page';
 import { textWidth } from './text-width';
 import { wrap } from './wrap';
@@ -19,7 +20,7 @@ export interface LegendItem {
 
 /** ▲ ! ✓ ◆, drawn because fonts may lack them or set them as emoji. `x` and `y` are the middle. */
 export function drawMark(canvas: Canvas, tag: StatusTag, x: number, y: number): void {
-  const from = `M${rounded(x)} ${rounded(y)}`;
+  const from = `M${round(x)} ${round(y)}`;
   if (tag === 'critical') canvas.fill(`${from}m0 -4l4 7.5h-8z`, tag);
   else if (tag === 'late') canvas.fill(`${from}m-1.5 -4.5h3l-.6 5.7h-1.8zm.3 6.7h2.4v2.3h-2.4z`, tag);
   else if (tag === 'milestone') canvas.fill(`${from}m0 -4l4 4l-4 4l-4 -4z`, tag);

@@ -34,6 +34,9 @@ export interface TextShape {
   fill: string;
 }
 
+/** How much of a line lies to the left of its `x`. */
+export const SHARE_BEFORE_ANCHOR: Record<TextShape['anchor'], number> = { start: 0, middle: 0.5, end: 1 };
+
 export type Shape = PathShape | RectShape | TextShape;
 
 /** In points, with the shapes in the order that they are painted. */

@@ -1,5 +1,6 @@
 import { xmlText } from '../../io/xml/xml-text';
-import { PLAIN, rounded } from './canvas';
+import { toHundredths as round } from '../../model/hundredths';
+import { PLAIN } from './canvas';
 import { BOLD_WEIGHT, FONT_FAMILIES, type Page, type Shape } from './page';
 
 const BLACK = '#000000';
@@ -19,11 +20,11 @@ function elementOf(shape: Shape): string {
     const anchor = shape.anchor === 'start' ? '' : ` text-anchor="${shape.anchor}"`;
     const size = shape.size === PLAIN.size ? '' : ` font-size="${shape.size}"`;
     const weight = shape.isBold ? ` font-weight="${BOLD_WEIGHT}"` : '';
-    const place = `x="${rounded(shape.x)}" y="${rounded(shape.y)}"`;
+    const place = `x="${round(shape.x)}" y="${round(shape.y)}"`;
     return `<text ${place}${anchor}${size}${weight}${fill}>${xmlText(shape.text)}</text>`;
   }
   const stroke = shape.stroke === 'none' ? '' : ` stroke="${shape.stroke}" stroke-width="${shape.strokeWidth}"`;
   if (shape.type === 'path') return `<path d="${shape.d}"${fill}${stroke}/>`;
-  const size = `width="${rounded(shape.width)}" height="${rounded(shape.height)}"`;
-  return `<rect x="${rounded(shape.x)}" y="${rounded(shape.y)}" ${size}${fill}${stroke}/>`;
+  const size = `width="${round(shape.width)}" height="${round(shape.height)}"`;
+  return `<rect x="${round(shape.x)}" y="${round(shape.y)}" ${size}${fill}${stroke}/>`;
 }

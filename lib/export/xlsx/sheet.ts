@@ -1,12 +1,11 @@
 import { Utf8Writer } from '../../io/text/utf8-writer';
 import { xmlText } from '../../io/xml/xml-text';
 import type { Activity } from '../../model/schedule';
-import { dayAt, isoDay } from '../../model/wall-time';
+import { dayAt, isoDay, SERIAL_EPOCH } from '../../model/wall-time';
 import type { Column } from '../table';
 import { openingOf, STYLE } from './package';
 
 const MAX_CELL_CHARACTERS = 32_767;
-const SERIAL_ZERO = dayAt(1899, 12, 30);
 /** Excel counts a 29 February 1900, so programs disagree on the serial numbers before March. */
 const FIRST_SERIAL_DAY = dayAt(1900, 3, 1);
 const LOOKS_LIKE_FORMULA = /^[=+\-@]/;
@@ -74,7 +73,7 @@ export class SheetWriter {
     if (value === null) return '';
     if (column.type === 'number') return `"><v>${value}</v></c>`;
     if (value < FIRST_SERIAL_DAY) return this.textCell(index, isoDay(value));
-    return `" s="${STYLE.date}"><v>${value - SERIAL_ZERO}</v></c>`;
+    return `" s="${STYLE.date}"><v>${value - SERIAL_EPOCH}</v></c>`;
   }
 
   private textCell(index: number, text: string): string {

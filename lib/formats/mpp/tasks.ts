@@ -1,4 +1,5 @@
 import { f64, i32, u16 } from '../../io/ole/binary';
+import { pacedSort } from '../../io/paced-sort';
 import { unreadable } from '../../io/read-error';
 import type { ReadWarnings } from '../../model/schedule';
 import { MAX_TASK_ROWS } from '../../msproject/assemble';
@@ -8,7 +9,6 @@ import type { ReadContext } from '../reader';
 import { CUSTOM_FIELDS, customFieldsColumn, type Lookups } from './custom-fields';
 import { TASK } from './fields';
 import { readNotes, type StoredNote } from './notes';
-import { inRowOrder, type Ordered } from './row-order';
 import {
   bytesColumn,
   column,
@@ -27,10 +27,15 @@ import type { MppFormat } from './version';
 const PROJECT_ROW_UID = 0;
 const BLANK_ROW = { rowId: 4, sortKey: 8 };
 
-interface Line extends Ordered {
+interface Line {
+  sortKey: number;
+  rowId: number;
   /** Null for a blank line, which still takes a row number. */
   task: TaskRecord | null;
 }
+
+/** Rows are stored in the order that they were made. */
+const byRowOrder = (a: Line, b: Line): number => a.sortKey - b.sortKey || a.rowId - b.rowId;
 
 /** In the order that Project shows them, without the project's own row. This fills the progress bar from 10% to 65%. */
 export async function readTasks(
@@ -62,7 +67,7 @@ export async function readTasks(
     return { sortKey: row.uid === PROJECT_ROW_UID ? -Infinity : sortKeyOf(row), rowId: task.rowId, task };
   };
   pacer.stage(0.2, 0.55);
-  const lines = await inRowOrder(await readRows(table, pacer, lineOf, MAX_TASK_ROWS), pacer);
+  const lines = await pacedSort(await readRows(table, pacer, lineOf, MAX_TASK_ROWS), byRowOrder, pacer);
   pacer.stage(0.55, 0.65);
   await readNotes(notes, context);
 

@@ -1,10 +1,9 @@
 import { MAX_NESTING } from '../../io/limits';
 import { unreadable } from '../../io/read-error';
 import type { Shift, Shifts, WorkCalendar } from '../../model/calendar';
-import { clockText, MINUTES_PER_DAY, type Day } from '../../model/wall-time';
+import { clockText, MINUTES_PER_DAY, SERIAL_EPOCH, type Day } from '../../model/wall-time';
 import { shiftsOf } from '../../p6/calendars';
 import type { P6Calendar } from '../../p6/records';
-import { SERIAL_EPOCH } from './dates';
 
 /** The start of a node, `(0||NAME(key|value|…)`, or any other bracket. */
 const TOKEN = /\([\s\x7F]*\d+\|\|([^()]*)\(([^()]*)\)|[()]/g;

@@ -1,10 +1,7 @@
-import { dayAt, MINUTES_PER_DAY, parseWallTime, startOfDay, type WallTime } from '../../model/wall-time';
+import { MINUTES_PER_DAY, parseWallTime, SERIAL_EPOCH, startOfDay, type WallTime } from '../../model/wall-time';
 
 /** `neither` leaves dates such as 01/02/2026 unread. */
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'neither';
-
-/** Day 0 of P6's calendar data, and of spreadsheets. */
-export const SERIAL_EPOCH = dayAt(1899, 12, 30);
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d),?(.*)$/;

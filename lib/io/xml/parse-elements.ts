@@ -1,5 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 
+import { FORBIDDEN } from './xml-text';
+
 /** Text, or the values of the elements and attributes inside. */
 export type ElementValue = string | ElementValues;
 export interface ElementValues {
@@ -29,7 +31,6 @@ const library = new XMLParser({
   attributeNamePrefix: '@',
 });
 
-const FORBIDDEN = /[\0-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF]/g;
 const LONG_MARKUP = 4096;
 /** A run of text ends neither inside a reference nor inside a CRLF. */
 const TAG_OR_RUN = /<!\[CDATA\[[^]*?\]\]>|<[^>]*>|([^<]{1,4096}(?:#?\w{0,31};|\n)?)/g;

@@ -2,7 +2,7 @@ import { escapeUTF8 } from 'entities/escape';
 
 const NEEDS_CARE = /[^ !#-%(-;=?-~]/;
 /** XML cannot hold these, not even as references. */
-const FORBIDDEN = /[\0-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
+export const FORBIDDEN = /[\0-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
 
 /** Safe between tags and inside a quoted attribute. A parser would turn a bare carriage return into a line feed. */
 export function xmlText(text: string): string {
