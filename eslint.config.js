@@ -5,13 +5,15 @@ const globals = require('globals');
 /** Each layer may import only those after it. */
 const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'device', 'lib'];
 const LIB_MAY_IMPORT = {
-  export: ['formats', 'drawing', 'queries', 'wording', 'model', 'io'],
+  export: ['formats', 'drawing', 'queries', 'trades', 'jobs', 'wording', 'model', 'io'],
   drawing: ['queries', 'model'],
   formats: ['p6', 'msproject', 'model', 'io'],
   p6: ['model', 'io'],
   msproject: ['model', 'io'],
-  queries: ['model', 'io'],
-  wording: ['model', 'io'],
+  queries: ['trades', 'jobs', 'model', 'io'],
+  trades: ['model', 'io'],
+  jobs: ['model', 'io'],
+  wording: ['queries', 'trades', 'jobs', 'model', 'io'],
   model: ['io'],
   io: [],
 };
@@ -19,12 +21,13 @@ const FORMATS = ['xer', 'pmxml', 'mspdi', 'mpx', 'mpp'];
 
 const zone = (target, sources) => sources.map((from) => ({ target: `./${target}`, from: `./${from}` }));
 const zones = [
-  ...APP_LAYERS.flatMap((layer, i) => zone(layer, [...APP_LAYERS.slice(0, i), 'scripts', 'tests'])),
+  ...APP_LAYERS.flatMap((layer, i) => zone(layer, [...APP_LAYERS.slice(0, i), 'cli', 'scripts', 'tests'])),
   ...zone('lib', ['constants']),
   // The locales lend only their type, so that message keys are checked.
-  { target: './lib', from: './data', except: ['./locales/index.ts'] },
+  { target: './lib', from: './data', except: ['./locales/index.ts', './trades'] },
   ...zone('constants', [...APP_LAYERS, 'data']),
   ...zone('data', [...APP_LAYERS, 'constants']),
+  ...zone('cli', [...APP_LAYERS.slice(0, -1), 'scripts']),
   ...zone('scripts', APP_LAYERS.slice(0, -1)),
   ...Object.entries(LIB_MAY_IMPORT).flatMap(([part, allowed]) =>
     zone(
@@ -111,6 +114,6 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['*.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
+  { files: ['*.js', 'cli/**', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
   { files: ['tests/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

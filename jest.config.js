@@ -52,7 +52,7 @@ function onPhone(platform) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    onNode('core', ['constants', 'data', 'lib', 'plugins', 'scripts']),
+    onNode('core', ['cli', 'constants', 'data', 'lib', 'plugins', 'scripts']),
     onPhone('android'),
     onPhone('ios'),
     onNode('browser', ['acceptance']),

@@ -7,7 +7,7 @@ const FOLDER = 'dist/cli';
 
 rmSync(FOLDER, { recursive: true, force: true });
 buildSync({
-  entryPoints: ['scripts/cli/main.ts'],
+  entryPoints: ['cli/main.ts'],
   outdir: FOLDER,
   outExtension: { '.js': '.mjs' },
   bundle: true,

@@ -13,8 +13,8 @@ import { ReadError } from '@/lib/io/read-error';
 import type { Project } from '@/lib/model/schedule';
 import { localDayOf } from '@/lib/model/wall-time';
 
-import { dumpLine } from './cli/dump';
-import { readScheduleFile } from './cli/file-source';
+import { dumpLine } from '@/cli/dump';
+import { readScheduleFile } from '@/cli/file-source';
 import { ALLOWANCES, Comparison, type Allowance, type DumpedProject, type ExportFormat } from './round-trip/compare';
 
 const USAGE = `Usage: tsx scripts/check-round-trip.ts FOLDER PEER_DUMP_COMMAND [PEER_ARGUMENT...]

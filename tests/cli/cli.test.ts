@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 
 import { version } from '@/package.json';
-import { run } from '@/scripts/cli/run';
+import { run } from '@/cli/run';
 import { activity, project } from '@/tests/builders/model';
 import { manyScriptsJob, smallJob } from '@/tests/lib/export/jobs';
 import { exportedBytes } from '@/tests/lib/export/request';
@@ -181,7 +181,7 @@ describe('as a bundled program', () => {
   const printed = (args, env) => execFileSync(process.execPath, [program, ...args], { env, encoding: 'utf8' });
 
   beforeAll(() => {
-    buildSync({ entryPoints: ['scripts/cli/main.ts'], bundle: true, platform: 'node', outfile: program });
+    buildSync({ entryPoints: ['cli/main.ts'], bundle: true, platform: 'node', outfile: program });
   });
 
   test('has --help and --version', () => {
