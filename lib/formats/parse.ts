@@ -32,7 +32,12 @@ export async function readSchedule(source: ByteSource, options: ParseOptions & P
   if (source.size > FORMATS[format].maxMegabytes * MEGABYTE) throw tooLarge();
   const read = await FORMATS[format].load();
   const pacer = new Pacer(options);
-  const warnings: ReadWarnings = { unreadableValues: 0, mayBeIncomplete: false, assumedEncoding: null };
+  const warnings: ReadWarnings = {
+    unreadableValues: 0,
+    unreadableRows: 0,
+    mayBeIncomplete: false,
+    assumedEncoding: null,
+  };
   const projects = await read(source, { pacer, encoding: options.encoding ?? null, warnings });
   await pacer.step();
   if (projects.length === 0) throw unreadable('noProject');

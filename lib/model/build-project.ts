@@ -10,7 +10,7 @@ import type { WallTime } from './wall-time';
 const SHORT_LIST = 8;
 
 /** A project as a family of formats understood it. `sortOrder` need only order siblings; ties keep the given order. */
-export interface ProjectDraft {
+export interface ProjectDraft extends Partial<Pick<Project, 'externalLinks' | 'subprojectFiles' | 'lagCalendar'>> {
   id: string;
   name: string;
   dataDate: WallTime | null;
@@ -44,7 +44,7 @@ export async function buildProject(draft: ProjectDraft, pacer: Pacer): Promise<P
     // Two rows with one key are still two pieces of work. Links go to the first.
     while (isKnown(activity.id)) activity.id = `${activity.id}~${index}`;
     activityIds.add(activity.id);
-    settle(activity, resources);
+    tidyActivity(activity, resources);
     calendars.add(activity.calendar);
     progress.add(activity);
     const { start, finish } = activity;
@@ -68,22 +68,25 @@ export async function buildProject(draft: ProjectDraft, pacer: Pacer): Promise<P
     percentComplete: progress.percent,
     ...(await arrangeOutline(nodes, draft.activities, pacer)),
     relations,
+    externalLinks: draft.externalLinks?.filter(({ activityId }) => activityIds.has(activityId)) ?? [],
+    subprojectFiles: draft.subprojectFiles ?? [],
+    lagCalendar: draft.lagCalendar ?? null,
     resources: Array.from(resources.values()),
     calendars: Array.from(calendars),
   };
 }
 
-function settle(activity: Activity, resources: Map<string, Resource>): void {
+function tidyActivity(activity: Activity, resources: Map<string, Resource>): void {
   const { percentComplete, resourceIds } = activity;
   activity.percentComplete = percentComplete > 0 ? Math.min(percentComplete, 100) : 0;
   if (activity.isComplete) activity.totalFloatDays = null;
-  if (!isPlainlySound(resourceIds, resources)) {
+  if (!areKnownAndDistinct(resourceIds, resources)) {
     activity.resourceIds = Array.from(new Set(resourceIds)).filter((id) => resources.has(id));
   }
 }
 
 /** Most lists are short and right as they are, and a `Set` for each is slow on Hermes. */
-function isPlainlySound(ids: readonly string[], resources: Map<string, Resource>): boolean {
+function areKnownAndDistinct(ids: readonly string[], resources: Map<string, Resource>): boolean {
   if (ids.length > SHORT_LIST) return false;
   for (let i = 0; i < ids.length; i++) if (!resources.has(ids[i]) || (i > 0 && ids.indexOf(ids[i]) < i)) return false;
   return true;

@@ -14,6 +14,8 @@ export interface Schedule {
 export interface ReadWarnings {
   /** Values that were present but made no sense, and were left out. */
   unreadableValues: number;
+  /** Activities that the file holds and that could not be listed at all. */
+  unreadableRows: number;
   /** The file lacks its end marker. */
   mayBeIncomplete: boolean;
   /** The code page used for non-ASCII text in a file that names none. The user may pick another. */
@@ -34,6 +36,12 @@ export interface Project {
   /** In outline order. */
   activities: Activity[];
   relations: Relation[];
+  /** Links whose other end is in another project of the same file. */
+  externalLinks: ExternalLink[];
+  /** A master schedule's parts whose work is in other files, by file name. */
+  subprojectFiles: string[];
+  /** The calendar that lags count on, where the file says. */
+  lagCalendar: LagCalendar | null;
   resources: Resource[];
   /** The default calendar first, then every other that an activity uses. */
   calendars: WorkCalendar[];
@@ -55,9 +63,12 @@ export interface WbsNode {
 export interface Activity {
   /** The file's own key. It changes between updates of a job, so nothing stored may rely on it. */
   id: string;
+  /** What stays from one update to the next: the P6 activity ID, or Project's unique ID. */
+  key: string;
   /** What people call the ID. */
   code: string;
   name: string;
+  kind: ActivityKind;
   wbsId: string | null;
   sortOrder: number;
   start: WallTime | null;
@@ -67,7 +78,11 @@ export interface Activity {
   baselineFinish: WallTime | null;
   /** When the rest of started P6 work is planned to go on. */
   resume: WallTime | null;
+  /** Where the work stands still, in order and apart. */
+  pauses: readonly Pause[];
   durationDays: number | null;
+  /** In the same days as the duration. */
+  remainingDays: number | null;
   /** Duration and float count days of 24 hours, not working days. */
   isElapsed: boolean;
   percentComplete: number;
@@ -80,15 +95,26 @@ export interface Activity {
   notes: string | null;
   /** Each once, and each among the project's resources. */
   resourceIds: readonly string[];
-  /** At most one of each type. Activities with the same value share one object. */
+  /** Several may have one type's name. Activities with the same value share one object. */
   codes: readonly ActivityCode[];
   calendar: WorkCalendar;
 }
 
-/** A P6 activity code, or a Project text or outline-code field. */
+/** Level of effort and WBS summaries only stretch over other work. */
+export type ActivityKind = 'task' | 'levelOfEffort' | 'wbsSummary';
+
+export interface Pause {
+  from: WallTime;
+  /** Null while the file names no date to go on. */
+  to: WallTime | null;
+}
+
+/** A P6 activity code or text user field, or a Project text or outline-code field. */
 export interface ActivityCode {
   type: string;
   value: string;
+  /** The values above it, from the top down, where the type's values form a tree. */
+  parents?: readonly string[];
 }
 
 export type RelationType = 'FS' | 'SS' | 'FF' | 'SF';
@@ -101,6 +127,15 @@ export interface Relation {
   lagDays: number;
   /** The lag counts days of 24 hours. */
   isElapsed: boolean;
+}
+
+export type LagCalendar = 'predecessor' | 'successor' | 'project' | '24hour';
+
+export interface ExternalLink extends Pick<Relation, 'type' | 'lagDays' | 'isElapsed'> {
+  activityId: string;
+  /** What the other end is to this project's activity. */
+  role: 'predecessor' | 'successor';
+  other: { projectName: string } & Pick<Activity, 'code' | 'name' | 'start' | 'finish'>;
 }
 
 export interface Resource {

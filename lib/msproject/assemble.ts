@@ -13,6 +13,7 @@ import type { ProjectRecords } from './records';
 export const MAX_TASK_ROWS = 1.5 * MAX_ACTIVITIES;
 
 const DEFAULT_MINUTES_PER_DAY = 480;
+const NO_PAUSES: readonly never[] = [];
 const NOBODY: readonly string[] = [];
 
 /** The length of a working day, given what the file states. */
@@ -44,8 +45,10 @@ export async function assembleProject(records: ProjectRecords, pacer: Pacer): Pr
     const isComplete = task.percentComplete >= 100 || task.actualFinish !== null;
     activities.push({
       id,
+      key: String(task.uid),
       code: String(task.rowId),
       name: task.name,
+      kind: 'task',
       wbsId: parentId,
       sortOrder,
       start: task.start,
@@ -54,6 +57,8 @@ export async function assembleProject(records: ProjectRecords, pacer: Pacer): Pr
       actualFinish: task.actualFinish,
       baselineFinish: task.baselineFinish,
       resume: null,
+      pauses: NO_PAUSES,
+      remainingDays: null,
       durationDays: task.durationMinutes === null ? null : task.durationMinutes / dayLength,
       isElapsed: task.isElapsed,
       percentComplete: task.percentComplete,

@@ -12,8 +12,10 @@ export function activityOf(record: P6Activity, project: P6Project, calendar: Wor
   const floatHours = isComplete ? null : (record.totalFloatHours ?? derivedFloat(record, project.floatBasis, calendar));
   return {
     id: record.id,
+    key: record.code,
     code: record.code,
     name: record.name,
+    kind: 'task',
     wbsId: record.wbsId === null ? null : wbsIdOf(record.wbsId),
     sortOrder: 0,
     start: startOf(record),
@@ -22,7 +24,9 @@ export function activityOf(record: P6Activity, project: P6Project, calendar: Wor
     actualFinish: record.actualFinish,
     baselineFinish: null,
     resume: status === 'inProgress' ? record.remainingStart : null,
+    pauses: NONE,
     durationDays: record.plannedHours === null ? null : record.plannedHours / calendar.hoursPerDay,
+    remainingDays: record.remainingHours === null ? null : record.remainingHours / calendar.hoursPerDay,
     isElapsed: false,
     percentComplete: isComplete ? 100 : status === 'notStarted' ? 0 : percentOf(record),
     isComplete,

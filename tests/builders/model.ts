@@ -18,7 +18,11 @@ export function activity(code, fields = {}) {
   const dates = DATE_FIELDS.map((name) => [name, typeof fields[name] === 'string' ? at(fields[name]) : fields[name]]);
   return {
     id: code,
+    key: code,
     code,
+    kind: 'task',
+    pauses: [],
+    remainingDays: null,
     name: `Work ${code}`,
     wbsId: null,
     sortOrder: 0,

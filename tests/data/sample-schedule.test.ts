@@ -13,7 +13,12 @@ beforeAll(async () => {
 });
 
 test('reads cleanly, as a job well under way', () => {
-  expect(schedule.warnings).toEqual({ unreadableValues: 0, mayBeIncomplete: false, assumedEncoding: null });
+  expect(schedule.warnings).toEqual({
+    unreadableValues: 0,
+    unreadableRows: 0,
+    mayBeIncomplete: false,
+    assumedEncoding: null,
+  });
   expect(project.activities).toHaveLength(149);
   expect(dayOf(project.dataDate)).toBe(MONDAY);
   expect(Math.round(project.percentComplete)).toBe(43);

@@ -9,7 +9,7 @@ export async function fixedSchedule(projects = [{ name: 'Depot', dataDate: '2026
     fileId: 'fixed',
     format: 'XER',
     projects: await Promise.all(projects.map((fields, i) => project({ id: String(i + 1), activities, ...fields }))),
-    warnings: { unreadableValues: 0, mayBeIncomplete: false, assumedEncoding: null },
+    warnings: { unreadableValues: 0, unreadableRows: 0, mayBeIncomplete: false, assumedEncoding: null },
   };
 }
 

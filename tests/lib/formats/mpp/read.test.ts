@@ -59,7 +59,7 @@ describe.each([
     const { format, projects, warnings } = await read(bytes);
     const [{ name, dataDate, wbs, activities, relations, resources, calendars }] = projects;
     expect([format, name, dataDate]).toEqual(['MPP', 'Depot', at('2026-03-03T17:00')]);
-    expect(warnings).toEqual({ unreadableValues: 0, mayBeIncomplete: false, assumedEncoding: null });
+    expect(warnings).toEqual({ unreadableValues: 0, unreadableRows: 0, mayBeIncomplete: false, assumedEncoding: null });
     expect(wbs).toMatchObject([{ id: '1', code: '1', name: 'Frame' }]);
     expect(activities).toMatchObject([
       {

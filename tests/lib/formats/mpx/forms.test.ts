@@ -78,7 +78,7 @@ async function readInChunks(bytes, chunk, options = {}) {
   const source = sourceOverBytes('job', bytes.length, async (position, length) =>
     Uint8Array.from(bytes.subarray(position, position + Math.min(length, chunk))),
   );
-  const warnings = { unreadableValues: 0, mayBeIncomplete: false, assumedEncoding: null };
+  const warnings = { unreadableValues: 0, unreadableRows: 0, mayBeIncomplete: false, assumedEncoding: null };
   const [project] = await readMpx(source, { pacer: new Pacer(options), encoding: null, warnings });
   return { project, warnings };
 }

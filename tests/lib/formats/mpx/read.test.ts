@@ -66,7 +66,12 @@ describe('an MPX file', () => {
     ]);
     expect(cure).toMatchObject({ durationDays: 3, isElapsed: true, totalFloatDays: -1, isMilestone: false });
     expect(handover).toMatchObject({ isMilestone: true, totalFloatDays: null });
-    expect(project.warnings).toEqual({ unreadableValues: 0, mayBeIncomplete: false, assumedEncoding: null });
+    expect(project.warnings).toEqual({
+      unreadableValues: 0,
+      unreadableRows: 0,
+      mayBeIncomplete: false,
+      assumedEncoding: null,
+    });
   });
 
   it('resolves links forwards and to summaries, and drops those to unknown rows', async () => {

@@ -8,7 +8,7 @@ const activityWith = async (fields, tables = {}) =>
 
 test('reads every table that a viewer needs', async () => {
   const { projects, warnings } = await read(xer(DEPOT));
-  expect(warnings).toEqual({ unreadableValues: 0, mayBeIncomplete: false, assumedEncoding: null });
+  expect(warnings).toEqual({ unreadableValues: 0, unreadableRows: 0, mayBeIncomplete: false, assumedEncoding: null });
   const [project] = projects;
   expect(project).toMatchObject({ name: 'Depot', dataDate: at('2026-03-02 08:00') });
   expect(project.wbs).toMatchObject([{ code: 'L1', name: 'Level 1', parentId: null }]);
