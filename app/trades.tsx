@@ -17,9 +17,9 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import type { StackRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { countTradeChoices, NO_FILTER } from '@/lib/queries/filter';
-import { lookAheadOf } from '@/lib/queries/look-ahead';
-import { searchForm } from '@/lib/queries/search';
+import { countTradeChoices } from '@/lib/queries/filter';
+import { DEFAULT_VIEW, lookAheadOf } from '@/lib/queries/look-ahead';
+import { searchForm } from '@/lib/model/search-form';
 import { isChosen, tradeSectionsOf } from '@/lib/queries/trade-options';
 import { tradesCleared, tradeToggled } from '@/store/filter-slice';
 
@@ -33,7 +33,7 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
   const wanted = searchForm(useDeferredValue(query)).trim();
 
   const offered = useMemo(() => {
-    const weeks = { filter: NO_FILTER, referenceDay, shiftWeeks, isOverdueOpen };
+    const weeks = { ...DEFAULT_VIEW, referenceDay, shiftWeeks, isOverdueOpen };
     return tradeSectionsOf(project, countsLookAhead ? lookAheadOf(project, weeks).listed : project.activities);
   }, [project, countsLookAhead, referenceDay, shiftWeeks, isOverdueOpen]);
   const sections = useMemo(

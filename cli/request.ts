@@ -8,6 +8,7 @@ import { ReadError } from '@/lib/io/read-error';
 import type { Project, Schedule } from '@/lib/model/schedule';
 import { dayOf, localDayOf, parseWallTime, type Day } from '@/lib/model/wall-time';
 import { NO_FILTER } from '@/lib/queries/filter';
+import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED } from '@/lib/queries/outline';
 import { defaultStartMode, referenceDayOf, type StartMode } from '@/lib/queries/reference-day';
 import { findLanguage, LANGUAGES } from '@/lib/wording/languages';
@@ -41,6 +42,7 @@ export async function requestOf(file: string, options: Options, terminal: Termin
   const { late = false, critical = false, milestones = false, query = '' } = options;
   const trades = tradeChoicesOf(project, options);
   return {
+    ...DEFAULT_VIEW,
     project,
     fileName: basename(file),
     filter: { ...NO_FILTER, ...trades, lateOnly: late, criticalOnly: critical, milestonesOnly: milestones, query },

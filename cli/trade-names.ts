@@ -1,7 +1,7 @@
 import type { Project } from '@/lib/model/schedule';
 import { NO_TRADES, type TradeChoices } from '@/lib/queries/filter';
 import { pathText } from '@/lib/queries/place';
-import { searchForm } from '@/lib/queries/search';
+import { searchForm } from '@/lib/model/search-form';
 import { isChosen, withChoiceToggled, type TradeChoice } from '@/lib/queries/trade-options';
 
 import type { Options } from './arguments';

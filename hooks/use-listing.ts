@@ -1,8 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import type { ExportSource } from '@/lib/export/catalogue';
 import type { ActivityFilter } from '@/lib/queries/filter';
-import { lookAheadOf, type LookAhead, type LookAheadOptions } from '@/lib/queries/look-ahead';
+import { DEFAULT_VIEW, lookAheadOf, type LookAhead, type LookAheadOptions } from '@/lib/queries/look-ahead';
 import { outlineOf, type Folds, type Outline } from '@/lib/queries/outline';
 import { listingOf, type Listing } from '@/store/filter-slice';
 
@@ -27,19 +26,14 @@ export function useLookAhead(): { lookAhead: LookAhead; options: LookAheadOption
   const { project, referenceDay } = useOpenProject();
   const { filter, shiftWeeks, isOverdueOpen } = useListing();
   return useMemo(() => {
-    const options = { filter, referenceDay, shiftWeeks, isOverdueOpen };
+    const options = { ...DEFAULT_VIEW, filter, referenceDay, shiftWeeks, isOverdueOpen };
     return { lookAhead: lookAheadOf(project, options), options };
   }, [project, filter, referenceDay, shiftWeeks, isOverdueOpen]);
 }
 
-/** How many activities an export from that screen holds. */
-export function useExportCount(source: ExportSource): number {
-  const { project, referenceDay } = useOpenProject();
+/** All that decides the rows of the screens, and so of their exports. */
+export function useView(): LookAheadOptions & { folds: Folds } {
+  const { referenceDay } = useOpenProject();
   const state = useAppSelector((root) => root.filter);
-  return useMemo(() => {
-    if (source === 'schedule') return project.activities.length;
-    const listing = { ...listingOf(state), referenceDay };
-    if (source === 'lookAhead') return lookAheadOf(project, listing).listed.length;
-    return outlineOf(project, { ...listing, datedOnly: source === 'gantt' }).activities.length;
-  }, [project, referenceDay, state, source]);
+  return useMemo(() => ({ ...DEFAULT_VIEW, ...listingOf(state), referenceDay }), [referenceDay, state]);
 }

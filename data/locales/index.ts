@@ -1,5 +1,6 @@
 import ar from './ar.json';
 import de from './de.json';
+import { withDrafts, type DraftMessages } from './drafts';
 import en from './en.json';
 import es from './es.json';
 import fr from './fr.json';
@@ -14,7 +15,7 @@ import ru from './ru.json';
 import tr from './tr.json';
 import zhHans from './zh-Hans.json';
 
-export type Messages = typeof en;
+export type Messages = typeof en & DraftMessages;
 
 // Not typed as Messages, because each language has its own plural forms.
 const MESSAGES: Record<string, object | undefined> = {
@@ -36,5 +37,5 @@ const MESSAGES: Record<string, object | undefined> = {
 };
 
 export function messagesOf(language: string): object {
-  return MESSAGES[language] ?? en;
+  return withDrafts(MESSAGES[language] ?? en, language);
 }

@@ -1,7 +1,8 @@
+import type { Comparison } from '../jobs/comparison';
 import type { Activity, Project } from '../model/schedule';
 import { firstDayOf, lastDayOf } from '../model/span';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
-import { filterActivities, type ActivityFilter } from './filter';
+import { filterActivities, NO_FILTER, type ActivityFilter } from './filter';
 import { isLate } from './status';
 
 export const LOOK_AHEAD_WEEKS = 3;
@@ -13,7 +14,19 @@ export interface LookAheadOptions {
   /** Moves the three weeks, and not the reference date. */
   shiftWeeks: number;
   isOverdueOpen: boolean;
+  isMovedOutOpen: boolean;
+  /** Null for a job's first version. */
+  comparison: Comparison | null;
 }
+
+/** The look-ahead before the user has chosen anything. */
+export const DEFAULT_VIEW: Omit<LookAheadOptions, 'referenceDay'> = {
+  filter: NO_FILTER,
+  shiftWeeks: 0,
+  isOverdueOpen: false,
+  isMovedOutOpen: true,
+  comparison: null,
+};
 
 export interface LookAhead {
   /** The Monday of week 1. */

@@ -3,7 +3,7 @@ import { nodesById } from '../model/wbs-path';
 import { crewsOf } from './crews';
 import type { TradeChoices } from './filter';
 import { placeOf } from './place';
-import { searchForm } from './search';
+import { searchForm } from '../model/search-form';
 import { tally, tallyOfProject } from './trade-tally';
 
 export type TradeChoice =

@@ -3,6 +3,7 @@ import { messagesOf } from '@/data/locales';
 import { prepareExport } from '@/lib/export/catalogue';
 import { Pacer } from '@/lib/io/pacer';
 import { NO_FILTER } from '@/lib/queries/filter';
+import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED } from '@/lib/queries/outline';
 import { createWording } from '@/lib/wording/wording';
 import { day } from '@/tests/builders/model';
@@ -14,12 +15,11 @@ const TODAY = day('2026-03-04');
 
 export function requestFor(project, { filter, ...fields } = {}) {
   return {
+    ...DEFAULT_VIEW,
     project,
     fileName: 'depot.xer',
     filter: { ...NO_FILTER, ...filter },
     referenceDay: TODAY,
-    shiftWeeks: 0,
-    isOverdueOpen: false,
     folds: ALL_EXPANDED,
     today: TODAY,
     now: Date.UTC(2026, 2, 4, 9, 30),
