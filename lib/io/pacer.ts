@@ -17,36 +17,60 @@ export interface PacerOptions {
 const SLICE_MS = 25;
 const ITEMS_PER_CLOCK_READ = 32;
 
+/** What a pacer and all its parts have in common. */
+interface Run {
+  options: PacerOptions;
+  sliceMs: number;
+  deadline: number;
+  progress: number;
+}
+
+/** A stretch of the whole progress bar. */
+interface Share {
+  start: number;
+  length: number;
+}
+
+function shareOf(whole: Share, start: number, end: number): Share {
+  return { start: whole.start + start * whole.length, length: (end - start) * whole.length };
+}
+
 /** Shares the JavaScript thread between long work and the screen: yields by elapsed time, reports progress, cancels. */
 export class Pacer {
-  private readonly sliceMs: number;
-  private deadline: number;
-  private stageStart = 0;
-  private stageEnd = 1;
-  private progress = 0;
+  private run: Run;
+  private whole: Share = { start: 0, length: 1 };
+  private current = this.whole;
 
-  constructor(private readonly options: PacerOptions = {}) {
-    this.sliceMs = options.sliceMs ?? SLICE_MS;
-    this.deadline = Date.now() + this.sliceMs;
+  constructor(options: PacerOptions = {}) {
+    const sliceMs = options.sliceMs ?? SLICE_MS;
+    this.run = { options, sliceMs, deadline: Date.now() + sliceMs, progress: 0 };
   }
 
-  /** Later fractions fill this share of the whole bar. */
+  /** A pacer to hand on. Its whole bar, with any stages and parts of its own, fills this share of ours. */
+  part(start: number, end: number): Pacer {
+    const part = new Pacer();
+    part.run = this.run;
+    part.whole = part.current = shareOf(this.whole, start, end);
+    return part;
+  }
+
+  /** Later fractions fill this share of the pacer's bar. */
   stage(start: number, end: number): void {
-    this.stageStart = start;
-    this.stageEnd = end;
+    this.current = shareOf(this.whole, start, end);
     this.report(0);
   }
 
   /** Await this between chunks, never per field. `fraction` is how much of the stage is done. */
   async step(fraction?: number): Promise<void> {
+    const { run } = this;
     if (fraction !== undefined) this.report(fraction);
-    if (Date.now() >= this.deadline) {
-      this.options.onProgress?.(this.progress);
+    if (Date.now() >= run.deadline) {
+      run.options.onProgress?.(run.progress);
       // A timer, because promises and setImmediate are microtasks on a phone and let no touch through.
       await new Promise((resolve) => setTimeout(resolve, 0));
-      this.deadline = Date.now() + this.sliceMs;
+      run.deadline = Date.now() + run.sliceMs;
     }
-    if (this.options.signal?.aborted) throw new CancelledError();
+    if (run.options.signal?.aborted) throw new CancelledError();
   }
 
   /** Visits every item, pausing when due. */
@@ -75,12 +99,12 @@ export class Pacer {
     do {
       const stop = Math.min(index + ITEMS_PER_CLOCK_READ, items.length);
       for (; index < stop; index++) visit(items[index], index);
-    } while (index < items.length && Date.now() < this.deadline);
+    } while (index < items.length && Date.now() < this.run.deadline);
     return index;
   }
 
   private report(fraction: number): void {
-    const overall = this.stageStart + Math.min(fraction, 1) * (this.stageEnd - this.stageStart);
-    if (overall > this.progress) this.progress = overall;
+    const overall = this.current.start + Math.min(fraction, 1) * this.current.length;
+    if (overall > this.run.progress) this.run.progress = overall;
   }
 }

@@ -26,3 +26,19 @@ test('cancel stops the work at the next pause', async () => {
   await expect(pacer.each(ITEMS, () => visited++)).rejects.toBeInstanceOf(CancelledError);
   expect(visited).toBeLessThan(ITEMS.length);
 });
+
+test('the stages of a part stay inside its share, at any depth', async () => {
+  const reported = [];
+  const pacer = new Pacer({ sliceMs: 0, onProgress: (fraction) => reported.push(fraction) });
+  const [first, second] = [pacer.part(0, 0.5), pacer.part(0.5, 1)];
+  first.stage(0.5, 1);
+  await first.step(0.5);
+  await first.step(1);
+  await second.part(0, 0.5).step(0.5);
+  await pacer.step(1);
+  expect(reported).toEqual([0.375, 0.5, 0.625, 1]);
+});
+
+test('a part is cancelled with the whole', async () => {
+  await expect(new Pacer({ signal: { aborted: true } }).part(0, 1).step()).rejects.toBeInstanceOf(CancelledError);
+});
