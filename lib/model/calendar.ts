@@ -39,6 +39,12 @@ export function isWorkingDay(calendar: WorkCalendar, day: Day): boolean {
   return shiftsOn(calendar, day).length > 0;
 }
 
+/** From the earliest start to the latest end of the calendar's plain week. */
+export const usualHoursOf = oncePer(({ week }: WorkCalendar): Shift => {
+  const shifts = week.some((day) => day.length > 0) ? week.flat() : OFFICE_DAY;
+  return { from: Math.min(...shifts.map(({ from }) => from)), to: Math.max(...shifts.map(({ to }) => to)) };
+});
+
 /** The working minutes of a day, or only those before `until`. */
 export function minutesIn(shifts: Shifts, until = Infinity): number {
   let minutes = 0;

@@ -15,8 +15,8 @@ export async function arrangeOutline(
   pacer: Pacer,
 ): Promise<{ wbs: WbsNode[]; activities: Activity[] }> {
   const nodeList = Array.from(nodes.values());
-  const walkThatMet = new Map<WbsNode, number>();
-  await pacer.each(nodeList, (node, walk) => cutDanglingParent(node, walk, nodes, walkThatMet));
+  const firstVisitOf = new Map<WbsNode, number>();
+  await pacer.each(nodeList, (node, walk) => cutDanglingParent(node, walk, nodes, firstVisitOf));
 
   const children = new Map<string | null, Row[]>();
   const adopt = (parentId: string | null, row: Row): void => {
@@ -59,12 +59,12 @@ function cutDanglingParent(
   from: WbsNode,
   walk: number,
   nodes: Map<string, WbsNode>,
-  walkThatMet: Map<WbsNode, number>,
+  firstVisitOf: Map<WbsNode, number>,
 ): void {
-  for (let node = from; !walkThatMet.has(node) && node.parentId !== null;) {
-    walkThatMet.set(node, walk);
+  for (let node = from; !firstVisitOf.has(node) && node.parentId !== null;) {
+    firstVisitOf.set(node, walk);
     const parent = nodes.get(node.parentId);
-    if (!parent || walkThatMet.get(parent) === walk) node.parentId = null;
+    if (!parent || firstVisitOf.get(parent) === walk) node.parentId = null;
     else node = parent;
   }
 }

@@ -1,15 +1,54 @@
+import { workingMinutesBetween } from './calendar';
+import { pausedMinutesOf } from './pauses';
 import type { Activity } from './schedule';
-import { dayOf, type Day } from './wall-time';
+import { dayOf, MINUTES_PER_DAY, type Day, type WallTime } from './wall-time';
 
-/** The first day that drawings, weeks and calendar events give an activity. A milestone stands on its finish. */
+/** A milestone without a duration. One with a duration is also work. */
+export function isMoment({ isMilestone, durationDays }: Activity): boolean {
+  return isMilestone && !(durationDays !== null && durationDays > 0);
+}
+
+/** Unfinished work with a start and no finish. It runs on through every later week. */
+export function isOpenEnded({ start, finish, isMilestone, isComplete }: Activity): boolean {
+  return finish === null && start !== null && !isMilestone && !isComplete;
+}
+
+/** The first day that drawings, weeks and calendar events give an activity. A moment stands on its finish. */
 export function firstDayOf(activity: Activity): Day | null {
-  const time = activity.isMilestone ? (activity.finish ?? activity.start) : (activity.start ?? activity.finish);
+  const time = isMoment(activity) ? (activity.finish ?? activity.start) : (activity.start ?? activity.finish);
   return time === null ? null : dayOf(time);
 }
 
-/** The last such day. A finish before the start counts as one day, on the start. */
+/** The last day that the file dates. With no finish, or one before the start, that is the first day. */
 export function lastDayOf(activity: Activity): Day | null {
   const { start, finish } = activity;
-  if (finish === null) return start === null ? null : dayOf(start);
-  return dayOf(start !== null && start > finish && !activity.isMilestone ? start : finish);
+  if (start === null || finish === null || finish <= start || isMoment(activity)) return firstDayOf(activity);
+  return finish % MINUTES_PER_DAY === 0 && isUsedUpBy(activity, start, finish) ? dayOf(finish) - 1 : dayOf(finish);
+}
+
+/** As `lastDayOf`, where open-ended work runs to `horizon`, the last day that is shown. */
+export function lastShownDayOf(activity: Activity, horizon: Day): Day | null {
+  const last = lastDayOf(activity);
+  return last !== null && last < horizon && isOpenEnded(activity) ? horizon : last;
+}
+
+/** Both days are included. */
+export function overlapsDays(activity: Activity, first: Day, last: Day): boolean {
+  const start = firstDayOf(activity);
+  return start !== null && start <= last && lastShownDayOf(activity, last)! >= first;
+}
+
+/** The dates that the look-ahead and its exports print. A finish that the file lacks stays blank. */
+export function lookAheadDatesOf(activity: Activity): { start: Day | null; finish: Day | null } {
+  const hasFinish = activity.finish !== null || activity.isMilestone;
+  return { start: firstDayOf(activity), finish: hasFinish ? lastDayOf(activity) : null };
+}
+
+/** A finish at 00:00 is either the end of the day before, or a date without a time. The duration tells which. */
+function isUsedUpBy(activity: Activity, start: WallTime, finish: WallTime): boolean {
+  const { durationDays, calendar } = activity;
+  if (activity.isComplete || durationDays === null) return false;
+  if (activity.isElapsed) return finish - start >= Math.round(durationDays * MINUTES_PER_DAY);
+  const available = workingMinutesBetween(calendar, start, finish) - pausedMinutesOf(activity, start, finish);
+  return available >= Math.round(durationDays * calendar.hoursPerDay * 60);
 }

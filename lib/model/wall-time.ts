@@ -73,6 +73,11 @@ export function parseWallTime(text: string): WallTime | null {
   return wallTimeAt(Number(match[1]), Number(match[2]), Number(match[3]), hour, Number(match[5] ?? 0));
 }
 
+/** Some tools give work without an end a finish in the year 9999. */
+export function meansNoEnd(text: string | undefined): boolean {
+  return text !== undefined && text.startsWith('9999-');
+}
+
 const isoDays = new Map<Day, string>();
 
 /** `2026-03-02` */

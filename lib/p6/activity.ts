@@ -1,21 +1,23 @@
 import { workingMinutesBetween, type WorkCalendar } from '../model/calendar';
-import type { Activity } from '../model/schedule';
+import { NO_PAUSES, pausesFrom } from '../model/pauses';
+import type { Activity, Pause } from '../model/schedule';
 import type { WallTime } from '../model/wall-time';
-import type { ActivityStatus, FloatBasis, P6Activity, P6Project } from './records';
+import { NO_END, type ActivityStatus, type FloatBasis, type P6Activity, type P6Project } from './records';
 
 const NONE: readonly never[] = [];
 
 /** P6's own reading of one activity. What other tables attach to it is left empty. */
-export function activityOf(record: P6Activity, project: P6Project, calendar: WorkCalendar): Activity {
+export function activityOf(stated: P6Activity, project: P6Project, calendar: WorkCalendar): Activity {
+  const record = withoutPlaceholders(stated);
   const status = statusOf(record);
   const isComplete = status === 'complete';
   const floatHours = isComplete ? null : (record.totalFloatHours ?? derivedFloat(record, project.floatBasis, calendar));
-  return {
+  const activity: Activity = {
     id: record.id,
     key: record.code,
     code: record.code,
     name: record.name,
-    kind: 'task',
+    kind: record.kind === 'levelOfEffort' || record.kind === 'wbsSummary' ? record.kind : 'task',
     wbsId: record.wbsId === null ? null : wbsIdOf(record.wbsId),
     sortOrder: 0,
     start: startOf(record),
@@ -24,7 +26,7 @@ export function activityOf(record: P6Activity, project: P6Project, calendar: Wor
     actualFinish: record.actualFinish,
     baselineFinish: null,
     resume: status === 'inProgress' ? record.remainingStart : null,
-    pauses: NONE,
+    pauses: NO_PAUSES,
     durationDays: record.plannedHours === null ? null : record.plannedHours / calendar.hoursPerDay,
     remainingDays: record.remainingHours === null ? null : record.remainingHours / calendar.hoursPerDay,
     isElapsed: false,
@@ -38,6 +40,32 @@ export function activityOf(record: P6Activity, project: P6Project, calendar: Wor
     codes: NONE,
     calendar,
   };
+  if (status !== 'notStarted' && !activity.isMilestone) {
+    activity.pauses = pausesFrom(gapsOf(record, isComplete, project.dataDate), activity);
+  }
+  return activity;
+}
+
+/** Some tools fill the actual dates that work does not have yet with one far in the past. */
+function withoutPlaceholders(record: P6Activity): P6Activity {
+  const { status, actualStart, actualFinish } = record;
+  if (status === 'notStarted' && (actualStart !== null || actualFinish !== null)) {
+    return { ...record, actualStart: null, actualFinish: null };
+  }
+  const endsBeforeItBegan = actualStart !== null && actualFinish !== null && actualFinish < actualStart;
+  return status === 'inProgress' && endsBeforeItBegan ? { ...record, actualFinish: null } : record;
+}
+
+/** Started work stands still while it is suspended, and from the data date until the rest of it is planned to go on. */
+function gapsOf(
+  { suspend, resume, remainingStart }: P6Activity,
+  isComplete: boolean,
+  dataDate: WallTime | null,
+): Pause[] {
+  const gaps: Pause[] = [];
+  if (suspend !== null && (resume !== null || !isComplete)) gaps.push({ from: suspend, to: resume });
+  if (!isComplete && dataDate !== null && remainingStart !== null) gaps.push({ from: dataDate, to: remainingStart });
+  return gaps;
 }
 
 /** P6 numbers WBS nodes and activities separately, so the two can share an id. */
@@ -60,7 +88,9 @@ function ownStart(record: P6Activity): WallTime | null {
 }
 
 function ownFinish(record: P6Activity): WallTime | null {
-  return record.finish ?? record.actualFinish ?? record.remainingFinish ?? record.earlyFinish ?? record.plannedFinish;
+  const finish =
+    record.finish ?? record.actualFinish ?? record.remainingFinish ?? record.earlyFinish ?? record.plannedFinish;
+  return finish === NO_END ? null : finish;
 }
 
 function isMilestone({ kind }: P6Activity): boolean {
@@ -93,7 +123,7 @@ function derivedFloat(record: P6Activity, basis: FloatBasis | null, calendar: Wo
 }
 
 function hoursBetween(calendar: WorkCalendar, early: WallTime | null, late: WallTime | null): number | null {
-  return early === null || late === null ? null : workingMinutesBetween(calendar, early, late) / 60;
+  return early === null || early === NO_END || late === null ? null : workingMinutesBetween(calendar, early, late) / 60;
 }
 
 function isCritical(record: P6Activity, project: P6Project, floatHours: number | null): boolean {

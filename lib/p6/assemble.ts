@@ -8,7 +8,7 @@ import { notesText } from './notes';
 import { inPlannerOrder } from './planner-order';
 import type { P6Project, P6Records } from './records';
 
-/** Settles what P6's records mean. It reports progress over the pacer's current stage. */
+/** Works out what P6's records mean. It reports progress over the pacer's current stage. */
 export async function assembleProjects(records: P6Records, pacer: Pacer): Promise<Project[]> {
   const calendars = new CalendarBook(records.calendars);
   const codes = await codesById(records, pacer);
@@ -72,6 +72,7 @@ async function draftOf(
     wbs,
     activities: await inPlannerOrder(activities, wbs, pacer),
     relations,
+    lagCalendar: project.lagCalendar ?? 'predecessor',
     resources: Array.from(resources.values()),
   };
 }

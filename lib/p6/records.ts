@@ -1,5 +1,5 @@
 import type { Shifts } from '../model/calendar';
-import type { RelationType } from '../model/schedule';
+import type { Activity, LagCalendar, RelationType } from '../model/schedule';
 import type { Day, WallTime } from '../model/wall-time';
 
 /** What an XER or a P6 XML file states, before anything is derived. Null is absent, and references may dangle. */
@@ -26,6 +26,7 @@ export interface P6Project {
   criticalFloatHours: number | null;
   /** Which early and late dates give the float of an activity that states none. Null derives none. */
   floatBasis: FloatBasis | null;
+  lagCalendar: LagCalendar | null;
   /** Without a node for the project itself. */
   wbs: P6WbsNode[];
   activities: P6Activity[];
@@ -43,9 +44,14 @@ export interface P6WbsNode {
   sequence: number | null;
 }
 
-export type ActivityKind = 'task' | 'startMilestone' | 'finishMilestone';
+export type ActivityType = Activity['kind'] | 'startMilestone' | 'finishMilestone';
+/** @deprecated Use `ActivityType`. */
+export type ActivityKind = ActivityType;
 export type ActivityStatus = 'notStarted' | 'inProgress' | 'complete';
 export type PercentType = 'physical' | 'duration' | 'units';
+
+/** A finish that says the work has no end. Unlike an absent one, it lets no other finish stand in. */
+export const NO_END: WallTime = Infinity;
 
 export interface P6Activity {
   id: string;
@@ -53,7 +59,7 @@ export interface P6Activity {
   name: string;
   wbsId: string | null;
   calendarId: string | null;
-  kind: ActivityKind | null;
+  kind: ActivityType | null;
   status: ActivityStatus | null;
   /** Only P6 XML states the dates that P6 displays. */
   start: WallTime | null;
@@ -67,6 +73,8 @@ export interface P6Activity {
   earlyFinish: WallTime | null;
   plannedStart: WallTime | null;
   plannedFinish: WallTime | null;
+  suspend: WallTime | null;
+  resume: WallTime | null;
   /** The remaining late dates, needed only to derive float. */
   lateStart: WallTime | null;
   lateFinish: WallTime | null;

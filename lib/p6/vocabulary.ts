@@ -1,5 +1,5 @@
-import type { RelationType } from '../model/schedule';
-import type { ActivityKind, ActivityStatus, PercentType } from './records';
+import type { LagCalendar, RelationType } from '../model/schedule';
+import type { ActivityStatus, ActivityType, PercentType } from './records';
 
 /** P6's words for a set of values. Each list starts with the XER word, which is the one written. */
 class Vocabulary<Value extends string> {
@@ -25,17 +25,10 @@ function folded(word: string): string {
   return word.replace(/[\s_-]+/g, '').toLowerCase();
 }
 
-export const ACTIVITY_KINDS = new Vocabulary<ActivityKind>({
-  task: [
-    'TT_Task',
-    'TT_Rsrc',
-    'TT_LOE',
-    'TT_WBS',
-    'Task Dependent',
-    'Resource Dependent',
-    'Level of Effort',
-    'WBS Summary',
-  ],
+export const ACTIVITY_KINDS = new Vocabulary<ActivityType>({
+  task: ['TT_Task', 'TT_Rsrc', 'Task Dependent', 'Resource Dependent'],
+  levelOfEffort: ['TT_LOE', 'Level of Effort'],
+  wbsSummary: ['TT_WBS', 'WBS Summary'],
   startMilestone: ['TT_Mile', 'Start Milestone'],
   finishMilestone: ['TT_FinMile', 'Finish Milestone'],
 });
@@ -62,4 +55,11 @@ export const LINK_TYPES = new Vocabulary<RelationType>({
 export const CRITICAL_PATH_TYPES = new Vocabulary({
   float: ['CT_TotFloat', 'Critical Float'],
   longestPath: ['CT_DrivPath', 'Longest Path'],
+});
+
+export const LAG_CALENDARS = new Vocabulary<LagCalendar>({
+  predecessor: ['rcal_Predecessor', 'Predecessor Activity Calendar'],
+  successor: ['rcal_Successor', 'Successor Activity Calendar'],
+  project: ['rcal_ProjDefault', 'Project Default Calendar'],
+  '24hour': ['rcal_24Hour', '24 Hour Calendar'],
 });

@@ -13,15 +13,16 @@ export function at(text) {
 
 export const day = (text) => dayOf(at(text));
 
+const timeOf = (time) => (typeof time === 'string' ? at(time) : time);
+
 /** An activity with plain defaults. Dates may be given as text, and the code doubles as the id. */
 export function activity(code, fields = {}) {
-  const dates = DATE_FIELDS.map((name) => [name, typeof fields[name] === 'string' ? at(fields[name]) : fields[name]]);
+  const dates = DATE_FIELDS.map((name) => [name, timeOf(fields[name])]);
   return {
     id: code,
     key: code,
     code,
     kind: 'task',
-    pauses: [],
     remainingDays: null,
     name: `Work ${code}`,
     wbsId: null,
@@ -38,6 +39,7 @@ export function activity(code, fields = {}) {
     codes: [],
     calendar: STANDARD_CALENDAR,
     ...fields,
+    pauses: (fields.pauses ?? []).map(({ from, to }) => ({ from: timeOf(from), to: timeOf(to) })),
     ...Object.fromEntries(dates.map(([name, time]) => [name, time ?? null])),
   };
 }

@@ -54,7 +54,7 @@ export class Projects {
       WBS: this.wbsShape(),
       Activity: this.activityShape(),
       ...this.detailShapes(),
-      ScheduleOptions: element(['ComputeTotalFloatType']),
+      ScheduleOptions: element(['ComputeTotalFloatType', 'RelationshipLagCalendar']),
     });
     return record(shape, (values) => {
       const { contents } = this;
@@ -69,6 +69,7 @@ export class Projects {
         usesLongestPath: read.criticalPathType(values.CriticalActivityPathType) === 'longestPath',
         criticalFloatHours: read.number(values.CriticalActivityFloatLimit ?? values.CriticalActivityFloatThreshold),
         floatBasis: floatBasisOf(values.ScheduleOptions?.[0].ComputeTotalFloatType ?? ''),
+        lagCalendar: read.lagCalendar(values.ScheduleOptions?.[0].RelationshipLagCalendar),
         baselineActivities: [],
         ...contents,
       };

@@ -1,6 +1,7 @@
 import { parseNumber, ValueReader } from '../../io/xml/value-reader';
-import { parseWallTime } from '../../model/wall-time';
-import { CRITICAL_PATH_TYPES, LINK_TYPES, PERCENT_TYPES, STATUSES } from '../../p6/vocabulary';
+import { meansNoEnd, parseWallTime, type WallTime } from '../../model/wall-time';
+import { NO_END } from '../../p6/records';
+import { CRITICAL_PATH_TYPES, LAG_CALENDARS, LINK_TYPES, PERCENT_TYPES, STATUSES } from '../../p6/vocabulary';
 
 /** Leaves room for a sum that rounds to just over 1. */
 const LARGEST_FRACTION = 1.005;
@@ -12,6 +13,11 @@ export class PmxmlValues extends ValueReader {
   readonly percentType = this.readerOf((word) => PERCENT_TYPES.read(word));
   readonly linkType = this.readerOf((word) => LINK_TYPES.read(word));
   readonly criticalPathType = this.readerOf((word) => CRITICAL_PATH_TYPES.read(word));
+  readonly lagCalendar = this.readerOf((word) => LAG_CALENDARS.read(word));
+
+  finish(text: string | undefined): WallTime | null {
+    return meansNoEnd(text) ? NO_END : this.time(text);
+  }
 }
 
 /** P6 writes 40% as 0.4. A figure that cannot be such a fraction is a percentage already. */

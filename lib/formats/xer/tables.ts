@@ -1,7 +1,7 @@
 import { MAX_ACTIVITIES } from '../../io/limits';
 import { tooLarge } from '../../io/read-error';
 import { detailsOf, emptyRecords, type P6Details, type P6Project, type P6Records } from '../../p6/records';
-import { CRITICAL_PATH_TYPES, LINK_TYPES } from '../../p6/vocabulary';
+import { CRITICAL_PATH_TYPES, LAG_CALENDARS, LINK_TYPES } from '../../p6/vocabulary';
 import { readCalendarData } from './calendar-data';
 import type { Cells, Columns, TableReader } from './rows';
 import { taskReader } from './task-table';
@@ -23,6 +23,7 @@ export class XerTables {
 
   readonly readers = new Map<string, TableReader>([
     ['PROJECT', (column) => this.projectRows(column)],
+    ['SCHEDOPTIONS', (column) => this.optionRows(column)],
     ['PROJWBS', (column) => this.wbsRows(column)],
     ['CALENDAR', (column) => this.calendarRows(column)],
     ['TASK', (column) => this.taskRows(column)],
@@ -74,6 +75,7 @@ export class XerTables {
         usesLongestPath: false,
         criticalFloatHours: null,
         floatBasis: null,
+        lagCalendar: null,
         wbs: [],
         activities: [],
         details: this.details,
@@ -99,6 +101,11 @@ export class XerTables {
       project.criticalFloatHours = values.number(cells[floatLimit]);
       this.listed.set(project, values.flag(cells[exported]) === true);
     };
+  }
+
+  private optionRows(column: Columns): RowReader {
+    const [id, lagCalendar] = ['proj_id', 'sched_calendar_on_relationship_lag'].map(column);
+    return (cells) => (this.project(cells[id]).lagCalendar = this.values.word(cells[lagCalendar], LAG_CALENDARS));
   }
 
   private wbsRows(column: Columns): RowReader {

@@ -1,4 +1,5 @@
-import type { P6Activity } from '../../p6/records';
+import { meansNoEnd, type WallTime } from '../../model/wall-time';
+import { NO_END, type P6Activity } from '../../p6/records';
 import { ACTIVITY_KINDS, PERCENT_TYPES, STATUSES } from '../../p6/vocabulary';
 import type { Cells, Columns } from './rows';
 import { idIn, type Values } from './values';
@@ -20,6 +21,8 @@ export function taskReader(column: Columns, values: Values): (cells: Cells, plac
   const earlyFinish = column('early_end_date');
   const plannedStart = column('target_start_date');
   const plannedFinish = column('target_end_date');
+  const suspend = column('suspend_date');
+  const resume = column('resume_date');
   const plannedHours = column('target_drtn_hr_cnt');
   const remainingHours = column('remain_drtn_hr_cnt');
   const totalFloatHours = column('total_float_hr_cnt');
@@ -29,6 +32,7 @@ export function taskReader(column: Columns, values: Values): (cells: Cells, plac
   const actualUnits = [column('act_work_qty'), column('act_equip_qty')];
   const remainingUnits = [column('remain_work_qty'), column('remain_equip_qty')];
 
+  const finishIn = (cell: string | undefined): WallTime | null => (meansNoEnd(cell) ? NO_END : values.date(cell));
   const unitsPercentIn = (cells: Cells): number | null => {
     const sum = (places: number[]): number => places.reduce((total, i) => total + (values.number(cells[i]) ?? 0), 0);
     const actual = sum(actualUnits);
@@ -51,11 +55,13 @@ export function taskReader(column: Columns, values: Values): (cells: Cells, plac
       actualStart: values.date(cells[actualStart]),
       actualFinish: values.date(cells[actualFinish]),
       remainingStart: values.date(cells[remainingStart]),
-      remainingFinish: values.date(cells[remainingFinish]),
+      remainingFinish: finishIn(cells[remainingFinish]),
       earlyStart: values.date(cells[earlyStart]),
-      earlyFinish: values.date(cells[earlyFinish]),
+      earlyFinish: finishIn(cells[earlyFinish]),
       plannedStart: values.date(cells[plannedStart]),
-      plannedFinish: values.date(cells[plannedFinish]),
+      plannedFinish: finishIn(cells[plannedFinish]),
+      suspend: values.date(cells[suspend]),
+      resume: values.date(cells[resume]),
       lateStart: null,
       lateFinish: null,
       plannedHours: values.number(cells[plannedHours]),
