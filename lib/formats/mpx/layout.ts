@@ -1,5 +1,6 @@
 /** The number that starts each kind of record. */
 export const RECORD = {
+  comment: 0,
   currency: 10,
   defaults: 11,
   dateStyle: 12,
@@ -16,6 +17,12 @@ export const RECORD = {
   taskNotes: 71,
   assignment: 75,
 } as const;
+
+/**
+ * What MPX has no field for, our exports state in comments of a key and a value, which other programs skip. A text
+ * column's label is a key too, and its value the column's name.
+ */
+export const COMMENT_KEYS = { charset: 'Charset', statusDate: 'Status Date' } as const;
 
 /** Stands for a line break inside notes. */
 export const NOTE_BREAK = '\x7F';
@@ -48,6 +55,7 @@ export const TASK_COLUMNS = {
   level: column(3, 'Outline Level'),
   notes: column(14, 'Notes'),
   duration: column(40, 'Duration'),
+  remaining: column(43, 'Remaining Duration'),
   percent: column(44, '% Complete'),
   start: column(50, 'Start'),
   finish: column(51, 'Finish'),
@@ -63,6 +71,10 @@ export const TASK_COLUMNS = {
   milestone: column(81, 'Milestone'),
   critical: column(82, 'Critical'),
   slack: column(94, 'Total Slack'),
+  subprojectFile: column(96, 'Subproject File'),
+  stop: column(150, 'Stop'),
+  resumeNoEarlier: column(151, 'Resume No Earlier Than'),
+  resume: column(152, 'Resume'),
 };
 
 /** Written so that Project keeps the dates and the outline. Reading needs none of them. */
