@@ -11,8 +11,11 @@ import { TopBar } from '@/components/ui/top-bar';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { dismissImportError, importSample, openRecent, pickAndImport } from '@/store/import-slice';
-import { removeRecent, type RecentFile } from '@/store/recents-slice';
+import { importSample, pickAndImport } from '@/store/import-file';
+import { failureDismissed } from '@/store/import-slice';
+import { openRecent } from '@/store/open-recent';
+import { removeRecent } from '@/store/recents';
+import type { RecentFile } from '@/store/recents-slice';
 
 export function HomeScreen(): ReactElement {
   const { t } = useWording();
@@ -30,7 +33,7 @@ export function HomeScreen(): ReactElement {
       {/* The key brings a scrolled list back to the top, where the error is. */}
       <ScrollColumn key={String(failure !== null)}>
         <Stacked>
-          {failure && <ErrorCard failure={failure} onClose={() => dispatch(dismissImportError())} />}
+          {failure && <ErrorCard failure={failure} onClose={() => dispatch(failureDismissed())} />}
           <Label weight="medium">{t('home.tagline')}</Label>
           <Button
             size="large"

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { ProjectList } from '@/components/project-list';
 import { Button } from '@/components/ui/button';
 import { Label } from '@/components/ui/label';
 import { Meter } from '@/components/ui/meter';
@@ -11,7 +12,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { dayOf } from '@/lib/model/wall-time';
 import type { Wording } from '@/lib/wording/wording';
-import { answerConflict, cancelImport, type ImportState } from '@/store/import-slice';
+import { answerQuestion, cancelImport } from '@/store/import-steps';
+import type { Question } from '@/store/questions';
 
 export function ImportScreen(): ReactElement {
   const wording = useWording();
@@ -39,16 +41,24 @@ export function ImportScreen(): ReactElement {
               <Meter label={t('import.progress')} fraction={state.progress} />
             </Panel>
           )}
-          {state.phase === 'confirming' && (
+          {state.phase === 'asking' && state.question.kind === 'project' && (
+            <ProjectList
+              fileName={state.fileName}
+              projects={state.question.projects}
+              currentId={null}
+              onChoose={(id) => dispatch(answerQuestion(id))}
+            />
+          )}
+          {state.phase === 'asking' && state.question.kind === 'replace' && (
             <>
               <Panel role="alert">
                 <Label role="heading" capitals size="lead">
                   {t('import.conflictQuestion')}
                 </Label>
-                <Label>{conflictText(wording, state)}</Label>
+                <Label>{conflictText(wording, state.fileName, state.question)}</Label>
               </Panel>
-              <Button title={t('import.keepBoth')} onPress={() => dispatch(answerConflict('keepBoth'))} />
-              <Button variant="plain" title={t('import.replace')} onPress={() => dispatch(answerConflict('replace'))} />
+              <Button title={t('import.keepBoth')} onPress={() => dispatch(answerQuestion('keepBoth'))} />
+              <Button variant="plain" title={t('import.replace')} onPress={() => dispatch(answerQuestion('replace'))} />
             </>
           )}
           <Button variant="plain" title={t('action.cancel')} onPress={() => dispatch(cancelImport())} />
@@ -58,8 +68,12 @@ export function ImportScreen(): ReactElement {
   );
 }
 
-function conflictText({ t, date }: Wording, conflict: Extract<ImportState, { phase: 'confirming' }>): string {
-  const { reason, fileName, kept, incoming } = conflict;
+function conflictText(
+  { t, date }: Wording,
+  fileName: string,
+  conflict: Extract<Question, { kind: 'replace' }>,
+): string {
+  const { reason, kept, incoming } = conflict;
   const describe = ({ projectName, dataDate }: typeof kept): string =>
     reason === 'earlierDataDate' && dataDate !== null
       ? date(dayOf(dataDate), 'full')

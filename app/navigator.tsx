@@ -44,9 +44,9 @@ export function Navigator(): ReactElement {
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Import" component={ImportScreen} options={{ gestureEnabled: false, animation: 'fade' }} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Projects" component={ProjectsScreen} />
           <Stack.Group screenLayout={({ children }) => <WithOpenProject>{children}</WithOpenProject>}>
             <Stack.Screen name="Schedule" component={ScheduleTabs} />
+            <Stack.Screen name="Projects" component={ProjectsScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />
             <Stack.Screen name="Trades" component={TradesScreen} />
             <Stack.Screen name="CodePage" component={CodePageScreen} />

@@ -6,25 +6,21 @@ import { useAppSelector } from './use-store';
 
 /** A file can arrive on any screen, so the import and not a screen decides where the app goes. */
 export function useImportRouting(container: NavigationContainerRef<StackRoutes>, isReady: boolean): void {
-  const isImporting = useAppSelector(({ import: { phase } }) => phase === 'reading' || phase === 'confirming');
+  const isImporting = useAppSelector(({ import: { phase } }) => phase === 'reading' || phase === 'asking');
   const hasFailed = useAppSelector((state) => state.import.phase === 'failed');
-  const open = useAppSelector((state) => state.open);
-  const revision = open?.revision;
-  const shownRevision = useRef<number>(undefined);
+  const project = useAppSelector((state) => state.open?.project);
+  const shownProject = useRef<typeof project>(undefined);
 
   const route = useEffectEvent(() => {
     const routes: { key?: string; name: keyof StackRoutes }[] = [
       { key: container.getRootState()?.routes[0].key, name: 'Home' },
     ];
-    if (isImporting) {
-      routes.push({ name: 'Import' });
-    } else if (open && revision !== shownRevision.current) {
-      shownRevision.current = revision;
-      routes.push({ name: open.projectId === null ? 'Projects' : 'Schedule' });
-    }
+    if (isImporting) routes.push({ name: 'Import' });
+    else if (project && project !== shownProject.current) routes.push({ name: 'Schedule' });
+    if (!isImporting) shownProject.current = project;
     container.resetRoot({ index: routes.length - 1, routes });
   });
   useEffect(() => {
     if (isReady) route();
-  }, [isReady, isImporting, hasFailed, revision]);
+  }, [isReady, isImporting, hasFailed, project]);
 }

@@ -1,17 +1,14 @@
 import { createContext, use, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
-import type { Project, Schedule } from '@/lib/model/schedule';
 import type { Day } from '@/lib/model/wall-time';
 import { defaultStartMode, referenceDayOf, type StartMode } from '@/lib/queries/reference-day';
-import { selectSchedule } from '@/store/open-slice';
+import { selectChoices, type OpenState } from '@/store/open-slice';
 
 import { useAppSelector } from './use-store';
 import { useToday } from './use-today';
 
-export interface OpenProject {
-  schedule: Schedule;
-  project: Project;
-  fileName: string;
+export interface OpenProject extends Omit<OpenState, 'choices'> {
   today: Day;
   startMode: StartMode;
   referenceDay: Day;
@@ -25,16 +22,15 @@ export function useOpenProject(): OpenProject {
 }
 
 export function useOpenProjectFromStore(): OpenProject | null {
-  const schedule = useAppSelector(selectSchedule);
-  const open = useAppSelector((state) => state.open);
-  const chosenMode = useAppSelector((state) => state.filter.startMode);
+  // Without the other choices, so that a changed trade does not redraw every screen.
+  const open = useAppSelector(({ open }) => open && { ...open, choices: undefined }, shallowEqual);
+  const start = useAppSelector((state) => selectChoices(state).start);
   const lastMode = useAppSelector((state) => state.settings.lastStartMode);
   const today = useToday();
   return useMemo(() => {
-    const project = schedule?.projects.find(({ id }) => id === open?.projectId);
-    if (!schedule || !open || !project) return null;
-    const startMode = chosenMode ?? defaultStartMode(project, today, lastMode);
-    const referenceDay = referenceDayOf(project, startMode, today);
-    return { schedule, project, fileName: open.fileName, today, startMode, referenceDay };
-  }, [schedule, open, chosenMode, lastMode, today]);
+    if (!open) return null;
+    const { project } = open;
+    const startMode = start?.wasStale ? start.mode : defaultStartMode(project, today, start?.mode ?? lastMode);
+    return { ...open, today, startMode, referenceDay: referenceDayOf(project, startMode, today) };
+  }, [open, start, lastMode, today]);
 }

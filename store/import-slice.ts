@@ -1,85 +1,49 @@
-import { createReducer } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { SAMPLE_SCHEDULE } from '@/data/sample-schedule';
-import { pickFile } from '@/device/pick-file';
-import type { AppThunk } from '@/store';
-import { importFile } from '@/store/import-file';
-import { parseCopy, projectToShow, runImport, type ConflictAnswer } from '@/store/import-job';
-import { failureOf, IDLE, importChanged, type ImportState } from '@/store/import-state';
-import { largestProject, summaryOf } from '@/store/recent-rules';
-import { amendRecent } from '@/store/recents-slice';
+import { StorageError } from '@/device/storage-error';
+import { ReadError, type ReadCause, type ReadErrorCode } from '@/lib/io/read-error';
+import type { Question } from '@/store/questions';
 
-export type { ImportState };
+export interface Failure {
+  fileName: string;
+  /** `BUG` is the app's own error, and says nothing about the file. */
+  code: ReadErrorCode | 'STORAGE' | 'NEWER_STORAGE' | 'NOT_REMOVED' | 'BUG';
+  reason: ReadCause | null;
+  detail: string;
+}
 
-export default createReducer<ImportState>(IDLE, (builder) =>
-  builder.addCase(importChanged, (_, { payload }) => payload),
-);
+export type ImportState =
+  | { phase: 'idle' }
+  /** Progress is null while the file is being copied. */
+  | { phase: 'reading'; fileName: string; progress: number | null }
+  | { phase: 'asking'; fileName: string; question: Question }
+  | ({ phase: 'failed' } & Failure);
 
-export function pickAndImport(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    try {
-      const file = await pickFile();
-      if (file) await dispatch(importFile(file));
-    } catch (error) {
-      dispatch(importChanged(failureOf('', error)));
-    }
+export const IDLE: ImportState = { phase: 'idle' };
+
+const slice = createSlice({
+  name: 'import',
+  initialState: IDLE as ImportState,
+  reducers: {
+    importChanged: (_, { payload }: PayloadAction<ImportState>) => payload,
+    failureDismissed: (state) => (state.phase === 'failed' ? IDLE : state),
+  },
+});
+
+export const { importChanged, failureDismissed } = slice.actions;
+export default slice.reducer;
+
+/** How Hermes and V8 refuse one string or buffer, which unlike a full heap can be caught. */
+const REFUSED_ALLOCATION = /allocat|string length|out of memory/i;
+
+export function failureOf(fileName: string, error: unknown): ImportState {
+  const failed = (code: Failure['code'], detail = '', reason: ReadCause | null = null): ImportState => {
+    return { phase: 'failed', fileName, code, reason, detail };
   };
+  if (error instanceof ReadError) return failed(error.code, error.detail, error.reason);
+  if (error instanceof StorageError) return failed('STORAGE');
+  if (error instanceof RangeError && REFUSED_ALLOCATION.test(error.message)) return failed('TOO_LARGE');
+  return failed('BUG', String(error));
 }
 
-export function importSample(): AppThunk<Promise<void>> {
-  return importFile({ uri: null, name: SAMPLE_SCHEDULE.fileName, content: SAMPLE_SCHEDULE.text });
-}
-
-export function openRecent(id: string): AppThunk<Promise<void>> {
-  return rereadRecent(id, {});
-}
-
-/** Reads the open file again in another code page, and remembers that choice. */
-export function reopenWithEncoding(encoding: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { open } = getState();
-    if (open) await dispatch(rereadRecent(open.recentId, { encoding, lastProjectId: open.projectId }));
-  };
-}
-
-function rereadRecent(
-  id: string,
-  choices: { encoding?: string; lastProjectId?: string | null },
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const stored = getState().recents.find((row) => row.id === id);
-    if (!stored) return;
-    const recent = { ...stored, ...choices };
-    await dispatch(
-      runImport(recent.displayName, async (job) => {
-        const schedule = await dispatch(parseCopy(job, recent, recent.encoding));
-        job.throwIfAborted();
-        job.isCommitting = true;
-        const projectId = projectToShow(schedule, recent.lastProjectId);
-        const project = schedule.projects.find((each) => each.id === projectId) ?? largestProject(schedule);
-        const opened = { lastOpenedAt: Date.now(), lastProjectId: projectId, encoding: recent.encoding };
-        await dispatch(amendRecent(id, { ...opened, ...summaryOf(project) }));
-        return { recent, schedule, projectId };
-      }),
-    );
-  };
-}
-
-export function cancelImport(): AppThunk {
-  return (dispatch, getState, { running }) => {
-    const { phase } = getState().import;
-    if ((phase !== 'reading' && phase !== 'confirming') || running.importJob?.isCommitting) return;
-    running.importJob?.abort();
-    dispatch(importChanged(IDLE));
-  };
-}
-
-export function answerConflict(answer: ConflictAnswer): AppThunk {
-  return (_, __, { running }) => running.importJob?.answer?.(answer);
-}
-
-export function dismissImportError(): AppThunk {
-  return (dispatch, getState) => {
-    if (getState().import.phase === 'failed') dispatch(importChanged(IDLE));
-  };
-}
+export { reopenWithEncoding } from '@/store/open-recent';

@@ -6,9 +6,9 @@ import { deviceParser } from '@/device/schedule-parser';
 import type { ScheduleParser } from '@/lib/formats/parse';
 import exportReducer from '@/store/export-slice';
 import filterReducer from '@/store/filter-slice';
-import type { ImportJob } from '@/store/import-job';
+import type { ImportRun } from '@/store/import-run';
 import importReducer from '@/store/import-slice';
-import openReducer from '@/store/open-slice';
+import openReducer, { projectCompared, projectOpened } from '@/store/open-slice';
 import recentsReducer from '@/store/recents-slice';
 import settingsReducer from '@/store/settings-slice';
 
@@ -19,7 +19,7 @@ export interface Services {
 
 interface ThunkContext extends Services {
   /** What is under way and cannot be kept in the state. */
-  running: { importJob: ImportJob | null };
+  running: { importRun: ImportRun | null };
 }
 
 const reducer = combineReducers({
@@ -31,8 +31,16 @@ const reducer = combineReducers({
   export: exportReducer,
 });
 
+/** The development checks would walk every activity of the open schedule at each action. */
+const UNCHECKED = { ignoredPaths: ['open'], ignoredActions: [projectOpened.type, projectCompared.type] };
+
 function configure(extraArgument: ThunkContext) {
-  return configureStore({ reducer, middleware: (getDefault) => getDefault({ thunk: { extraArgument } }) });
+  return configureStore({
+    reducer,
+    devTools: false,
+    middleware: (getDefault) =>
+      getDefault({ thunk: { extraArgument }, immutableCheck: UNCHECKED, serializableCheck: UNCHECKED }),
+  });
 }
 
 export type RootState = ReturnType<typeof reducer>;
@@ -45,6 +53,6 @@ export function createAppStore(services: Partial<Services> = {}): AppStore {
     parser: deviceParser,
     recentStore: createRecentStore(),
     ...services,
-    running: { importJob: null },
+    running: { importRun: null },
   });
 }

@@ -1,54 +1,43 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { RecentFile } from '@/device/recent-file';
-import type { Schedule } from '@/lib/model/schedule';
-import type { AppThunk, RootState } from '@/store';
-import { summaryOf } from '@/store/recent-rules';
-import { amendRecent, recentRemoved } from '@/store/recents-slice';
+import { DEFAULT_JOB_CHOICES, type JobChoices, type StartChoice } from '@/device/job-choices';
+import type { Comparison } from '@/lib/jobs/comparison';
+import type { Project, Schedule } from '@/lib/model/schedule';
+import type { WallTime } from '@/lib/model/wall-time';
+import { recentRemoved } from '@/store/recents-slice';
 
-export interface OpenFile {
+export interface OpenState {
   recentId: string;
   fileName: string;
-  /** Null while a file of several projects awaits the chooser. */
-  projectId: string | null;
-  /** Rises with every successful read. */
-  revision: number;
+  schedule: Schedule;
+  project: Project;
+  jobId: string;
+  /** They hold for as long as the project is open, even where they could not be saved. */
+  choices: JobChoices;
+  /** The job's version before this one. */
+  earlier: { fileName: string; dataDate: WallTime | null } | null;
+  /** Against `earlier`. It follows a moment after the first screen. */
+  comparison: Comparison | null;
 }
 
-/** Beside the store, because Immer would freeze every activity and the development checks would walk them all. */
-let held: { revision: number; schedule: Schedule } | null = null;
+export const projectOpened = createAction<OpenState>('open/projectOpened');
+export const projectCompared = createAction<Partial<OpenState>>('open/projectCompared');
+export const choicesChanged = createAction<Partial<JobChoices>>('open/choicesChanged');
+export const startModeChosen = createAction<StartChoice>('open/startModeChosen');
 
-const slice = createSlice({
-  name: 'open',
-  initialState: null as OpenFile | null,
-  reducers: {
-    scheduleOpened: (_, { payload }: PayloadAction<OpenFile>) => payload,
-    projectChosen: (state, { payload }: PayloadAction<string>) => state && { ...state, projectId: payload },
-  },
-  extraReducers: (builder) =>
-    builder.addCase(recentRemoved, (state, { payload }) => (state?.recentId === payload ? null : state)),
-});
+export const scheduleOpened = projectOpened;
+export const projectChosen = projectOpened;
 
-export const { scheduleOpened, projectChosen } = slice.actions;
-export default slice.reducer;
-
-export function selectSchedule(state: RootState): Schedule | null {
-  return held !== null && held.revision === state.open?.revision ? held.schedule : null;
+/** Not made by `createSlice`, whose Immer would walk and freeze every activity. */
+export default function openReducer(state: OpenState | null = null, action: UnknownAction): OpenState | null {
+  if (projectOpened.match(action)) return action.payload;
+  if (state === null) return null;
+  if (projectCompared.match(action)) return { ...state, ...action.payload };
+  if (choicesChanged.match(action)) return { ...state, choices: { ...state.choices, ...action.payload } };
+  if (startModeChosen.match(action)) return { ...state, choices: { ...state.choices, start: action.payload } };
+  return recentRemoved.match(action) && action.payload === state.recentId ? null : state;
 }
 
-export function showSchedule(recent: RecentFile, schedule: Schedule, projectId: string | null): AppThunk {
-  return (dispatch) => {
-    held = { revision: (held?.revision ?? 0) + 1, schedule: { ...schedule, fileId: recent.id } };
-    dispatch(scheduleOpened({ recentId: recent.id, fileName: recent.displayName, projectId, revision: held.revision }));
-  };
-}
-
-export function chooseProject(projectId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { open } = getState();
-    const project = selectSchedule(getState())?.projects.find(({ id }) => id === projectId);
-    if (!open || !project) return;
-    dispatch(projectChosen(projectId));
-    await dispatch(amendRecent(open.recentId, { lastProjectId: projectId, ...summaryOf(project) }));
-  };
+export function selectChoices({ open }: { open: OpenState | null }): JobChoices {
+  return open?.choices ?? DEFAULT_JOB_CHOICES;
 }

@@ -1,19 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { Appearance } from 'react-native';
 
-import { THEMES, type ThemeName } from '@/constants/palettes';
-import { applyDirection } from '@/device/direction';
-import { deviceLocale } from '@/device/locale';
-import { fieldsOf, loadSaved, save } from '@/device/saved-state';
-import { matchLanguage, type Language } from '@/lib/wording/languages';
-import type { AppThunk } from '@/store';
-
-const START_MODES = ['TODAY', 'DATA_DATE'] as const;
+import type { ThemeName } from '@/constants/palettes';
+import type { StartMode } from '@/lib/queries/reference-day';
+import type { Language } from '@/lib/wording/languages';
 
 export interface Settings {
   theme: ThemeName;
   language: Language;
-  lastStartMode: (typeof START_MODES)[number];
+  lastStartMode: StartMode;
 }
 
 const initialState: Settings & { isLoaded: boolean } = {
@@ -32,32 +26,7 @@ const slice = createSlice({
   },
 });
 
-export const { settingsLoaded } = slice.actions;
+export const { settingsLoaded, settingsChanged } = slice.actions;
 export default slice.reducer;
 
-/** What was saved, and the phone's own choices for the rest. */
-export async function loadSettings(): Promise<Settings> {
-  const saved = fieldsOf(await loadSaved('settings'));
-  const systemTheme = Appearance.getColorScheme() === 'dark' ? 'DARK' : 'LIGHT';
-  return {
-    theme: THEMES.find((theme) => theme === saved.theme) ?? systemTheme,
-    language: matchLanguage(typeof saved.language === 'string' ? saved.language : deviceLocale()),
-    lastStartMode: START_MODES.find((mode) => mode === saved.lastStartMode) ?? initialState.lastStartMode,
-  };
-}
-
-/** Takes effect at once, and tells whether it was also saved. */
-export function changeSettings(change: Partial<Settings>): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    dispatch(slice.actions.settingsChanged(change));
-    const { theme, language, lastStartMode } = getState().settings;
-    try {
-      await save('settings', { theme, language, lastStartMode });
-    } catch {
-      // No reload, which would bring the old language back.
-      return false;
-    }
-    if (change.language !== undefined) await applyDirection(getState().settings.language);
-    return true;
-  };
-}
+export { changeSettings } from '@/store/settings';

@@ -5,9 +5,10 @@ import { takeKilledReading } from '@/device/kill-watch';
 import { tooLarge } from '@/lib/io/read-error';
 import type { AppThunk } from '@/store';
 import { importFile } from '@/store/import-file';
-import { failureOf, importChanged } from '@/store/import-state';
+import { failureOf, importChanged } from '@/store/import-slice';
 import { recentsChanged } from '@/store/recents-slice';
-import { loadSettings, settingsLoaded } from '@/store/settings-slice';
+import { loadSettings } from '@/store/settings';
+import { settingsLoaded } from '@/store/settings-slice';
 
 /** A reload ends this run well within this time. If none comes, the app starts as it is. */
 const RELOAD_WAIT_MS = 3000;
@@ -33,4 +34,9 @@ export function startUp(): AppThunk<Promise<void>> {
     const wouldKillAgain = launchFile?.uri != null && launchFile.uri === killed?.sourceUri;
     if (launchFile && !wouldKillAgain) void dispatch(importFile(launchFile));
   };
+}
+
+/** Android mounts the app afresh when the font size or the system language changes, and this store is then left behind. */
+export function shutDown(): AppThunk {
+  return (_, __, { running }) => running.importRun?.abort();
 }

@@ -1,5 +1,4 @@
 import { createAppStore } from '@/store';
-import { selectSchedule } from '@/store/open-slice';
 import { startUp } from '@/store/start-up';
 import { disk } from '../fakes/disk';
 import { FOLDERS } from '../fakes/native-files';
@@ -71,10 +70,7 @@ export async function receive(store, name, content = xer(), options) {
   return uri;
 }
 
-export function openProject(store) {
-  const state = store.getState();
-  return selectSchedule(state)?.projects.find(({ id }) => id === state.open.projectId);
-}
+export const openProject = (store) => store.getState().open?.project;
 
 export const recentNames = (store) => store.getState().recents.map((row) => row.displayName);
 

@@ -1,8 +1,9 @@
 import { SAMPLE_SCHEDULE } from '@/data/sample-schedule';
 import { ReadError } from '@/lib/io/read-error';
-import { answerConflict, cancelImport, importSample, openRecent, reopenWithEncoding } from '@/store/import-slice';
-import { chooseProject, selectSchedule } from '@/store/open-slice';
-import { removeRecent } from '@/store/recents-slice';
+import { importSample } from '@/store/import-file';
+import { answerQuestion, cancelImport } from '@/store/import-steps';
+import { openRecent, reopenWithEncoding } from '@/store/open-recent';
+import { removeRecent } from '@/store/recents';
 import { at } from '../builders/model';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
@@ -15,7 +16,7 @@ const dataDates = (store) => store.getState().recents.map((row) => row.dataDate)
 const morning = (day) => at(`2026-${day} 08:00`);
 
 async function answer(store, choice) {
-  store.dispatch(answerConflict(choice));
+  store.dispatch(answerQuestion(choice));
   await settle(store);
 }
 
@@ -57,7 +58,7 @@ test('removing a recent deletes its copy and closes it', async () => {
   await receive(store, 'b.xer');
   await store.dispatch(removeRecent(store.getState().open.recentId));
   expect(recentNames(store)).toEqual(['a.xer']);
-  expect(selectSchedule(store.getState())).toBeNull();
+  expect(store.getState().open).toBeNull();
   expect(strayFiles(store)).toEqual([]);
 });
 
@@ -196,8 +197,7 @@ describe('a file with the name of a recent', () => {
 test('the chosen project is remembered, and follows its name when an update changes the ids', async () => {
   const first = await launch();
   await receive(first, 'jobs.xer', xer({ projects: ['Depot', 'School', 'Clinic'] }));
-  expect(first.getState().open.projectId).toBeNull();
-  await first.dispatch(chooseProject(selectSchedule(first.getState()).projects[1].id));
+  await answer(first, '2');
   expect(openProject(first).name).toBe('School');
 
   await receive(first, 'jobs.xer', xer({ projects: ['School', 'Depot', 'Clinic'], dataDate: '2026-03-09' }));

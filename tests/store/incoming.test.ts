@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 
-import { openRecent, pickAndImport } from '@/store/import-slice';
+import { pickAndImport } from '@/store/import-file';
+import { openRecent } from '@/store/open-recent';
 import { at } from '../builders/model';
 import { disk } from '../fakes/disk';
 import { FOLDERS } from '../fakes/native-files';

@@ -1,7 +1,7 @@
 import { Appearance, I18nManager } from 'react-native';
 
 import { createAppStore } from '@/store';
-import { changeSettings } from '@/store/settings-slice';
+import { changeSettings } from '@/store/settings';
 import { startUp } from '@/store/start-up';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';

@@ -1,6 +1,7 @@
 import { createAppStore } from '@/store';
-import { dismissImportError, openRecent } from '@/store/import-slice';
-import { removeRecent } from '@/store/recents-slice';
+import { failureDismissed } from '@/store/import-slice';
+import { openRecent } from '@/store/open-recent';
+import { removeRecent } from '@/store/recents';
 import { startUp } from '@/store/start-up';
 import { at } from '../builders/model';
 import { disk, FAULT_KINDS } from '../fakes/disk';
@@ -161,7 +162,7 @@ describe('when the system ends the app during a parse', () => {
     expect(store.getState().import).toMatchObject({ phase: 'failed', code: 'TOO_LARGE', fileName: 'huge.xer' });
     expect(store.getState().recents).toEqual([]);
     expect(disk.filesUnder(COPIES)).toEqual([]);
-    store.dispatch(dismissImportError());
+    store.dispatch(failureDismissed());
     expect(store.getState().import).toEqual({ phase: 'idle' });
     expect((await relaunch()).getState().import).toEqual({ phase: 'idle' });
   });

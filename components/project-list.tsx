@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { useWording } from '@/hooks/use-wording';
+import { dayOf } from '@/lib/model/wall-time';
+import type { ProjectFacts } from '@/store/questions';
+
+import { Label } from './ui/label';
+import { Line } from './ui/line';
+import { PanelButton } from './ui/panel';
+import { Tag } from './ui/tag';
+
+interface ProjectListProps {
+  fileName: string;
+  projects: ProjectFacts[];
+  currentId: string | null;
+  onChoose: (projectId: string) => void;
+}
+
+/** Projects of one file often share a name, so each shows its number and its data date. */
+export function ProjectList({ fileName, projects, currentId, onChoose }: ProjectListProps): ReactElement {
+  const { t, date, number } = useWording();
+  return (
+    <>
+      <Label weight="medium">{fileName}</Label>
+      {projects.map(({ id, name, activityCount, dataDate }, index) => {
+        const title = `${number(index + 1)}. ${name || t('project.unnamed')}`;
+        const count = t('unit.activities', { count: activityCount });
+        const facts =
+          dataDate === null ? count : `${count} · ${t('page.dataDate', { date: date(dayOf(dataDate), 'full') })}`;
+        const current = id === currentId && t('project.current');
+        const isEmpty = activityCount === 0;
+        return (
+          <PanelButton
+            key={id}
+            label={[title, facts, current].filter(Boolean).join(', ')}
+            isDimmed={isEmpty}
+            onPress={() => onChoose(id)}
+          >
+            <Label weight="bold" size="lead" ink={isEmpty ? 'muted' : 'text'}>
+              {title}
+            </Label>
+            <Line wraps>
+              {current && <Tag ink="normal">{current}</Tag>}
+              <Label size="small" ink="muted">
+                {facts}
+              </Label>
+            </Line>
+          </PanelButton>
+        );
+      })}
+    </>
+  );
+}

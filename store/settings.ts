@@ -1,0 +1,36 @@
+import { Appearance } from 'react-native';
+
+import { THEMES } from '@/constants/palettes';
+import { applyDirection } from '@/device/direction';
+import { deviceLocale } from '@/device/locale';
+import { fieldsOf, loadSaved, save } from '@/device/saved-state';
+import { matchLanguage } from '@/lib/wording/languages';
+import type { AppThunk } from '@/store';
+import { settingsChanged, type Settings } from '@/store/settings-slice';
+
+/** What was saved, and the phone's own choices for the rest. */
+export async function loadSettings(): Promise<Settings> {
+  const saved = fieldsOf(await loadSaved('settings'));
+  const systemTheme = Appearance.getColorScheme() === 'dark' ? 'DARK' : 'LIGHT';
+  return {
+    theme: THEMES.find((theme) => theme === saved.theme) ?? systemTheme,
+    language: matchLanguage(typeof saved.language === 'string' ? saved.language : deviceLocale()),
+    lastStartMode: saved.lastStartMode === 'DATA_DATE' ? 'DATA_DATE' : 'TODAY',
+  };
+}
+
+/** Takes effect at once, and tells whether it was also saved. */
+export function changeSettings(change: Partial<Settings>): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    dispatch(settingsChanged(change));
+    const { theme, language, lastStartMode } = getState().settings;
+    try {
+      await save('settings', { theme, language, lastStartMode });
+    } catch {
+      // No reload, which would bring the old language back.
+      return false;
+    }
+    if (change.language !== undefined) await applyDirection(getState().settings.language);
+    return true;
+  };
+}
