@@ -10,11 +10,14 @@ jest.mock('../../node_modules/@dr.pogodin/react-native-fs/lib/module/NativeReact
 }));
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('../fakes/disk').asyncStorage);
 jest.mock('expo-file-system', () => jest.requireActual('../fakes/native-files').expoFileSystem);
-jest.mock('expo-linking', () => jest.requireActual('../fakes/phone').expoLinking);
-jest.mock('expo-sharing', () => jest.requireActual('../fakes/phone').expoSharing);
-jest.mock('expo-document-picker', () => jest.requireActual('../fakes/phone').expoDocumentPicker);
-jest.mock('expo-print', () => jest.requireActual('../fakes/phone').expoPrint);
-jest.mock('react-native-view-shot', () => jest.requireActual('../fakes/phone').viewShot);
+jest.mock('expo-linking', () => jest.requireActual('../fakes/incoming').expoLinking);
+jest.mock('expo-sharing', () => ({
+  ...jest.requireActual('../fakes/incoming').receivedShares,
+  ...jest.requireActual('../fakes/outgoing').shareSheet,
+}));
+jest.mock('expo-document-picker', () => jest.requireActual('../fakes/incoming').expoDocumentPicker);
+jest.mock('expo-print', () => jest.requireActual('../fakes/outgoing').expoPrint);
+jest.mock('react-native-view-shot', () => jest.requireActual('../fakes/outgoing').viewShot);
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn(async () => {}) }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
 jest.mock('expo-splash-screen', () => ({

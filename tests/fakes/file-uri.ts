@@ -1,0 +1,1 @@
+export const fileUri = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
