@@ -3,28 +3,41 @@ import type { Activity } from '../model/schedule';
 import { civilDateOf, dayOf, type Day } from '../model/wall-time';
 import type { Wording } from './wording';
 
+/** Further than this from the days in question, a date could be read as the same date of another year. */
 const NEAR_DAYS = 150;
 
-function isNear(day: Day, anchor: Day): boolean {
-  return Math.abs(day - anchor) <= NEAR_DAYS && civilDateOf(day).year === civilDateOf(anchor).year;
+/** What the reader already knows the year of: today, or the period that heads a page or a line. */
+export type DateContext = Day | { first: Day; last: Day };
+
+/** The one rule for years. A date goes without its year inside the context, or near it when the two share one year. */
+function isYearPlain(day: Day, context: DateContext): boolean {
+  const { first, last } = typeof context === 'number' ? { first: context, last: context } : context;
+  if (day >= first && day <= last) return true;
+  const { year } = civilDateOf(day);
+  const isNear = day >= first - NEAR_DAYS && day <= last + NEAR_DAYS;
+  return isNear && year === civilDateOf(first).year && year === civilDateOf(last).year;
 }
 
-/** Short when it is near `anchor` and in the same year. Otherwise it carries its year, so that it can't be mistaken. */
-export function dayText(wording: Wording, day: Day, anchor: Day): string {
-  return wording.date(day, isNear(day, anchor) ? 'short' : 'full');
+export function dayText(wording: Wording, day: Day, context: DateContext): string {
+  return wording.date(day, isYearPlain(day, context) ? 'short' : 'full');
 }
 
-/** Both ends carry their year where either needs it. */
-export function spanText(wording: Wording, first: Day, last: Day, anchor: Day): string {
-  const style = isNear(first, anchor) && isNear(last, anchor) ? 'short' : 'full';
-  return first === last ? wording.date(first, style) : `${wording.date(first, style)} – ${wording.date(last, style)}`;
+/** The two ends of a span. Both carry their year where either needs it. */
+export function spanEnds(wording: Wording, first: Day, last: Day, context: DateContext): [string, string] {
+  const style = isYearPlain(first, context) && isYearPlain(last, context) ? 'short' : 'full';
+  return [wording.date(first, style), wording.date(last, style)];
+}
+
+export function spanText(wording: Wording, first: Day, last: Day, context: DateContext): string {
+  const ends = spanEnds(wording, first, last, context);
+  return first === last ? ends[0] : ends.join(' – ');
 }
 
 /** Start and finish as stored. */
-export function activityDatesText(wording: Wording, { start, finish }: Activity, anchor: Day): string {
+export function activityDatesText(wording: Wording, { start, finish }: Activity, context: DateContext): string {
   const first = start ?? finish;
   if (first === null) return wording.t('list.noDates');
-  return spanText(wording, dayOf(first), dayOf(finish ?? first), anchor);
+  return spanText(wording, dayOf(first), dayOf(finish ?? first), context);
 }
 
 /** A duration, float or lag. */

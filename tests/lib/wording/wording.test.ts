@@ -2,7 +2,7 @@ import { messagesOf } from '@/data/locales';
 import { CODE_PAGES } from '@/lib/io/text/code-pages';
 import { codePageName } from '@/lib/wording/code-page-names';
 import { matchLanguage, regionOf } from '@/lib/wording/languages';
-import { daysText, spanText } from '@/lib/wording/spans';
+import { daysText, dayText, spanText } from '@/lib/wording/spans';
 import { createWording } from '@/lib/wording/wording';
 import { day } from '@/tests/builders/model';
 
@@ -57,4 +57,18 @@ test('Turkish capitals keep their dots', () => {
 
 test('every code page on offer is named by its script', () => {
   for (const label of CODE_PAGES) expect(codePageName(british, label)).toMatch(/^[A-Z][\w ]+ \(.+\)$/);
+});
+
+test('a date inside the period that heads a page needs no year, and one outside a period of two years does', () => {
+  const within = (first, last) => (date) => dayText(british, day(date), { first: day(first), last: day(last) });
+  expect(['2027-01-05', '2026-12-20', '2027-01-20'].map(within('2026-12-28', '2027-01-17'))).toEqual([
+    '5 Jan',
+    '20 Dec 2026',
+    '20 Jan 2027',
+  ]);
+  expect(['2026-02-02', '2025-12-30', '2026-11-02'].map(within('2026-03-02', '2026-03-22'))).toEqual([
+    '2 Feb',
+    '30 Dec 2025',
+    '2 Nov 2026',
+  ]);
 });
