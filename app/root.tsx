@@ -10,12 +10,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { Directed } from '@/components/ui/direction';
+import { TapGuard } from '@/components/ui/tap-guard';
 import { paperThemeOf } from '@/constants/library-themes';
 import { messagesOf } from '@/data/locales';
 import { deviceLocale } from '@/device/locale';
 import { paintSystem } from '@/device/system-bars';
 import { LookContext, LOOKS } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
+import { noteTouch } from '@/hooks/use-tap-guard';
 import { WordingContext } from '@/hooks/use-wording';
 import { createWording } from '@/lib/wording/wording';
 import { createAppStore, type Services } from '@/store';
@@ -58,11 +60,16 @@ function StyledApp(): ReactElement {
   return (
     <LookContext value={look}>
       <WordingContext value={wording}>
-        <Directed direction={wording.isRightToLeft ? 'rtl' : 'ltr'} style={styles.fill}>
+        <Directed
+          direction={wording.isRightToLeft ? 'rtl' : 'ltr'}
+          style={styles.fill}
+          onStartShouldSetResponderCapture={noteTouch}
+        >
           <StatusBar style={palette.isDark ? 'light' : 'dark'} />
           <PaperProvider theme={paperTheme}>
             <Navigator />
           </PaperProvider>
+          <TapGuard />
         </Directed>
       </WordingContext>
     </LookContext>

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
+import { withTapGuard } from '@/hooks/use-tap-guard';
 
 import { frameStyle } from './frame';
 import { Icon, type IconName } from './icon';
@@ -24,7 +25,7 @@ export function Button({ title, onPress, variant = 'main', size, icon }: ButtonP
     <Pressable
       role="button"
       aria-label={title}
-      onPress={onPress}
+      onPress={withTapGuard(onPress)}
       style={({ pressed }) => [
         styles.button,
         frameStyle(isMain ? palette.buttonFrame : palette.frame, pressed),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 
 import { BORDER, RADIUS, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
@@ -7,6 +8,9 @@ import { useLook } from '@/hooks/use-look';
 import { DIMMED } from './frame';
 import { Icon, type IconName } from './icon';
 import { Label } from './label';
+
+const ICON_SIZE = 16;
+const LARGEST_SCALE = 1.5;
 
 interface ChipProps {
   title: string;
@@ -21,6 +25,7 @@ interface ChipProps {
   disabled?: boolean;
 }
 
+/** Paper's chip cannot say that it is checked, so the control around it takes the touch and speaks for it. */
 export function Chip({ title, isOn, onPress, role, label, keepsCase, icon, disabled }: ChipProps): ReactElement {
   const { palette, target } = useLook();
   const ink = isOn ? 'onButton' : 'text';
@@ -31,41 +36,56 @@ export function Chip({ title, isOn, onPress, role, label, keepsCase, icon, disab
       aria-checked={role === 'button' ? undefined : isOn}
       disabled={disabled}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.chip,
-        { minHeight: target, minWidth: target, borderColor: isOn ? palette.buttonFrame : palette.frame },
-        { backgroundColor: isOn ? palette.button : palette.page },
-        keepsCase && styles.roomy,
-        (pressed || disabled) && DIMMED,
-      ]}
+      style={({ pressed }) => [styles.control, { minWidth: target }, (pressed || disabled) && DIMMED]}
     >
-      <Label
-        capitals={!keepsCase}
-        weight="heavy"
-        centred
-        size={keepsCase ? 'small' : 'caption'}
-        ink={ink}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
-      >
-        {title}
-      </Label>
-      {icon && <Icon name={icon} ink={ink} size={16} />}
+      <View aria-hidden style={styles.face}>
+        <PaperChip
+          mode="outlined"
+          accessibilityRole="none"
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          textStyle={styles.title}
+          style={[
+            styles.chip,
+            { minHeight: target, borderColor: isOn ? palette.buttonFrame : palette.frame },
+            { backgroundColor: isOn ? palette.button : palette.page },
+            keepsCase && styles.roomy,
+            icon && styles.beforeIcon,
+          ]}
+        >
+          <Label
+            capitals={!keepsCase}
+            centred
+            weight="heavy"
+            size={keepsCase ? 'small' : 'caption'}
+            ink={ink}
+            maxFontSizeMultiplier={LARGEST_SCALE}
+          >
+            {title}
+          </Label>
+        </PaperChip>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} ink={ink} size={ICON_SIZE} />
+          </View>
+        )}
+      </View>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
+  control: { flexGrow: 1, maxWidth: '100%' },
+  face: { pointerEvents: 'none' },
   chip: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: 'column',
     justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: SPACE.xs,
+    paddingStart: SPACE.xs,
+    paddingEnd: SPACE.xs,
     borderWidth: BORDER.rule,
     borderRadius: RADIUS.button,
   },
-  roomy: { paddingHorizontal: SPACE.sm },
+  title: { flexGrow: 1, flexShrink: 1, marginLeft: 0, marginRight: 0, textAlign: 'center' },
+  roomy: { paddingStart: SPACE.sm, paddingEnd: SPACE.sm },
+  beforeIcon: { paddingEnd: ICON_SIZE + SPACE.xs + 2 },
+  icon: { position: 'absolute', top: 0, bottom: 0, end: SPACE.xs + BORDER.rule, justifyContent: 'center' },
 });

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { withTapGuard } from '@/hooks/use-tap-guard';
+
 import { Icon, type IconName } from './icon';
 import { Label } from './label';
 import { Fill, Line } from './line';
 import { ListRow } from './list-row';
+import { SwitchMark } from './switch-mark';
 
 interface OptionRowProps {
   title: string;
@@ -11,8 +14,8 @@ interface OptionRowProps {
   /** A count or the like, at the row's end. */
   trailing?: string;
   onPress: () => void;
-  /** A checkbox or radio draws its own mark, and a plain action brings an icon. */
-  mark: { role: 'checkbox' | 'radio'; isOn: boolean } | { role: 'button'; icon: IconName };
+  /** A checkbox, radio or switch draws its own mark, and a plain action brings an icon. */
+  mark: { role: 'checkbox' | 'radio' | 'switch'; isOn: boolean } | { role: 'button'; icon: IconName };
 }
 
 const MARKS = {
@@ -24,9 +27,16 @@ export function OptionRow({ title, hint, trailing, onPress, mark }: OptionRowPro
   const isOn = mark.role === 'button' ? undefined : mark.isOn;
   const label = [title, hint, trailing].filter(Boolean).join(', ');
   return (
-    <ListRow role={mark.role} aria-checked={isOn} label={label} onPress={onPress}>
+    <ListRow
+      role={mark.role}
+      aria-checked={isOn}
+      label={label}
+      onPress={mark.role === 'button' ? withTapGuard(onPress) : onPress}
+    >
       <Line>
-        <Icon name={mark.role === 'button' ? mark.icon : MARKS[mark.role][Number(isOn)]} ink="normal" />
+        {mark.role !== 'switch' && (
+          <Icon name={mark.role === 'button' ? mark.icon : MARKS[mark.role][Number(isOn)]} ink="normal" />
+        )}
         <Fill>
           <Label weight={isOn === false ? 'medium' : 'bold'}>{title}</Label>
           {hint ? (
@@ -36,6 +46,7 @@ export function OptionRow({ title, hint, trailing, onPress, mark }: OptionRowPro
           ) : null}
         </Fill>
         {trailing ? <Label weight="bold">{trailing}</Label> : null}
+        {mark.role === 'switch' && <SwitchMark isOn={mark.isOn} />}
       </Line>
     </ListRow>
   );

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Surface } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '@/constants/metrics';
 import type { Ink } from '@/constants/palettes';
 import { useLook } from '@/hooks/use-look';
+import { withTapGuard } from '@/hooks/use-tap-guard';
 
 import { frameStyle } from './frame';
 
@@ -17,9 +19,9 @@ interface PanelProps {
 export function Panel({ children, ink = 'frame', role, style }: PanelProps): ReactElement {
   const { palette } = useLook();
   return (
-    <View role={role} style={[styles.panel, frameStyle(palette[ink]), { backgroundColor: palette.page }, style]}>
+    <Surface mode="flat" role={role} style={[styles.panel, frameStyle(palette[ink]), style]}>
       {children}
-    </View>
+    </Surface>
   );
 }
 
@@ -29,13 +31,21 @@ interface PanelButtonProps extends Pick<PanelProps, 'children' | 'style'>, Pick<
   isDimmed?: boolean;
 }
 
-export function PanelButton({ children, label, isDimmed, style, ...presses }: PanelButtonProps): ReactElement {
+export function PanelButton({
+  children,
+  label,
+  isDimmed,
+  style,
+  onPress,
+  onLongPress,
+}: PanelButtonProps): ReactElement {
   const { palette } = useLook();
   return (
     <Pressable
       role="button"
       aria-label={label}
-      {...presses}
+      onPress={withTapGuard(onPress)}
+      onLongPress={onLongPress}
       style={({ pressed }) => [
         styles.panel,
         frameStyle(isDimmed ? palette.band : palette.frame, pressed),

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import { guardAgainstDoubleTap } from '@/hooks/use-tap-guard';
 import { useWording } from '@/hooks/use-wording';
 
 import { Button } from './button';
@@ -17,8 +18,13 @@ interface QuestionProps {
   children: ReactNode;
 }
 
+/** On Paper's Modal, since its Dialog names the backdrop in English whatever the language. */
 export function Question({ title, detail, onCancel, children }: QuestionProps): ReactElement {
   const { t } = useWording();
+  useLayoutEffect(() => {
+    guardAgainstDoubleTap();
+    return guardAgainstDoubleTap;
+  }, []);
   return (
     <Portal>
       <Modal

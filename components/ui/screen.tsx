@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER, COLUMN_WIDTH, SPACE } from '@/constants/metrics';
@@ -11,11 +11,18 @@ interface ScreenProps {
   isTab?: boolean;
 }
 
+/** Keeps its content clear of the system's bars, and of the keyboard, which lies over an edge-to-edge window. */
 export function Screen({ children, isTab }: ScreenProps): ReactElement {
   const { palette } = useLook();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clearance = { paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingHorizontal: Math.max(left, right) };
-  return <View style={[styles.screen, clearance, { backgroundColor: palette.page }]}>{children}</View>;
+  return (
+    <View style={[styles.screen, clearance, { backgroundColor: palette.page }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
 }
 
 /** Scrolls, and stays a readable width. */

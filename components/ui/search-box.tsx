@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Searchbar } from 'react-native-paper';
 
 import { BORDER, RADIUS, SPACE, TYPE_SIZE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
 import { useWording } from '@/hooks/use-wording';
 
-import { Icon } from './icon';
 import { IconButton } from './icon-button';
 
 interface SearchBoxProps {
@@ -14,46 +14,44 @@ interface SearchBoxProps {
   placeholder?: string;
   value: string;
   onChange: (text: string) => void;
+  /** For a box that a tap has just opened. */
+  autoFocus?: boolean;
 }
 
-export function SearchBox({ label, placeholder = label, value, onChange }: SearchBoxProps): ReactElement {
+export function SearchBox({ label, placeholder = label, value, onChange, autoFocus }: SearchBoxProps): ReactElement {
   const { palette, target } = useLook();
   const { t, isRightToLeft } = useWording();
+  // In place of Paper's own, which is too small for a glove.
+  const clearButton = (): ReactElement | false =>
+    value !== '' && (
+      <View style={styles.overBorder}>
+        <IconButton icon="close" label={t('action.clear')} onPress={() => onChange('')} />
+      </View>
+    );
   return (
-    <View style={[styles.box, { minHeight: target, borderColor: palette.frame }]}>
-      <Icon name="magnify" ink="muted" size={20} />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={placeholder}
-        placeholderTextColor={palette.muted}
-        value={value}
-        onChangeText={onChange}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxFontSizeMultiplier={1.5}
-        style={[styles.input, { color: palette.text }, isRightToLeft && styles.rightToLeft]}
-      />
-      {value !== '' && (
-        <View style={styles.overBorder}>
-          <IconButton icon="close" label={t('action.clear')} onPress={() => onChange('')} />
-        </View>
-      )}
-    </View>
+    <Searchbar
+      role="searchbox"
+      aria-label={label}
+      searchAccessibilityLabel={placeholder}
+      placeholder={placeholder}
+      placeholderTextColor={palette.muted}
+      value={value}
+      onChangeText={onChange}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxFontSizeMultiplier={1.5}
+      right={clearButton}
+      style={[styles.box, { height: target, borderColor: palette.frame }]}
+      inputStyle={[styles.input, { color: palette.text }, isRightToLeft && styles.rightToLeft]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingStart: SPACE.sm,
-    borderWidth: BORDER.rule,
-    borderRadius: RADIUS.button,
-  },
-  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', paddingHorizontal: SPACE.xs, fontSize: TYPE_SIZE.body },
+  box: { flex: 1, borderWidth: BORDER.rule, borderRadius: RADIUS.button },
+  // The margin takes back some of the room around Paper's magnifier.
+  input: { minHeight: 0, marginStart: -SPACE.sm, paddingVertical: 0, fontSize: TYPE_SIZE.body },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
   overBorder: { marginVertical: -BORDER.rule },
 });

@@ -7,6 +7,7 @@ import { useLook } from '@/hooks/use-look';
 import { useWording } from '@/hooks/use-wording';
 
 import { IconButton } from './icon-button';
+import { TapGuard } from './tap-guard';
 import { TopBar } from './top-bar';
 
 interface SheetProps {
@@ -39,6 +40,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         </TopBar>
         <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>{children}</ScrollView>
       </View>
+      {/* iOS presents a sheet above the root's own guard. */}
+      <TapGuard />
     </View>
   );
 }
