@@ -33,11 +33,17 @@ export function spanText(wording: Wording, first: Day, last: Day, context: DateC
   return first === last ? ends[0] : ends.join(' – ');
 }
 
+/** Either end may be missing. A start alone reads "5 Jan –". */
+export function datesText(wording: Wording, start: Day | null, finish: Day | null, context: DateContext): string {
+  if (finish !== null) return spanText(wording, start ?? finish, finish, context);
+  return start === null ? wording.t('list.noDates') : `${dayText(wording, start, context)} –`;
+}
+
 /** Start and finish as stored. */
-export function activityDatesText(wording: Wording, { start, finish }: Activity, context: DateContext): string {
-  const first = start ?? finish;
-  if (first === null) return wording.t('list.noDates');
-  return spanText(wording, dayOf(first), dayOf(finish ?? first), context);
+export function activityDatesText(wording: Wording, activity: Activity, context: DateContext): string {
+  const { start, finish, isMilestone } = activity;
+  const end = finish ?? (isMilestone ? start : null);
+  return datesText(wording, start === null ? null : dayOf(start), end === null ? null : dayOf(end), context);
 }
 
 /** A duration, float or lag. */
