@@ -27,6 +27,11 @@ export function ErrorCard({ failure, onClose }: ErrorCardProps): ReactElement {
         <IconButton icon="close" label={t('action.close')} onPress={onClose} />
       </Line>
       {reason && <Label>{t(`cause.${reason}`, { detail })}</Label>}
+      {!reason && detail !== '' && (
+        <Label size="small" selectable>
+          {detail}
+        </Label>
+      )}
       {code === 'NOT_DOWNLOADED' && <Label>{t('error.useOpenFile')}</Label>}
       {fileName !== '' && (
         <Label size="small" ink="muted">

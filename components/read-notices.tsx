@@ -4,20 +4,25 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useWording } from '@/hooks/use-wording';
 import { codePageName } from '@/lib/wording/code-page-names';
+import { lossNotices } from '@/lib/wording/loss-notices';
 
 import { Chip } from './ui/chip';
 import { Label } from './ui/label';
 import { Panel } from './ui/panel';
 
-/** Warns when some of the file could not be read. */
+/** Warns when some of the job is not shown. */
 export function LossNotice(): ReactElement | null {
-  const { t } = useWording();
-  const { mayBeIncomplete, unreadableValues: count } = useOpenProject().schedule.warnings;
-  if (!mayBeIncomplete && count === 0) return null;
+  const wording = useWording();
+  const { schedule, project } = useOpenProject();
+  const notices = lossNotices(wording, schedule.warnings, project);
+  if (notices.length === 0) return null;
   return (
     <Panel ink="late">
-      {mayBeIncomplete && <Label weight="medium">{t('overview.mayBeIncomplete')}</Label>}
-      {count > 0 && <Label weight="medium">{t('overview.unreadableValues', { count })}</Label>}
+      {notices.map((notice) => (
+        <Label key={notice} weight="medium">
+          {notice}
+        </Label>
+      ))}
     </Panel>
   );
 }

@@ -7,13 +7,17 @@ const expoTransformer = require('@expo/metro-config/babel-transformer');
 
 /** The library as separate modules. Its other builds are single files, with the models inside. */
 const JSCHARDET_ENTRY = path.join(path.dirname(require.resolve('jschardet')), 'index.js');
+/** jschardet tests its candidates with the global decoder, and Expo's knows only UTF-8. */
+const FULL_DECODER = "import { TextDecoder } from '@exodus/bytes/encoding.js';";
 const LONGEST_GAP = 255;
 
-/** The source to bundle for a file. Any file but these two keeps its own. */
+/** The source to bundle for a file. Any file outside jschardet keeps its own. */
 function bundledSource(file, source) {
   const name = file.replaceAll('\\', '/');
   if (name.endsWith('/jschardet/build/runtime/decompress.js')) return "export * from './decompress.browser.js';";
-  if (!name.endsWith('/jschardet/build/models/models.bin.js')) return source;
+  if (!name.includes('/jschardet/build/')) return source;
+  if (source.includes('new TextDecoder(')) return FULL_DECODER + source;
+  if (!name.endsWith('/models/models.bin.js')) return source;
   const [, packed] = /^const data = "(.+)";$/m.exec(source);
   return sparseModule(inflateSync(Buffer.from(packed, 'base64')));
 }

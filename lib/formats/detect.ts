@@ -2,8 +2,26 @@ import type { ByteSource } from '../io/byte-source';
 import { unreadable } from '../io/read-error';
 import type { ScheduleFormat } from '../model/schedule';
 
-const HEAD_BYTES = 64 * 1024;
+/** What a file's first bytes show it to be. */
+export type FileKind = ScheduleFormat | 'otherXml' | 'archive';
+
+/** A signature may stand under a title line or two, but no further down than this. */
+export const SIGNATURE_BYTES = 4096;
+/** Comments may push an XML root further. */
+export const HEAD_BYTES = 64 * 1024;
 const OLE_SIGNATURE = '\xD0\xCF\x11\xE0\xA1\xB1\x1A\xE1';
+const ARCHIVES: readonly [name: string, signature: RegExp][] = [
+  ['ZIP', /^PK(?:\x03\x04|\x05\x06)/],
+  ['gzip', /^\x1F\x8B\x08/],
+  ['RAR', /^Rar!\x1A\x07/],
+  ['7z', /^7z\xBC\xAF\x27\x1C/],
+  ['bzip2', /^BZh[1-9]1AY&SY/],
+  ['xz', /^\xFD7zXZ\0/],
+  ['tar', /^[^]{257}ustar[\0 ]/],
+];
+const TEXT_HEADER = /^[ \t]*"?(?:(ERMHDR)\b|MPX"?[^\w \r\n])/im;
+/** Under a title, a line must plainly start a document: a PDF or a mail holds markup too. */
+const XML_UNDER_TITLE = /^[ \t]*<(?:\?xml\s|(?:[\w.-]+:)?(?:Project|APIBusinessObjects)[\s>])/m;
 const BY_XML_ROOT = new Map<string, ScheduleFormat>([
   ['Project', 'MSPDI'],
   ['APIBusinessObjects', 'PMXML'],
@@ -17,32 +35,52 @@ const BY_EXTENSION = new Map<string, ScheduleFormat>([
   ['pmxml', 'PMXML'],
 ]);
 
-/** By content first, since chat and mail apps rename files. The extension settles only what the content leaves open. */
+/** By content first, since chat and mail apps rename files. The extension decides only what the content leaves open. */
 export async function detectFormat(source: ByteSource): Promise<ScheduleFormat> {
   if (source.size === 0) throw unreadable('empty');
   const head = await source.readBinary(0, HEAD_BYTES);
+  const kind = kindOfHead(head) ?? formatOfName(source.name);
+  if (kind === 'archive') throw unreadable('archive', archiveOf(head));
+  if (kind === 'otherXml' || kind === undefined) throw unreadable(kind ?? 'unknownKind');
+  return kind;
+}
+
+/** A zip is no format: `zipped.ts` lists and unpacks the schedules in it. */
+export async function isZip(source: ByteSource): Promise<boolean> {
+  return archiveOf(await source.readBinary(0, 8)) === 'ZIP';
+}
+
+/** `head` has one character per byte. Every OLE file passes for an MPP here. */
+export function kindOfHead(head: string): FileKind | undefined {
   if (head.startsWith(OLE_SIGNATURE)) return 'MPP';
-  const extension = source.name.slice(source.name.lastIndexOf('.') + 1).toLowerCase();
-  const format = formatOfText(asciiOf(head).trimStart()) ?? BY_EXTENSION.get(extension);
-  if (!format) throw unreadable('unknownKind');
-  return format;
+  if (archiveOf(head)) return 'archive';
+  const text = asciiOf(head).trimStart();
+  if (text.startsWith('<')) {
+    const root = xmlRootName(text);
+    return root === undefined ? undefined : (BY_XML_ROOT.get(root) ?? 'otherXml');
+  }
+  const top = text.slice(0, SIGNATURE_BYTES);
+  const header = TEXT_HEADER.exec(top);
+  if (header) return header[1] ? 'XER' : 'MPX';
+  const xmlStart = top.search(XML_UNDER_TITLE);
+  return xmlStart < 0 ? undefined : BY_XML_ROOT.get(xmlRootName(text.slice(xmlStart)) ?? '');
+}
+
+function archiveOf(head: string): string | undefined {
+  return ARCHIVES.find(([, signature]) => signature.test(head))?.[0];
+}
+
+export function formatOfName(name: string): ScheduleFormat | undefined {
+  return BY_EXTENSION.get(extensionOf(name));
+}
+
+export function extensionOf(name: string): string {
+  return /\.(\w+)$/.exec(name)?.[1].toLowerCase() ?? '';
 }
 
 /** Every signature is ASCII, so dropping the byte-order mark and UTF-16's zero bytes is all the decoding it takes. */
 function asciiOf(head: string): string {
   return head.replace(/^(?:\xEF\xBB\xBF|\xFF\xFE|\xFE\xFF)+|\0/g, '');
-}
-
-function formatOfText(text: string): ScheduleFormat | undefined {
-  if (text.startsWith('<')) {
-    const root = xmlRootName(text);
-    if (root !== undefined && !BY_XML_ROOT.has(root)) throw unreadable('otherXml');
-    return BY_XML_ROOT.get(root ?? '');
-  }
-  // The header may stand under a title line or two.
-  const header = /^[ \t]*"?(?:(ERMHDR)\b|MPX"?[^\w \r\n])/im.exec(text.slice(0, 4096));
-  if (header) return header[1] ? 'XER' : 'MPX';
-  return undefined;
 }
 
 function xmlRootName(text: string): string | undefined {

@@ -2,14 +2,12 @@ import type { ByteSource } from '../io/byte-source';
 import { MEGABYTE } from '../io/limits';
 import { Pacer, type PacerOptions } from '../io/pacer';
 import { tooLarge, unreadable } from '../io/read-error';
+import type { CodePageOptions } from '../io/text/choose-code-page';
 import type { ReadWarnings, Schedule, ScheduleFormat } from '../model/schedule';
 import { detectFormat } from './detect';
 import type { Reader } from './reader';
 
-export interface ParseOptions extends Omit<PacerOptions, 'signal'> {
-  /** The code page of an XER or MPX, as a WHATWG label. Without it a library names one. */
-  encoding?: string | null;
-}
+export type ParseOptions = CodePageOptions & Omit<PacerOptions, 'signal'>;
 
 export interface ScheduleParser {
   parse(fileUri: string, signal?: PacerOptions['signal'], options?: ParseOptions): Promise<Schedule>;
@@ -27,9 +25,13 @@ const FORMATS: Record<ScheduleFormat, { maxMegabytes: number; load: () => Promis
 /** No format accepts more, so a larger file need not even be copied. */
 export const MAX_FILE_BYTES = Math.max(...Object.values(FORMATS).map((format) => format.maxMegabytes)) * MEGABYTE;
 
+export function refuseIfTooLarge(format: ScheduleFormat, bytes: number): void {
+  if (bytes > FORMATS[format].maxMegabytes * MEGABYTE) throw tooLarge();
+}
+
 export async function readSchedule(source: ByteSource, options: ParseOptions & PacerOptions = {}): Promise<Schedule> {
   const format = await detectFormat(source);
-  if (source.size > FORMATS[format].maxMegabytes * MEGABYTE) throw tooLarge();
+  refuseIfTooLarge(format, source.size);
   const read = await FORMATS[format].load();
   const pacer = new Pacer(options);
   const warnings: ReadWarnings = {
@@ -38,7 +40,7 @@ export async function readSchedule(source: ByteSource, options: ParseOptions & P
     mayBeIncomplete: false,
     assumedEncoding: null,
   };
-  const projects = await read(source, { pacer, encoding: options.encoding ?? null, warnings });
+  const projects = await read(source, { ...options, pacer, encoding: options.encoding ?? null, warnings });
   await pacer.step();
   if (projects.length === 0) throw unreadable('noProject');
   return { fileId: source.name, format, projects, warnings };

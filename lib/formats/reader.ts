@@ -1,10 +1,10 @@
 import type { ByteSource } from '../io/byte-source';
 import type { Pacer } from '../io/pacer';
+import type { CodePageOptions } from '../io/text/choose-code-page';
 import type { Project, ReadWarnings } from '../model/schedule';
 
-export interface ReadContext {
+export interface ReadContext extends CodePageOptions {
   pacer: Pacer;
-  /** The user's choice of code page, as a WHATWG label, for a file that names none. */
   encoding: string | null;
   /** The reader fills these in as it goes. */
   warnings: ReadWarnings;

@@ -1,5 +1,5 @@
 import type { Pacer } from '../../io/pacer';
-import type { Decode } from '../../io/text/name-sample';
+import type { Decode } from '../../io/text/decoder';
 import { minutesPerDayOf } from '../../msproject/assemble';
 import type { ClockStyle } from './date-text';
 import { DATE_ORDERS, settleDates } from './dates';

@@ -1,5 +1,5 @@
 import type { Pacer } from '../../io/pacer';
-import type { Decode } from '../../io/text/name-sample';
+import type { Decode } from '../../io/text/decoder';
 import type { Shift, Shifts } from '../../model/calendar';
 import { dayOf } from '../../model/wall-time';
 import type { CalendarRecord } from '../../msproject/records';

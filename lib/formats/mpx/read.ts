@@ -1,6 +1,7 @@
 import type { Pacer } from '../../io/pacer';
 import { unreadable } from '../../io/read-error';
-import type { Decode } from '../../io/text/name-sample';
+import { chooseDecoder } from '../../io/text/choose-code-page';
+import type { Decode } from '../../io/text/decoder';
 import { MINUTES_PER_DAY } from '../../model/wall-time';
 import { assembleProject } from '../../msproject/assemble';
 import { emptyRecords, type ProjectRecords, type TaskRecord } from '../../msproject/records';
@@ -18,8 +19,8 @@ const NAMED_CODE_PAGES = new Map([
   ['MAC', 'macintosh'],
   ['RU', 'windows-1251'],
   ['ZH', 'gbk'],
-  ['437', '437'],
-  ['850', '850'],
+  ['437', 'cp437'],
+  ['850', 'cp850'],
 ]);
 
 export const readMpx: Reader = async (source, context) => {
@@ -35,8 +36,12 @@ export const readMpx: Reader = async (source, context) => {
 
   pacer.stage(0.6, 0.75);
   const title = rows.values.sample.add(project?.[1] ?? '');
-  const codePage = NAMED_CODE_PAGES.get(withoutPadding(file.header).pop()!.trim().toUpperCase());
-  const decode = await rows.values.sample.decoder(file.marked, context, codePage);
+  const declared = NAMED_CODE_PAGES.get(withoutPadding(file.header).pop()!.trim().toUpperCase());
+  const activityNames = (): string[][] => [rows.tasks.rows.map(({ task }) => task.name)];
+  const decode = await chooseDecoder(
+    { sample: rows.values.sample, marked: file.marked, declared, activityNames },
+    context,
+  );
   const { minutesPerDay, clock } = await settleValues(rows, file.separator, decode, pacer);
 
   const records = emptyRecords();

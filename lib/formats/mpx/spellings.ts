@@ -1,5 +1,6 @@
 import type { Pacer } from '../../io/pacer';
-import type { Decode, NameSample } from '../../io/text/name-sample';
+import type { Decode } from '../../io/text/decoder';
+import type { NameSample } from '../../io/text/name-sample';
 import { fold, NO_VALUE_WORDS } from './languages';
 
 /** One way of writing a value, shared by all the fields that use it. */

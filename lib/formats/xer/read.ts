@@ -1,6 +1,7 @@
 import type { ByteSource } from '../../io/byte-source';
 import type { Pacer } from '../../io/pacer';
 import { unreadable } from '../../io/read-error';
+import { chooseDecoder } from '../../io/text/choose-code-page';
 import { readLines, type LinesRead } from '../../io/text/lines';
 import { assembleProjects } from '../../p6/assemble';
 import type { P6Records } from '../../p6/records';
@@ -32,7 +33,8 @@ export const readXer: Reader = async (source, context) => {
   warnings.mayBeIncomplete = !hasEnded;
 
   pacer.stage(SCAN_SHARE, 1);
-  await decodeRecords(records, await values.names.decoder(marked, context), pacer);
+  const activityNames = (): string[][] => records.projects.map(({ activities }) => activities.map(({ name }) => name));
+  await decodeRecords(records, await chooseDecoder({ sample: values.names, marked, activityNames }, context), pacer);
   return assembleProjects(records, pacer);
 };
 

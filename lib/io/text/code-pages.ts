@@ -17,8 +17,11 @@ export const CODE_PAGES: readonly string[] = [
   'euc-kr',
 ];
 
-/** The labels of the Windows code pages that are not called `windows-` and their number. */
+/** The labels of the code pages that are not called `windows-` and their number. */
 export const LABELS_BY_NUMBER: ReadonlyMap<number, string> = new Map([
+  [437, 'cp437'],
+  [850, 'cp850'],
+  [866, 'ibm866'],
   [932, 'shift_jis'],
   [936, 'gbk'],
   [949, 'euc-kr'],
@@ -26,3 +29,28 @@ export const LABELS_BY_NUMBER: ReadonlyMap<number, string> = new Map([
   [10000, 'macintosh'],
   [65001, 'utf-8'],
 ]);
+
+export const WESTERN = 'windows-1252';
+
+/** Windows gives every other language the Western page. */
+const LOCALES_BY_PAGE: readonly [string, RegExp][] = [
+  ['windows-1250', /^(?:bs|cs|hr|hu|pl|ro|sk|sl|sq|tk|sr-latn)\b/],
+  ['windows-1251', /^(?:be|bg|kk|ky|mk|mn|ru|sr|tg|tt|uk)\b/],
+  ['windows-1253', /^el\b/],
+  ['windows-1254', /^(?:az|tr|uz)\b/],
+  ['windows-1255', /^(?:he|iw)\b/],
+  ['windows-1256', /^(?:ar|fa|ug|ur)\b/],
+  ['windows-1257', /^(?:et|lt|lv)\b/],
+  ['windows-1258', /^vi\b/],
+  ['windows-874', /^th\b/],
+  ['big5', /^zh-(?:hant|hk|mo|tw)\b/],
+  ['gbk', /^zh\b/],
+  ['shift_jis', /^ja\b/],
+  ['euc-kr', /^ko\b/],
+];
+
+/** The code page in which Windows, and so P6, reads text under this BCP-47 locale. */
+export function codePageOfLocale(locale: string): string {
+  const tag = locale.toLowerCase().replaceAll('_', '-');
+  return LOCALES_BY_PAGE.find(([, locales]) => locales.test(tag))?.[0] ?? WESTERN;
+}

@@ -1,0 +1,137 @@
+import type { Pacer } from '../pacer';
+import { unreadable } from '../read-error';
+import { CODE_PAGES, codePageOfLocale } from './code-pages';
+import { decoderFor, isGarbled, REPLACEMENT, type Decode } from './decoder';
+import type { NameSample } from './name-sample';
+import type { Marked } from './pieces';
+import { readingsOf, type Reading } from './readings';
+
+/** Each project's activity names, as they read in a code page. */
+export type NamesIn = (encoding: string) => Promise<string[][]>;
+
+/** What decides the code page of an XER or MPX. Pages are WHATWG labels. */
+export interface CodePageOptions {
+  /** The page of this very file, as the user chose it. Only a byte-order mark overrules it. */
+  encoding?: string | null;
+  /** The phone's, as a BCP-47 tag. */
+  locale?: string;
+  /** The page that the file's job used before. A job is known by its names, and those depend on the page. */
+  codePageOfJob?: (namesIn: NamesIn) => Promise<string | null>;
+  /** Gives the page of one of the readings of an ambiguous file. Without it the best guess is taken. */
+  askCodePage?: (readings: Reading[]) => Promise<string>;
+}
+
+interface CodePageContext extends CodePageOptions {
+  pacer: Pacer;
+  warnings: { unreadableValues: number; assumedEncoding: string | null };
+}
+
+/** What a reader knows once it has scanned a file. All text still has one character per byte. */
+interface ScannedText {
+  sample: NameSample;
+  marked: Marked;
+  /** A code page that the file names. */
+  declared?: string;
+  /** By project. */
+  activityNames: () => string[][];
+}
+
+const UTF8 = 'utf-8';
+/** Where jschardet knows a Windows code page under another name. */
+const LIBRARY_NAMES: Record<string, string> = {
+  'windows-1258': 'cp1258',
+  'windows-874': 'cp874',
+  gbk: 'gb18030',
+  big5: 'big5hkscs',
+  shift_jis: 'cp932',
+  'euc-kr': 'cp949',
+};
+
+/** The decoder counts each field that is not text in its page. The warnings name a page that the file does not. */
+export async function chooseDecoder(text: ScannedText, context: CodePageContext): Promise<Decode> {
+  if (text.marked === 'utf-16' || text.sample.fields.length === 0) return (field) => field;
+  const { warnings } = context;
+  const encoding = text.marked ?? context.encoding ?? (await chooseCodePage(text, context));
+  const decode = await knownDecoder(encoding);
+  if (text.marked === null && (context.encoding || encoding !== text.declared)) warnings.assumedEncoding = encoding;
+  return (field) => {
+    const decoded = decode(field);
+    if (isGarbled(field, decoded)) warnings.unreadableValues++;
+    return decoded;
+  };
+}
+
+async function chooseCodePage(text: ScannedText, context: CodePageContext): Promise<string> {
+  const { pacer, askCodePage } = context;
+  const { sample } = text;
+  if (await isAllText(sample.fields, UTF8, pacer)) return UTF8;
+  if (text.declared) return text.declared;
+
+  const phrases = sample.phrases();
+  // One bad byte rules UTF-8 out for jschardet, which then names a page that garbles every accent.
+  const isDamagedUtf8 = await isMostlyUtf8(phrases);
+  const remembered = await context.codePageOfJob?.((encoding) => namesIn(text, encoding, pacer));
+  if (remembered && (isDamagedUtf8 ? remembered === UTF8 : await isAllText(phrases, remembered, pacer))) {
+    return remembered;
+  }
+
+  const local = codePageOfLocale(context.locale ?? 'en');
+  const { ranked, isConfident } = await detect(phrases, pacer);
+  const guess = isDamagedUtf8 ? UTF8 : (ranked[0] ?? local);
+  if (!askCodePage) return guess;
+  if (!isDamagedUtf8 && ranked.length > 0 && (isConfident || (await readAlike(phrases, guess, local)))) return guess;
+  const order = new Set([isDamagedUtf8 ? UTF8 : local, guess, local, ...ranked, ...CODE_PAGES]);
+  return askCodePage(await readingsOf(phrases, Array.from(order), pacer));
+}
+
+/** jschardet's pages, the likeliest first. */
+async function detect(phrases: string[], pacer: Pacer): Promise<{ ranked: string[]; isConfident: boolean }> {
+  const { chardet, detectAll } = await import('jschardet');
+  await pacer.step();
+  const names = CODE_PAGES.map((label) => LIBRARY_NAMES[label] ?? label);
+  // The last line end rules out a page in which the sample stops halfway through a character.
+  const results = detectAll(`${phrases.join('\n')}\n`, { detectEncodings: names, minimumThreshold: 0 });
+  await pacer.step();
+  const pages = results.map(({ encoding }) => {
+    const name = encoding?.toLowerCase();
+    return CODE_PAGES.find((label) => label === name || LIBRARY_NAMES[label] === name);
+  });
+  return {
+    ranked: pages.filter((page) => page !== undefined),
+    isConfident: pages[0] !== undefined && results[0].confidence >= chardet.MINIMUM_THRESHOLD,
+  };
+}
+
+async function knownDecoder(encoding: string): Promise<Decode> {
+  const decode = await decoderFor(encoding);
+  if (!decode) throw unreadable('codePage', encoding);
+  return decode;
+}
+
+async function isAllText(fields: readonly string[], encoding: string, pacer: Pacer): Promise<boolean> {
+  const decode = await knownDecoder(encoding);
+  let isText = true;
+  await pacer.each(fields, (field) => (isText &&= !isGarbled(field, decode(field))));
+  return isText;
+}
+
+async function isMostlyUtf8(phrases: readonly string[]): Promise<boolean> {
+  const beyondAscii = (await knownDecoder(UTF8))(phrases.join('\n')).replace(/[\0-\x7F]+/g, '');
+  return beyondAscii.replaceAll(REPLACEMENT, '').length > beyondAscii.length / 2;
+}
+
+async function readAlike(phrases: readonly string[], one: string, other: string): Promise<boolean> {
+  const text = phrases.join('\n');
+  return (await knownDecoder(one))(text) === (await knownDecoder(other))(text);
+}
+
+async function namesIn(text: ScannedText, encoding: string, pacer: Pacer): Promise<string[][]> {
+  const decode = await knownDecoder(encoding);
+  const projects: string[][] = [];
+  for (const fields of text.activityNames()) {
+    const names: string[] = [];
+    await pacer.each(fields, (field) => names.push(decode(field).trim()));
+    projects.push(names);
+  }
+  return projects;
+}

@@ -1,0 +1,50 @@
+import type { Pacer } from '../pacer';
+import { decoderFor } from './decoder';
+
+/** How a file's names read in one code page. */
+export interface Reading {
+  /** A WHATWG label. */
+  encoding: string;
+  /** The same few names in every reading of a file, chosen so that no two readings look alike. */
+  names: string[];
+}
+
+const NAMES_SHOWN = 2;
+/** Bytes that the page lacks, or reads as controls or private characters. */
+const HOLE = /[\x80-\x9F\uE000-\uF8FF\uFFFD]/;
+
+/** One reading for each page that reads `phrases` differently, in the given order, but those with holes last. */
+export async function readingsOf(
+  phrases: readonly string[],
+  encodings: readonly string[],
+  pacer: Pacer,
+): Promise<Reading[]> {
+  const distinct = new Map<string, Reading>();
+  for (const encoding of encodings) {
+    const names = phrases.map((await decoderFor(encoding))!);
+    const text = names.join('\n');
+    if (!distinct.has(text)) distinct.set(text, { encoding, names });
+    await pacer.step();
+  }
+  const holesIn = ({ names }: Reading): number => Number(names.some((name) => HOLE.test(name)));
+  const [first, ...others] = Array.from(distinct.values());
+  const readings = [first, ...others.sort((a, b) => holesIn(a) - holesIn(b))];
+  const shown = tellingPlaces(readings, phrases.length);
+  return readings.map(({ encoding, names }) => ({ encoding, names: shown.map((place) => names[place].trim()) }));
+}
+
+/** Takes the phrase that tells the most readings apart, and then the next, until all differ. */
+function tellingPlaces(readings: readonly Reading[], count: number): number[] {
+  const chosen: number[] = [];
+  let shown = readings.map(() => '');
+  const shownWith = (place: number): string[] => readings.map(({ names }, i) => `${shown[i]}\n${names[place]}`);
+  while (chosen.length < count && (chosen.length < NAMES_SHOWN || new Set(shown).size < readings.length)) {
+    const scores = Array.from({ length: count }, (_, place) =>
+      chosen.includes(place) ? 0 : new Set(shownWith(place)).size,
+    );
+    const best = scores.indexOf(Math.max(...scores));
+    shown = shownWith(best);
+    chosen.push(best);
+  }
+  return chosen;
+}
