@@ -1,7 +1,7 @@
-/** An invented three-story clinic, as an XER. It opens through the real reader. Cells are separated by tabs. */
-export const SAMPLE_SCHEDULE = {
-  fileName: 'Sample - Mill Creek Health Center.xer',
-  text: `ERMHDR	8.2	2027-01-04	Project	admin	admin	sample	Project Management	USD
+import { earlierUpdateOf } from './sample-earlier-update';
+
+/** Cells are separated by tabs. */
+const TEXT = `ERMHDR	8.2	2027-01-04	Project	admin	admin	sample	Project Management	USD
 %T	MEMOTYPE
 %F	memo_type_id	memo_type
 %R	1	Site note
@@ -790,5 +790,11 @@ export const SAMPLE_SCHEDULE = {
 %R	148	1	7
 %R	149	1	7
 %E
-`,
+`;
+
+/** An invented three-story clinic, as an XER, and its update of the week before. Both open through the real reader. */
+export const SAMPLE_SCHEDULE = {
+  fileName: 'Sample - Mill Creek Health Center.xer',
+  text: TEXT,
+  earlierText: earlierUpdateOf(TEXT),
 };

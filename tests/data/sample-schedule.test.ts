@@ -1,4 +1,6 @@
 import { SAMPLE_SCHEDULE } from '@/data/sample-schedule';
+import { Pacer } from '@/lib/io/pacer';
+import { compareVersions } from '@/lib/jobs/comparison';
 import { isWorkingDay, workingMinutesBetween } from '@/lib/model/calendar';
 import { dayOf } from '@/lib/model/wall-time';
 import { day } from '@/tests/builders/model';
@@ -41,4 +43,13 @@ test('its dates obey its links', () => {
     return gap < lagDays * calendar.hoursPerDay * 60;
   });
   expect(broken).toEqual([]);
+});
+
+test('its earlier update shows moved, new, finished and removed work, and a later finish', async () => {
+  const earlier = await read(SAMPLE_SCHEDULE.earlierText, { name: SAMPLE_SCHEDULE.fileName });
+  expect(earlier.warnings).toEqual(schedule.warnings);
+  expect(dayOf(earlier.projects[0].dataDate)).toBe(MONDAY - 7);
+  const { counts, finishDays } = await compareVersions(earlier.projects[0], project, new Pacer());
+  expect(counts).toEqual({ moved: 74, new: 1, done: 5, removed: 1 });
+  expect(finishDays).toBe(7);
 });
