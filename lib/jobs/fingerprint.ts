@@ -1,7 +1,7 @@
 import type { Pacer } from '../io/pacer';
 import type { Project } from '../model/schedule';
 import { dayOf, type Day, type WallTime } from '../model/wall-time';
-import { foldedNamesOf } from './folded-names';
+import { foldedName, foldedNamesOf } from './folded-names';
 
 /** What tells which of two versions is the newer. */
 export interface VersionAge {
@@ -40,7 +40,7 @@ export async function arrivalOf(project: Project, pacer: Pacer): Promise<Arrival
   await pacer.each(project.activities, ({ key, start, finish, actualFinish, isComplete }, index) => {
     const name = foldedNames[index];
     let nameHash = nameHashes.get(name);
-    if (nameHash === undefined) nameHashes.set(name, (nameHash = hashOf(name, name.length)));
+    if (nameHash === undefined) nameHashes.set(name, (nameHash = hashOfName(name)));
     const work = hashOf(key, nameHash);
     if (isComplete) {
       const finishedAt = actualFinish ?? finish;
@@ -64,6 +64,17 @@ export async function arrivalOf(project: Project, pacer: Pacer): Promise<Arrival
   };
   await pacer.step();
   return { fingerprint, names: new Set(names), finishedDays, unfinished };
+}
+
+/** For names that are not yet a project, such as a file's while its code page is still open. */
+export async function nameHashesOf(names: readonly string[], pacer: Pacer): Promise<Set<number>> {
+  const hashes = new Set<number>();
+  await pacer.each(names, (name) => hashes.add(hashOfName(foldedName(name))));
+  return hashes;
+}
+
+function hashOfName(folded: string): number {
+  return hashOf(folded, folded.length);
 }
 
 /** A plain multiplication, since a call of `Math.imul` for each character is slow on Hermes. */

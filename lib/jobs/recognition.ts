@@ -20,11 +20,8 @@ const VERDICT_RANKS: Record<Verdict, number> = { no: 0, likely: 1, sure: 2 };
 /** Whether the arriving project is a version of the job that `kept` is one of. */
 export function likenessOf(arrival: Arrival, kept: Fingerprint): Likeness {
   const { names, activityCount, digest } = arrival.fingerprint;
-  let sharedNames = 0;
-  for (let i = 0; i < kept.names.length; i++) if (arrival.names.has(kept.names[i])) sharedNames++;
-  if (sharedNames === 0 || sharedNames * 2 < Math.min(names.length, kept.names.length)) {
-    return { verdict: 'no', isIdentical: false, finishedWorkDisagrees: false, closeness: 0 };
-  }
+  const sharedNames = sharedNameCount(arrival.names, kept);
+  if (sharedNames === 0) return { verdict: 'no', isIdentical: false, finishedWorkDisagrees: false, closeness: 0 };
 
   let finishedInBoth = 0;
   let onSameDay = 0;
@@ -42,6 +39,13 @@ export function likenessOf(arrival: Arrival, kept: Fingerprint): Likeness {
     finishedWorkDisagrees: reopened > 0 || onSameDay < finishedInBoth,
     closeness: (sharedNames + onSameDay) / (allNames + finishedInBoth + reopened),
   };
+}
+
+/** 0 where under half of the smaller one's names are in the other, which makes them different jobs. */
+export function sharedNameCount(names: ReadonlySet<number>, kept: Fingerprint): number {
+  let shared = 0;
+  for (let i = 0; i < kept.names.length; i++) if (names.has(kept.names[i])) shared++;
+  return shared * 2 < Math.min(names.size, kept.names.length) ? 0 : shared;
 }
 
 /** Sorts the best match first. */
