@@ -17,10 +17,10 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import type { StackRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { countTradeChoices } from '@/lib/queries/filter';
+import { keyOfChoice } from '@/lib/queries/choices';
 import { DEFAULT_VIEW, lookAheadOf } from '@/lib/queries/look-ahead';
 import { searchForm } from '@/lib/model/search-form';
-import { isChosen, tradeSectionsOf } from '@/lib/queries/trade-options';
+import { tradeSectionsOf } from '@/lib/queries/trade-options';
 import { tradesCleared, tradeToggled } from '@/store/filter-slice';
 
 export function TradesScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Trades'>): ReactElement {
@@ -34,8 +34,8 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
 
   const offered = useMemo(() => {
     const weeks = { ...DEFAULT_VIEW, referenceDay, shiftWeeks, isOverdueOpen };
-    return tradeSectionsOf(project, countsLookAhead ? lookAheadOf(project, weeks).listed : project.activities);
-  }, [project, countsLookAhead, referenceDay, shiftWeeks, isOverdueOpen]);
+    return tradeSectionsOf(project, countsLookAhead ? lookAheadOf(project, weeks).listed : project.activities, filter);
+  }, [project, filter, countsLookAhead, referenceDay, shiftWeeks, isOverdueOpen]);
   const sections = useMemo(
     () =>
       offered
@@ -66,24 +66,26 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
         {...LIST_SETTINGS}
         sections={sections}
         stickySectionHeadersEnabled={false}
-        keyExtractor={({ choice }) => (choice.kind === 'codes' ? choice.value.value : choice.value)}
+        keyExtractor={({ choice }) => keyOfChoice(choice)}
         ListEmptyComponent={<EmptyState message={t(offered.length > 0 ? 'filter.noTradeMatch' : 'filter.noTrades')} />}
         renderSectionHeader={({ section: { kind, codeType } }) => (
-          <Heading keepsCase={kind === 'codes'}>{kind === 'codes' ? codeType : t(`filter.${kind}`)}</Heading>
+          <Heading keepsCase={kind === 'code'}>
+            {kind === 'code' ? codeType : t(`trades.section.${kind as 'trade'}`)}
+          </Heading>
         )}
-        renderItem={({ item: { choice, label, hint, count } }) => (
+        renderItem={({ item: { choice, label, hint, count, isOn } }) => (
           <OptionRow
             title={label}
             hint={hint}
             trailing={number(count)}
-            mark={{ role: 'checkbox', isOn: isChosen(filter, choice) }}
+            mark={{ role: 'checkbox', isOn }}
             onPress={() => dispatch(tradeToggled(choice))}
           />
         )}
       />
       <Footer>
         <Line style={styles.answers}>
-          {countTradeChoices(filter) > 0 && (
+          {filter.choices.length > 0 && (
             <Fill>
               <Button variant="plain" title={t('action.clear')} onPress={() => dispatch(tradesCleared())} />
             </Fill>

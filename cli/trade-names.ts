@@ -1,51 +1,90 @@
 import type { Project } from '@/lib/model/schedule';
-import { NO_TRADES, type TradeChoices } from '@/lib/queries/filter';
-import { pathText } from '@/lib/queries/place';
 import { searchForm } from '@/lib/model/search-form';
-import { isChosen, withChoiceToggled, type TradeChoice } from '@/lib/queries/trade-options';
+import {
+  keyOfChoice,
+  NO_TRADES,
+  withChoiceToggled,
+  type TradeChoice,
+  type TradeChoices,
+  type WhoSource,
+} from '@/lib/queries/choices';
+import { NO_FILTER } from '@/lib/queries/filter';
+import { fieldOf } from '@/lib/queries/offers';
+import { PATH_SEPARATOR } from '@/lib/queries/place';
+import { editOf, withEdit, withWordAdded } from '@/lib/trades/edits';
+import { hasWords } from '@/lib/trades/word-finder';
+import { COMMON_TRADES, OTHER_WORK, ownTrade, tradeName } from '@/lib/trades/word-lists';
 
-import type { Options } from './arguments';
-import { Failure } from './failure';
+import { Failure, usageFailure } from './failure';
 
 const NEAR_NAMES_SHOWN = 8;
 
-interface Candidate {
+interface Candidate<Meaning = TradeChoice> {
   /** The first is the one to suggest. */
   names: string[];
-  choice: TradeChoice;
+  meaning: Meaning;
 }
 
-const CANDIDATES: Record<'resource' | 'code' | 'wbs', (project: Project) => Candidate[]> = {
-  resource: ({ resources }) =>
-    resources.flatMap(({ id, name, trade }): Candidate[] => [
-      { names: [name], choice: { kind: 'resourceIds', value: id } },
-      ...(trade === null ? [] : [{ names: [trade], choice: { kind: 'trades', value: trade } } satisfies Candidate]),
-    ]),
-  code: ({ activities }) =>
-    Array.from(new Set(activities.flatMap(({ codes }) => codes)), (value) => ({
-      names: [`${value.type}=${value.value}`],
-      choice: { kind: 'codes', value },
-    })),
+const choicesOf = (project: Project, kind: TradeChoice['kind']): TradeChoice[] =>
+  fieldOf(project, kind, NO_FILTER).offers.map(({ choice }) => choice);
+
+/** The last name of a path, then each longer end of it. */
+const endsOf = (path: string[]): string[] => path.map((_, i) => path.slice(-1 - i).join(PATH_SEPARATOR));
+
+const CANDIDATES = {
   wbs: (project) =>
-    project.wbs.map(({ id, name, code }) => ({
-      names: [name || code, code, pathText(project, id, 2), pathText(project, id)],
-      choice: { kind: 'wbsIds', value: id },
+    choicesOf(project, 'branch').map((meaning, index) => ({
+      names: 'path' in meaning ? [...endsOf(meaning.path), project.wbs[index].code] : [],
+      meaning,
     })),
-};
+  code: (project) =>
+    choicesOf(project, 'code').map((meaning) => ({
+      names: meaning.kind === 'code' ? endsOf(meaning.path).map((end) => `${meaning.type}=${end}`) : [],
+      meaning,
+    })),
+  resource: (project) =>
+    choicesOf(project, 'resource').map((meaning) => ({ names: 'name' in meaning ? [meaning.name] : [], meaning })),
+  trade: (_, language) =>
+    [...COMMON_TRADES, OTHER_WORK].map((trade) => ({
+      names: [trade, tradeName(trade, language), tradeName(trade, 'en')],
+      meaning: { kind: 'trade', trade },
+    })),
+} satisfies Record<string, (project: Project, language: string) => Candidate[]>;
+
+type NameOption = keyof typeof CANDIDATES;
 
 /** A name that the project lacks is an error, since an empty look-ahead would say that the trade has no work. */
-export function tradeChoicesOf(project: Project, options: Options): TradeChoices {
-  let choices = NO_TRADES;
-  for (const option of ['resource', 'code', 'wbs'] as const) {
+export function tradeChoicesOf(
+  project: Project,
+  options: Partial<Record<NameOption | 'word', string[]>>,
+  language = 'en',
+): TradeChoices & { language: string } {
+  const chosen = (Object.keys(CANDIDATES) as NameOption[]).flatMap((option) => {
     const wanted = options[option] ?? [];
-    const candidates = wanted.length > 0 ? CANDIDATES[option](project) : [];
-    for (const name of wanted) {
-      const found = matchesOf(name, candidates);
-      if (found.length === 0) throw new Failure(unknownNameMessage(option, name, candidates));
-      for (const { choice } of found) if (!isChosen(choices, choice)) choices = withChoiceToggled(choices, choice);
-    }
+    const candidates: Candidate[] = wanted.length > 0 ? CANDIDATES[option](project, language) : [];
+    return wanted.flatMap((name) => meaningsOf(option, name, candidates));
+  });
+
+  // A word joins the one trade that is picked. Beside none or several, it is a trade of its own.
+  const trades = chosen.flatMap((choice) => (choice.kind === 'trade' ? [choice.trade] : []));
+  let { edits } = NO_TRADES;
+  for (const word of options.word ?? []) {
+    if (!hasWords(word)) throw usageFailure(`--word takes a word, not "${word}".`);
+    const trade = trades.length === 1 && trades[0] !== OTHER_WORK ? trades[0] : ownTrade(word.trim());
+    edits = withEdit(edits, withWordAdded(editOf(edits, trade), word));
+    chosen.push({ kind: 'trade', trade });
   }
-  return choices;
+  const distinct = new Map(chosen.map((choice) => [keyOfChoice(choice), choice]));
+  return Array.from(distinct.values()).reduce(withChoiceToggled, { ...NO_TRADES, edits, language });
+}
+
+/** What `--by` names: trade, resource, group or code:TYPE. */
+export function whoSourceNamed(project: Project, name: string): WhoSource {
+  if (name === 'trade' || name === 'resource' || name === 'group') return { kind: name };
+  if (!name.startsWith('code:')) throw usageFailure(`--by takes trade, resource, group or code:TYPE, not "${name}".`);
+  const types = new Set(choicesOf(project, 'code').flatMap((choice) => (choice.kind === 'code' ? [choice.type] : [])));
+  const candidates = Array.from(types, (type) => ({ names: [`code:${type}`], meaning: type }));
+  return { kind: 'code', type: meaningsOf('by', name, candidates)[0] };
 }
 
 const looseForm = (name: string): string =>
@@ -55,16 +94,19 @@ const looseForm = (name: string): string =>
     .replace(/ ?= ?/, '=');
 
 /** Letter case and accents count only where the name as typed exists. */
-function matchesOf(wanted: string, candidates: Candidate[]): Candidate[] {
-  if (wanted.trim() === '') return [];
+function meaningsOf<Meaning>(option: string, wanted: string, candidates: Candidate<Meaning>[]): Meaning[] {
   const exact = candidates.filter(({ names }) => names.includes(wanted));
   const loose = looseForm(wanted);
-  return exact.length > 0 ? exact : candidates.filter(({ names }) => names.some((name) => looseForm(name) === loose));
+  const found =
+    exact.length > 0 ? exact : candidates.filter(({ names }) => names.some((name) => looseForm(name) === loose));
+  if (loose === '' || found.length === 0) throw new Failure(unknownNameMessage(option, wanted, candidates));
+  return found.map(({ meaning }) => meaning);
 }
 
-function unknownNameMessage(option: string, wanted: string, candidates: Candidate[]): string {
+function unknownNameMessage(option: string, wanted: string, candidates: Candidate<unknown>[]): string {
   const opening = `Unknown --${option} "${wanted}".`;
   if (candidates.length === 0) return `${opening} This project has none.`;
+  if (option === 'trade') return `${opening} Use one of: ${candidates.map(({ names }) => names[0]).join(', ')}.`;
   const nearest = Array.from(new Set(candidates.map(({ names }) => names[0])))
     .map((name) => ({ name, likeness: likenessOf(wanted, name) }))
     .sort((a, b) => b.likeness - a.likeness)

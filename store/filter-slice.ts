@@ -1,9 +1,9 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { NO_FILTER, NO_TRADES, type ActivityFilter, type StatusFlag } from '@/lib/queries/filter';
+import { NO_FILTER, type ActivityFilter, type StatusFlag } from '@/lib/queries/filter';
 import { ALL_EXPANDED, type Folds } from '@/lib/queries/outline';
 import type { StartMode } from '@/lib/queries/reference-day';
-import { withChoiceToggled, type TradeChoice } from '@/lib/queries/trade-options';
+import { NO_TRADES, withChoiceToggled, type TradeChoice } from '@/lib/queries/choices';
 
 import { projectChosen, scheduleOpened } from './open-slice';
 

@@ -1,5 +1,5 @@
 import type { Project } from '../model/schedule';
-import { firstDayOf, lastDayOf } from '../model/span';
+import { firstDayOf, lastShownDayOf } from '../model/span';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
 import { filterActivities } from './filter';
 import { firstMondayOf, LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS, type LookAheadOptions } from './look-ahead';
@@ -12,15 +12,16 @@ export interface NearbyWork {
 }
 
 /** Where an empty look-ahead can jump to. */
-export function nearestWork(project: Project, { filter, referenceDay, shiftWeeks }: LookAheadOptions): NearbyWork[] {
+export function nearestWork(project: Project, options: LookAheadOptions): NearbyWork[] {
+  const { filter, referenceDay, shiftWeeks, comparison } = options;
   const thisMonday = mondayOnOrBefore(referenceDay);
   const firstDay = firstMondayOf(referenceDay, shiftWeeks);
   let later = Infinity;
   let earlier = -Infinity;
   let firstUnfinished = Infinity;
-  filterActivities(project, filter, referenceDay).forEach((activity) => {
+  filterActivities(project, filter, referenceDay, comparison).forEach((activity) => {
     const first = firstDayOf(activity);
-    const last = lastDayOf(activity);
+    const last = lastShownDayOf(activity, firstDay);
     if (first === null || last === null) return;
     if (first >= firstDay + LOOK_AHEAD_DAYS) later = Math.min(later, first);
     if (last < firstDay) earlier = Math.max(earlier, last);

@@ -1,3 +1,4 @@
+import type { Comparison } from '../jobs/comparison';
 import type { Activity, Project } from '../model/schedule';
 import type { Day } from '../model/wall-time';
 import { filterActivities, isFiltering, type ActivityFilter } from './filter';
@@ -21,6 +22,7 @@ export interface Outline {
   /** The activities among the rows. */
   activities: Activity[];
   /** Those that pass the filter, folded away or not. */
+  matches: readonly Activity[];
   matchCount: number;
   /** By `sortOrder`, how many matches lie under each node. */
   matchesPerRow: Int32Array;
@@ -29,13 +31,16 @@ export interface Outline {
 export interface OutlineOptions {
   filter: ActivityFilter;
   referenceDay: Day;
+  /** What the Changed chip goes by. */
+  comparison?: Comparison | null;
   folds: Folds;
   /** The Gantt has no place for an activity without dates. */
   datedOnly?: boolean;
 }
 
-export function outlineOf(project: Project, { filter, referenceDay, folds, datedOnly }: OutlineOptions): Outline {
-  let matches = filterActivities(project, filter, referenceDay);
+export function outlineOf(project: Project, options: OutlineOptions): Outline {
+  const { filter, referenceDay, comparison, folds, datedOnly } = options;
+  let matches = filterActivities(project, filter, referenceDay, comparison);
   if (datedOnly) matches = matches.filter(({ start, finish }) => start !== null || finish !== null);
   const matchesPerRow = countPerRow(project, matches);
   const showsEmptyBranches = !datedOnly && !isFiltering(filter);
@@ -51,5 +56,5 @@ export function outlineOf(project: Project, { filter, referenceDay, folds, dated
     if (!isNode(row)) activities.push(row);
     else if (isExpanded(folds, row.id)) isOpen[i] = 1;
   }
-  return { rows, activities, matchCount: matches.length, matchesPerRow };
+  return { rows, activities, matches, matchCount: matches.length, matchesPerRow };
 }

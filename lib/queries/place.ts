@@ -1,9 +1,11 @@
-import type { Project } from '../model/schedule';
+import { oncePer } from '../model/once-per';
+import type { Activity, Project } from '../model/schedule';
 import { wbsPath } from '../model/wbs-path';
+import { activitiesByName, searchNamesOf } from '../trades/row-names';
 
-const PATH_SEPARATOR = ' › ';
+export const PATH_SEPARATOR = ' › ';
 
-/** Where work is: the last two WBS levels. Many activities share a name, and this tells them apart. */
+/** The last two WBS levels. */
 export function placeOf(project: Project, wbsId: string | null): string {
   return pathText(project, wbsId, 2);
 }
@@ -14,4 +16,49 @@ export function pathText(project: Project, wbsId: string | null, levels = Infini
     .map((node) => node.name || node.code)
     .slice(-levels)
     .join(PATH_SEPARATOR);
+}
+
+function sameNamed(project: Project, activity: Activity): Activity[] {
+  return activitiesByName(project).get(searchNamesOf(project)(activity))!;
+}
+
+/** Whether another activity of the project has the same name. */
+export function hasSharedName(project: Project, activity: Activity): boolean {
+  return sameNamed(project, activity).length > 1;
+}
+
+/** The shortest end of an activity's WBS path that tells it from every other activity of its name. */
+export function placeOfActivity(project: Project, activity: Activity): string {
+  const known = placeLevels(project);
+  const group = sameNamed(project, activity);
+  if (!known.has(group)) known.set(group, levelsToTellApart(project, group));
+  return pathText(project, activity.wbsId, known.get(group)!.get(activity.wbsId));
+}
+
+const placeLevels = oncePer((_: Project) => new Map<Activity[], Map<string | null, number>>());
+
+/** By branch. Two paths share their longest end with a neighbour once they are sorted from the bottom up. */
+function levelsToTellApart(project: Project, activities: Activity[]): Map<string | null, number> {
+  const nameOf = searchNamesOf(project);
+  const keys = new Map<string | null, string>();
+  for (const { wbsId } of activities) {
+    if (keys.has(wbsId)) continue;
+    const names = wbsPath(project, wbsId).map((node) => nameOf(node) || node.code);
+    keys.set(wbsId, names.reverse().join('\0'));
+  }
+  const sorted = Array.from(new Set(keys.values())).sort();
+  const paths = sorted.map((key) => key.split('\0'));
+  const levels = new Map(
+    sorted.map((key, i) => [
+      key,
+      1 + Math.max(sharedLevels(paths[i], paths[i - 1]), sharedLevels(paths[i], paths[i + 1])),
+    ]),
+  );
+  return new Map(Array.from(keys, ([wbsId, key]) => [wbsId, levels.get(key)!]));
+}
+
+function sharedLevels(path: string[], other: string[] = []): number {
+  let count = 0;
+  while (count < path.length && path[count] === other[count]) count++;
+  return count;
 }

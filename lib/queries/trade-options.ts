@@ -1,19 +1,23 @@
-import type { Activity, ActivityCode, Project } from '../model/schedule';
-import { nodesById } from '../model/wbs-path';
-import { crewsOf } from './crews';
-import type { TradeChoices } from './filter';
-import { placeOf } from './place';
-import { searchForm } from '../model/search-form';
-import { tally, tallyOfProject } from './trade-tally';
-
-export type TradeChoice =
-  { kind: 'resourceIds' | 'trades' | 'wbsIds'; value: string } | { kind: 'codes'; value: ActivityCode };
+import { oncePer } from '../model/once-per';
+import type { Activity, Project } from '../model/schedule';
+import { OTHER_WORK } from '../trades/word-lists';
+import { allOf, familyTests, offersFor, type Picks } from './choice-tests';
+import { choiceName, familyOf, type TradeChoice } from './choices';
+import { NO_FILTER, type ActivityFilter } from './filter';
+import { sortedByLabel } from './label-order';
+import { fieldOf, type Field, type Offer } from './offers';
+import { PATH_SEPARATOR } from './place';
 
 export interface TradeOption {
+  /** Toggle this to tick or untick the option. */
   choice: TradeChoice;
+  isOn: boolean;
+  /** The choice that leaves this branch out, while it does. */
+  leftOutBy: TradeChoice | null;
   label: string;
-  /** The place of a branch, or the group of a resource. */
+  /** The group of a resource, or what lies above a branch or a code value. */
   hint: string;
+  /** How many rows it gives, under the choices of the other families. */
   count: number;
 }
 
@@ -24,83 +28,93 @@ export interface TradeSection {
   options: TradeOption[];
 }
 
-/** Everything that some activity of the project can be picked by, each with its count among `counted`. */
-export function tradeSectionsOf(project: Project, counted: readonly Activity[]): TradeSection[] {
-  const used = tallyOfProject(project);
-  const counts = counted === project.activities ? used : tally(project, counted);
-  const section = (kind: TradeSection['kind'], options: TradeOption[], codeType = ''): TradeSection => ({
-    kind,
-    codeType,
-    options: kind === 'wbsIds' ? options : inPickingOrder(options),
-  });
+/** Everything that the project's work can be picked by. `rows` are those that would be listed with nothing picked. */
+export function tradeSectionsOf(project: Project, rows: readonly Activity[], picks: Picks = NO_FILTER): TradeSection[] {
+  const tests = familyTests(project, picks);
+  const rowsBeside = (family: string): readonly Activity[] => {
+    const others = Array.from(tests).flatMap(([name, test]) => (name === family ? [] : [test]));
+    return others.length === 0 ? rows : rows.filter(allOf(others));
+  };
 
-  const trades = Array.from(used.trades.keys(), (value): TradeOption => {
-    return { choice: { kind: 'trades', value }, label: value, hint: '', count: counts.trades.get(value) ?? 0 };
-  });
-  const resources = project.resources
-    .filter(({ id }) => used.resources.has(id))
-    .map(({ id, name, trade }): TradeOption => {
-      const count = counts.resources.get(id) ?? 0;
-      return { choice: { kind: 'resourceIds', value: id }, label: name, hint: trade ?? '', count };
-    });
-  const codeSections = Array.from(used.codes, ([type, values]) => {
-    const options = Array.from(values.keys(), (value): TradeOption => {
-      const count = counts.codes.get(type)?.get(value) ?? 0;
-      return { choice: { kind: 'codes', value: { type, value } }, label: value, hint: '', count };
-    });
-    return section('codes', options, type);
-  });
-  const places = new Map<string | null, string>();
-  const branches = project.wbs
-    .filter(({ sortOrder }) => used.rows[sortOrder] > 0)
-    .map(({ id, name, code, parentId, sortOrder }): TradeOption => {
-      let hint = places.get(parentId);
-      if (hint === undefined) places.set(parentId, (hint = placeOf(project, parentId)));
-      return { choice: { kind: 'wbsIds', value: id }, label: name || code, hint, count: counts.rows[sortOrder] };
-    });
+  const sectionsOf = (kind: TradeChoice['kind']): TradeSection[] => {
+    const field = fieldOf(project, kind, picks);
+    const held = heldByOffer(field, picks.choices);
+    const used = kind === 'trade' ? null : usesOf(project)(field);
+    const tallies = new Map<string, Int32Array>();
+    const sections = new Map<string, TradeSection>();
+    for (const offer of field.offers) {
+      if (used?.[offer.index] === 0) continue;
+      const { choice } = offer;
+      // All the families in which nothing is picked count the same rows.
+      const family = tests.has(familyOf(choice)) ? familyOf(choice) : '';
+      if (!tallies.has(family)) {
+        const counted = rowsBeside(family);
+        tallies.set(family, used && counted === project.activities ? used : tally(field, counted));
+      }
+      const codeType = choice.kind === 'code' ? choice.type : '';
+      const key = `${choice.kind} ${codeType}`;
+      if (!sections.has(key)) sections.set(key, { kind: choice.kind, codeType, options: [] });
+      const count = tallies.get(family)![offer.index];
+      sections.get(key)!.options.push(optionOf(choice, held.get(offer) ?? null, count, picks.language));
+    }
+    return Array.from(sections.values(), (section) => ({ ...section, options: inPickingOrder(section) }));
+  };
+
+  const staff = sectionsOf('resource').sort((a, b) => Number(b.kind === 'group') - Number(a.kind === 'group'));
+  return [...sectionsOf('trade'), ...staff, ...sectionsOf('code'), ...sectionsOf('branch')];
+}
+
+/** A choice from an earlier update may be spelled otherwise than the offer that it stands for. */
+function heldByOffer(field: Field, choices: TradeChoice[]): Map<Offer, TradeChoice> {
+  return new Map(choices.flatMap((choice) => offersFor(field, choice).map((offer) => [offer, choice] as const)));
+}
+
+function optionOf(choice: TradeChoice, held: TradeChoice | null, count: number, language: string): TradeOption {
+  const isOn = held !== null && held.kind !== 'leftOut';
+  const above = 'path' in choice ? choice.path.slice(0, -1).join(PATH_SEPARATOR) : '';
+  return {
+    choice: isOn ? held : choice,
+    isOn,
+    leftOutBy: isOn ? null : held,
+    label: 'path' in choice ? choice.path[choice.path.length - 1] : choiceName(choice, language),
+    hint: choice.kind === 'resource' ? (choice.group ?? '') : above,
+    count,
+  };
+}
+
+const usesOf = oncePer((project: Project) => oncePer((field: Field) => tally(field, project.activities)));
+
+/** By the offers' index. An activity counts once, however many of an offer's children it has. */
+function tally(field: Field, activities: readonly Activity[]): Int32Array {
+  const counts = new Int32Array(field.offers.length);
+  const lastCounted = new Int32Array(field.offers.length).fill(-1);
+  let row = 0;
+  const add = (own: Offer): boolean => {
+    for (let offer: Offer | null = own; offer && lastCounted[offer.index] !== row; offer = offer.parent) {
+      lastCounted[offer.index] = row;
+      counts[offer.index]++;
+    }
+    return false;
+  };
+  for (; row < activities.length; row++) field.some(activities[row], add);
+  return counts;
+}
+
+/** Branches keep the outline's order. Elsewhere, choices that would list nothing come last. */
+function inPickingOrder({ kind, options }: TradeSection): TradeOption[] {
+  if (kind === 'branch') return options;
+  const isOtherWork = ({ choice }: TradeOption): boolean => choice.kind === 'trade' && choice.trade === OTHER_WORK;
+  const named = options.filter((option) => !isOtherWork(option));
+  const sorted = sortedByLabel(named, ({ label, hint }) =>
+    kind === 'code' && hint ? hint + PATH_SEPARATOR + label : label,
+  );
   return [
-    section('trades', trades),
-    section('resourceIds', resources),
-    ...codeSections,
-    section('wbsIds', branches),
-  ].filter(({ options }) => options.length > 0);
-}
-
-/** Choices that would list nothing come last. */
-function inPickingOrder(options: TradeOption[]): TradeOption[] {
-  const sorted = sortedByLabel(options);
-  return sorted.filter(({ count }) => count > 0).concat(sorted.filter(({ count }) => count === 0));
-}
-
-/** "Level 2" before "Level 10", without a collator, which is slow per row on a phone. */
-function sortedByLabel(options: TradeOption[]): TradeOption[] {
-  return options
-    .map((option) => ({ option, key: searchForm(option.label).replace(/\d+/g, (digits) => digits.padStart(9, '0')) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ option }) => option);
-}
-
-function indexOfChoice(choices: TradeChoices, choice: TradeChoice): number {
-  if (choice.kind !== 'codes') return choices[choice.kind].indexOf(choice.value);
-  return choices.codes.findIndex(({ type, value }) => type === choice.value.type && value === choice.value.value);
-}
-
-export function isChosen(choices: TradeChoices, choice: TradeChoice): boolean {
-  return indexOfChoice(choices, choice) >= 0;
-}
-
-export function withChoiceToggled<Choices extends TradeChoices>(choices: Choices, choice: TradeChoice): Choices {
-  const list: readonly unknown[] = choices[choice.kind];
-  const at = indexOfChoice(choices, choice);
-  return { ...choices, [choice.kind]: at < 0 ? [...list, choice.value] : list.filter((_, index) => index !== at) };
-}
-
-/** The names of what is picked, for a chip or a page header. */
-export function chosenNames(project: Project, { trades, resourceIds, codes, wbsIds }: TradeChoices): string[] {
-  return [
-    ...trades,
-    ...Array.from(crewsOf(project, resourceIds), ({ name }) => name),
-    ...codes.map(({ value }) => value),
-    ...wbsIds.filter((id) => nodesById(project).has(id)).map((id) => placeOf(project, id)),
+    ...sorted.filter(({ count }) => count > 0),
+    ...options.filter(isOtherWork),
+    ...sorted.filter(({ count }) => count === 0),
   ];
+}
+
+export function chosenNames(_: Project, { choices, language }: ActivityFilter): string[] {
+  return choices.map((choice) => choiceName(choice, language));
 }

@@ -50,11 +50,12 @@ export interface DaySpan {
   last: Day;
 }
 
-const spansOf = oncePer((project: Project): { firsts: Float64Array; lasts: Float64Array } => {
+/** The days of each of these activities, and for a node the days of those that lie under it. Null without dates. */
+export function spansUnder(project: Project, activities: readonly Activity[]): (row: OutlineRow) => DaySpan | null {
   const { parents } = treeOf(project);
   const firsts = new Float64Array(parents.length).fill(Infinity);
   const lasts = new Float64Array(parents.length).fill(-Infinity);
-  project.activities.forEach((activity) => {
+  activities.forEach((activity) => {
     firsts[activity.sortOrder] = firstDayOf(activity) ?? Infinity;
     lasts[activity.sortOrder] = lastDayOf(activity) ?? -Infinity;
   });
@@ -63,11 +64,13 @@ const spansOf = oncePer((project: Project): { firsts: Float64Array; lasts: Float
     if (parent >= 0 && firsts[row] < firsts[parent]) firsts[parent] = firsts[row];
     if (parent >= 0 && lasts[row] > lasts[parent]) lasts[parent] = lasts[row];
   }
-  return { firsts, lasts };
-});
+  return ({ sortOrder }) =>
+    firsts[sortOrder] === Infinity ? null : { first: firsts[sortOrder], last: lasts[sortOrder] };
+}
+
+const spansOf = oncePer((project: Project) => spansUnder(project, project.activities));
 
 /** The days of an activity, or of all the work under a node. Null without dates. */
-export function spanOf(project: Project, { sortOrder }: OutlineRow): DaySpan | null {
-  const { firsts, lasts } = spansOf(project);
-  return firsts[sortOrder] === Infinity ? null : { first: firsts[sortOrder], last: lasts[sortOrder] };
+export function spanOf(project: Project, row: OutlineRow): DaySpan | null {
+  return spansOf(project)(row);
 }

@@ -1,0 +1,86 @@
+import type { TradeEdit } from '../trades/edits';
+import { OTHER_WORK, tradeName, type TradeId } from '../trades/word-lists';
+import { PATH_SEPARATOR } from './place';
+
+/** One tick of the trade picker. It holds names and no ids, so that it also fits the job's next update. */
+export type TradeChoice =
+  | { kind: 'trade'; trade: TradeId }
+  | { kind: 'group'; name: string }
+  | { kind: 'resource'; name: string; group: string | null }
+  /** The path runs from the top value down. */
+  | { kind: 'code'; type: string; path: string[] }
+  /** `code` is set only where it takes that to tell two branches of one path apart. */
+  | { kind: 'branch' | 'leftOut'; path: string[]; code?: string };
+
+/** Where a schedule says who does the work. */
+export type WhoSource = { kind: 'trade' | 'resource' | 'group' } | { kind: 'code'; type: string };
+
+/** What a job remembers of the trade picker. Plain JSON. */
+export interface TradeChoices {
+  choices: TradeChoice[];
+  edits: TradeEdit[];
+  /** What the user last picked a trade from. */
+  whoSource: WhoSource | null;
+}
+
+export const NO_TRADES: TradeChoices = { choices: [], edits: [], whoSource: null };
+
+/** Choices of one family are OR, and families are AND. Resources and their groups are one; each code type is its own. */
+export function familyOf(choice: TradeChoice | WhoSource): string {
+  if (choice.kind === 'code') return `code ${choice.type}`;
+  return choice.kind === 'group' ? 'resource' : choice.kind;
+}
+
+/** The names that identify a choice, the most telling last. */
+export function namesIn(choice: TradeChoice): string[] {
+  switch (choice.kind) {
+    case 'trade':
+      return [choice.trade];
+    case 'group':
+      return [choice.name];
+    case 'resource':
+      return [choice.group ?? '', choice.name];
+    case 'code':
+      return [choice.type, ...choice.path];
+    default:
+      return [choice.code ?? '', ...choice.path];
+  }
+}
+
+export function keyOfChoice(choice: TradeChoice): string {
+  return [choice.kind, ...namesIn(choice)].join('\0');
+}
+
+export function withChoiceToggled<Choices extends TradeChoices>(held: Choices, choice: TradeChoice): Choices {
+  const key = keyOfChoice(choice);
+  const others = held.choices.filter((other) => keyOfChoice(other) !== key);
+  if (others.length < held.choices.length) return { ...held, choices: others };
+  // A branch is picked or left out, never both.
+  const opposite = 'path' in choice && choice.kind !== 'code' ? keyOfChoice(oppositeOf(choice)) : null;
+  return {
+    ...held,
+    choices: [...others.filter((other) => keyOfChoice(other) !== opposite), choice],
+    whoSource: whoSourceOf(choice) ?? held.whoSource,
+  };
+}
+
+type BranchChoice = Extract<TradeChoice, { kind: 'branch' | 'leftOut' }>;
+
+export function oppositeOf(choice: BranchChoice): BranchChoice {
+  return { ...choice, kind: choice.kind === 'branch' ? 'leftOut' : 'branch' };
+}
+
+function whoSourceOf(choice: TradeChoice): WhoSource | null {
+  if (choice.kind === 'code') return { kind: 'code', type: choice.type };
+  return 'path' in choice ? null : { kind: choice.kind };
+}
+
+export function isByName(choice: TradeChoice): choice is Extract<TradeChoice, { kind: 'trade' }> {
+  return choice.kind === 'trade' && choice.trade !== OTHER_WORK;
+}
+
+/** For a chip or a heading. A branch or a code comes with the level above it. */
+export function choiceName(choice: TradeChoice, language: string): string {
+  if (choice.kind === 'trade') return tradeName(choice.trade, language);
+  return 'path' in choice ? choice.path.slice(-2).join(PATH_SEPARATOR) : choice.name;
+}

@@ -1,0 +1,117 @@
+import { searchForm } from '../model/search-form';
+
+export interface Term {
+  /** One word or several. Each begins a word of a name. */
+  text: string;
+  /** For abbreviations, which would begin too many other words. */
+  isWholeWord: boolean;
+  /** For languages that join words. */
+  matchesInside: boolean;
+}
+
+interface Entry<T> {
+  term: T;
+  words: string[];
+}
+
+/** What one word of a name holds. Names repeat their words, so each is worked out once. */
+interface Word<T> {
+  text: string;
+  terms: T[];
+  /** The phrases that this word may open, longest first. */
+  phrases: Entry<T>[];
+}
+
+const PUNCTUATION = /[ -/:-@[-`{-\u00bf\u00d7\u060c\u061b\u0964\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb]+/;
+/** Chinese and Japanese put no space around a Latin word. */
+const UNSPACED_RUN = /[\u3040-\u9fff]+/g;
+/** "AHUs" and "AHU2" are still AHU. */
+const ABBREVIATION_END = /^(s|\d.*)?$/;
+
+export function wordsIn(foldedText: string): string[] {
+  return foldedText.replace(UNSPACED_RUN, ' $& ').split(PUNCTUATION).filter(Boolean);
+}
+
+/** Punctuation alone would match nothing. */
+export function hasWords(text: string): boolean {
+  return wordsIn(searchForm(text)).length > 0;
+}
+
+/** Finds terms in names. The longest match wins, so "duct bank" hides "duct", and "digital" hides "dig". */
+export class WordFinder<T extends Term> {
+  private readonly entriesByInitial = new Map<string, Entry<T>[]>();
+  private readonly insideByInitial = new Map<string, Entry<T>[]>();
+  private readonly wordsByChunk = new Map<string, Word<T>[]>();
+
+  constructor(terms: readonly T[]) {
+    for (const term of terms) {
+      const words = wordsIn(searchForm(term.text));
+      if (words.length === 0) continue;
+      const index = term.matchesInside && !term.isWholeWord ? this.insideByInitial : this.entriesByInitial;
+      const entries = index.get(words[0][0]);
+      if (entries) entries.push({ term, words });
+      else index.set(words[0][0], [{ term, words }]);
+    }
+  }
+
+  /** The name is in its search form. */
+  find(name: string): T[] {
+    const words = this.wordsOf(name);
+    const found: T[] = [];
+    let coveredTo = 0;
+    for (let at = 0; at < words.length; at++) {
+      const { phrases, terms } = words[at];
+      const coveredBefore = coveredTo;
+      for (let i = 0; i < phrases.length; i++) {
+        const end = at + phrases[i].words.length;
+        if (end <= coveredBefore || end < coveredTo) break;
+        if (!continuesAt(phrases[i], words, at)) continue;
+        found.push(phrases[i].term);
+        coveredTo = end;
+      }
+      if (at >= coveredTo) for (let i = 0; i < terms.length; i++) found.push(terms[i]);
+    }
+    return found;
+  }
+
+  /** Splitting at spaces is cheap on Hermes and a pattern is not, so the pattern sees each distinct chunk once. */
+  private wordsOf(name: string): Word<T>[] {
+    const chunks = name.split(' ');
+    const words: Word<T>[] = [];
+    for (let i = 0; i < chunks.length; i++) {
+      let known = this.wordsByChunk.get(chunks[i]);
+      if (!known) this.wordsByChunk.set(chunks[i], (known = wordsIn(chunks[i]).map((text) => this.examine(text))));
+      for (let j = 0; j < known.length; j++) words.push(known[j]);
+    }
+    return words;
+  }
+
+  private examine(text: string): Word<T> {
+    const word: Word<T> = { text, terms: [], phrases: [] };
+    const starts = this.insideByInitial.size > 0 ? text.length : 1;
+    let coveredTo = 0;
+    for (let at = 0; at < starts; at++) {
+      const inside = this.insideByInitial.get(text[at]) ?? [];
+      const entries = at === 0 ? inside.concat(this.entriesByInitial.get(text[0]) ?? []) : inside;
+      const matches = entries.filter(({ term, words }) => text.startsWith(words[0], at) && fits(term, words[0], text));
+      const singles = matches.filter(({ words }) => words.length === 1);
+      const end = singles.reduce((longest, { words }) => Math.max(longest, at + words[0].length), 0);
+      for (const { term, words } of singles) if (end > coveredTo && at + words[0].length === end) word.terms.push(term);
+      coveredTo = Math.max(coveredTo, end);
+      word.phrases.push(...matches.filter(({ words }) => words.length > 1));
+    }
+    word.phrases.sort((a, b) => b.words.length - a.words.length);
+    return word;
+  }
+}
+
+function fits(term: Term, termWord: string, word: string): boolean {
+  if (term.isWholeWord) return word.startsWith(termWord) && ABBREVIATION_END.test(word.slice(termWord.length));
+  return term.matchesInside ? word.includes(termWord) : word.startsWith(termWord);
+}
+
+function continuesAt({ term, words: phrase }: Entry<Term>, words: Word<Term>[], at: number): boolean {
+  if (at + phrase.length > words.length) return false;
+  for (let i = 1; i < phrase.length; i++) if (!fits(term, phrase[i], words[at + i].text)) return false;
+  return true;
+}

@@ -1,0 +1,27 @@
+import type { Change } from '../jobs/comparison';
+import { choiceName, type TradeChoice } from '../queries/choices';
+import type { HandOff } from '../queries/hand-off';
+import { dayText, type DateContext } from './spans';
+import type { Wording } from './wording';
+
+/** The picker's choices for a heading, with what is left out last. Empty when nothing is picked. */
+export function chosenTradeNames({ t, language }: Wording, choices: readonly TradeChoice[]): string[] {
+  const namesOf = (isLeftOut: boolean): string[] =>
+    choices.filter(({ kind }) => (kind === 'leftOut') === isLeftOut).map((choice) => choiceName(choice, language));
+  return [...namesOf(false), ...namesOf(true).map((name) => t('trades.without', { name }))];
+}
+
+/** "+7 d", "−2 d", "New", "Done" or "Removed". */
+export function changeText({ t, number }: Wording, change: Change): string {
+  if (change.kind === 'done') return t('status.complete');
+  if (change.kind !== 'moved') return t(`changeTag.${change.kind}`);
+  if (change.days === 0) return t('changeTag.startMoved');
+  return t('changeTag.moved', { days: (change.days < 0 ? '−' : '+') + number(Math.abs(change.days)) });
+}
+
+/** "After: Frame walls, due 2 Mar". */
+export function afterText(wording: Wording, { activity, awaits, due, isLate }: HandOff, context: DateContext): string {
+  const name = activity.name || activity.code;
+  if (due === null) return wording.t('after.undated', { name });
+  return wording.t(`after.${awaits}${isLate ? 'Late' : ''}`, { name, date: dayText(wording, due, context) });
+}
