@@ -5,11 +5,12 @@ const globals = require('globals');
 /** Each layer may import only those after it. */
 const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'device', 'lib'];
 const LIB_MAY_IMPORT = {
-  export: ['formats', 'drawing', 'queries', 'trades', 'jobs', 'wording', 'model', 'io'],
+  export: ['formats', 'writing', 'drawing', 'queries', 'trades', 'jobs', 'wording', 'model', 'io'],
   drawing: ['queries', 'model'],
-  formats: ['p6', 'msproject', 'model', 'io'],
+  formats: ['p6', 'msproject', 'writing', 'model', 'io'],
   p6: ['model', 'io'],
-  msproject: ['model', 'io'],
+  msproject: ['writing', 'model', 'io'],
+  writing: ['model', 'io'],
   queries: ['trades', 'jobs', 'model', 'io'],
   trades: ['model', 'io'],
   jobs: ['model', 'io'],
