@@ -1,7 +1,6 @@
 import type { ByteSource } from '../byte-source';
-import { MAX_RECORD_BYTES } from '../limits';
 import type { Pacer } from '../pacer';
-import { tooLarge } from '../read-error';
+import { LongText } from './long-text';
 import { readPieces, type Marked } from './pieces';
 
 export interface LinesRead {
@@ -20,9 +19,8 @@ export async function readLines(source: ByteSource, pacer: Pacer, visit: (line: 
 }
 
 class LineSplitter {
-  /** The pieces of a line that has not ended yet. */
-  private open: string[] = [];
-  private openLength = 0;
+  /** A line that has not ended yet. */
+  private open: LongText | null = null;
 
   constructor(private readonly visit: (line: string) => void) {}
 
@@ -32,7 +30,7 @@ class LineSplitter {
     let nextLf = text.indexOf('\n');
     while (nextCr >= 0 || nextLf >= 0) {
       const end = nextLf < 0 || (nextCr >= 0 && nextCr < nextLf) ? nextCr : nextLf;
-      if (this.openLength > 0) this.close(text.slice(from, end));
+      if (this.open) this.close(text.slice(from, end));
       else if (end > from) this.visit(text.slice(from, end));
       from = nextLf === end + 1 ? end + 2 : end + 1;
       if (nextCr >= 0 && nextCr < from) nextCr = text.indexOf('\r', from);
@@ -43,23 +41,20 @@ class LineSplitter {
 
   /** Visits a last line that has no line end, and says whether there was none. */
   end(): boolean {
-    const rest = this.open.join('');
+    const rest = this.open?.whole() ?? '';
     const line = rest.endsWith(DOS_END_OF_FILE) ? rest.slice(0, -1) : rest;
     if (line !== '') this.visit(line);
     return line === '';
   }
 
-  private extend(text: string): void {
-    this.openLength += text.length;
-    if (this.openLength > MAX_RECORD_BYTES) throw tooLarge();
-    this.open.push(text);
+  private extend(text: string): LongText {
+    (this.open ??= new LongText()).add(text);
+    return this.open;
   }
 
   private close(rest: string): void {
-    this.extend(rest);
-    const line = this.open.join('');
-    this.open = [];
-    this.openLength = 0;
+    const line = this.extend(rest).whole();
+    this.open = null;
     this.visit(line);
   }
 }

@@ -1,46 +1,52 @@
 import { MAX_NESTING, MAX_RECORD_BYTES } from '../limits';
 import { tooLarge, unreadable } from '../read-error';
-import { markupAt } from './markup';
-import { CLOSED_NAME, OPENED_NAME, Selector, SKIPPED_LEVELS, TEXT, TEXT_NAME, type Wanted } from './selector';
-import { element, type Shape } from './shape';
+import { LongText } from '../text/long-text';
+import { Layout, localNameOf, type Step } from './layout';
+import { documentStartIn, markupAt } from './markup';
+import type { Field, Shape } from './shape';
+import type { PooledText, TextPool } from './text-pool';
 
-/** What the library spends on each kept piece beside its text, as bytes toward the record's limit. */
-const PIECE_BYTES = 100;
-const NOTHING_WANTED = element([]);
+/** What each kept value costs beside its text, as bytes toward the record's limit. */
+const VALUE_BYTES = 100;
+const START_TAG = /<([\w:.-]+)/y;
+const LAST_TAG = /<\/?([\w:.-]+)[^<]*$/;
+const ATTRIBUTES: Field = { name: '@', shape: null, defaultText: undefined };
+
+/** The wanted children of an element: each one's field, and then its content. A string is a plain number. */
+export type Kept = (Field | string | PooledText | Kept)[];
 
 export interface FramedRecord {
   shape: Shape;
-  /** The markup of each wanted child, without what is not wanted inside it. */
-  children: string[];
+  kept: Kept;
 }
 
 interface OpenElement {
-  /** As written, with any prefix. */
-  name: string;
-  /** Null for an element that is being cut out. */
-  wanted: Wanted | null;
-  /** Null inside a text element, where all is kept. */
-  selector: Selector | null;
-  kept: string[];
-  /** Shared with the enclosing elements up to the nearest record. */
-  record: { bytes: number };
+  layout: Layout;
+  kept: Kept;
+  /** Gathers the markup of an element that holds text. */
+  text: LongText | null;
+  /** What the record around it had kept before it started. */
+  bytesBefore: number;
 }
 
-/** Splits a stream of XML into records and cuts out unneeded elements. It reads no value. */
+/** Splits a stream of XML into records and cuts out unneeded elements. Their texts go to the pool, unread. */
 export class Framer {
   private text = '';
   private at = 0;
   private readonly waiting: string[] = [];
   private waitingLength = 0;
-  private prefix = '';
-  private cutter = new Selector(NOTHING_WANTED, '');
+  /** The markup that was taken last, to learn what a new name follows. */
+  private passed = '';
   private readonly open: OpenElement[] = [];
+  private recordBytes = 0;
   private readonly records: FramedRecord[] = [];
+  private isInTitle = true;
   private isRootClosed = false;
 
   constructor(
     private readonly rootName: string,
     private readonly root: Shape,
+    private readonly pool: TextPool,
   ) {}
 
   push(piece: string): void {
@@ -64,36 +70,28 @@ export class Framer {
     // Joining makes a flat string, where `+` would chain the pieces together.
     this.text = [this.text.slice(this.at)].concat(this.waiting.splice(0)).join('');
     this.at = this.waitingLength = 0;
-    while (this.takePlain() || this.takeAny());
+    if (this.isInTitle) this.passTitle();
+    if (!this.isInTitle) while (this.takeMarkup());
     if (this.text.length - this.at > MAX_RECORD_BYTES) throw tooLarge();
   }
 
-  private takePlain(): boolean {
-    const depth = this.open.length;
-    const selector = depth > 0 && depth + SKIPPED_LEVELS <= MAX_NESTING ? this.open[depth - 1].selector : null;
-    if (selector === null) return false;
-    const { next } = selector;
-    next.lastIndex = this.at;
-    const match = next.exec(this.text)!;
-    this.at = next.lastIndex;
-    if (match[TEXT_NAME] !== undefined) {
-      const wanted = selector.wanted.get(match[TEXT_NAME]);
-      if (wanted?.selector) this.passEmpty(this.prefix + match[TEXT_NAME]);
-      else if (wanted) this.keepElement(wanted, match[TEXT], match[TEXT].length);
-    } else if (match[OPENED_NAME] !== undefined) this.start(this.prefix + match[OPENED_NAME], '');
-    else if (match[CLOSED_NAME] !== undefined) this.close(this.prefix + match[CLOSED_NAME]);
-    else return false;
-    return true;
+  private passTitle(): void {
+    const start = documentStartIn(this.text);
+    this.isInTitle = start < 0;
+    this.at = Math.max(start, 0);
   }
 
-  private takeAny(): boolean {
+  /** Takes the text up to the next markup, and then that markup. False when it takes more of the file to do so. */
+  private takeMarkup(): boolean {
     const { text } = this;
+    const parent: OpenElement | undefined = this.open[this.open.length - 1];
     const markupStart = text.indexOf('<', this.at);
-    const isInText = this.open[this.open.length - 1]?.selector === null;
     const textEnd = markupStart < 0 ? text.length : markupStart;
-    if (isInText && textEnd > this.at) this.keep(text.slice(this.at, textEnd));
+    parent?.text?.add(text.slice(this.at, textEnd));
     this.at = textEnd;
-    const markup = markupStart < 0 ? null : markupAt(text, markupStart);
+    if (markupStart < 0) return false;
+    if (parent?.text === null && this.takeSteps()) return true;
+    const markup = markupAt(text, markupStart);
     if (markup === null) return false;
     if (markup.end - markupStart > MAX_RECORD_BYTES) throw tooLarge();
     this.at = markup.end;
@@ -101,58 +99,104 @@ export class Framer {
       this.start(markup.name, markup.attributes);
       if (markup.isEmpty) this.close(markup.name);
     } else if (markup.kind === 'end') this.close(markup.name);
-    else if (markup.kind === 'cdata' && isInText) this.keep(text.slice(markupStart, markup.end));
-    else if (markup.kind === 'declaration' && this.open.length > 0) throw unreadable('damaged');
+    else if (markup.kind === 'cdata') parent?.text?.add(text.slice(markupStart, markup.end));
+    else if (markup.kind === 'declaration' && parent) throw unreadable('damaged');
+    if ('name' in markup) this.passed = text.slice(markupStart, markup.end);
     return true;
   }
 
-  private passEmpty(name: string): void {
-    this.start(name, '');
-    this.close(name);
+  /** Nearly all of a large file goes by in here. False when no step fits the markup that comes next. */
+  private takeSteps(): boolean {
+    const { text, open, at: from } = this;
+    START_TAG.lastIndex = from;
+    let name = START_TAG.exec(text)?.[1];
+    while (name !== undefined && open.length > 0) {
+      const child = open[open.length - 1].layout.children.get(name);
+      if (!child) break;
+      const match = this.take(child.skip, child) ?? this.take(child.step, child);
+      name = match?.[match.length - 1];
+    }
+    return this.at > from;
+  }
+
+  private take(step: Step | null, child: Layout): RegExpExecArray | null {
+    if (step === null) return null;
+    const { pattern } = step;
+    pattern.lastIndex = this.at;
+    const match = pattern.exec(this.text);
+    if (match === null || pattern.lastIndex === this.at) return null;
+    this.at = pattern.lastIndex;
+    this.passed = match[0];
+    const { kept } = step.opens ? this.enter(child) : this.open[this.open.length - 1];
+    this.keepTexts(kept, step.fields, match);
+    if (match[match.length - 2] !== undefined) this.leave();
+    return match;
+  }
+
+  private keepTexts(kept: Kept, fields: Field[], match: RegExpExecArray): void {
+    for (let i = 0; i < fields.length; i++) {
+      const number = match[2 * i + 1];
+      if (number === undefined) this.keepText(kept, fields[i], match[2 * i + 2]);
+      else if (number !== fields[i].defaultText) this.keep(kept, fields[i], number, number.length);
+    }
   }
 
   private start(name: string, attributes: string): void {
     if (this.open.length >= MAX_NESTING) throw unreadable('nestedTooDeep');
-    const localName = name.slice(name.indexOf(':') + 1);
     const parent: OpenElement | undefined = this.open[this.open.length - 1];
-    if (parent?.selector === null) {
+    if (parent?.text) {
       // Markup that a writer failed to escape: its tags go and its text stays.
-      this.open.push({ name, wanted: null, selector: null, kept: parent.kept, record: parent.record });
+      this.enter(new Layout(name, null)).text = parent.text;
       return;
     }
-    const wanted = parent ? (parent.selector.wanted.get(localName) ?? null) : this.startRoot(name, localName);
-    const selector = wanted ? wanted.selector : this.cutter;
-    const record = !parent || selector?.shape.visit ? { bytes: 0 } : parent.record;
-    this.open.push({ name, wanted, selector, kept: [], record });
-    if (attributes && selector?.wantsAttributes) this.keep(`<${localName}${attributes} />`);
+    const layout = parent ? parent.layout.meet(name, this.lastTagName) : this.rootLayout(name);
+    const element = this.enter(layout);
+    const shape = layout.field?.shape;
+    if (shape === null) element.text = new LongText();
+    else if (attributes && shape?.texts.some((text) => text.startsWith('@')))
+      this.keep(element.kept, ATTRIBUTES, this.pool.attributes(attributes), attributes.length);
   }
 
-  private startRoot(name: string, localName: string): Wanted {
+  private readonly lastTagName = (): string => LAST_TAG.exec(this.passed)?.[1] ?? '';
+
+  private rootLayout(name: string): Layout {
     if (this.isRootClosed) throw unreadable('damaged');
-    if (localName !== this.rootName) throw unreadable('otherXml');
-    const prefix = name.slice(0, -localName.length);
-    this.prefix = /^\w+:$/.test(prefix) ? prefix : '';
-    this.cutter = new Selector(NOTHING_WANTED, this.prefix);
-    return { startTag: '', endTag: '', defaultText: undefined, selector: new Selector(this.root, this.prefix) };
+    if (localNameOf(name) !== this.rootName) throw unreadable('otherXml');
+    return new Layout(name, { name, shape: this.root, defaultText: undefined });
   }
 
   private close(name: string): void {
-    const closed = this.open.pop();
-    if (closed?.name !== name) throw unreadable('damaged');
-    const { wanted, selector, kept } = closed;
-    if (selector?.shape.visit) this.records.push({ shape: selector.shape, children: kept });
-    else if (wanted && this.open.length > 0) this.keepElement(wanted, kept.join(''), 0);
-    this.isRootClosed = this.open.length === 0;
+    if (this.open[this.open.length - 1]?.layout.name !== name) throw unreadable('damaged');
+    this.leave();
   }
 
-  private keepElement(wanted: Wanted, content: string, newBytes: number): void {
-    if (content && content !== wanted.defaultText) this.keep(wanted.startTag + content + wanted.endTag, newBytes);
+  private enter(layout: Layout): OpenElement {
+    const element: OpenElement = { layout, kept: [], text: null, bytesBefore: this.recordBytes };
+    if (layout.field?.shape?.visit) this.recordBytes = 0;
+    this.open.push(element);
+    return element;
   }
 
-  private keep(markup: string, newBytes = markup.length): void {
-    const { kept, record } = this.open[this.open.length - 1];
-    record.bytes += newBytes + PIECE_BYTES;
-    if (record.bytes > MAX_RECORD_BYTES) throw tooLarge();
-    kept.push(markup);
+  private leave(): void {
+    const { layout, kept, text, bytesBefore } = this.open.pop()!;
+    const { field } = layout;
+    const parent: OpenElement | undefined = this.open[this.open.length - 1];
+    this.isRootClosed = parent === undefined;
+    if (field === null) return;
+    if (field.shape?.visit) {
+      this.records.push({ shape: field.shape, kept });
+      this.recordBytes = bytesBefore;
+    } else if (text) this.keepText(parent.kept, field, text.whole());
+    else if (parent && kept.length > 0) this.keep(parent.kept, field, kept, 0);
+  }
+
+  private keepText(kept: Kept, field: Field, markup: string | undefined): void {
+    if (markup && markup !== field.defaultText) this.keep(kept, field, this.pool.text(markup), markup.length);
+  }
+
+  private keep(kept: Kept, field: Field, content: Kept[number], bytes: number): void {
+    this.recordBytes += bytes + VALUE_BYTES;
+    if (this.recordBytes > MAX_RECORD_BYTES) throw tooLarge();
+    kept.push(field, content);
   }
 }

@@ -16,6 +16,7 @@ const DELIMITED = [
 const TAG = /<(\/?)([^\s<>/="'!]+)(?=[\s/>])([^<>"']{0,999}(?:(?:"[^<"]*"|'[^<']*')[^<>"']{0,999}){0,200})>/y;
 /** A DOCTYPE ends at its `[`, so that each declaration inside is passed over by itself and none is ever read. */
 const DECLARATION = /<![A-Za-z][^>["']*(?:(?:"[^"]*"|'[^']*')[^>["']*){0,200}[>[]/y;
+const DOCUMENT_START = /^[ \t\0\uFEFF\xEF\xBB\xBF]*<|<\?xml\s/m;
 
 /** The markup whose `<` is at `at`, in any spelling that XML allows. Null when the text ends inside it. */
 export function markupAt(text: string, at: number): Markup | null {
@@ -38,4 +39,10 @@ export function markupAt(text: string, at: number): Markup | null {
   }
   if (text.includes('<', at + 1)) throw unreadable('damaged');
   return null;
+}
+
+/** Where the XML starts, under any title lines. -1 when the text ends before that. */
+export function documentStartIn(text: string): number {
+  const start = DOCUMENT_START.exec(text);
+  return start ? start.index + start[0].indexOf('<') : -1;
 }

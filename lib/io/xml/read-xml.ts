@@ -4,20 +4,16 @@ import type { Pacer } from '../pacer';
 import { tooLarge } from '../read-error';
 import { readPieces } from '../text/pieces';
 import { XmlEncoding, type EncodingContext } from './encoding';
-import { Framer, type FramedRecord } from './framer';
-import { addTo, parseElements, type ElementValues, type ParsedElement } from './parse-elements';
-import type { Shape } from './shape';
+import { Framer, type Kept } from './framer';
+import type { Field, Shape } from './shape';
+import { TextPool, type PooledText } from './text-pool';
 
 export interface XmlContext extends EncodingContext {
   pacer: Pacer;
 }
 
-/** Room for the XML declaration. */
-const HEAD_BYTES = 4096;
-/** One call of the library cannot be interrupted. This much markup takes it a few milliseconds on Hermes. */
-const BATCH_LENGTH = 12 * 1024;
-const REMEMBERED_ELEMENTS = 20_000;
-const REMEMBERED_LENGTH = 1024;
+/** Room for a title and the XML declaration. */
+const HEAD_BYTES = 8192;
 
 /** A rough account of what a reader holds on to, since a file within the size limit can be all rows or all notes. */
 const MAX_HELD_BYTES = 400 * MEGABYTE;
@@ -26,81 +22,60 @@ const BYTES_PER_CHILD = 20;
 
 /** Visits the records of `root` as each one closes. Progress fills the pacer's current stage. */
 export async function readXml(source: ByteSource, context: XmlContext, rootName: string, root: Shape): Promise<void> {
-  const framer = new Framer(rootName, root);
+  const { pacer } = context;
+  const pool = new TextPool();
+  const framer = new Framer(rootName, root, pool);
   const head = await source.readBinary(0, HEAD_BYTES);
-  let parser: RecordParser | undefined;
-  await readPieces(source, context.pacer, (piece, marked) => {
-    parser ??= new RecordParser(context.pacer, new XmlEncoding(head, marked, context));
+  let encoding: XmlEncoding | undefined;
+  let recordBytes = 0;
+
+  const visitRecords = async (encoding: XmlEncoding): Promise<void> => {
+    if (recordBytes + pool.length > MAX_HELD_BYTES) throw tooLarge();
+    await pool.parseNew(encoding, pacer);
+    await pacer.each(framer.takeRecords(), ({ shape, kept }) => {
+      const values = valuesOf(kept, encoding) ?? {};
+      if (!meetsCondition(values, shape)) return;
+      recordBytes += BYTES_PER_RECORD + (kept.length / 2) * BYTES_PER_CHILD;
+      shape.visit!(values);
+    });
+  };
+
+  await readPieces(source, pacer, (piece, marked) => {
+    encoding ??= new XmlEncoding(head, marked, context);
     framer.push(piece);
-    return parser.visit(framer.takeRecords());
+    return visitRecords(encoding);
   });
   framer.end();
-  await parser?.visit(framer.takeRecords());
+  await visitRecords(encoding!);
 }
 
-/** A child of one or more records. */
-interface Child {
-  markup: string;
-  parsed: ParsedElement | null;
-  isGarbled: boolean;
+interface Values {
+  [name: string]: string | Values[];
 }
 
-/** Most children repeat an earlier one to the letter (a flag, a date, a code), and the library parses those once. */
-class RecordParser {
-  private readonly remembered = new Map<string, Child>();
-  private batches: Child[][] = [];
-  private roomInBatch = 0;
-  private heldBytes = 0;
+function meetsCondition(values: Values, { condition }: Shape): boolean {
+  if (!condition) return true;
+  const text = values[condition.name];
+  return typeof text === 'string' && condition.pattern.test(text);
+}
 
-  constructor(
-    private readonly pacer: Pacer,
-    private readonly encoding: XmlEncoding,
-  ) {}
-
-  async visit(records: FramedRecord[]): Promise<void> {
-    const childrenOfEach = records.map(this.childrenOf);
-    if (this.heldBytes > MAX_HELD_BYTES) throw tooLarge();
-    for (const batch of this.batches) {
-      await this.pacer.step();
-      const written = batch.map((child) => child.markup);
-      const markups = await this.encoding.decode(written);
-      parseElements(markups).forEach((parsed, index) => {
-        batch[index].parsed = parsed;
-        batch[index].isGarbled = this.encoding.isGarbled(written[index], markups[index]);
-      });
+/** Text stands by its name, and an element with children joins the list of its name. Null when there is neither. */
+function valuesOf(kept: Kept, encoding: XmlEncoding): Values | null {
+  let values: Values | null = null;
+  for (let i = 0; i < kept.length; i += 2) {
+    const field = kept[i] as Field;
+    const content = kept[i + 1];
+    if (typeof content === 'string') (values ??= {})[field.name] = content;
+    else if (field.shape !== null) {
+      const child = valuesOf(content as Kept, encoding);
+      if (child !== null && meetsCondition(child, field.shape))
+        (((values ??= {})[field.name] ??= []) as Values[]).push(child);
+    } else {
+      const { parsed, isGarbled } = content as PooledText;
+      if (isGarbled) encoding.reportGarbled();
+      if (typeof parsed !== 'string') Object.assign((values ??= {}), parsed);
+      else if (parsed !== '' && parsed !== field.defaultText) (values ??= {})[field.name] = parsed;
     }
-    this.batches = [];
-    this.roomInBatch = 0;
-    await this.pacer.each(records, ({ shape }, index) => shape.visit?.(this.valuesOf(childrenOfEach[index])));
   }
-
-  private readonly childrenOf = ({ children }: FramedRecord): Child[] => {
-    this.heldBytes += BYTES_PER_RECORD + children.length * BYTES_PER_CHILD;
-    return children.map(this.childFor);
-  };
-
-  private readonly childFor = (markup: string): Child => {
-    let child = this.remembered.get(markup);
-    if (child) return child;
-    child = { markup, parsed: null, isGarbled: false };
-    if (this.remembered.size >= REMEMBERED_ELEMENTS) this.remembered.clear();
-    if (markup.length <= REMEMBERED_LENGTH) this.remembered.set(markup, child);
-    if (this.roomInBatch <= 0) {
-      this.batches.push([]);
-      this.roomInBatch = BATCH_LENGTH;
-    }
-    this.batches[this.batches.length - 1].push(child);
-    this.roomInBatch -= markup.length;
-    this.heldBytes += markup.length;
-    return child;
-  };
-
-  private valuesOf(children: Child[]): ElementValues {
-    const values: ElementValues = {};
-    for (let i = 0; i < children.length; i++) {
-      addTo(values, children[i].parsed!);
-      if (children[i].isGarbled) this.encoding.reportGarbled();
-    }
-    return values;
-  }
+  return values;
 }

@@ -5,17 +5,25 @@ export interface Shape<Values = unknown> {
   readonly children: Readonly<Record<string, Shape>>;
   /** Texts that mean the same as no element at all. They are cut out too. */
   readonly defaults: Readonly<Record<string, string | undefined>>;
+  readonly condition?: Condition;
   visit?(values: Values): void;
 }
 
-/** Text is trimmed, and an empty or nil element is absent. Equal children may be one shared object. */
+interface Condition {
+  name: string;
+  /** Matches the whole of the text. */
+  pattern: RegExp;
+  source: string;
+}
+
+/** Text is trimmed, and an empty or nil element is absent. */
 export type ValuesOf<Of> = Of extends Shape<infer Values> ? Values : never;
 
 type Fields<Text extends string, Children> = { readonly [Name in Text]?: string } & {
   readonly [Name in keyof Children]?: readonly ValuesOf<Children[Name]>[];
 };
 
-/** An element that stays inside its parent's values. The library parses it in one piece, so it must be small. */
+/** An element that stays inside its parent's values. */
 export function element<const Text extends string, Children extends Record<string, Shape> = Record<never, Shape>>(
   texts: readonly Text[],
   children: Children = {} as Children,
@@ -27,4 +35,26 @@ export function element<const Text extends string, Children extends Record<strin
 /** An element that is split off and visited when it closes, and so after the records inside it. */
 export function record<Values>(shape: Shape<Values>, visit: (values: Values) => void): Shape<Values> {
   return { ...shape, visit };
+}
+
+/** Cuts out each such element whose text `name` is absent, or is not matched whole by `pattern`, which has no groups. */
+export function onlyWhere<Values>(
+  shape: Shape<Values>,
+  name: keyof Values & string,
+  { source }: RegExp,
+): Shape<Values> {
+  return { ...shape, condition: { name, source, pattern: new RegExp(`^(?:${source})$`) } };
+}
+
+/** A child that a shape names. */
+export interface Field {
+  name: string;
+  /** Null for a child that holds text. */
+  shape: Shape | null;
+  defaultText: string | undefined;
+}
+
+export function fieldOf({ texts, children, defaults }: Shape, name: string): Field | null {
+  if (Object.keys(children).includes(name)) return { name, shape: children[name], defaultText: undefined };
+  return texts.includes(name) ? { name, shape: null, defaultText: defaults[name] } : null;
 }

@@ -41,11 +41,11 @@ describe('cutting', () => {
     async (markup) => expect(await rowsOf(`<Row>${markup}</Row>`)).toEqual([{}]),
   );
 
-  test('the library sees each kept element once, and nothing else', async () => {
+  test('the library sees each kept text once, and nothing else', async () => {
     const parse = jest.spyOn(XMLParser.prototype, 'parse');
     const row = '<Row><Name lang="en">a</Name><Flag>0</Flag><Cost>9</Cost><Part><Size>1</Size><Cost/></Part></Row>';
     expect(await rowsOf(row.repeat(3))).toEqual(Array(3).fill({ Name: 'a', Part: [{ Size: '1' }] }));
-    expect(parse.mock.calls).toEqual([['<Name>a</Name><Part><Size>1</Size></Part>']]);
+    expect(parse.mock.calls).toEqual([['<t>a</t><t>1</t>']]);
   });
 
   test('many different values all arrive, in small calls of the library', async () => {
@@ -103,6 +103,21 @@ describe('text', () => {
     for (const size of [1, 1000]) expect(await rowsFrom(chunkedSource(xml, [size]))).toEqual([{ Name: '&b;&c;' }]);
   });
 
+  test.each(['March update\n', 'Rev <B> & <C>, é\r\n\r\nSecond line\r  '])(
+    '%j above the XML is a title',
+    async (title) => {
+      const xml = '<?xml version="1.0" encoding="windows-1252"?><Root><Row><Name>é</Name></Row></Root>';
+      const bytes = Buffer.from(title + xml, 'latin1');
+      for (const size of [1, 1000]) expect(await rowsFrom(chunkedSource(bytes, [size]))).toEqual([{ Name: 'é' }]);
+    },
+  );
+
+  test('a picture of any size is dropped from its text', async () => {
+    const data = `${'QUJD'.repeat(19)}&#13;\n`.repeat(MAX_RECORD_BYTES / 70);
+    const name = await nameIn(`a&lt;img src="data:image/png;base64,${data}=="&gt;b`);
+    expect(name).toBe('a<img src="data:image/png;base64,">b');
+  });
+
   test('padding after the root is ignored', async () => {
     expect(await rowsOfFile('<Root><Row/></Root>\r\n<!-- end -->\x1A\0\0')).toEqual([{}]);
   });
@@ -120,7 +135,7 @@ describe('refusals', () => {
     ['<Root></Root><Root></Root>', 'damaged'],
     ['<Other/>', 'otherXml'],
     ['<?xml version="1.0" encoding="ISO-2022-JP"?><Root/>', 'codePage'],
-    ['<?xml version="1.0" encoding="IBM850"?><Root><Row><Name>é</Name></Row></Root>', 'codePage'],
+    ['<?xml version="1.0" encoding="IBM037"?><Root><Row><Name>é</Name></Row></Root>', 'codePage'],
   ])('%s is %s', (xml, reason) => expect(rowsOfFile(xml)).rejects.toMatchObject({ code: 'UNREADABLE', reason }));
 
   test('nesting ends at the limit, in cut elements too', async () => {
