@@ -11,12 +11,13 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: 'bare' | 'framed';
+  variant?: 'bare' | 'framed' | 'main';
   disabled?: boolean;
 }
 
 export function IconButton({ icon, label, onPress, variant = 'bare', disabled }: IconButtonProps): ReactElement {
   const { palette, target } = useLook();
+  const isMain = variant === 'main';
   return (
     <Pressable
       role="button"
@@ -27,11 +28,12 @@ export function IconButton({ icon, label, onPress, variant = 'bare', disabled }:
         styles.button,
         { width: target, minHeight: target },
         variant === 'framed' && { borderWidth: BORDER.rule, borderColor: palette.frame },
-        pressed && { backgroundColor: palette.band },
+        isMain && { borderWidth: BORDER.rule, borderColor: palette.buttonFrame, backgroundColor: palette.button },
+        pressed && (isMain ? DIMMED : { backgroundColor: palette.band }),
         disabled && DIMMED,
       ]}
     >
-      <Icon name={icon} />
+      <Icon name={icon} ink={isMain ? 'onButton' : 'text'} />
     </Pressable>
   );
 }

@@ -1,5 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { BORDER, SPACE } from '@/constants/metrics';
+import { useLook } from '@/hooks/use-look';
 import { withTapGuard } from '@/hooks/use-tap-guard';
 
 import { Icon, type IconName } from './icon';
@@ -14,6 +17,8 @@ interface OptionRowProps {
   /** A count or the like, at the row's end. */
   trailing?: string;
   onPress: () => void;
+  /** A second control, beside the row's own target. */
+  action?: ReactNode;
   /** A checkbox, radio or switch draws its own mark, and a plain action brings an icon. */
   mark: { role: 'checkbox' | 'radio' | 'switch'; isOn: boolean } | { role: 'button'; icon: IconName };
 }
@@ -23,7 +28,20 @@ const MARKS = {
   radio: ['radiobox-blank', 'radiobox-marked'],
 } as const;
 
-export function OptionRow({ title, hint, trailing, onPress, mark }: OptionRowProps): ReactElement {
+export function OptionRow({ action, ...option }: OptionRowProps): ReactElement {
+  const { palette } = useLook();
+  if (!action) return <Option {...option} />;
+  return (
+    <View style={styles.line}>
+      <Fill>
+        <Option {...option} />
+      </Fill>
+      <View style={[styles.action, { borderColor: palette.band }]}>{action}</View>
+    </View>
+  );
+}
+
+function Option({ title, hint, trailing, onPress, mark }: OptionRowProps): ReactElement {
   const isOn = mark.role === 'button' ? undefined : mark.isOn;
   const label = [title, hint, trailing].filter(Boolean).join(', ');
   return (
@@ -51,3 +69,8 @@ export function OptionRow({ title, hint, trailing, onPress, mark }: OptionRowPro
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  action: { justifyContent: 'center', paddingEnd: SPACE.sm, borderBottomWidth: BORDER.rule },
+});

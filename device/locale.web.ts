@@ -1,3 +1,0 @@
-export function deviceLocale(): string {
-  return navigator.language;
-}
