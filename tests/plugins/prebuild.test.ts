@@ -101,6 +101,18 @@ describe('Android', () => {
     expect(readText('android/app/src/main/res/values/strings.xml')).toMatch(/"share_into_scheme"[^>]*>scheduleviewer</);
   });
 
+  test.each(['application/zip', 'application/x-zip-compressed'])('a zip sent as %s is taken', (type) => {
+    for (const action of ['VIEW', 'SEND']) {
+      const { types } = filterFor(`android.intent.action.${action}`);
+      expect(types.some((taken) => [type, type.replace(/\/.*/, '/*')].includes(taken))).toBe(true);
+    }
+  });
+
+  test("a change of the phone's language does not recreate the activity", () => {
+    const changes = attribute('configChanges')(manifest.application[0].activity[0]).split('|');
+    expect(changes).toEqual(expect.arrayContaining(['locale', 'layoutDirection', 'uiMode', 'orientation']));
+  });
+
   test('one activity takes every file, turns with the phone and may mirror', () => {
     const [application] = manifest.application;
     expect(attribute('supportsRtl')(application)).toBe('true');
@@ -122,7 +134,16 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  test('schedules open as copies, by their own types or as any data', () => {
+  test('the app has the scene life cycle, without which a build with Xcode 27 ends at launch', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+    const appDelegate = readText('ios/ScheduleViewer/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  test('schedules and zips open as copies, by their own types or as any data', () => {
     const declared = infoPlist.UTImportedTypeDeclarations;
     expect(declared.flatMap((type) => type.UTTypeTagSpecification['public.filename-extension'])).toEqual([
       'mpp',
@@ -133,7 +154,12 @@ describe('iOS', () => {
       {
         CFBundleTypeRole: 'Viewer',
         LSHandlerRank: 'Alternate',
-        LSItemContentTypes: [...declared.map((type) => type.UTTypeIdentifier), 'public.xml', 'public.data'],
+        LSItemContentTypes: [
+          ...declared.map((type) => type.UTTypeIdentifier),
+          'public.xml',
+          'public.zip-archive',
+          'public.data',
+        ],
       },
     ]);
     expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
@@ -152,6 +178,12 @@ describe('iOS', () => {
     expect(infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
     expect(infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
   });
+});
+
+// With either setting, expo-localization sets the direction at each load, and so undoes the reload into Arabic.
+test('the direction is left to the language chosen in the app', () => {
+  expect(readText('ios/ScheduleViewer/Info.plist')).not.toContain('ExpoLocalization_');
+  expect(readText('android/app/src/main/res/values/strings.xml')).not.toContain('ExpoLocalization_');
 });
 
 test('no updates service or analytics is linked', () => {
