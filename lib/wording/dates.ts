@@ -1,4 +1,5 @@
 import { MS_PER_DAY, type Day } from '../model/wall-time';
+import { withLatinDigits } from './digits';
 
 const STYLES = {
   /** 2 Mar */
@@ -27,7 +28,7 @@ export function createDateWriter(locale: string): (day: Day, style: DateStyle) =
       writers.set(style, writer);
     }
     let text = writer.texts.get(day);
-    if (text === undefined) writer.texts.set(day, (text = writer.format.format(day * MS_PER_DAY)));
+    if (text === undefined) writer.texts.set(day, (text = withLatinDigits(writer.format.format(day * MS_PER_DAY))));
     return text;
   };
 }

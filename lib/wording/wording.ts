@@ -5,6 +5,7 @@ import type { Messages } from '../../data/locales';
 import { toHundredths } from '../model/hundredths';
 import type { Day } from '../model/wall-time';
 import { createDateWriter, type DateStyle } from './dates';
+import { withLatinDigits } from './digits';
 import { isRightToLeft, primaryTagOf, regionOf, type Language } from './languages';
 
 type KeysOf<Tree> = {
@@ -29,19 +30,27 @@ export interface Wording {
   capitals(text: string): string;
 }
 
+/** Schedules are Gregorian. Hermes on iOS cannot be asked for that, and gives these countries their own calendar. */
+const OTHER_CALENDARS = ['AF', 'IR', 'SA', 'TH'];
+
 /** `deviceLocale` lends its country, so that English in Britain reads "2 Mar" and in the US "Mar 2". */
 export function createWording(language: Language, messages: object, deviceLocale: string): Wording {
   const primaryTag = primaryTagOf(language);
   const region = regionOf(deviceLocale);
-  // Schedules are Gregorian and their IDs use Latin digits, whatever the country's own habit.
-  const locale = `${region && language === primaryTag ? `${language}-${region}` : language}-u-ca-gregory-nu-latn`;
+  const takesRegion = region !== null && language === primaryTag && !OTHER_CALENDARS.includes(region);
+  const locale = takesRegion ? `${language}-${region}` : language;
 
   const i18n = new I18n({ [language]: messages }, { locale: language, defaultLocale: language });
   const pluralizer = (pluralRules as unknown as Record<string, (count: number) => string>)[primaryTag];
   i18n.pluralization.register(language, fromCldrRule({ pluralizer, includeZero: false }));
 
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
-  const number = (value: number): string => numbers.format(toHundredths(value) || 0);
+  // The mark keeps the sign on the number's left in a right-to-left line.
+  const minus = isRightToLeft(language) ? '\u200e-' : '-';
+  const number = (value: number): string => {
+    const rounded = toHundredths(value);
+    return (rounded < 0 ? minus : '') + withLatinDigits(numbers.format(Math.abs(rounded)));
+  };
 
   // i18n-js would expand "$&" or "%{count}" inside a value, and values come from schedules.
   i18n.interpolate = (_, message, values) =>

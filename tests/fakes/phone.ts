@@ -1,5 +1,6 @@
-import { AppState, I18nManager, Platform, Settings } from 'react-native';
+import { AppState, DeviceEventEmitter, I18nManager, Platform } from 'react-native';
 
+import { installAppleIntl } from './apple-intl';
 import { incomingLifeCycle, senders } from './incoming';
 import { subscribe } from './listeners';
 import { connectShare, handedOut, outgoingLifeCycle } from './outgoing';
@@ -17,7 +18,11 @@ export const phone = {
   ...senders,
   ...handedOut,
   reloads: 0,
-  locale: 'en_US',
+  locale: 'en-US',
+  /** iOS lets it differ from the locale's country. */
+  region: null,
+  /** The buttons of Android's three-button bar. They start dark or light with the phone's own style. */
+  navigationButtons: 'dark',
   /** False stands for a phone that ignores `forceRTL`. */
   canMirror: true,
 
@@ -25,7 +30,7 @@ export const phone = {
   reset() {
     LIFE_CYCLES.forEach((part) => part.reset?.());
     system = { isRtlForced: false };
-    Object.assign(this, { reloads: 0, locale: 'en_US', canMirror: true });
+    Object.assign(this, { reloads: 0, locale: 'en-US', region: null, navigationButtons: 'dark', canMirror: true });
     this.restart();
   },
 
@@ -47,6 +52,26 @@ export const phone = {
     AppState.currentState = state;
     appStateListeners.forEach((listener) => listener(state));
   },
+
+  /** The window is edge to edge, so it keeps its size. Android only tells afterwards. `top` is null when it closes. */
+  moveKeyboard(top) {
+    const event = `keyboard${isAndroid ? 'Did' : 'Will'}${top === null ? 'Hide' : 'Show'}`;
+    DeviceEventEmitter.emit(event, { endCoordinates: { screenY: top ?? 844, height: 844 - (top ?? 844) } });
+  },
+};
+
+/** After LocalizationModule.kt and .swift. */
+export const expoLocalization = {
+  getLocales() {
+    const { language, script = null, region = null } = new Intl.Locale(phone.locale.replaceAll('_', '-'));
+    return [{ languageCode: language, languageScriptCode: script, regionCode: phone.region ?? region }];
+  },
+};
+
+/** After NavigationBarModule.kt. */
+export const expoNavigationBar = {
+  setStyle: async (style) => void (phone.navigationButtons = style),
+  setHidden: async () => {},
 };
 
 /** Puts the parts of React Native and Expo that speak to the system under this phone's control. */
@@ -54,12 +79,8 @@ export function connectPhone() {
   AppState.addEventListener = (type, listener) =>
     subscribe(type === 'change' ? appStateListeners : new Set(), listener);
   I18nManager.forceRTL = (isForced) => void (system.isRtlForced = isForced);
-  I18nManager.getConstants = () => ({
-    isRTL: I18nManager.isRTL,
-    doLeftAndRightSwapInRTL: true,
-    localeIdentifier: isAndroid ? phone.locale : undefined,
-  });
-  Settings.get = (key) => ({ AppleLanguages: [phone.locale.replace(/_.*/, '')], AppleLocale: phone.locale })[key];
+  I18nManager.getConstants = () => ({ isRTL: I18nManager.isRTL, doLeftAndRightSwapInRTL: true });
+  if (!isAndroid) installAppleIntl();
   connectShare();
   globalThis.expo.reloadAppAsync = async () => void phone.reloads++;
 }

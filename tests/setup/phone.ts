@@ -29,7 +29,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native/Libraries/Settings/Settings', () => ({ __esModule: true, default: {} }));
+jest.mock('expo-localization', () => jest.requireActual('../fakes/phone').expoLocalization);
+jest.mock('../../node_modules/expo-navigation-bar/src/ExpoNavigationBar', () => ({
+  __esModule: true,
+  default: jest.requireActual('../fakes/phone').expoNavigationBar,
+}));
 
 const { connectPhone, phone } = jest.requireActual('../fakes/phone');
 connectPhone();
