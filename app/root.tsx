@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { ErrorBoundary } from '@/components/error-boundary';
 import { Directed } from '@/components/ui/direction';
 import { TapGuard } from '@/components/ui/tap-guard';
 import { paperThemeOf } from '@/constants/library-themes';
@@ -21,7 +23,7 @@ import { noteTouch } from '@/hooks/use-tap-guard';
 import { WordingContext } from '@/hooks/use-wording';
 import { createWording } from '@/lib/wording/wording';
 import { createAppStore, type Services } from '@/store';
-import { startUp } from '@/store/start-up';
+import { shutDown, startUp } from '@/store/start-up';
 
 import { Navigator } from './navigator';
 
@@ -29,32 +31,42 @@ import { Navigator } from './navigator';
 void preventAutoHideAsync();
 
 export function Root({ services }: { services?: Partial<Services> }): ReactElement {
-  const [store] = useState(() => createAppStore(services));
-  // On mount, because Android may recreate the activity for a new file without restarting JavaScript.
-  useEffect(() => void store.dispatch(startUp()), [store]);
+  const [store, setStore] = useState(() => createAppStore(services));
+  // On mount, because Android may recreate the activity without restarting JavaScript.
+  useEffect(() => {
+    void store.dispatch(startUp());
+    return () => store.dispatch(shutDown());
+  }, [store]);
+  // A new store holds nothing of what led to a fault, and has no schedule open.
+  const restart = (): void => setStore(createAppStore(services));
   return (
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider>
         <Provider store={store}>
-          <WhenLoaded />
+          <WhenLoaded>
+            <ErrorBoundary onHome={restart}>
+              <Navigator />
+            </ErrorBoundary>
+          </WhenLoaded>
         </Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-function WhenLoaded(): ReactElement | null {
+function WhenLoaded({ children }: { children: ReactElement }): ReactElement | null {
   const hasSettings = useAppSelector((state) => state.settings.isLoaded);
   const [hasIcons, iconError] = useFonts(MaterialCommunityIcons.font);
-  return hasSettings && (hasIcons || iconError) ? <StyledApp /> : null;
+  return hasSettings && (hasIcons || iconError) ? <Styled>{children}</Styled> : null;
 }
 
-function StyledApp(): ReactElement {
+function Styled({ children }: { children: ReactElement }): ReactElement {
   const look = LOOKS[useAppSelector((state) => state.settings.theme)];
   const language = useAppSelector((state) => state.settings.language);
   const { palette } = look;
   const wording = useMemo(() => createWording(language, messagesOf(language), deviceLocale()), [language]);
   const paperTheme = useMemo(() => paperThemeOf(palette), [palette]);
+  const barInk = palette.isDark ? 'light' : 'dark';
   useEffect(() => paintSystem(palette), [palette]);
   useEffect(() => hideSplash(), []);
   return (
@@ -65,10 +77,9 @@ function StyledApp(): ReactElement {
           style={styles.fill}
           onStartShouldSetResponderCapture={noteTouch}
         >
-          <StatusBar style={palette.isDark ? 'light' : 'dark'} />
-          <PaperProvider theme={paperTheme}>
-            <Navigator />
-          </PaperProvider>
+          <StatusBar style={barInk} />
+          <NavigationBar style={barInk} />
+          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
           <TapGuard />
         </Directed>
       </WordingContext>

@@ -14,7 +14,8 @@ import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/wording/languages';
-import { changeSettings, type Settings } from '@/store/settings-slice';
+import { changeSettings } from '@/store/settings';
+import type { Settings } from '@/store/settings-slice';
 
 const { version } = appConfig.expo;
 
