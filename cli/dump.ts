@@ -41,7 +41,7 @@ function dumpProject(project: Project): object {
       isMilestone: activity.isMilestone,
       notes: activity.notes,
       resources: activity.resourceIds.map((id) => resourceNames.get(id)),
-      codes: Object.fromEntries(activity.codes.map(({ type, value }) => [type, value])),
+      codes: codesOf(activity),
       workdays: workdaysOf(activity),
     })),
     relations: project.relations.map(({ predecessorId, successorId, type, lagDays }) => ({
@@ -51,6 +51,12 @@ function dumpProject(project: Project): object {
       lagDays,
     })),
   };
+}
+
+/** One value for each name: the last, and an activity code rather than a user field. */
+function codesOf({ codes }: Activity): Record<string, string> {
+  const ranked = [...codes.filter((code) => code.isUserField), ...codes.filter((code) => !code.isUserField)];
+  return Object.fromEntries(ranked.map(({ type, value }) => [type, value]));
 }
 
 function timeText(time: WallTime | null): string | null {

@@ -7,7 +7,6 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity, Project } from '@/lib/model/schedule';
 import { clockText, dayOf, startOfDay, type WallTime } from '@/lib/model/wall-time';
-import { pauseOf } from '@/lib/queries/day-marks';
 import { resourcesOf } from '@/lib/queries/links';
 import { isNode, spanOf, type OutlineRow } from '@/lib/queries/tree';
 import { daysText } from '@/lib/wording/spans';
@@ -61,7 +60,6 @@ function activityFacts(wording: Wording, project: Project, activity: Activity): 
     [t('field.totalFloat'), days(activity.totalFloatDays)],
     [t('field.actualStart'), moment(activity.actualStart)],
     [t('field.actualFinish'), moment(activity.actualFinish)],
-    [t('field.resumes'), pauseOf(activity, project.dataDate) && moment(activity.resume)],
     [t('field.baselineFinish'), moment(activity.baselineFinish)],
     [t('field.calendar'), activity.calendar.name],
     [t('field.resources'), resources.join('\n')],

@@ -58,6 +58,18 @@ export function workingMinutesBetween(calendar: WorkCalendar, from: WallTime, to
   return workedBefore(calendar, totals, to) - workedBefore(calendar, totals, from);
 }
 
+/** The earliest time after `from` by which that many minutes are worked, and `limit` at the latest. */
+export function timeAfterWorking(calendar: WorkCalendar, from: WallTime, limit: WallTime, minutes: number): WallTime {
+  let low = from;
+  let high = limit;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (workingMinutesBetween(calendar, from, middle) < minutes) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 interface RunningTotals {
   /** Minutes from Monday up to each weekday; the eighth entry is the whole week. */
   beforeWeekday: number[];

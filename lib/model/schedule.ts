@@ -36,7 +36,7 @@ export interface Project {
   /** In outline order. */
   activities: Activity[];
   relations: Relation[];
-  /** Links whose other end is in another project of the same file. */
+  /** Links whose other end is in another project: one of the same file, or one that a ghost task stands for. */
   externalLinks: ExternalLink[];
   /** A master schedule's parts whose work is in other files, by file name. */
   subprojectFiles: string[];
@@ -76,9 +76,9 @@ export interface Activity {
   actualStart: WallTime | null;
   actualFinish: WallTime | null;
   baselineFinish: WallTime | null;
-  /** When the rest of started P6 work is planned to go on. */
-  resume: WallTime | null;
-  /** Where the work stands still, in order and apart. */
+  /** @deprecated It is among the pauses. */
+  resume?: WallTime | null;
+  /** Where the work stands still, in order. Each takes some working time, and some lies between any two. */
   pauses: readonly Pause[];
   durationDays: number | null;
   /** In the same days as the duration. */
@@ -92,6 +92,8 @@ export interface Activity {
   /** The file's own verdict. Screens and exports ask `queries/status`. */
   isCritical: boolean;
   isMilestone: boolean;
+  /** Only P6 says whether a milestone opens or closes the work beside it. */
+  milestoneSide?: 'start' | 'finish';
   notes: string | null;
   /** Each once, and each among the project's resources. */
   resourceIds: readonly string[];
@@ -115,6 +117,8 @@ export interface ActivityCode {
   value: string;
   /** The values above it, from the top down, where the type's values form a tree. */
   parents?: readonly string[];
+  /** Free text that P6 keeps apart from its activity codes. */
+  isUserField?: true;
 }
 
 export type RelationType = 'FS' | 'SS' | 'FF' | 'SF';

@@ -19,7 +19,7 @@ const UNSTATED_CALENDAR: CalendarRecord = {
 
 /** A rule that runs for longer, often to the year 2149, is written out only this far around the project's dates. */
 const MARGIN_DAYS = 2 * 366;
-/** For all calendars together. It bounds both time and memory. */
+/** For all calendars of a file together. It bounds both time and memory. */
 const MAX_RULE_DAYS = 1_000_000;
 const DAYS_PER_STEP = 4000;
 
@@ -32,7 +32,8 @@ interface CalendarsInUse {
 export async function flattenCalendars(
   records: ProjectRecords,
   tasks: readonly TaskRecord[],
-  minutesPerDay: number,
+  { minutesPerDay, idPrefix }: { minutesPerDay: number; idPrefix: string },
+  budget: RuleBudget,
   pacer: Pacer,
 ): Promise<CalendarsInUse> {
   const known = new Map<number | null, CalendarRecord>();
@@ -48,12 +49,12 @@ export async function flattenCalendars(
   });
   widen(dates, records.statusDate);
 
-  const flattener = new Flattener(records.defaultWeek ?? [], dates, pacer);
+  const flattener = new Flattener(records.defaultWeek ?? [], dates, budget, pacer);
   const byUid = new Map<number | null, WorkCalendar>();
   for (const calendar of Array.from(used)) {
     const days = await flattener.flatten(lineageOf(calendar, known));
     byUid.set(calendar.uid, {
-      id: String(calendar.uid),
+      id: idPrefix + calendar.uid,
       name: calendar.name,
       hoursPerDay: minutesPerDay / 60,
       ...days,
@@ -84,12 +85,20 @@ function lineageOf(calendar: CalendarRecord, known: Map<number | null, CalendarR
   return lineage;
 }
 
-class Flattener {
+export class RuleBudget {
   private daysLeft = MAX_RULE_DAYS;
 
+  spend(days: number): void {
+    this.daysLeft -= days;
+    if (this.daysLeft < 0) throw tooLarge();
+  }
+}
+
+class Flattener {
   constructor(
     private readonly defaultWeek: WeekRecord,
     private readonly projectDates: DayRange,
+    private readonly budget: RuleBudget,
     private readonly pacer: Pacer,
   ) {}
 
@@ -133,17 +142,12 @@ class Flattener {
     const isLong = range.to - range.from > MARGIN_DAYS;
     const first = isLong ? Math.max(range.from, this.projectDates.from - MARGIN_DAYS) : range.from;
     const last = isLong ? Math.min(range.to, this.projectDates.to + MARGIN_DAYS) : range.to;
-    this.spend(1);
+    this.budget.spend(1);
     for (let from = first; from <= last; from += DAYS_PER_STEP) {
       const days = daysIn({ from, to: Math.min(from + DAYS_PER_STEP - 1, last) });
-      this.spend(days.length + 1);
+      this.budget.spend(days.length + 1);
       days.forEach(visit);
       await this.pacer.step();
     }
-  }
-
-  private spend(days: number): void {
-    this.daysLeft -= days;
-    if (this.daysLeft < 0) throw tooLarge();
   }
 }

@@ -1,7 +1,8 @@
 import { MAX_NESTING } from '../io/limits';
+import type { CodePool } from '../model/code-pool';
 import type { ActivityCode } from '../model/schedule';
 import type { FieldValueRecord, LookupValueRecord, ProjectRecords } from './records';
-import { FIELD_NAMES, OUTLINE_CODE_FIELDS } from './vocabulary';
+import { ACTIVITY_ID_ALIAS, FIELD_NAMES, OUTLINE_CODE_FIELDS } from './vocabulary';
 
 const NO_CODES: readonly ActivityCode[] = [];
 
@@ -18,12 +19,20 @@ interface CodeType {
 export class CodeBook {
   private readonly types = new Map<number, CodeType>();
   private readonly lookupValues: ProjectRecords['lookupValues'];
+  private activityIdField: number | null = null;
 
-  constructor({ aliases, lookupValues }: ProjectRecords) {
+  constructor(
+    { aliases, lookupValues }: ProjectRecords,
+    private readonly pool: CodePool,
+  ) {
     this.lookupValues = lookupValues;
     const taken = new Set<string>();
     FIELD_NAMES.forEach((fieldName, field) => {
       const alias = aliases.get(field)?.trim() || fieldName;
+      if (alias === ACTIVITY_ID_ALIAS && this.activityIdField === null) {
+        this.activityIdField = field;
+        return;
+      }
       const name = taken.has(alias) ? `${alias} (${fieldName})` : alias;
       taken.add(name);
       this.types.set(field, {
@@ -49,24 +58,34 @@ export class CodeBook {
     return codes;
   }
 
-  private codeFor(type: CodeType, value: string | number): ActivityCode | null {
-    let code = type.codes.get(value);
+  /** The P6 activity ID that an export of this app kept. */
+  activityIdOf(fields: readonly FieldValueRecord[]): string | null {
+    if (this.activityIdField === null) return null;
+    const value = fields.find(({ field }) => field === this.activityIdField)?.value;
+    return (typeof value === 'string' && value.trim()) || null;
+  }
+
+  private codeFor(type: CodeType, stored: string | number): ActivityCode | null {
+    let code = type.codes.get(stored);
     if (code === undefined) {
-      if (typeof value === 'number') code = this.codeFor(type, this.lookUp(value, type.isOutlineCode));
-      else code = value.trim() === '' ? null : { type: type.name, value };
-      type.codes.set(value, code);
+      const parents = typeof stored === 'number' ? this.lookUp(stored, type.isOutlineCode) : [stored];
+      const value = parents.pop() ?? '';
+      const own = parents.length > 0 ? { type: type.name, value, parents } : { type: type.name, value };
+      type.codes.set(stored, (code = value.trim() === '' ? null : this.pool.share(own)));
     }
     return code;
   }
 
-  /** A text field shows the value alone, and an outline code its whole path. */
-  private lookUp(uid: number, withParents: boolean): string {
+  /** The values from the top down to this one. A text field shows its own alone, and an outline code its whole path. */
+  private lookUp(uid: number, withParents: boolean): string[] {
     const path: LookupValueRecord[] = [];
     let entry = this.lookupValues.get(uid);
     while (entry && !path.includes(entry) && path.length < MAX_NESTING) {
       path.unshift(entry);
       entry = withParents && entry.parentUid !== null ? this.lookupValues.get(entry.parentUid) : undefined;
     }
-    return path.map(({ text }) => text).join('.');
+    const values: string[] = [];
+    path.forEach(({ text }, depth) => values.push(depth === 0 ? text : `${values[depth - 1]}.${text}`));
+    return values;
   }
 }

@@ -3,53 +3,64 @@ import type { Pacer } from '../io/pacer';
 import { unreadable } from '../io/read-error';
 import type { TaskRecord } from './records';
 
-export interface OutlineRow {
+export interface TaskRow {
   task: TaskRecord;
-  /** The unique ID, made unique where the file repeats it. */
+  /** The unique ID, after its holder's in an inserted project, and made unique where the file repeats it. */
   id: string;
-  parent: OutlineRow | null;
+  parent: TaskRow | null;
   /** Its place among its siblings, from 1. */
   position: number;
   childCount: number;
   isShown: boolean;
 }
 
-export interface Outline {
+export interface TaskTree {
   /** Activities and summaries, in row order. */
-  rows: OutlineRow[];
-  byUid: Map<number, OutlineRow>;
+  rows: TaskRow[];
+  byUid: Map<number, TaskRow>;
+  /** Stand-ins for tasks of other files, by unique ID. */
+  ghosts: Map<number, TaskRecord>;
 }
 
-export function isSummaryRow(row: OutlineRow): boolean {
+export function isSummaryRow(row: TaskRow): boolean {
   return row.childCount > 0 || row.task.isSummary;
 }
 
-/** A row's parent is the nearest earlier row with a lower level. An inactive row shows only to hold active ones. */
-export async function outlineOf(tasks: readonly TaskRecord[], pacer: Pacer): Promise<Outline> {
+/**
+ * A row's parent is the nearest earlier row with a lower level, else `holder`, the row of an inserted project.
+ * An inactive row shows only to hold active ones.
+ */
+export async function treeOf(
+  tasks: readonly TaskRecord[],
+  holder: TaskRow | null,
+  idPrefix: string,
+  pacer: Pacer,
+): Promise<TaskTree> {
+  const tree: TaskTree = { rows: [], byUid: new Map(), ghosts: new Map() };
   const projectRow = projectRowOf(tasks);
-  const all: OutlineRow[] = [];
-  const open: OutlineRow[] = [];
+  const all: TaskRow[] = [];
+  const open: TaskRow[] = [];
   let topCount = 0;
   await pacer.each(tasks, (task) => {
+    if (task.isExternal) tree.ghosts.set(task.uid, task);
     if (task === projectRow || task.isExternal) return;
     while (open.length > 0 && open[open.length - 1].task.outlineLevel >= task.outlineLevel) open.pop();
     if (open.length > MAX_NESTING) throw unreadable('nestedTooDeep');
-    const parent = open.length > 0 ? open[open.length - 1] : null;
+    const parent = open.length > 0 ? open[open.length - 1] : holder;
     const position = parent ? ++parent.childCount : ++topCount;
-    const row = { task, id: String(task.uid), parent, position, childCount: 0, isShown: task.isActive };
+    const row = { task, id: idPrefix + task.uid, parent, position, childCount: 0, isShown: task.isActive };
     if (row.isShown) for (let above = parent; above && !above.isShown; above = above.parent) above.isShown = true;
     open.push(row);
     all.push(row);
   });
 
-  const outline: Outline = { rows: [], byUid: new Map() };
   await pacer.each(all, (row, index) => {
     if (!row.isShown) return;
-    if (outline.byUid.has(row.task.uid)) row.id = `${row.id}~${index}`;
-    else outline.byUid.set(row.task.uid, row);
-    outline.rows.push(row);
+    if (tree.byUid.has(row.task.uid)) row.id = `${row.id}~${index}`;
+    else tree.byUid.set(row.task.uid, row);
+    tree.rows.push(row);
   });
-  return outline;
+  return tree;
 }
 
 /** Some tools count levels from 0, so a row at that level is the project only if it is numbered 0 or stands alone. */
@@ -60,6 +71,6 @@ function projectRowOf(tasks: readonly TaskRecord[]): TaskRecord | undefined {
 }
 
 /** The code that the planner typed, else the parent's code and the row's place under it. */
-export function wbsCodeOf({ task, parent, position }: OutlineRow): string {
+export function wbsCodeOf({ task, parent, position }: TaskRow): string {
   return task.wbsCode || (parent ? `${wbsCodeOf(parent)}.${position}` : String(position));
 }

@@ -5,6 +5,8 @@ import type { Day, WallTime } from '../model/wall-time';
 /** What an MPP, Project XML or MPX file says, with its syntax decoded and nothing yet interpreted. */
 export interface ProjectRecords {
   title: string;
+  /** What links from inserted projects call this one. */
+  fileName?: string;
   statusDate: WallTime | null;
   /** Null, or a figure that is no day's length, counts as 480. */
   minutesPerDay: number | null;
@@ -19,11 +21,28 @@ export interface ProjectRecords {
   links: LinkRecord[];
   resources: ResourceRecord[];
   assignments: AssignmentRecord[];
+  /** Absent where the format does not spread work over time. */
+  readWork?: ReadWork;
   /** The planner's names for text and outline-code fields, by field number. */
   aliases: Map<number, string>;
   /** The entries of all lookup tables and outline codes, by unique ID. */
   lookupValues: Map<number, LookupValueRecord>;
 }
+
+/** Working minutes since a task's start, on the task's calendar. */
+export interface Stretch {
+  from: number;
+  to: number;
+}
+
+export interface TaskClock {
+  start: WallTime;
+  finish: WallTime;
+  minutesTo(time: WallTime): number;
+}
+
+/** Gives the stretches in which each of these tasks' assignments work, in any order. Tasks go by unique ID. */
+export type ReadWork = (tasks: ReadonlyMap<number, TaskClock>) => Promise<Map<number, Stretch[]>>;
 
 export interface TaskRecord {
   uid: number;
@@ -39,12 +58,22 @@ export interface TaskRecord {
   isActive: boolean;
   /** A ghost of a task in another file. */
   isExternal: boolean;
+  /** The path of an inserted project, or of a ghost's file. Empty where it is not known. */
+  otherFile?: string;
+  /** An inserted project that the file holds whole. */
+  subproject?: ProjectRecords;
   start: WallTime | null;
   finish: WallTime | null;
   actualStart: WallTime | null;
   actualFinish: WallTime | null;
   baselineFinish: WallTime | null;
+  /** Where the work done so far ends, and where the rest begins. */
+  stop?: WallTime | null;
+  resume?: WallTime | null;
   durationMinutes: number | null;
+  remainingMinutes?: number | null;
+  /** Such a duration includes the gaps of a split. */
+  isFixedDuration?: boolean;
   /** Duration and slack run round the clock. */
   isElapsed: boolean;
   percentComplete: number;
@@ -71,6 +100,8 @@ export interface LookupValueRecord {
 
 export interface LinkRecord {
   predecessorUid: number;
+  /** For a link from another project: its path, a backslash and the row's number. The unique ID is then a ghost's, or nobody's. */
+  predecessorPath?: string;
   successorUid: number;
   type: RelationType;
   /** Minutes or, with `isPercent`, a percentage of the predecessor's duration. */

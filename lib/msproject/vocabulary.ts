@@ -1,4 +1,13 @@
 import type { RelationType } from '../model/schedule';
+import { dayAt, startOfDay } from '../model/wall-time';
+
+/** Project holds no earlier date, so one before it is another tool's placeholder. */
+export const FIRST_PROJECT_TIME = startOfDay(dayAt(1984, 1, 1));
+export const PROJECT_FILE_ENDING = /\.(?:xml|mp[ptx])$/i;
+/** The text field in which this app's exports keep a P6 activity's ID. It is read back as the ID, and is no code. */
+export const ACTIVITY_ID_ALIAS = 'P6 Activity ID';
+/** A task type. The others fix the units or the work. */
+export const FIXED_DURATION = 1;
 
 /** A link type's number is its place here. */
 export const LINK_TYPES: readonly RelationType[] = ['FF', 'FS', 'SF', 'SS'];

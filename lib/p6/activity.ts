@@ -25,7 +25,6 @@ export function activityOf(stated: P6Activity, project: P6Project, calendar: Wor
     actualStart: record.actualStart,
     actualFinish: record.actualFinish,
     baselineFinish: null,
-    resume: status === 'inProgress' ? record.remainingStart : null,
     pauses: NO_PAUSES,
     durationDays: record.plannedHours === null ? null : record.plannedHours / calendar.hoursPerDay,
     remainingDays: record.remainingHours === null ? null : record.remainingHours / calendar.hoursPerDay,
@@ -35,6 +34,8 @@ export function activityOf(stated: P6Activity, project: P6Project, calendar: Wor
     totalFloatDays: floatHours === null ? null : floatHours / calendar.hoursPerDay,
     isCritical: !isComplete && isCritical(record, project, floatHours),
     isMilestone: isMilestone(record),
+    milestoneSide:
+      record.kind === 'startMilestone' ? 'start' : record.kind === 'finishMilestone' ? 'finish' : undefined,
     notes: null,
     resourceIds: NONE,
     codes: NONE,

@@ -4,19 +4,35 @@ import type { Activity, ActivityCode, Project, Relation, Resource } from '../mod
 import type { WallTime } from '../model/wall-time';
 import { activityOf, finishOf, wbsIdOf } from './activity';
 import { CalendarBook } from './calendars';
+import { codesById, codesOf } from './codes';
+import { addExternalLinks, lagDaysOf, type LinkedProject } from './external-links';
 import { notesText } from './notes';
 import { inPlannerOrder } from './planner-order';
 import type { P6Project, P6Records } from './records';
+import { PLAIN_NOTES_TOPIC } from './vocabulary';
 
 /** Works out what P6's records mean. It reports progress over the pacer's current stage. */
 export async function assembleProjects(records: P6Records, pacer: Pacer): Promise<Project[]> {
   const calendars = new CalendarBook(records.calendars);
   const codes = await codesById(records, pacer);
+  records.topicNames.forEach((name, id) => name === PLAIN_NOTES_TOPIC && records.topicNames.delete(id));
   const projects: Project[] = [];
   for (const project of records.projects) {
     projects.push(await buildProject(await draftOf(project, records, calendars, codes, pacer), pacer));
     await pacer.step(projects.length / records.projects.length);
   }
+  const linked: LinkedProject[] = projects.map((project, index) => ({
+    ...project,
+    details: records.projects[index].details,
+  }));
+  for (const project of records.referredProjects) {
+    const activities: Activity[] = [];
+    await pacer.each(project.activities, (record) =>
+      activities.push(activityOf(record, project, calendars.find(record.calendarId) ?? calendars.globalDefault)),
+    );
+    linked.push({ name: project.name, activities, details: project.details });
+  }
+  await addExternalLinks(linked, pacer);
   return projects;
 }
 
@@ -55,11 +71,11 @@ async function draftOf(
 
   const relations: Relation[] = [];
   await pacer.each(activities, ({ id: successorId }) => {
-    project.details.get(successorId)?.predecessors.forEach(({ predecessorId, type, lagHours }) => {
+    project.details.get(successorId)?.predecessors.forEach((link) => {
+      const { predecessorId, type } = link;
       const predecessor = byId.get(predecessorId);
       if (!predecessor) return;
-      const lagDays = (lagHours ?? 0) / predecessor.calendar.hoursPerDay;
-      relations.push({ predecessorId, successorId, type, lagDays, isElapsed: false });
+      relations.push({ predecessorId, successorId, type, lagDays: lagDaysOf(link, predecessor), isElapsed: false });
     });
   });
 
@@ -91,32 +107,4 @@ async function nodesOf({ wbs, activities }: P6Project, pacer: Pacer): Promise<Pr
     }),
   );
   return nodes;
-}
-
-async function codesById({ codeValues, codeTypeNames }: P6Records, pacer: Pacer): Promise<Map<string, ActivityCode>> {
-  const codes = new Map<string, ActivityCode>();
-  const shared = new Map<string, ActivityCode>();
-  await pacer.each(Array.from(codeValues.keys()), (id) => {
-    const { typeId, description, shortName } = codeValues.get(id)!;
-    const type = codeTypeNames.get(typeId);
-    const value = description || shortName;
-    if (!type || !value) return;
-    const key = `${type}\0${value}`;
-    if (!shared.has(key)) shared.set(key, { type, value });
-    codes.set(id, shared.get(key)!);
-  });
-  return codes;
-}
-
-/** A global and a project code type can have one name. The later value then stands. */
-function codesOf(valueIds: readonly string[], codes: ReadonlyMap<string, ActivityCode>): ActivityCode[] {
-  const found: ActivityCode[] = [];
-  for (let i = 0; i < valueIds.length; i++) {
-    const code = codes.get(valueIds[i]);
-    if (!code) continue;
-    let place = 0;
-    while (place < found.length && found[place].type !== code.type) place++;
-    found[place] = code;
-  }
-  return found;
 }

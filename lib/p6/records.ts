@@ -6,6 +6,10 @@ import type { Day, WallTime } from '../model/wall-time';
 export interface P6Records {
   /** Only those to offer: no baselines, and no stubs of other projects. */
   projects: P6Project[];
+  /** Those that are there only as the far ends of links. */
+  referredProjects: P6Project[];
+  /** Activities of which nothing could be read. */
+  unreadableRows: number;
   /** These are by id, and hold the global entries together with each project's own. */
   calendars: Map<string, P6Calendar>;
   resourceNames: Map<string, string>;
@@ -113,6 +117,7 @@ export interface P6Note {
 
 export interface P6CodeValue {
   typeId: string;
+  parentId: string | null;
   shortName: string;
   description: string;
 }
@@ -132,6 +137,8 @@ export interface P6Calendar {
 export function emptyRecords(): P6Records {
   return {
     projects: [],
+    referredProjects: [],
+    unreadableRows: 0,
     calendars: new Map(),
     resourceNames: new Map(),
     codeTypeNames: new Map(),
@@ -144,4 +151,23 @@ export function detailsOf(details: Map<string, P6Details>, activityId: string): 
   let entry = details.get(activityId);
   if (!entry) details.set(activityId, (entry = { resourceIds: [], codeValueIds: [], predecessors: [], notes: [] }));
   return entry;
+}
+
+const USER_FIELD_PREFIX = 'udf:';
+
+/** A text user field is kept as a code type. P6 numbers the two separately. */
+export function userFieldId(id: string): string {
+  return USER_FIELD_PREFIX + id;
+}
+
+export function isUserFieldId(typeId: string): boolean {
+  return typeId.startsWith(USER_FIELD_PREFIX);
+}
+
+/** Keeps a user field's text as a value of its type, and gives that value's id. */
+export function userValueId({ codeValues }: P6Records, fieldId: string, text: string): string {
+  const typeId = userFieldId(fieldId);
+  const id = `${typeId}:${text}`;
+  if (!codeValues.has(id)) codeValues.set(id, { typeId, parentId: null, shortName: '', description: text });
+  return id;
 }

@@ -63,3 +63,6 @@ export const LAG_CALENDARS = new Vocabulary<LagCalendar>({
   project: ['rcal_ProjDefault', 'Project Default Calendar'],
   '24hour': ['rcal_24Hour', '24 Hour Calendar'],
 });
+
+/** The notebook topic under which this app's exports keep plain notes. It is read back without a heading. */
+export const PLAIN_NOTES_TOPIC = 'Activity notes';

@@ -2,7 +2,6 @@ import { i32, u32 } from '../../io/ole/binary';
 import type { CompoundFile } from '../../io/ole/compound-file';
 import type { Stream } from '../../io/ole/stream';
 import { unreadable } from '../../io/read-error';
-import type { ReadWarnings } from '../../model/schedule';
 import type { ReadContext } from '../reader';
 import { layoutFromMaps, type Layout } from './field-map';
 import { TABLE_NAMES, type TableName } from './fields';
@@ -53,9 +52,13 @@ export function mappedTables(
     // Project itself overstates the second count of some tables.
     if (first.isShort || (later.isShort && later.rowCount < first.rowCount)) context.warnings.mayBeIncomplete = true;
     if (later.rowCount === 0) fixed.forEach(({ part }, field) => part >= PART.laterRecord && fixed.delete(field));
+    const loseRow = (): void => {
+      context.warnings.mayBeIncomplete = true;
+      if (name === 'TBkndTask') context.warnings.unreadableRows++;
+    };
     return {
       rowCount: first.rowCount,
-      rowAt: rowReader(first, later, fixed.get(uidField), context.warnings),
+      rowAt: rowReader(first, later, fixed.get(uidField), loseRow),
       fixed,
       variable: await variableColumns(variableMeta, variableData, variableKeys, version.format, context),
     };
@@ -103,7 +106,7 @@ function halfOf(meta: Stream, data: Stream, entrySizes: readonly number[], recor
   return { meta, data, rowCount, isShort: rowCount < stated, entrySize, recordSize };
 }
 
-function rowReader(first: Half, later: Half, uid: FixedColumn | undefined, warnings: ReadWarnings): Table['rowAt'] {
+function rowReader(first: Half, later: Half, uid: FixedColumn | undefined, loseRow: () => void): Table['rowAt'] {
   if (first.rowCount > 0 && (uid?.part !== PART.record || first.data.size === 0)) throw unreadable('damaged');
   const uidAt = uid?.offset ?? 0;
   const { meta, data, entrySize, recordSize } = first;
@@ -114,7 +117,7 @@ function rowReader(first: Half, later: Half, uid: FixedColumn | undefined, warni
     const isBlank = (status & STATUS.blank) !== 0;
     const record = data.slice(i32(flags, RECORD_OFFSET_AT), isBlank ? BLANK_RECORD_SIZE : recordSize);
     if (record === '') {
-      warnings.mayBeIncomplete = true;
+      loseRow();
       return null;
     }
     const hasLater = index < later.rowCount && !isBlank;

@@ -11,10 +11,12 @@ import { readAssignments, readLinks, readResources } from './links-and-staff';
 import { mappedTables } from './mapped-tables';
 import { mpp8Tables } from './mpp8-tables';
 import { checkAccess, propertiesIn, PROPERTY } from './properties';
+import { subprojectPathsIn } from './subprojects';
 import { readTasks } from './tasks';
 import { titleOf } from './title';
 import { dateTimeAt } from './values';
 import { versionOf } from './version';
+import { workReader } from './worked-time';
 
 /** Project files and templates, from Project 98 on. Project stores its computed dates, so nothing is scheduled here. */
 export const readMpp: Reader = async (source, context) => {
@@ -42,6 +44,10 @@ async function readRecords(source: ByteSource, context: ReadContext): Promise<Pr
   pacer.stage(0.05, 0.1);
   const lookups = await readLookups(open, format, context);
   const tasks = await readTasks(open, lookups, format, context);
+  const paths = subprojectPathsIn(settings(PROPERTY.subprojects));
+  await pacer.each(paths.size > 0 ? tasks : [], (task) => {
+    if (task.otherFile !== undefined) task.otherFile = paths.get(task.uid) || task.otherFile;
+  });
   pacer.stage(0.65, 0.72);
   const links = await readLinks(open, context);
   pacer.stage(0.72, 0.78);
@@ -59,6 +65,7 @@ async function readRecords(source: ByteSource, context: ReadContext): Promise<Pr
     links,
     resources: await readResources(open, context),
     assignments,
+    readWork: format === 8 ? undefined : workReader(open, pacer.part(0, 0)),
     aliases:
       format === 9
         ? mpp9AliasesIn(settings(PROPERTY.mpp9Aliases))

@@ -4,7 +4,7 @@ import { unreadable } from '../../io/read-error';
 import type { ReadWarnings } from '../../model/schedule';
 import { MAX_TASK_ROWS } from '../../msproject/assemble';
 import type { TaskRecord } from '../../msproject/records';
-import { DURATION_UNIT, isElapsedUnit } from '../../msproject/vocabulary';
+import { DURATION_UNIT, FIXED_DURATION, isElapsedUnit } from '../../msproject/vocabulary';
 import type { ReadContext } from '../reader';
 import { CUSTOM_FIELDS, customFieldsColumn, type Lookups } from './custom-fields';
 import { TASK } from './fields';
@@ -112,6 +112,12 @@ function taskColumn(table: Table, fieldsOf: Column<TaskRecord['fields']>, warnin
   const baselineFinish = date(TASK.baselineFinish);
   const percentOf = column(table, TASK.percentComplete, u16, 0);
   const calendarUidOf = column(table, TASK.calendarUid, i32, -1);
+  const stop = date(TASK.stop);
+  const resume = date(TASK.resume);
+  const remaining = column(table, TASK.remainingDuration, durationAt, null);
+  const type = column(table, TASK.type, u16, 0);
+  const subprojectIndex = column(table, TASK.subprojectIndex, i32, 0);
+  const otherFile = textColumn(table, TASK.otherFile, warnings);
   const totalSlack = slackColumn(table);
 
   return (row) => {
@@ -122,6 +128,7 @@ function taskColumn(table: Table, fieldsOf: Column<TaskRecord['fields']>, warnin
     const percent = percentOf(row);
     if (percent > 100) warnings.unreadableValues += 1;
     const calendarUid = calendarUidOf(row);
+    const isGhost = isExternal(row);
     return {
       uid: row.uid,
       rowId: rowId(row),
@@ -130,13 +137,18 @@ function taskColumn(table: Table, fieldsOf: Column<TaskRecord['fields']>, warnin
       outlineLevel: outlineLevel(row),
       isSummary: isSummary(row),
       isActive: isActive(row),
-      isExternal: isExternal(row),
+      isExternal: isGhost,
+      otherFile: isGhost || subprojectIndex(row) !== 0 ? otherFile(row) : undefined,
       start: own.start(row) ?? other.start(row),
       finish: own.finish(row) ?? other.finish(row),
       actualStart,
       actualFinish: actualFinish(row),
       baselineFinish: baselineFinish(row),
+      stop: stop(row),
+      resume: resume(row),
       durationMinutes: own.duration(row),
+      remainingMinutes: remaining(row),
+      isFixedDuration: type(row) === FIXED_DURATION,
       isElapsed: isElapsedUnit(own.unit(row)),
       percentComplete: percent > 100 ? 0 : percent,
       totalSlackMinutes: actualStart === null ? totalSlack.unstarted(row) : totalSlack.started(row),

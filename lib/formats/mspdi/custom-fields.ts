@@ -18,42 +18,50 @@ function lookupUid(field: number, id: number): number {
   return id * OUTLINE_CODE_FIELDS.length + OUTLINE_CODE_FIELDS.indexOf(field);
 }
 
+/** What one project says of its text and outline-code fields. */
+export interface FieldTables {
+  aliases: Map<number, string>;
+  /** A table names its field, or has a GUID that the field's definition names. */
+  tables: Map<number | string | undefined, Entry[]>;
+  tableGuids: Map<number, string>;
+  allEntries: Entry[];
+  outlineCodesInUse: Set<number>;
+}
+
+function noTables(): FieldTables {
+  return { aliases: new Map(), tables: new Map(), tableGuids: new Map(), allEntries: [], outlineCodesInUse: new Set() };
+}
+
 /** Text and outline-code fields: their aliases, their lookup tables and their values on tasks. */
 export class CustomFields {
-  /** A table names its field, or has a GUID that the field's definition names. */
-  private readonly tables = new Map<number | string | undefined, Entry[]>();
-  private readonly tableGuids = new Map<number, string>();
-  private readonly allEntries: Entry[] = [];
-  private readonly outlineCodesInUse = new Set<number>();
+  private open = noTables();
 
-  constructor(
-    private readonly records: ProjectRecords,
-    private readonly read: MspdiValues,
-  ) {}
+  constructor(private readonly read: MspdiValues) {}
 
   definitionShape(): Shape {
     return record(element(['FieldID', 'Alias', 'Ltuid']), ({ FieldID, Alias, Ltuid }) => {
       const field = fieldOf(FieldID);
-      if (field !== null && Alias) this.records.aliases.set(field, Alias);
-      if (field !== null && Ltuid) this.tableGuids.set(field, Ltuid.toLowerCase());
+      if (field !== null && Alias) this.open.aliases.set(field, Alias);
+      if (field !== null && Ltuid) this.open.tableGuids.set(field, Ltuid.toLowerCase());
     });
   }
 
   tableShape(): Shape {
-    const { read, allEntries } = this;
+    const { read } = this;
+    const pending: Entry[] = [];
     const entry = record(element(['ValueID', 'ParentValueID', 'Value']), ({ ValueID, ParentValueID, Value = '' }) => {
       const id = read.number(ValueID);
-      if (id !== null) allEntries.push({ id, parentId: read.number(ParentValueID) || null, text: Value });
+      if (id !== null) pending.push({ id, parentId: read.number(ParentValueID) || null, text: Value });
     });
-    let firstEntry = 0;
     return record(element(['Guid', 'FieldID', 'Alias'], { Values: element([], { Value: entry }) }), (table) => {
-      const entries = allEntries.slice(firstEntry);
-      firstEntry = allEntries.length;
+      const { aliases, tables, allEntries } = this.open;
+      const entries = pending.splice(0);
+      entries.forEach((one) => allEntries.push(one));
       const field = fieldOf(table.FieldID);
-      if (table.Guid) this.tables.set(table.Guid.toLowerCase(), entries);
+      if (table.Guid) tables.set(table.Guid.toLowerCase(), entries);
       if (field === null) return;
-      this.tables.set(field, entries);
-      if (table.Alias && !this.records.aliases.has(field)) this.records.aliases.set(field, table.Alias);
+      tables.set(field, entries);
+      if (table.Alias && !aliases.has(field)) aliases.set(field, table.Alias);
     });
   }
 
@@ -66,7 +74,7 @@ export class CustomFields {
       const field = fieldOf(code.FieldID);
       const id = this.read.number(code.ValueID);
       if (field === null || id === null || !OUTLINE_CODE_FIELDS.includes(field)) return;
-      this.outlineCodesInUse.add(field);
+      this.open.outlineCodesInUse.add(field);
       fields.push({ field, value: lookupUid(field, id) });
     });
     texts?.forEach((text) => {
@@ -76,15 +84,26 @@ export class CustomFields {
     return fields;
   }
 
-  /** Call this at the end of the file, since the tables need not come before the tasks. */
-  async fillLookups(pacer: Pacer): Promise<void> {
-    for (const field of Array.from(this.outlineCodesInUse)) {
-      const entries = this.tables.get(this.tableGuids.get(field)) ?? this.tables.get(field) ?? this.allEntries;
-      await pacer.each(entries, ({ id, parentId, text }) => {
-        const parentUid = parentId === null ? null : lookupUid(field, parentId);
-        this.records.lookupValues.set(lookupUid(field, id), { parentUid, text });
-      });
-    }
+  /** Call this as a project closes. */
+  take(): FieldTables {
+    const { open } = this;
+    this.open = noTables();
+    return open;
+  }
+}
+
+/** This waits for the end of the project, since the tables need not come before the tasks. */
+export async function fillLookups(
+  { tables, tableGuids, allEntries, outlineCodesInUse }: FieldTables,
+  { lookupValues }: ProjectRecords,
+  pacer: Pacer,
+): Promise<void> {
+  for (const field of Array.from(outlineCodesInUse)) {
+    const entries = tables.get(tableGuids.get(field)) ?? tables.get(field) ?? allEntries;
+    await pacer.each(entries, ({ id, parentId, text }) => {
+      const parentUid = parentId === null ? null : lookupUid(field, parentId);
+      lookupValues.set(lookupUid(field, id), { parentUid, text });
+    });
   }
 }
 

@@ -1,8 +1,15 @@
-import { tooLarge } from '../../io/read-error';
-import { element, record, type Shape, type ValuesOf } from '../../io/xml/shape';
-import { MAX_TASK_ROWS } from '../../msproject/assemble';
+import { element, type ValuesOf } from '../../io/xml/shape';
+import { meansNoEnd, type WallTime } from '../../model/wall-time';
 import type { LinkRecord, ProjectRecords, TaskRecord } from '../../msproject/records';
-import { DURATION_UNIT, isElapsedUnit, isPercentUnit, linkTypeOf, TENTHS_PER_MINUTE } from '../../msproject/vocabulary';
+import {
+  DURATION_UNIT,
+  FIRST_PROJECT_TIME,
+  FIXED_DURATION,
+  isElapsedUnit,
+  isPercentUnit,
+  linkTypeOf,
+  TENTHS_PER_MINUTE,
+} from '../../msproject/vocabulary';
 import { OUTLINE_CODE, TEXT_FIELD, type CustomFields } from './custom-fields';
 import type { MspdiValues } from './values';
 
@@ -10,11 +17,11 @@ const FINISH_TO_START = 1;
 const IN_DAYS = String(DURATION_UNIT.days);
 
 const LINK = element(
-  ['PredecessorUID', 'Type', 'CrossProject', 'LinkLag', 'LagFormat'],
+  ['PredecessorUID', 'Type', 'CrossProject', 'CrossProjectName', 'LinkLag', 'LagFormat'],
   {},
   { Type: String(FINISH_TO_START), CrossProject: '0', LinkLag: '0', LagFormat: IN_DAYS },
 );
-const TASK = element(
+export const TASK = element(
   [
     'UID',
     'ID',
@@ -27,14 +34,20 @@ const TASK = element(
     'Active',
     'Summary',
     'IsSubproject',
+    'SubprojectName',
     'ExternalTask',
+    'ExternalTaskProject',
+    'Type',
     'Critical',
     'Milestone',
     'Start',
     'Finish',
     'ActualStart',
     'ActualFinish',
+    'Stop',
+    'Resume',
     'Duration',
+    'RemainingDuration',
     'DurationFormat',
     'PercentComplete',
     'TotalSlack',
@@ -52,6 +65,7 @@ const TASK = element(
     Summary: '0',
     IsSubproject: '0',
     ExternalTask: '0',
+    Type: '0',
     Critical: '0',
     Milestone: '0',
     DurationFormat: IN_DAYS,
@@ -59,20 +73,17 @@ const TASK = element(
   },
 );
 
-export function taskShape({ tasks, links }: ProjectRecords, read: MspdiValues, customFields: CustomFields): Shape {
-  return record(TASK, (values) => {
-    const isEmpty = !(values.UID ?? values.ID ?? values.Name ?? values.Start ?? values.Finish);
-    if (isEmpty || read.flag(values.IsNull)) return;
-    const task = taskOf(values, tasks.length + 1, read, customFields);
-    if (tasks.push(task) > MAX_TASK_ROWS) throw tooLarge();
-    values.PredecessorLink?.forEach((linkValues) => {
-      const link = linkOf(linkValues, task.uid, read);
-      if (link) links.push(link);
-    });
-  });
-}
-
-function taskOf(task: ValuesOf<typeof TASK>, row: number, read: MspdiValues, customFields: CustomFields): TaskRecord {
+export function taskOf(
+  task: ValuesOf<typeof TASK>,
+  row: number,
+  subproject: ProjectRecords | undefined,
+  read: MspdiValues,
+  customFields: CustomFields,
+): TaskRecord {
+  const isSubproject = subproject !== undefined || read.flag(task.IsSubproject) === true;
+  const isExternal = read.flag(task.ExternalTask) ?? false;
+  const actualStart = actualTime(task.ActualStart, read);
+  const actualFinish = actualTime(task.ActualFinish, read);
   const slack = read.number(task.TotalSlack);
   const baseline = task.Baseline?.find((each) => read.number(each.Number ?? '0') === 0);
   return {
@@ -82,15 +93,21 @@ function taskOf(task: ValuesOf<typeof TASK>, row: number, read: MspdiValues, cus
     name: task.Name ?? '',
     wbsCode: task.WBS ?? null,
     outlineLevel: read.number(task.OutlineLevel) ?? (task.UID === '0' && task.ID === '0' ? 0 : 1),
-    isSummary: read.flag(task.Summary) === true || read.flag(task.IsSubproject) === true,
+    isSummary: read.flag(task.Summary) === true || isSubproject,
     isActive: read.flag(task.Active) ?? true,
-    isExternal: read.flag(task.ExternalTask) ?? false,
-    start: read.time(task.Start ?? task.ActualStart),
-    finish: read.time(task.Finish ?? task.ActualFinish),
-    actualStart: read.time(task.ActualStart),
-    actualFinish: read.time(task.ActualFinish),
+    isExternal,
+    otherFile: isSubproject || isExternal ? (task.ExternalTaskProject ?? task.SubprojectName ?? '') : undefined,
+    subproject,
+    start: task.Start === undefined ? actualStart : read.time(task.Start),
+    finish: task.Finish === undefined ? actualFinish : meansNoEnd(task.Finish) ? null : read.time(task.Finish),
+    actualStart,
+    actualFinish,
     baselineFinish: read.time(baseline?.Finish),
+    stop: read.time(task.Stop),
+    resume: read.time(task.Resume),
     durationMinutes: read.minutes(task.Duration),
+    remainingMinutes: read.minutes(task.RemainingDuration),
+    isFixedDuration: read.number(task.Type) === FIXED_DURATION,
     isElapsed: isElapsedUnit(read.number(task.DurationFormat) ?? DURATION_UNIT.days),
     percentComplete: read.number(task.PercentComplete) ?? 0,
     totalSlackMinutes: slack === null ? null : slack / TENTHS_PER_MINUTE,
@@ -102,15 +119,29 @@ function taskOf(task: ValuesOf<typeof TASK>, row: number, read: MspdiValues, cus
   };
 }
 
-/** Null for a link that leaves the file. */
+/** Other tools write 1970 for an actual date that the task does not have yet. */
+function actualTime(text: string | undefined, read: MspdiValues): WallTime | null {
+  const time = read.time(text);
+  return time !== null && time >= FIRST_PROJECT_TIME ? time : null;
+}
+
+export function addLinks(links: LinkRecord[], task: ValuesOf<typeof TASK>, uid: number, read: MspdiValues): void {
+  task.PredecessorLink?.forEach((values) => {
+    const link = linkOf(values, uid, read);
+    if (link) links.push(link);
+  });
+}
+
 function linkOf(link: ValuesOf<typeof LINK>, successorUid: number, read: MspdiValues): LinkRecord | null {
   const predecessorUid = read.number(link.PredecessorUID);
-  if (predecessorUid === null || read.flag(link.CrossProject)) return null;
+  const predecessorPath = read.flag(link.CrossProject) ? (link.CrossProjectName ?? '') : undefined;
+  if (predecessorUid === null && !predecessorPath) return null;
   const unit = read.number(link.LagFormat) ?? DURATION_UNIT.days;
   const lag = read.number(link.LinkLag) ?? 0;
   const isPercent = isPercentUnit(unit);
   return {
-    predecessorUid,
+    predecessorUid: predecessorUid ?? -1,
+    predecessorPath,
     successorUid,
     type: linkTypeOf(read.number(link.Type) ?? FINISH_TO_START),
     lag: isPercent ? lag : lag / TENTHS_PER_MINUTE,

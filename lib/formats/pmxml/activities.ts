@@ -44,7 +44,7 @@ export const ACTIVITY = element(
     'IsLongestPath',
   ],
   // A value belongs to one code type, so the type need not be read again here.
-  { Code: element(['ValueObjectId']) },
+  { Code: element(['ValueObjectId']), UDF: element(['TypeObjectId', 'TextValue']) },
 );
 
 export type ActivityValues = ValuesOf<typeof ACTIVITY>;

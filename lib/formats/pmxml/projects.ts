@@ -4,6 +4,7 @@ import { tooLarge } from '../../io/read-error';
 import { element, record, type Shape } from '../../io/xml/shape';
 import {
   detailsOf,
+  userValueId,
   type FloatBasis,
   type P6Activity,
   type P6Details,
@@ -59,8 +60,6 @@ export class Projects {
     return record(shape, (values) => {
       const { contents } = this;
       this.contents = noContents();
-      // A stub that only holds the far ends of links into other projects.
-      if (read.flag(values['@external'])) return;
       const project: P6Project = {
         id: values.ObjectId ?? `row:${records.projects.length + 1}`,
         name: values.Name ?? values.Id ?? '',
@@ -73,7 +72,9 @@ export class Projects {
         baselineActivities: [],
         ...contents,
       };
-      if (records.projects.push(project) > MAX_PROJECTS) throw tooLarge();
+      // An external project is a stub that only holds the far ends of links.
+      const list = read.flag(values['@external']) ? records.referredProjects : records.projects;
+      if (list.push(project) > MAX_PROJECTS) throw tooLarge();
       this.baselineIds.set(project, values.CurrentBaselineProjectObjectId);
     });
   }
@@ -118,14 +119,20 @@ export class Projects {
 
   private activityShape(): Shape {
     return record(ACTIVITY, (values) => {
-      if (Object.keys(values).length === 0) return;
+      if (Object.keys(values).length === 0) {
+        this.records.unreadableRows++;
+        return;
+      }
       if (++this.activityCount > MAX_ACTIVITIES) throw tooLarge();
       const { activities, details } = this.contents;
       const activity = activityOf(values, activities.length, this.read);
       activities.push(activity);
-      if (!values.Code) return;
+      if (!values.Code && !values.UDF) return;
       const { codeValueIds } = detailsOf(details, activity.id);
-      values.Code.forEach(({ ValueObjectId }) => ValueObjectId && codeValueIds.push(ValueObjectId));
+      values.Code?.forEach(({ ValueObjectId }) => ValueObjectId && codeValueIds.push(ValueObjectId));
+      values.UDF?.forEach(({ TypeObjectId: fieldId, TextValue: text }) => {
+        if (fieldId && text) codeValueIds.push(userValueId(this.records, fieldId, text));
+      });
     });
   }
 

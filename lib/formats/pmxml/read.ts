@@ -2,7 +2,7 @@ import { unreadable } from '../../io/read-error';
 import { readXml } from '../../io/xml/read-xml';
 import { element, record, type Shape } from '../../io/xml/shape';
 import { assembleProjects } from '../../p6/assemble';
-import { emptyRecords, type P6Records } from '../../p6/records';
+import { emptyRecords, userFieldId, type P6Records } from '../../p6/records';
 import type { Reader } from '../reader';
 import { calendarShape } from './calendars';
 import { Projects, ROLE_PREFIX } from './projects';
@@ -26,6 +26,7 @@ export const readPmxml: Reader = async (source, context) => {
     ...stray,
     Resource: nameShape(records.resourceNames),
     Role: nameShape(records.resourceNames, ROLE_PREFIX),
+    UDFType: userFieldShape(records),
     NotebookTopic: nameShape(records.topicNames),
     Project: projects.projectShape(shared),
     BaselineProject: projects.baselineShape(),
@@ -35,7 +36,7 @@ export const readPmxml: Reader = async (source, context) => {
   // P6 puts activities directly in their project. A file that has them elsewhere must not pass for an empty schedule.
   if (misplaced > 0 && records.projects.every(({ activities }) => activities.length === 0))
     throw unreadable('otherXml');
-  context.warnings.unreadableValues += misplaced;
+  context.warnings.unreadableRows += misplaced + records.unreadableRows;
   await projects.attachBaselines(pacer);
   pacer.stage(0.9, 1);
   return assembleProjects(records, pacer);
@@ -47,9 +48,16 @@ function nameShape(names: Map<string, string>, idPrefix = ''): Shape {
   });
 }
 
+function userFieldShape({ codeTypeNames }: P6Records): Shape {
+  return record(element(['ObjectId', 'Title', 'SubjectArea', 'DataType']), (values) => {
+    const { ObjectId: id, Title: title, SubjectArea = 'Activity', DataType = 'Text' } = values;
+    if (id && title && SubjectArea === 'Activity' && DataType === 'Text') codeTypeNames.set(userFieldId(id), title);
+  });
+}
+
 function codeValueShape({ codeValues }: P6Records): Shape {
-  return record(element(['ObjectId', 'CodeTypeObjectId', 'CodeValue', 'Description']), (values) => {
+  return record(element(['ObjectId', 'CodeTypeObjectId', 'ParentObjectId', 'CodeValue', 'Description']), (values) => {
     const { ObjectId: id, CodeTypeObjectId: typeId, CodeValue: shortName = '', Description: description = '' } = values;
-    if (id && typeId) codeValues.set(id, { typeId, shortName, description });
+    if (id && typeId) codeValues.set(id, { typeId, parentId: values.ParentObjectId ?? null, shortName, description });
   });
 }

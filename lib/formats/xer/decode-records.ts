@@ -14,7 +14,7 @@ export async function decodeRecords(records: P6Records, decode: Decode, pacer: P
     row.name = name(row.name);
   };
 
-  for (const project of records.projects) {
+  for (const project of [...records.projects, ...records.referredProjects]) {
     project.name = name(project.name);
     await pacer.each(project.wbs, decodeRow);
     await pacer.each(project.activities, decodeRow);

@@ -1,6 +1,14 @@
 import { MAX_ACTIVITIES } from '../../io/limits';
 import { tooLarge } from '../../io/read-error';
-import { detailsOf, emptyRecords, type P6Details, type P6Project, type P6Records } from '../../p6/records';
+import {
+  detailsOf,
+  emptyRecords,
+  userFieldId,
+  userValueId,
+  type P6Details,
+  type P6Project,
+  type P6Records,
+} from '../../p6/records';
 import { CRITICAL_PATH_TYPES, LAG_CALENDARS, LINK_TYPES } from '../../p6/vocabulary';
 import { readCalendarData } from './calendar-data';
 import type { Cells, Columns, TableReader } from './rows';
@@ -17,6 +25,8 @@ export class XerTables {
   private readonly projects = new Map<string, P6Project>();
   /** The projects that have a PROJECT row, in its order, and whether each was exported. */
   private readonly listed = new Map<P6Project, boolean>();
+  /** User fields of other tables, or that hold no text. Their ids may be those of activities. */
+  private readonly otherUserFields = new Set<string>();
   private latest: { cell: string; details: P6Details } | undefined;
   private activityCount = 0;
   private otherCount = 0;
@@ -32,6 +42,8 @@ export class XerTables {
     ['ACTVCODE', (column) => this.codeValueRows(column)],
     ['TASKRSRC', (column) => this.assignmentRows(column)],
     ['TASKACTV', (column) => this.activityCodeRows(column)],
+    ['UDFTYPE', (column) => this.userFieldRows(column)],
+    ['UDFVALUE', (column) => this.userValueRows(column)],
     ['ROLES', (column) => this.roleRows(column)],
     [
       'RSRC',
@@ -54,7 +66,12 @@ export class XerTables {
     const unplaced = this.projects.get('');
     if (unplaced && offered.length === 0 && unplaced.activities.length > 0) offered.push(unplaced);
     else if (unplaced && offered.length > 0 && !offered.includes(unplaced)) adopt(offered[0], unplaced);
-    return { ...this.records, projects: offered };
+    const isOffered = new Set(offered);
+    return {
+      ...this.records,
+      projects: offered,
+      referredProjects: listed.filter((project) => !isOffered.has(project)),
+    };
   }
 
   /** Projects, WBS nodes and calendars weigh as much as activities. */
@@ -152,7 +169,9 @@ export class XerTables {
     const read = taskReader(column, this.values);
     return (cells) => {
       if (++this.activityCount > MAX_ACTIVITIES) throw tooLarge();
-      this.project(cells[projectId]).activities.push(read(cells, this.activityCount));
+      const activity = read(cells, this.activityCount);
+      if (activity) this.project(cells[projectId]).activities.push(activity);
+      else this.records.unreadableRows++;
     };
   }
 
@@ -181,9 +200,11 @@ export class XerTables {
     const [id, typeId, name, shortName] = ['actv_code_id', 'actv_code_type_id', 'actv_code_name', 'short_name'].map(
       column,
     );
+    const parentId = column('parent_actv_code_id');
     return (cells) =>
       this.records.codeValues.set(idIn(cells[id]) ?? '', {
         typeId: idIn(cells[typeId]) ?? '',
+        parentId: idIn(cells[parentId]),
         description: this.values.text(cells[name]),
         shortName: this.values.text(cells[shortName]),
       });
@@ -194,7 +215,28 @@ export class XerTables {
     return (cells) => this.detailsFor(cells[activityId]).codeValueIds.push(idIn(cells[valueId]) ?? '');
   }
 
-  /** Until a crew is named, its role is all that says which trade does the work. */
+  private userFieldRows(column: Columns): RowReader {
+    const [id, table, kind, label] = ['udf_type_id', 'table_name', 'logical_data_type', 'udf_type_label'].map(column);
+    return (cells) => {
+      const fieldId = idIn(cells[id]) ?? '';
+      const isActivityText =
+        idIn(cells[table])?.toUpperCase() === 'TASK' && idIn(cells[kind])?.toUpperCase() === 'FT_TEXT';
+      if (isActivityText) this.records.codeTypeNames.set(userFieldId(fieldId), this.values.text(cells[label]));
+      else this.otherUserFields.add(fieldId);
+    };
+  }
+
+  private userValueRows(column: Columns): RowReader {
+    const [id, activityId, text] = ['udf_type_id', 'fk_id', 'udf_text'].map(column);
+    return (cells) => {
+      const fieldId = idIn(cells[id]) ?? '';
+      if (!cells[text] || this.otherUserFields.has(fieldId)) return;
+      const valueId = userValueId(this.records, fieldId, this.values.text(cells[text]));
+      this.detailsFor(cells[activityId]).codeValueIds.push(valueId);
+    };
+  }
+
+  /** Until a resource is named, its role is all that says which trade does the work. */
   private assignmentRows(column: Columns): RowReader {
     const [activityId, resourceId, roleId] = ['task_id', 'rsrc_id', 'role_id'].map(column);
     return (cells) =>

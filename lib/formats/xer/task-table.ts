@@ -4,8 +4,8 @@ import { ACTIVITY_KINDS, PERCENT_TYPES, STATUSES } from '../../p6/vocabulary';
 import type { Cells, Columns } from './rows';
 import { idIn, type Values } from './values';
 
-/** Makes the reader of TASK rows. A row without an id gets one from its place. */
-export function taskReader(column: Columns, values: Values): (cells: Cells, place: number) => P6Activity {
+/** Makes the reader of TASK rows. A row without an id gets one from its place, and one that says nothing is null. */
+export function taskReader(column: Columns, values: Values): (cells: Cells, place: number) => P6Activity | null {
   const id = column('task_id');
   const code = column('task_code');
   const name = column('task_name');
@@ -32,6 +32,8 @@ export function taskReader(column: Columns, values: Values): (cells: Cells, plac
   const actualUnits = [column('act_work_qty'), column('act_equip_qty')];
   const remainingUnits = [column('remain_work_qty'), column('remain_equip_qty')];
 
+  const telling = [id, code, name, actualStart, earlyStart, plannedStart];
+
   const finishIn = (cell: string | undefined): WallTime | null => (meansNoEnd(cell) ? NO_END : values.date(cell));
   const unitsPercentIn = (cells: Cells): number | null => {
     const sum = (places: number[]): number => places.reduce((total, i) => total + (values.number(cells[i]) ?? 0), 0);
@@ -41,6 +43,7 @@ export function taskReader(column: Columns, values: Values): (cells: Cells, plac
   };
 
   return (cells, place) => {
+    if (telling.every((cell) => idIn(cells[cell]) === null)) return null;
     const type = values.word(cells[percentType], PERCENT_TYPES);
     return {
       id: idIn(cells[id]) ?? `row:${place}`,
