@@ -1,5 +1,8 @@
 import { toHundredths as round } from '../model/hundredths';
-import type { DayMark } from '../queries/day-marks';
+import type { Activity } from '../model/schedule';
+import { firstDayOf, isMoment, lastShownDayOf } from '../model/span';
+import type { Day } from '../model/wall-time';
+import { pausedDaysOf, type DayMark } from '../queries/day-marks';
 import type { Status } from '../queries/status';
 
 /** The colours that a drawing needs. Screen and print each bring their own. */
@@ -10,6 +13,16 @@ export interface PathLayer {
   fill: string;
   stroke: string;
   strokeWidth: number;
+}
+
+/** The days that a Gantt shows from `x` on. */
+export interface DayAxis {
+  first: Day;
+  days: number;
+  x: number;
+  dayWidth: number;
+  /** A bar is drawn no narrower, so that a day's work shows on a scale of months. */
+  leastWidth: number;
 }
 
 export type Ink = keyof Inks | 'none';
@@ -75,6 +88,31 @@ export class BarPaths {
       else if (marks[from] === 'idle') this.idle(left, y, width);
       else if (marks[from] === 'milestone') this.diamond(status, left + width / 2, y);
     }
+  }
+
+  /** A whole activity on a scale too coarse for days off. Its pauses still break the bar. */
+  activity(status: Status, activity: Activity, axis: DayAxis, y: number): void {
+    const lastInView = axis.first + axis.days - 1;
+    const start = firstDayOf(activity);
+    const finish = lastShownDayOf(activity, lastInView);
+    if (start === null || finish === null || start > lastInView || finish < axis.first) return;
+    const end = Math.min(finish, lastInView) + 1;
+    const xOf = (day: number): number => axis.x + (day - axis.first) * axis.dayWidth;
+    let day = Math.max(start, axis.first);
+    const workUntil = (until: Day): void => {
+      if (until <= day) return;
+      const width = Math.max((until - day) * axis.dayWidth, axis.leastWidth);
+      this.bar(status, Math.min(xOf(day), xOf(lastInView + 1) - width), y, width);
+      day = until;
+    };
+    for (const pause of pausedDaysOf(activity, day, end - 1)) {
+      workUntil(pause.first);
+      const resumes = Math.min(pause.resumes ?? end, end);
+      this.idle(xOf(day), y, (resumes - day) * axis.dayWidth);
+      day = resumes;
+    }
+    if (!isMoment(activity)) workUntil(end);
+    if (activity.isMilestone && finish <= lastInView) this.diamond(status, xOf(finish + 0.5), y);
   }
 
   paint(inks: Inks): PathLayer[] {

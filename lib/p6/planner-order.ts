@@ -27,13 +27,13 @@ export async function inPlannerOrder(
   const large: Activity[][] = [];
   await pacer.each(Array.from(byNode.values()), (branch) => {
     if (branch.length > SMALL_BRANCH) large.push(branch);
-    else branch.sort(compare).forEach(append);
+    else branch.sort(comparePlanned).forEach(append);
   });
-  for (const branch of large) await pacer.each(await pacedSort(branch, compare, pacer), append);
+  for (const branch of large) await pacer.each(await pacedSort(branch, comparePlanned, pacer), append);
   return ordered;
 }
 
-function compare(a: Activity, b: Activity): number {
+export function comparePlanned(a: Pick<Activity, 'start' | 'code'>, b: typeof a): number {
   if (a.start !== b.start) return (a.start ?? Infinity) - (b.start ?? Infinity);
   return a.code < b.code ? -1 : a.code > b.code ? 1 : 0;
 }

@@ -1,7 +1,7 @@
+import { decoderFor, type Decode } from '../../io/text/decoder';
 import { untilZero, type Binary } from '../../io/ole/binary';
 import type { TaskRecord } from '../../msproject/records';
 import type { ReadContext } from '../reader';
-import { decoderFor, type Decode } from './code-pages';
 import { RtfReader, type TextRun } from './rtf';
 
 export interface StoredNote {

@@ -65,7 +65,7 @@ async function readRecords(source: ByteSource, context: ReadContext): Promise<Pr
     links,
     resources: await readResources(open, context),
     assignments,
-    readWork: format === 8 ? undefined : workReader(open, pacer.part(0, 0)),
+    readWork: format === 8 ? undefined : workReader(open, context),
     aliases:
       format === 9
         ? mpp9AliasesIn(settings(PROPERTY.mpp9Aliases))

@@ -1,6 +1,6 @@
 import { MAX_NESTING } from '../../io/limits';
 import type { Binary } from '../../io/ole/binary';
-import { WESTERN_CODE_PAGE } from './code-pages';
+import { WESTERN_CODE_PAGE } from './values';
 
 /** Bytes in a code page or, without one, finished text. */
 export interface TextRun {

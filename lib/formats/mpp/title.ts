@@ -1,6 +1,7 @@
 import { u16, u32, untilZero, wideText, type Binary } from '../../io/ole/binary';
 import type { Stream } from '../../io/ole/stream';
-import { decoderFor, WESTERN_CODE_PAGE } from './code-pages';
+import { decoderFor } from '../../io/text/decoder';
+import { WESTERN_CODE_PAGE } from './values';
 
 const SECTION_OFFSET_AT = 44;
 const PROPERTY_ID = { codePage: 1, title: 2 };

@@ -2,6 +2,9 @@ import { i32, u16, type Binary } from '../../io/ole/binary';
 import { MINUTES_PER_DAY, type Day, type WallTime } from '../../model/wall-time';
 import { TENTHS_PER_MINUTE } from '../../msproject/vocabulary';
 
+/** For 8-bit text that names no code page. */
+export const WESTERN_CODE_PAGE = 1252;
+
 /** Project counts from 31 December 1983. */
 const DAY_ZERO: Day = 5112;
 const NOT_SET = 0xffff;

@@ -1,7 +1,9 @@
 import { f64, i32, u16, type Binary } from '../../io/ole/binary';
 import type { Pacer } from '../../io/pacer';
-import type { ReadWork, Stretch } from '../../msproject/records';
+import { ReadError } from '../../io/read-error';
+import type { ReadWork, Stretch, TaskClock } from '../../msproject/records';
 import { addStretches } from '../../msproject/stretches';
+import type { ReadContext } from '../reader';
 import { ASSIGNMENT, ASSIGNMENT_TIMES } from './fields';
 import { bytesColumn, column, readRows, type OpenTable } from './table';
 import { dateTimeAt } from './values';
@@ -12,8 +14,17 @@ const REMAINING = { first: 44, size: 28 };
 const TICKS_PER_MINUTE = 80;
 
 /** Splits are stored only in how each assignment's work is spread. That data is large, so it is read on demand. */
-export function workReader(open: OpenTable, pacer: Pacer): ReadWork {
-  return async (tasks) => {
+export function workReader(open: OpenTable, { pacer, warnings }: ReadContext): ReadWork {
+  return (tasks) =>
+    readStretches(open, tasks, pacer.part(0, 0)).catch((error: unknown) => {
+      if (!(error instanceof ReadError)) throw error;
+      // The schedule is whole without its splits.
+      warnings.unreadableValues += 1;
+      return new Map();
+    });
+}
+
+async function readStretches(open: OpenTable, tasks: ReadonlyMap<number, TaskClock>, pacer: Pacer): ReturnType<ReadWork> {
     const fields = [ASSIGNMENT.uid, ASSIGNMENT.taskUid, ...Object.values(ASSIGNMENT_TIMES)];
     const table = await open('TBkndAssn', ASSIGNMENT.uid, fields);
     const taskUidOf = column(table, ASSIGNMENT.taskUid, i32, -1);
@@ -40,7 +51,6 @@ export function workReader(open: OpenTable, pacer: Pacer): ReadWork {
     const worked = new Map<number, Stretch[]>();
     await pacer.each(assignments, ({ taskUid, stretches }) => addStretches(worked, taskUid, stretches));
     return worked;
-  };
 }
 
 /** Each record closes a stretch with running totals of work and of working time. It is worked when the work grows. */

@@ -6,6 +6,7 @@ import type { MspdiValues } from './values';
 
 /** Remaining and actual work. The other types are baselines and costs. */
 const WORK_TYPES = ['1', '2'];
+const NO_WORK = /^PT(?:0+(?:\.0+)?[HMS])+$/;
 
 const ENTRY = element(['Type', 'Start', 'Finish', 'Value']);
 const ASSIGNMENT_TEXTS = ['TaskUID', 'ResourceUID', 'Start', 'Finish', 'Work'] as const;
@@ -25,7 +26,7 @@ export interface TimedAssignment extends AssignmentRecord {
 export function assignmentShape(assignments: TimedAssignment[], read: MspdiValues): Shape {
   const breaks: Entry[] = [];
   const TimephasedData = record(ENTRY, (entry) => {
-    if (WORK_TYPES.includes(entry.Type ?? '') && read.minutes(entry.Value) === 0) breaks.push(entry);
+    if (WORK_TYPES.includes(entry.Type ?? '') && NO_WORK.test(entry.Value ?? '')) breaks.push(entry);
   });
   return record(element(ASSIGNMENT_TEXTS, { TimephasedData }), (values) => {
     const own = breaks.length > 0 ? breaks.splice(0) : null;

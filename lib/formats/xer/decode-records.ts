@@ -1,5 +1,5 @@
 import type { Pacer } from '../../io/pacer';
-import type { Decode } from '../../io/text/name-sample';
+import type { Decode } from '../../io/text/decoder';
 import type { P6Activity, P6Records, P6WbsNode } from '../../p6/records';
 
 const NEEDS_WORK = /[^ !#-~]/;

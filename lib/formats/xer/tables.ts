@@ -31,7 +31,9 @@ export class XerTables {
   private activityCount = 0;
   private otherCount = 0;
 
-  readonly readers = new Map<string, TableReader>([
+  private openTable = '';
+
+  readonly readers = this.notingOpenTable([
     ['PROJECT', (column) => this.projectRows(column)],
     ['SCHEDOPTIONS', (column) => this.optionRows(column)],
     ['PROJWBS', (column) => this.wbsRows(column)],
@@ -55,6 +57,12 @@ export class XerTables {
 
   constructor(private readonly values: Values) {}
 
+  /** Hears of each line that belongs to no row. */
+  readonly lose = (line: string): void => {
+    if (this.openTable === 'TASK') this.records.unreadableRows++;
+    else this.values.lose(line);
+  };
+
   /** Projects that are only referred to are left out. Work whose PROJECT row is missing is not. */
   finish(): P6Records {
     const listed = Array.from(this.listed.keys());
@@ -72,6 +80,16 @@ export class XerTables {
       projects: offered,
       referredProjects: listed.filter((project) => !isOffered.has(project)),
     };
+  }
+
+  private notingOpenTable(readers: [string, TableReader][]): Map<string, TableReader> {
+    const noting =
+      (name: string, reader: TableReader): TableReader =>
+      (column) => {
+        this.openTable = name;
+        return reader(column);
+      };
+    return new Map(readers.map(([name, reader]) => [name, noting(name, reader)]));
   }
 
   /** Projects, WBS nodes and calendars weigh as much as activities. */

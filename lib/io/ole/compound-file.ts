@@ -29,6 +29,9 @@ export class CompoundFile {
   private readonly miniFat: AllocationTable;
   private readonly membersByPath = new Map<string, Map<string, Binary>>();
 
+  /** By directory entry. A table gives each sector out once, so a stream that is read again finds its chain here. */
+  private readonly knownChains = new Map<Binary, number[]>();
+
   private constructor(
     private readonly source: Source,
     private readonly sectorSize: number,
@@ -65,27 +68,32 @@ export class CompoundFile {
     return new CompoundFile(source, sectorSize, fat, directory, miniFatEntries, miniStream);
   }
 
-  /** Reads streams together, which takes fewer reads. One that is missing comes back empty. Ask for each only once. */
+  /** Reads streams together, which takes fewer reads. One that is missing comes back empty. */
   async read(paths: readonly (StreamPath | null)[], pacer: Pacer): Promise<Stream[]> {
     const small: (Stream | null)[] = [];
     const chains: Chain[] = [];
     for (const path of paths) {
       const entry = path && this.entryAt(path);
       const size = entry && u8(entry, ENTRY.type) === ENTRY_TYPE.stream ? u32(entry, ENTRY.streamSize) : 0;
-      const first = entry ? u32(entry, ENTRY.firstSector) : 0;
       if (size < MINI_STREAM_LIMIT) {
-        small.push(size === 0 ? EMPTY_STREAM : await this.readSmall(first, size, pacer));
+        small.push(size === 0 ? EMPTY_STREAM : await this.readSmall(entry!, size, pacer));
       } else {
         small.push(null);
-        chains.push({ sectors: await this.fat.chain(first, pacer, Math.ceil(size / this.sectorSize)), size });
+        chains.push({ sectors: await this.chainOf(entry!, this.fat, size / this.sectorSize, pacer), size });
       }
     }
     const large = await readChains(this.source, this.sectorSize, chains, pacer);
     return small.map((stream) => stream ?? large.shift()!);
   }
 
-  private async readSmall(first: number, size: number, pacer: Pacer): Promise<Stream> {
-    const sectors = await this.miniFat.chain(first, pacer, Math.ceil(size / MINI_SECTOR_SIZE));
+  private async chainOf(entry: Binary, table: AllocationTable, length: number, pacer: Pacer): Promise<number[]> {
+    const sectors = this.knownChains.get(entry) ?? (await table.chain(u32(entry, ENTRY.firstSector), pacer, Math.ceil(length)));
+    this.knownChains.set(entry, sectors);
+    return sectors;
+  }
+
+  private async readSmall(entry: Binary, size: number, pacer: Pacer): Promise<Stream> {
+    const sectors = await this.chainOf(entry, this.miniFat, size / MINI_SECTOR_SIZE, pacer);
     const parts = sectors.map((sector, index) =>
       this.miniStream.slice(sector * MINI_SECTOR_SIZE, Math.min(MINI_SECTOR_SIZE, size - index * MINI_SECTOR_SIZE)),
     );

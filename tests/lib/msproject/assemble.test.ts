@@ -94,7 +94,7 @@ test('codes are shared, named apart, and end a loop of parents', async () => {
   expect(activities[0].codes).toEqual([
     { type: 'Trade', value: 'A' },
     { type: 'Trade (Text2)', value: 'B' },
-    { type: 'Outline Code1', value: 'y.x' },
+    { type: 'Outline Code1', value: 'y.x', parents: ['y'] },
   ]);
   expect(activities[1].codes[0]).toBe(activities[0].codes[0]);
 });

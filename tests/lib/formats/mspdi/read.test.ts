@@ -125,8 +125,8 @@ test('each outline code has its own table, though their entries share numbers', 
     },
   );
   expect(codes).toEqual([
-    { type: 'Zone', value: 'North.L1' },
-    { type: 'Trade', value: 'MEP.Ducts' },
+    { type: 'Zone', value: 'North.L1', parents: ['North'] },
+    { type: 'Trade', value: 'MEP.Ducts', parents: ['MEP'] },
   ]);
 });
 

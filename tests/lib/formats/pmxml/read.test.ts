@@ -196,5 +196,5 @@ test('activities outside their place are refused or counted, and never pass for 
   const wrapped = pmxml({ Project: project({ Activity: [], Activities: { Activity: activity(1) } }) });
   const atTheTop = pmxml({ Project: project({ Activity: [] }), Activity: activity(1) });
   for (const file of [wrapped, atTheTop]) await expect(read(file)).rejects.toMatchObject({ reason: 'otherXml' });
-  expect((await read(pmxml({ Activity: activity(2) }))).warnings.unreadableValues).toBe(1);
+  expect((await read(pmxml({ Activity: activity(2) }))).warnings.unreadableRows).toBe(1);
 });

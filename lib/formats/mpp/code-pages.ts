@@ -1,3 +1,0 @@
-export { decoderFor, type Decode } from '../../io/text/decoder';
-
-export const WESTERN_CODE_PAGE = 1252;
