@@ -3,7 +3,7 @@ import { buildProject } from '@/lib/model/build-project';
 import { STANDARD_CALENDAR } from '@/lib/model/calendar';
 import { dayOf, parseWallTime } from '@/lib/model/wall-time';
 
-const DATE_FIELDS = ['start', 'finish', 'actualStart', 'actualFinish', 'baselineFinish', 'resume'];
+const DATE_FIELDS = ['start', 'finish', 'actualStart', 'actualFinish', 'baselineFinish'];
 
 export function at(text) {
   const time = parseWallTime(text);

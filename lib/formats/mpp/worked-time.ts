@@ -24,33 +24,35 @@ export function workReader(open: OpenTable, { pacer, warnings }: ReadContext): R
     });
 }
 
-async function readStretches(open: OpenTable, tasks: ReadonlyMap<number, TaskClock>, pacer: Pacer): ReturnType<ReadWork> {
-    const fields = [ASSIGNMENT.uid, ASSIGNMENT.taskUid, ...Object.values(ASSIGNMENT_TIMES)];
-    const table = await open('TBkndAssn', ASSIGNMENT.uid, fields);
-    const taskUidOf = column(table, ASSIGNMENT.taskUid, i32, -1);
-    const [startOf, finishOf, resumeOf] = [
-      ASSIGNMENT_TIMES.start,
-      ASSIGNMENT_TIMES.finish,
-      ASSIGNMENT_TIMES.resume,
-    ].map((field) => column(table, field, dateTimeAt, null));
-    const doneOf = bytesColumn(table, ASSIGNMENT_TIMES.doneWork);
-    const remainingOf = bytesColumn(table, ASSIGNMENT_TIMES.remainingWork);
-    const assignments = await readRows(table, pacer, (row) => {
-      const taskUid = taskUidOf(row);
-      const clock = row.isBlank ? undefined : tasks.get(taskUid);
-      const start = clock ? startOf(row) : null;
-      if (!clock || start === null) return null;
-      const resumeAt = clock.minutesTo(resumeOf(row) ?? start);
-      const remaining = remainingOf(row);
-      const rest =
-        remaining !== '' && u16(remaining, 0) === 0
-          ? [{ from: resumeAt, to: clock.minutesTo(finishOf(row) ?? clock.finish) }]
-          : stretchesIn(remaining, REMAINING, resumeAt);
-      return { taskUid, stretches: stretchesIn(doneOf(row), DONE, clock.minutesTo(start)).concat(rest) };
-    });
-    const worked = new Map<number, Stretch[]>();
-    await pacer.each(assignments, ({ taskUid, stretches }) => addStretches(worked, taskUid, stretches));
-    return worked;
+async function readStretches(
+  open: OpenTable,
+  tasks: ReadonlyMap<number, TaskClock>,
+  pacer: Pacer,
+): ReturnType<ReadWork> {
+  const fields = [ASSIGNMENT.uid, ASSIGNMENT.taskUid, ...Object.values(ASSIGNMENT_TIMES)];
+  const table = await open('TBkndAssn', ASSIGNMENT.uid, fields);
+  const taskUidOf = column(table, ASSIGNMENT.taskUid, i32, -1);
+  const [startOf, finishOf, resumeOf] = [ASSIGNMENT_TIMES.start, ASSIGNMENT_TIMES.finish, ASSIGNMENT_TIMES.resume].map(
+    (field) => column(table, field, dateTimeAt, null),
+  );
+  const doneOf = bytesColumn(table, ASSIGNMENT_TIMES.doneWork);
+  const remainingOf = bytesColumn(table, ASSIGNMENT_TIMES.remainingWork);
+  const assignments = await readRows(table, pacer, (row) => {
+    const taskUid = taskUidOf(row);
+    const clock = row.isBlank ? undefined : tasks.get(taskUid);
+    const start = clock ? startOf(row) : null;
+    if (!clock || start === null) return null;
+    const resumeAt = clock.minutesTo(resumeOf(row) ?? start);
+    const remaining = remainingOf(row);
+    const rest =
+      remaining !== '' && u16(remaining, 0) === 0
+        ? [{ from: resumeAt, to: clock.minutesTo(finishOf(row) ?? clock.finish) }]
+        : stretchesIn(remaining, REMAINING, resumeAt);
+    return { taskUid, stretches: stretchesIn(doneOf(row), DONE, clock.minutesTo(start)).concat(rest) };
+  });
+  const worked = new Map<number, Stretch[]>();
+  await pacer.each(assignments, ({ taskUid, stretches }) => addStretches(worked, taskUid, stretches));
+  return worked;
 }
 
 /** Each record closes a stretch with running totals of work and of working time. It is worked when the work grows. */

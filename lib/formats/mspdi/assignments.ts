@@ -1,5 +1,5 @@
 import type { Pacer } from '../../io/pacer';
-import { element, record, type Shape, type ValuesOf } from '../../io/xml/shape';
+import { element, onlyWhere, record, type Shape, type ValuesOf } from '../../io/xml/shape';
 import type { AssignmentRecord, ReadWork, Stretch, TaskClock } from '../../msproject/records';
 import { addStretches, stretchesAround } from '../../msproject/stretches';
 import type { MspdiValues } from './values';
@@ -25,7 +25,7 @@ export interface TimedAssignment extends AssignmentRecord {
 /** `TimephasedData` can be most of a file. Only an entry of zero work, which is how a split is written, is kept. */
 export function assignmentShape(assignments: TimedAssignment[], read: MspdiValues): Shape {
   const breaks: Entry[] = [];
-  const TimephasedData = record(ENTRY, (entry) => {
+  const TimephasedData = record(onlyWhere(ENTRY, 'Value', /[^1-9<]+/), (entry) => {
     if (WORK_TYPES.includes(entry.Type ?? '') && NO_WORK.test(entry.Value ?? '')) breaks.push(entry);
   });
   return record(element(ASSIGNMENT_TEXTS, { TimephasedData }), (values) => {
@@ -51,10 +51,10 @@ export function workReader(assignments: readonly TimedAssignment[], read: MspdiV
   });
   return async (tasks) => {
     const worked = new Map<number, Stretch[]>();
-    await pacer.each(assignments, ({ taskUid, start, finish, work, breaks }) => {
+    await pacer.each(assignments, ({ taskUid, resourceUid, start, finish, work, breaks }) => {
       const clock = tasks.get(taskUid);
-      // A cost resource spans the task and does none of its work.
-      if (!clock || read.minutes(work) === 0) return;
+      // A cost resource spans the task and does none of its work. The assignment to nobody states none either, yet does it all.
+      if (!clock || (resourceUid > 0 && read.minutes(work) === 0)) return;
       const dated = (breaks ?? []).filter(
         ({ Start, Finish }) => read.time(Start) !== null && read.time(Finish) !== null,
       );

@@ -10,8 +10,6 @@ import { CustomFields, fillLookups, type FieldTables } from './custom-fields';
 import { addLinks, TASK, taskOf } from './tasks';
 import { MspdiValues } from './values';
 
-/** A project inserted deeper than this is reported like one whose work is in another file. */
-const DEEPEST_SUBPROJECT = 4;
 /** Project's own limit. */
 const MAX_SUBPROJECTS = 998;
 
@@ -27,7 +25,7 @@ export class Projects {
   }
 
   rootShape(): Shape {
-    return this.projectShape(0, () => {});
+    return this.projectShape(() => {});
   }
 
   async finish(): Promise<ProjectRecords> {
@@ -36,7 +34,7 @@ export class Projects {
   }
 
   /** One shape serves every project of its depth, so each project takes what was gathered when it closes. */
-  private projectShape(depth: number, visit: (records: ProjectRecords) => void): Shape {
+  private projectShape(visit: (records: ProjectRecords) => void): Shape {
     const { read } = this;
     const open = emptyRecords();
     const assignments: TimedAssignment[] = [];
@@ -45,7 +43,7 @@ export class Projects {
       OutlineCodes: element([], { OutlineCode: customFields.tableShape() }),
       ExtendedAttributes: element([], { ExtendedAttribute: customFields.definitionShape() }),
       Calendars: element([], { Calendar: calendarShape(open, read) }),
-      Tasks: element([], { Task: this.taskShape(open, customFields, depth) }),
+      Tasks: element([], { Task: this.taskShape(open, customFields) }),
       Resources: element([], { Resource: resourceShape(open, read) }),
       Assignments: element([], { Assignment: assignmentShape(assignments, read) }),
     });
@@ -73,12 +71,19 @@ export class Projects {
     });
   }
 
-  private taskShape({ tasks, links }: ProjectRecords, customFields: CustomFields, depth: number): Shape {
+  private taskShape({ tasks, links }: ProjectRecords, customFields: CustomFields): Shape {
     const { read } = this;
     let inserted: ProjectRecords | undefined;
-    const inner =
-      depth < DEEPEST_SUBPROJECT ? { Project: this.projectShape(depth + 1, (records) => (inserted = records)) } : null;
-    return record({ ...TASK, children: { ...TASK.children, ...inner } }, (values) => {
+    const innerShape = (): Shape => this.projectShape((records) => (inserted = records));
+    let inner: Shape | undefined;
+    // Projects nest to any depth, so the next one's shape is made only when a file has it.
+    const children = {
+      ...TASK.children,
+      get Project(): Shape {
+        return (inner ??= innerShape());
+      },
+    };
+    return record({ ...TASK, children }, (values) => {
       const subproject = inserted;
       inserted = undefined;
       if (read.flag(values.IsNull)) return;

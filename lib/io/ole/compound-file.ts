@@ -87,7 +87,8 @@ export class CompoundFile {
   }
 
   private async chainOf(entry: Binary, table: AllocationTable, length: number, pacer: Pacer): Promise<number[]> {
-    const sectors = this.knownChains.get(entry) ?? (await table.chain(u32(entry, ENTRY.firstSector), pacer, Math.ceil(length)));
+    const sectors =
+      this.knownChains.get(entry) ?? (await table.chain(u32(entry, ENTRY.firstSector), pacer, Math.ceil(length)));
     this.knownChains.set(entry, sectors);
     return sectors;
   }

@@ -243,10 +243,10 @@ test('a project comes back from the file that the builder makes of it', async ()
     resources: [{ id: 'r', name: 'Crew', trade: null }],
   });
   const [copy] = (await read(mppFromProject(source))).projects;
-  const meaning = ({ id, code, wbsId, resourceIds, calendar, ...rest }) => ({
+  const meaning = ({ id, key, code, wbsId, resourceIds, calendar, ...rest }) => ({
     ...rest,
     week: calendar.week,
-    crews: resourceIds.length,
+    resources: resourceIds.length,
   });
   expect(copy.activities.map(meaning)).toEqual(source.activities.map(meaning));
   expect(copy.relations).toEqual([link('1', '2', 'SS', 1.5)]);
