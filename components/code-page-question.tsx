@@ -34,7 +34,7 @@ export function CodePageQuestion({ readings, onPick }: CodePageQuestionProps): R
         return (
           <PanelButton key={encoding} label={[...names, page].join(', ')} onPress={() => onPick(encoding)}>
             {names.map((name, place) => (
-              <Label key={place} weight="bold">
+              <Label key={place} weight="bold" numberOfLines={4}>
                 {oneLine(name)}
               </Label>
             ))}

@@ -2,7 +2,7 @@ import type { Pacer } from '../../io/pacer';
 import { unreadable } from '../../io/read-error';
 import { civilDateOf, dayOf, MINUTES_PER_DAY, wallTimeAt, weekdayOf, type WallTime } from '../../model/wall-time';
 import { parseDateText, type ClockStyle, type DateText } from './date-text';
-import { settle, type Spelling } from './spellings';
+import { interpret, type Spelling } from './spellings';
 
 /** Record 12 gives the order as its place here. */
 export const DATE_ORDERS = ['MDY', 'DMY', 'YMD'] as const;
@@ -32,8 +32,8 @@ interface Reading {
   unknownYears: number;
 }
 
-/** Settles all dates in one order. Counts the unreadable ones, and refuses the file where it would have to guess. */
-export async function settleDates(
+/** Reads all dates in one order. Counts the unreadable ones, and refuses the file where it would have to guess. */
+export async function interpretDates(
   spellings: readonly Spelling<WallTime>[],
   style: DateStyle,
   pacer: Pacer,
@@ -56,7 +56,7 @@ export async function settleDates(
   const slips = dates.length > 1 ? SLIPS_ALLOWED : 0;
   if (!chosen || chosen.unknownYears > slips) throw unreadable('ambiguousDates');
   const { times } = chosen;
-  return settle(spellings, (_, index) => times[index], pacer);
+  return interpret(spellings, (_, index) => times[index], pacer);
 }
 
 /** Where some dates exist only month first and others only day first, 02/03 could be either. */

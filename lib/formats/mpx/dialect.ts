@@ -2,13 +2,13 @@ import type { Pacer } from '../../io/pacer';
 import type { Decode } from '../../io/text/decoder';
 import { minutesPerDayOf } from '../../msproject/assemble';
 import type { ClockStyle } from './date-text';
-import { DATE_ORDERS, settleDates } from './dates';
+import { DATE_ORDERS, interpretDates } from './dates';
 import { fold, languageOf, NO_WORDS, YES_WORDS, type TimeUnit } from './languages';
 import { RECORD } from './layout';
 import { lagUnitWordOf, parseLinkTerms } from './predecessors';
 import { parseDuration, parseNumber, parsePercent, unitWordOf, type QuantityStyle } from './quantities';
 import type { MpxRows } from './rows';
-import { settle } from './spellings';
+import { interpret } from './spellings';
 
 /** What the rest of the reader needs to know of how this file writes its values. */
 interface Dialect {
@@ -20,7 +20,12 @@ interface Dialect {
 const DEFAULT_UNITS: readonly TimeUnit[] = ['minute', 'hour', 'day', 'week'];
 
 /** Decides the language and the date order, and gives every spelling its value. */
-export async function settleValues(rows: MpxRows, separator: string, decode: Decode, pacer: Pacer): Promise<Dialect> {
+export async function interpretValues(
+  rows: MpxRows,
+  separator: string,
+  decode: Decode,
+  pacer: Pacer,
+): Promise<Dialect> {
   const setting = (record: number, field: number): string => fold(decode(rows.settings.get(record)?.[field] ?? ''));
   const choice = <Option>(options: readonly Option[], text: string): Option | undefined => options[parseInt(text, 10)];
   const dates = await rows.values.dates.decoded(decode, pacer);
@@ -54,10 +59,10 @@ export async function settleValues(rows: MpxRows, separator: string, decode: Dec
   const projectDates = [setting(RECORD.project, 5), setting(RECORD.project, 6)];
 
   rows.values.unreadableValues +=
-    (await settleDates(dates, { declaredOrder, clock, weekdays, projectDates }, pacer)) +
-    (await settle(durations, (text) => parseDuration(text, style), pacer)) +
-    (await settle(percents, (text) => parsePercent(text, thousands), pacer)) +
-    (await settle(flags, parseFlag, pacer));
+    (await interpretDates(dates, { declaredOrder, clock, weekdays, projectDates }, pacer)) +
+    (await interpret(durations, (text) => parseDuration(text, style), pacer)) +
+    (await interpret(percents, (text) => parsePercent(text, thousands), pacer)) +
+    (await interpret(flags, parseFlag, pacer));
   await pacer.each(linkTerms, (spelling) => {
     const { terms, isWhole } = parseLinkTerms(spelling.text, style);
     spelling.value = terms;

@@ -50,3 +50,10 @@ export function joinFields(fields: readonly (string | number)[], separator: stri
   );
   return texts.join(separator);
 }
+
+/** A spreadsheet pads every record with empty fields to the width of the widest. */
+export function withoutPadding(fields: readonly string[]): string[] {
+  let end = fields.length;
+  while (end > 0 && fields[end - 1] === '') end--;
+  return fields.slice(0, end);
+}

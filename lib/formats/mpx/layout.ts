@@ -18,6 +18,11 @@ export const RECORD = {
   assignment: 75,
 } as const;
 
+/** The rest of the format's records: settings, resource notes and calendars, recurrences, workgroups and links. */
+export const OTHER_RECORDS: readonly number[] = [10, 11, 12, 30, 51, 55, 56, 57, 72, 76, 80, 81];
+/** Stands for the number of a line that holds text but starts no record. */
+export const NO_RECORD = -1;
+
 /**
  * What MPX has no field for, our exports state in comments of a key and a value, which other programs skip. A text
  * column's label is a key too, and its value the column's name.

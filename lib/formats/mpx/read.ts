@@ -1,17 +1,20 @@
 import type { Pacer } from '../../io/pacer';
 import { unreadable } from '../../io/read-error';
 import { chooseDecoder } from '../../io/text/choose-code-page';
+import { CODE_PAGES } from '../../io/text/code-pages';
 import type { Decode } from '../../io/text/decoder';
-import { MINUTES_PER_DAY } from '../../model/wall-time';
+import { MINUTES_PER_DAY, parseWallTime } from '../../model/wall-time';
 import { assembleProject } from '../../msproject/assemble';
 import { emptyRecords, type ProjectRecords, type TaskRecord } from '../../msproject/records';
+import { TEXT_FIELDS } from '../../msproject/vocabulary';
 import type { Reader } from '../reader';
-import { settleValues } from './dialect';
-import { MAX_ASSIGNMENTS, NOTE_BREAK, RECORD } from './layout';
+import { interpretValues } from './dialect';
+import { withoutPadding } from './fields';
+import { COMMENT_KEYS, MAX_ASSIGNMENTS, NOTE_BREAK, RECORD, TEXT_COLUMNS } from './layout';
 import { PLAIN_LINK } from './predecessors';
 import { calendarRecords } from './read-calendars';
 import { readRecords } from './record-reader';
-import { MpxRows, withoutPadding } from './rows';
+import { MpxRows } from './rows';
 import type { TaskRow } from './task-rows';
 
 /** `ANSI` is left out: it stands for whatever code page the sender's Windows had. */
@@ -36,16 +39,23 @@ export const readMpx: Reader = async (source, context) => {
 
   pacer.stage(0.6, 0.75);
   const title = rows.values.sample.add(project?.[1] ?? '');
-  const declared = NAMED_CODE_PAGES.get(withoutPadding(file.header).pop()!.trim().toUpperCase());
+  const declared =
+    NAMED_CODE_PAGES.get(withoutPadding(file.header).pop()!.trim().toUpperCase()) ??
+    CODE_PAGES.find((page) => page === rows.comments.get(COMMENT_KEYS.charset));
   const activityNames = (): string[][] => [rows.tasks.rows.map(({ task }) => task.name)];
   const decode = await chooseDecoder(
     { sample: rows.values.sample, marked: file.marked, declared, activityNames },
     context,
   );
-  const { minutesPerDay, clock } = await settleValues(rows, file.separator, decode, pacer);
+  const { minutesPerDay, clock } = await interpretValues(rows, file.separator, decode, pacer);
 
   const records = emptyRecords();
   records.title = decode(title);
+  records.statusDate = parseWallTime(rows.comments.get(COMMENT_KEYS.statusDate) ?? '');
+  TEXT_COLUMNS.forEach(({ label }, index) => {
+    const alias = rows.comments.get(label);
+    if (alias) records.aliases.set(TEXT_FIELDS[index], decode(alias));
+  });
   records.minutesPerDay = minutesPerDay;
   records.calendarName = decode(project?.[4] ?? '').trim();
   records.calendars = await calendarRecords(rows, clock, decode, pacer);
@@ -53,7 +63,8 @@ export const readMpx: Reader = async (source, context) => {
   await pacer.track(rows.tasks.rows, (row) => records.tasks.push(taskRecord(row, minutesPerDay, decode)));
   await addLinks(rows, records, pacer);
   await addResources(rows, records, decode, pacer);
-  warnings.unreadableValues += rows.values.unreadableValues + file.strayLines;
+  warnings.unreadableValues += rows.values.unreadableValues;
+  warnings.unreadableRows += rows.tasks.lostRows;
 
   pacer.stage(0.75, 1);
   return [await assembleProject(records, pacer)];

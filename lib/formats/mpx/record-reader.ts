@@ -4,13 +4,12 @@ import type { Pacer } from '../../io/pacer';
 import { tooLarge, unreadable } from '../../io/read-error';
 import { readLines, type LinesRead } from '../../io/text/lines';
 import { splitFields } from './fields';
+import { NO_RECORD } from './layout';
 
 interface RecordsRead extends LinesRead {
   separator: string;
   /** The fields of the first record. */
   header: string[];
-  /** Lines after the header that hold text but start no record. Each may have been a task. */
-  strayLines: number;
 }
 
 /** `fields[0]` is the record's number as written. */
@@ -20,19 +19,18 @@ type Visit = (record: number, fields: string[], separator: string) => void;
 const HEADER = /^[ \t]*"?MPX"?(?=[,;\t]|([^\w ]).*\1"?\d\.\d)(.)/i;
 const LONGEST_RECORD_NUMBER = 8;
 
-/** Visits each record after the header. Lines above the header, and others that are no record, are skipped. */
+/** Visits each record after the header, and as `NO_RECORD` each other line that holds text. */
 export async function readRecords(source: ByteSource, pacer: Pacer, visit: Visit): Promise<RecordsRead> {
   const framer = new RecordFramer(visit);
   const lines = await readLines(source, pacer, (line) => framer.push(line));
   if (framer.header.length === 0) throw unreadable('unknownKind');
   if (!framer.closeOpenRecord() && !lines.endsWithLineEnd) throw unreadable('cutShort');
-  return { ...lines, separator: framer.separator, header: framer.header, strayLines: framer.strayLines };
+  return { ...lines, separator: framer.separator, header: framer.header };
 }
 
 class RecordFramer {
   separator = '';
   header: string[] = [];
-  strayLines = 0;
   /** The lines of a record with an open quote. A spreadsheet writes line breaks in notes that way. */
   private open: string[] = [];
   private openLength = 0;
@@ -42,9 +40,9 @@ class RecordFramer {
   push(line: string): void {
     if (this.separator === '') return this.findHeader(line);
     const record = this.numberOf(line);
-    if (record < 0) {
+    if (record === NO_RECORD) {
       if (this.open.length > 0) this.keepOpen(line);
-      else if (/\w/.test(line)) this.strayLines++;
+      else this.visitStray(line);
       return;
     }
     if (this.open.length > 0) this.closeOpenRecord();
@@ -59,10 +57,14 @@ class RecordFramer {
     const text = this.open.join('\n');
     const whole = splitFields(text, this.separator, false);
     this.visit(this.numberOf(text), whole ?? splitFields(this.open[0], this.separator, true)!, this.separator);
-    if (!whole) this.strayLines += this.open.length - 1;
+    if (!whole) this.open.slice(1).forEach((line) => this.visitStray(line));
     this.open = [];
     this.openLength = 0;
     return whole !== null;
+  }
+
+  private visitStray(line: string): void {
+    if (/\w/.test(line)) this.visit(NO_RECORD, splitFields(line, this.separator, true)!, this.separator);
   }
 
   private findHeader(line: string): void {
@@ -72,7 +74,6 @@ class RecordFramer {
     this.header = splitFields(line.trimStart(), this.separator, true)!;
   }
 
-  /** -1 for a line that starts no record. */
   private numberOf(line: string): number {
     const end = line.indexOf(this.separator);
     if (end === 2) {
@@ -81,7 +82,7 @@ class RecordFramer {
       if (tens >= 0 && tens <= 9 && ones >= 0 && ones <= 9) return tens * 10 + ones;
     }
     const start = line.slice(0, end < 0 || end > LONGEST_RECORD_NUMBER ? LONGEST_RECORD_NUMBER : end);
-    return Number(/^ *"?(\d\d?)"? *$/.exec(start)?.[1] ?? -1);
+    return Number(/^ *"?(\d\d?)"? *$/.exec(start)?.[1] ?? NO_RECORD);
   }
 
   private keepOpen(line: string): void {

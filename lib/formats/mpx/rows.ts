@@ -1,5 +1,14 @@
 import type { WallTime } from '../../model/wall-time';
-import { ColumnHeadings, RECORD, RESOURCE_COLUMNS } from './layout';
+import { withoutPadding } from './fields';
+import {
+  ColumnHeadings,
+  COMMENT_KEYS,
+  NO_RECORD,
+  OTHER_RECORDS,
+  RECORD,
+  RESOURCE_COLUMNS,
+  TEXT_COLUMNS,
+} from './layout';
 import type { Spelling } from './spellings';
 import { TaskRows } from './task-rows';
 import { ValuePool } from './value-pool';
@@ -10,12 +19,16 @@ interface CalendarRow {
   exceptions: { from: Spelling<WallTime>; to: Spelling<WallTime>; fields: string[] }[];
 }
 
+const KNOWN_COMMENTS: readonly string[] = [...Object.values(COMMENT_KEYS), ...TEXT_COLUMNS.map(({ label }) => label)];
+
 /** Keeps what matters of each record, as written. */
 export class MpxRows {
   readonly values = new ValuePool();
   readonly tasks = new TaskRows(this.values);
   /** The records that occur once, by number. */
   readonly settings = new Map<number, string[]>();
+  /** What our own exports state in comments, by key. */
+  readonly comments = new Map<string, string>();
   readonly calendars: CalendarRow[] = [];
   readonly resources: { id: number; uid: number | null; name: string; group: string }[] = [];
   private readonly resourceHeadings = new ColumnHeadings();
@@ -30,6 +43,11 @@ export class MpxRows {
         return this.tasks.addAssignment(fields);
       case RECORD.taskNotes:
         return this.tasks.addNotes(withoutPadding(fields).slice(1).join(separator));
+      case RECORD.comment:
+        return this.addComment(fields);
+      case NO_RECORD:
+        if (!this.tasks.loseIfTask(fields)) this.values.unreadableValues++;
+        return;
       case RECORD.resource:
         return this.addResource(fields);
       case RECORD.calendar:
@@ -45,8 +63,13 @@ export class MpxRows {
         this.tasks.headings[record === RECORD.taskLabels ? 'labels' : 'numbers'] = fields;
         return;
       default:
+        if (!OTHER_RECORDS.includes(record) && this.tasks.loseIfTask(fields)) return;
         if (!this.settings.has(record)) this.settings.set(record, fields);
     }
+  }
+
+  private addComment([, key, value]: string[]): void {
+    if (value && KNOWN_COMMENTS.includes(key)) this.comments.set(key, this.values.sample.add(value));
   }
 
   private addResource(fields: string[]): void {
@@ -69,11 +92,4 @@ export class MpxRows {
     else
       calendar?.exceptions.push({ from: this.values.dates.of(fields[1]), to: this.values.dates.of(fields[2]), fields });
   }
-}
-
-/** A spreadsheet pads every record with empty fields to the width of the widest. */
-export function withoutPadding(fields: readonly string[]): string[] {
-  let end = fields.length;
-  while (end > 0 && fields[end - 1] === '') end--;
-  return fields.slice(0, end);
 }

@@ -13,7 +13,7 @@ export interface Spelling<Value> {
 
 /**
  * The distinct texts of one kind of value. What they mean depends on the language, the code page and the date order,
- * which only the whole file shows. Settling each text once is also far less work than settling each field.
+ * which only the whole file shows. Reading each text once is also far less work than reading each field.
  */
 export class Spellings<Value> {
   private readonly byText = new Map<string, Spelling<Value>>();
@@ -44,7 +44,7 @@ export class Spellings<Value> {
 }
 
 /** Gives each spelling its value, and counts the fields whose text made no sense. */
-export async function settle<Value>(
+export async function interpret<Value>(
   spellings: readonly Spelling<Value>[],
   valueOf: (text: string, index: number) => Value | null,
   pacer: Pacer,

@@ -3,6 +3,7 @@ import type { WallTime } from '../../model/wall-time';
 import { MAX_TASK_ROWS } from '../../msproject/assemble';
 import { newTask, type FieldValueRecord, type TaskRecord } from '../../msproject/records';
 import { TEXT_FIELDS } from '../../msproject/vocabulary';
+import { withoutPadding } from './fields';
 import {
   ASSIGNED_UID_FIELD,
   ColumnHeadings,
@@ -55,6 +56,7 @@ export class TaskRows {
   readonly assignments: { taskUid: number; id: number | null; uid: number | null }[] = [];
   /** The last record is a task with fewer fields than the tasks before it, which all have the same number. */
   endInShortRow = false;
+  lostRows = 0;
 
   private places: Record<keyof typeof TASK_COLUMNS, number> | null = null;
   private textPlaces: { place: number; field: number; known: Map<string, FieldValueRecord> }[] = [];
@@ -115,6 +117,15 @@ export class TaskRows {
     if (fields[at.notes]) this.addNotes(fields[at.notes]);
     const list = fields[at.predecessors] || fields[at.uidPredecessors];
     if (list) this.addLinks(task.uid, splitPredecessors(list, separator, decimalMark), !fields[at.predecessors]);
+  }
+
+  /** Counts a line that has a task's fields but not its record number. The records after it then belong to no task. */
+  loseIfTask(fields: readonly string[]): boolean {
+    const columns = Math.max(this.headings.labels.length, this.headings.numbers.length);
+    if (columns === 0 || withoutPadding(fields).length <= columns / 2) return false;
+    this.lostRows++;
+    this.current = null;
+    return true;
   }
 
   private placeColumns(): Record<keyof typeof TASK_COLUMNS, number> {

@@ -2,6 +2,7 @@ import type { ByteSource } from '../../io/byte-source';
 import type { Pacer } from '../../io/pacer';
 import { unreadable } from '../../io/read-error';
 import { chooseDecoder } from '../../io/text/choose-code-page';
+import { CODE_PAGES } from '../../io/text/code-pages';
 import { readLines, type LinesRead } from '../../io/text/lines';
 import { assembleProjects } from '../../p6/assemble';
 import type { P6Records } from '../../p6/records';
@@ -19,6 +20,9 @@ interface Scan extends LinesRead {
 }
 
 const SCAN_SHARE = 0.85;
+/** P6 names no code page. Our own exports do, in a cell of the header. */
+const CHARSET_CELL = /^ERMHDR[^\r\n]*\tcharset=([\w-]+)/m;
+const HEADER_BYTES = 1024;
 
 export const readXer: Reader = async (source, context) => {
   const { pacer, warnings } = context;
@@ -34,9 +38,15 @@ export const readXer: Reader = async (source, context) => {
 
   pacer.stage(SCAN_SHARE, 1);
   const activityNames = (): string[][] => records.projects.map(({ activities }) => activities.map(({ name }) => name));
-  await decodeRecords(records, await chooseDecoder({ sample: values.names, marked, activityNames }, context), pacer);
+  const text = { sample: values.names, marked, declared: await declaredCodePage(source), activityNames };
+  await decodeRecords(records, await chooseDecoder(text, context), pacer);
   return assembleProjects(records, pacer);
 };
+
+async function declaredCodePage(source: ByteSource): Promise<string | undefined> {
+  const label = CHARSET_CELL.exec(await source.readBinary(0, HEADER_BYTES))?.[1];
+  return CODE_PAGES.find((page) => page === label);
+}
 
 async function scanFile(source: ByteSource, order: DateOrder, pacer: Pacer): Promise<Scan> {
   const values = new Values(order);

@@ -37,6 +37,8 @@ interface ScannedText {
 }
 
 const UTF8 = 'utf-8';
+/** On fewer different bytes, jschardet's confidence means little: it is sure that "Mise à jour" is Russian. */
+const FEWEST_BYTES_TO_TRUST = 4;
 /** Where jschardet knows a Windows code page under another name. */
 const LIBRARY_NAMES: Record<string, string> = {
   'windows-1258': 'cp1258',
@@ -79,7 +81,8 @@ async function chooseCodePage(text: ScannedText, context: CodePageContext): Prom
   const { ranked, isConfident } = await detect(phrases, pacer);
   const guess = isDamagedUtf8 ? UTF8 : (ranked[0] ?? local);
   if (!askCodePage) return guess;
-  if (!isDamagedUtf8 && ranked.length > 0 && (isConfident || (await readAlike(phrases, guess, local)))) return guess;
+  const isTrusted = isConfident && sample.distinctBytes >= FEWEST_BYTES_TO_TRUST;
+  if (!isDamagedUtf8 && ranked.length > 0 && (isTrusted || (await readAlike(phrases, guess, local)))) return guess;
   const order = new Set([isDamagedUtf8 ? UTF8 : local, guess, local, ...ranked, ...CODE_PAGES]);
   return askCodePage(await readingsOf(phrases, Array.from(order), pacer));
 }

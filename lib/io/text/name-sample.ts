@@ -35,6 +35,11 @@ export class NameSample {
     return field;
   }
 
+  /** How many different bytes outside ASCII the file holds. */
+  get distinctBytes(): number {
+    return this.seenBytes.length;
+  }
+
   /** Distinct phrases from the whole length of the file. */
   phrases(): string[] {
     const phrases = new Set<string>();

@@ -12,21 +12,32 @@ test.each([
   ['MPX', 'Week 12\nMPX,Microsoft Project,4.0'],
   ['MPP', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['MSPDI', '<?xml version="1.0"?><!-- <APIBusinessObjects> --><p:Project xmlns:p="x">'],
+  ['MSPDI', 'March update <draft>\r\n\r\n<?xml version="1.0"?>\r\n<Project xmlns="x">'],
+  ['PMXML', 'Week 12\n<APIBusinessObjects>'],
   ['PMXML', Buffer.from('\ufeff<APIBusinessObjects>', 'utf16le').swap16()],
 ])('%s is known by its content, whatever its extension', async (format, content) => {
   for (const name of ['plan', 'plan.jpg', 'plan.mpp', 'plan.XER']) expect(await detect(content, name)).toBe(format);
 });
 
-test('the extension settles what the content leaves open', async () => {
+test('the extension decides what the content leaves open', async () => {
   expect(await detect('%T\tPROJECT', 'Plan.XER')).toBe('XER');
 });
 
 test.each([
   ['empty', ''],
   ['unknownKind', Buffer.from('ffd8ffe000104a464946', 'hex')],
+  ['unknownKind', '%PDF-1.7\n<?xml version="1.0"?><x:xmpmeta/>'],
   ['otherXml', '<?xml version="1.0"?><svg/>'],
 ])('a file is refused as %s', async (reason, content) => {
   await expect(detect(content)).rejects.toMatchObject({ code: 'UNREADABLE', reason });
+});
+
+test.each([
+  ['gzip', '1f8b0800'],
+  ['RAR', '526172211a070100'],
+  ['7z', '377abcaf271c0004'],
+])('a %s file is named as such, whatever its extension', async (detail, hex) => {
+  await expect(detect(Buffer.from(hex, 'hex'), 'plan.xer')).rejects.toMatchObject({ reason: 'archive', detail });
 });
 
 test('a file past the size limit is refused after its first bytes', async () => {

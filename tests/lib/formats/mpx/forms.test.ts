@@ -74,19 +74,20 @@ function fileOf(list, form) {
 }
 
 /** The source gives at most `chunk` bytes a read, as a stream may. */
-async function readInChunks(bytes, chunk, options = {}) {
+async function readInChunks(bytes, chunk, options = {}, ownPage = null) {
   const source = sourceOverBytes('job', bytes.length, async (position, length) =>
     Uint8Array.from(bytes.subarray(position, position + Math.min(length, chunk))),
   );
   const warnings = { unreadableValues: 0, unreadableRows: 0, mayBeIncomplete: false, assumedEncoding: null };
-  const [project] = await readMpx(source, { pacer: new Pacer(options), encoding: null, warnings });
+  const codePageOfJob = async () => ownPage;
+  const [project] = await readMpx(source, { pacer: new Pacer(options), encoding: null, codePageOfJob, warnings });
   return { project, warnings };
 }
 
 describe('an MPX in any language and form', () => {
   it('reads as the schedule that was written, wherever its chunks end', async () => {
     const property = fc.asyncProperty(tasks, forms, fc.integer({ min: 4, max: 300 }), async (list, form, chunk) => {
-      const { project, warnings } = await readInChunks(fileOf(list, form), chunk);
+      const { project, warnings } = await readInChunks(fileOf(list, form), chunk, {}, form.words.codePage);
       const days = ({ amount, unit }) => amount * UNIT_DAYS[unit];
       expect(project.activities).toMatchObject([
         { name: NATIVE_NAMES[form.words.codePage], start: null },

@@ -190,11 +190,19 @@ describe('code pages', () => {
     expect([projects[0].activities[0].name, warnings.assumedEncoding]).toEqual([name, 'euc-kr']);
   });
 
-  it('refuses a DOS code page only where a name needs it and the user chose none', async () => {
-    await expect(read(named('Fa\x87ade', '850'))).rejects.toMatchObject({ reason: 'codePage', detail: '850' });
-    expect(await nameIn(named('Facade', '437'))).toBe('Facade');
+  it("reads the DOS code pages, unless the user's choice or UTF-8 overrules them", async () => {
+    expect(await nameIn(named('Fa\x87ade \x9D300 m\xFC', '850'))).toBe('Façade Ø300 m³');
+    expect(await nameIn(named('Fa\x87ade \x9D300 \xF2', '437'))).toBe('Façade ¥300 ≥');
     expect(await nameIn(named('Fa\xE7ade', '850'), { encoding: 'windows-1252' })).toBe('Façade');
+    expect(await nameIn(named('Fa\xC3\xA7ade', '850'))).toBe('Façade');
   });
+});
+
+it('reads back what our exports state in comments', async () => {
+  const comments = ['0,Charset,windows-1251', '0,Status Date,2026-03-02T08:00', '0,Text1,\xC7\xCE\xCD\xC0'];
+  const { projects } = await read(latin1fromString(mpx([...comments, '61,1,40,4', '70,\xD1\xC2\xC0\xC8,1d,A'])));
+  expect(timeText(projects[0].dataDate)).toBe('2026-03-02 08:00');
+  expect(projects[0].activities).toMatchObject([{ name: 'СВАИ', codes: [{ type: 'ЗОНА', value: 'A' }] }]);
 });
 
 describe('bad input', () => {
@@ -230,9 +238,11 @@ describe('bad input', () => {
     await expect(read(text, { name: 'job.mpx' })).rejects.toMatchObject({ code: 'UNREADABLE', reason });
   });
 
-  it('counts a line whose record number is damaged', async () => {
-    const { activities, warnings } = await readMpxRecords(['61,1,40', '7O,Dig,2d', ',,', '70,Fill,1d', '\x1A']);
-    expect([names(activities), warnings.unreadableValues]).toEqual([['Fill'], 1]);
+  it.each(['7O', '7', '79', ''])('counts a task numbered "%s", and gives its notes to no other', async (number) => {
+    const lines = ['61,1,40', '70,Fill,1d', `${number},Dig,2d`, '71,Call before digging', ',,', 'stray', '\x1A'];
+    const { activities, warnings } = await readMpxRecords(lines);
+    expect(activities).toMatchObject([{ name: 'Fill', notes: null }]);
+    expect(warnings).toMatchObject({ unreadableRows: 1, unreadableValues: 1 });
   });
 
   it('warns of a file without its last line end', async () => {
