@@ -97,7 +97,7 @@ export class ColumnHeadings {
   labels: readonly string[] = [];
   numbers: readonly string[] = [];
 
-  /** The field that holds the column, counting the record number as field 0. Past any record's end if none does. */
+  /** The field that holds the column, counting the record number as field 0. `NO_PLACE` if none does. */
   placeOf({ number, label }: Column): number {
     const place = this.numbers.some((field, index) => index > 0 && field !== '')
       ? this.numbers.findIndex((field, index) => index > 0 && Number(field) === number)
@@ -111,5 +111,5 @@ export class ColumnHeadings {
   }
 }
 
-/** Not -1, because a negative index takes the slow path of every engine. */
-export const NO_PLACE = 2 ** 29;
+/** The record number's own field, which the reader blanks. An index outside the record would be far slower on Hermes. */
+export const NO_PLACE = 0;

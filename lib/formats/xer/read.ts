@@ -34,6 +34,7 @@ export const readXer: Reader = async (source, context) => {
   const { records, values, marked, hasEnded } = scan;
   if (order === null || values.dates.isMostlyUnread) throw unreadable('ambiguousDates');
   warnings.unreadableValues += values.unreadableCount;
+  warnings.unreadableRows += records.unreadableRows;
   warnings.mayBeIncomplete = !hasEnded;
 
   pacer.stage(SCAN_SHARE, 1);
@@ -51,7 +52,7 @@ async function declaredCodePage(source: ByteSource): Promise<string | undefined>
 async function scanFile(source: ByteSource, order: DateOrder, pacer: Pacer): Promise<Scan> {
   const values = new Values(order);
   const tables = new XerTables(values);
-  const rows = new RowScanner(tables.readers, (line) => values.lose(line));
+  const rows = new RowScanner(tables.readers, tables.lose);
   const lines = await readLines(source, pacer, rows.line);
   if (!rows.hasEnded && !lines.endsWithLineEnd) throw unreadable(rows.hasTables ? 'cutShort' : 'unknownKind');
   rows.flush();

@@ -1,7 +1,4 @@
-import { unreadable } from '../read-error';
-import { decoderFor, NOT_ASCII, type Decode } from './decoder';
-
-export type { Decode };
+import { NOT_ASCII } from './decoder';
 
 /** Enough for jschardet, whose time grows with its input. */
 const SPREAD_PHRASES = 120;
@@ -50,19 +47,6 @@ export class NameSample {
     }
     this.firstUses.forEach((phrase) => phrases.add(phrase));
     return Array.from(phrases);
-  }
-
-  async decoder(
-    marked: string | null,
-    context: { encoding?: string | null; warnings: { assumedEncoding: string | null } },
-    declared: string,
-  ): Promise<Decode> {
-    if (marked === 'utf-16') return (field) => field;
-    const label = marked ?? context.encoding ?? declared;
-    const decode = await decoderFor(label);
-    if (!decode) throw unreadable('codePage', label);
-    if (marked === null && context.encoding) context.warnings.assumedEncoding = label;
-    return decode;
   }
 }
 
