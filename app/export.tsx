@@ -17,7 +17,9 @@ import { EXPORTS, type ExportKind } from '@/lib/export/catalogue';
 
 const ICONS: Record<ExportKind, IconName> = {
   LA_PDF: 'file-pdf-box',
+  LA_CARD: 'card-text',
   LA_IMAGE: 'image',
+  LA_XLSX: 'file-table',
   LA_TEXT: 'message-text',
   LA_ICS: 'calendar-plus',
   GANTT_PDF: 'file-pdf-box',

@@ -1,12 +1,10 @@
-import { appendFile, CachesDirectoryPath, mkdir, moveFile, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { appendFile, CachesDirectoryPath, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { pathOfUri, uriOfPath } from '@/device/file-uri';
+import { uriOfPath } from '@/device/file-uri';
 import { bestEffort } from '@/device/storage-error';
 import { uniqueName } from '@/device/unique-name';
-import type { Size } from '@/lib/export/page/page';
 import type { Pacer } from '@/lib/io/pacer';
 
 export interface SavedExport {
@@ -14,11 +12,11 @@ export interface SavedExport {
 }
 
 const EXPORTS = `${CachesDirectoryPath}/exports`;
-const PRINTER_OUTPUT = `${CachesDirectoryPath}/Print`;
+export const PRINTER_OUTPUT = `${CachesDirectoryPath}/Print`;
 const PIECE_BYTES = 192 * 1024;
 
 /** Each export has a folder of its own, so that it never overwrites one that a mail app has yet to read. */
-async function createExport(fileName: string, write: (path: string) => Promise<void>): Promise<SavedExport> {
+export async function createExport(fileName: string, write: (path: string) => Promise<void>): Promise<SavedExport> {
   const folder = `${EXPORTS}/${uniqueName()}`;
   const path = `${folder}/${fileName.replaceAll('/', '-')}`;
   try {
@@ -43,19 +41,6 @@ export function saveExport(fileName: string, chunks: Uint8Array[], pacer: Pacer)
         written += piece.length;
         await pacer.step(written / total);
       }
-    }
-  });
-}
-
-/** `page` is in points, and wider than high for landscape: Android ignores the `orientation` option. */
-export function printExport(fileName: string, html: string, page: Size): Promise<SavedExport> {
-  return createExport(fileName, async (path) => {
-    try {
-      const { uri } = await printToFileAsync({ html, width: page.width, height: page.height });
-      await moveFile(pathOfUri(uri), path);
-    } catch (error) {
-      await bestEffort(unlink(PRINTER_OUTPUT));
-      throw error;
     }
   });
 }

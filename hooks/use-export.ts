@@ -40,7 +40,7 @@ export function useExport(drawPng: ExportSheet['drawPng']): ExportControls {
     controller.current = new AbortController();
     const request = { ...view, project, fileName, today, now: Date.now(), wording, inks: PRINT_PALETTE };
     const awaitConsent = (): Promise<void> => new Promise((resolve) => (giveConsent.current = resolve));
-    void dispatch(runExport(kind, request, { signal: controller.current.signal, awaitConsent, drawPng }));
+    void dispatch(runExport(kind, request, { signal: controller.current.signal, wording, awaitConsent, drawPng }));
   };
 
   return { job, start, cancel, acceptWarnings: () => giveConsent.current?.() };

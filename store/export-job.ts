@@ -1,9 +1,11 @@
-import { printExport, saveExport, shareExport, type SavedExport } from '@/device/export-files';
+import { saveExport, shareExport, type SavedExport } from '@/device/export-files';
+import { PRINT_LIMIT, printExport } from '@/device/print';
 import { shareText } from '@/device/share-text';
 import { EXPORTS, prepareExport, type ExportKind, type ExportOutput, type ExportRequest } from '@/lib/export/catalogue';
 import type { Page } from '@/lib/export/page/page';
-import { TooManyRowsError } from '@/lib/formats/writer';
+import { refusalText } from '@/lib/export/refusal';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
+import type { MessageKey, Wording } from '@/lib/wording/wording';
 import type { AppThunk } from '@/store';
 
 import { exportChanged, exportStarted, type ExportJob } from './export-slice';
@@ -11,6 +13,8 @@ import { exportChanged, exportStarted, type ExportJob } from './export-slice';
 /** What only the export sheet can do. */
 export interface ExportSheet {
   signal: AbortSignal;
+  /** For warnings and errors. The request's may be the crew's. */
+  wording: Wording;
   /** Resolves when the user accepts the warnings. */
   awaitConsent(): Promise<void>;
   drawPng(page: Page): Promise<Uint8Array>;
@@ -19,53 +23,62 @@ export interface ExportSheet {
 /** Android passes shared text in a parcel of at most 1 MB, so a longer look-ahead goes as a text file. */
 const LONGEST_SHARED_TEXT = 100_000;
 
+/** Of the progress bar. Writing the file takes the rest. */
+const MAKING_SHARE = 0.8;
+
 export function runExport(kind: ExportKind, request: ExportRequest, sheet: ExportSheet): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const { signal } = sheet;
+    const { signal, wording } = sheet;
     // A cancelled job must not touch the one that follows it.
     const change = (fields: Partial<ExportJob>): void => {
       if (!signal.aborted) dispatch(exportChanged(fields));
     };
     const pacer = new Pacer({ signal, onProgress: (progress) => change({ progress }) });
+    // Making an export touches nothing outside the app, so what fails there is a fault of the app's own.
+    let failure: MessageKey = 'export.fault';
     dispatch(exportStarted(kind));
     try {
-      pacer.stage(0, 0.6);
-      const { fileName, warnings, render } = await prepareExport(kind, request, pacer);
+      const limited = { ...request, printLimit: PRINT_LIMIT, warningWording: wording };
+      const { fileName, warnings, render } = await prepareExport(kind, limited, pacer.part(0, MAKING_SHARE));
       if (warnings.length > 0) {
         change({ warnings });
         await sheet.awaitConsent();
         change({ warnings: [] });
       }
       const output = await render();
-      pacer.stage(0.6, 1);
       await pacer.step();
 
       if (output.type === 'text' && output.text.length <= LONGEST_SHARED_TEXT) {
+        failure = 'export.notShared';
         await shareText(output.text, fileName.replace(/\.\w+$/, ''));
         return change({ status: 'DONE' });
       }
       // The printer and the snapshot tell nothing of their progress.
-      if (output.type !== 'file') change({ progress: null });
-      const saved = await save(output, fileName, pacer, sheet);
+      if (output.type === 'print' || output.type === 'image') change({ progress: null });
+      failure = 'export.failed';
+      const saved = await save(output, fileName, pacer.part(MAKING_SHARE, 1), sheet);
       await pacer.step(1);
-      await shareExport(saved, EXPORTS[kind].mimeType);
-      change({ status: 'DONE', outputPath: saved.path });
+      failure = 'export.notShared';
+      if (saved) await shareExport(saved, EXPORTS[kind].mimeType);
+      change({ status: 'DONE', outputPath: saved?.path ?? null });
     } catch (error) {
       if (error instanceof CancelledError) return;
-      const { t, number } = request.wording;
-      const isTooLong = error instanceof TooManyRowsError;
-      change({
-        status: 'FAILED',
-        error: isTooLong ? t('export.tooManyRows', { limit: number(error.limit) }) : t('export.failed'),
-      });
+      const refusal = refusalText(error, wording);
+      change({ status: 'FAILED', error: refusal ?? wording.t(failure), cause: refusal ? null : String(error) });
     }
   };
 }
 
-async function save(output: ExportOutput, fileName: string, pacer: Pacer, sheet: ExportSheet): Promise<SavedExport> {
+/** Null where the platform has itself taken the export to the user. */
+async function save(
+  output: ExportOutput,
+  fileName: string,
+  pacer: Pacer,
+  sheet: ExportSheet,
+): Promise<SavedExport | null> {
   switch (output.type) {
     case 'print':
-      return printExport(fileName, output.html, output.page);
+      return printExport(fileName, output, pacer);
     case 'image':
       return saveExport(fileName, [await sheet.drawPng(output.page)], pacer);
     case 'text':

@@ -7,6 +7,8 @@ export interface ExportJob {
   status: 'PENDING' | 'DONE' | 'FAILED';
   outputPath: string | null;
   error: string | null;
+  /** The error as it was thrown, for whoever is asked to help. */
+  cause: string | null;
   progress: number | null;
   /** What the user must accept before the file is written. */
   warnings: string[];
@@ -21,6 +23,7 @@ const exportSlice = createSlice({
       status: 'PENDING',
       outputPath: null,
       error: null,
+      cause: null,
       progress: null,
       warnings: [],
     }),

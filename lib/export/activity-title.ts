@@ -1,18 +1,15 @@
 import type { Pacer } from '../io/pacer';
 import type { Activity, Project } from '../model/schedule';
-import { placeOf } from '../queries/place';
+import { hasSharedName, placeOfActivity } from '../queries/place';
 import { oneLine } from '../wording/plain-text';
 
-/** `A1010 Pour slab [Level 2 › Structure] ✓`. The place is there when other work of the project has the same name. */
-export async function createTitleWriter(project: Project, pacer: Pacer): Promise<(activity: Activity) => string> {
-  const keyOf = ({ name }: Activity): string => oneLine(name).toLowerCase();
-  const isShared = new Map<string, boolean>();
-  await pacer.each(project.activities, (activity) => {
-    const key = keyOf(activity);
-    isShared.set(key, isShared.has(key));
-  });
-  return (activity) => {
-    const place = isShared.get(keyOf(activity)) ? placeOf(project, activity.wbsId) : '';
-    return oneLine(`${activity.code} ${activity.name}${place && ` [${place}]`}${activity.isComplete ? ' ✓' : ''}`);
-  };
+/** `A1010 Pour slab [Level 2] ✓`. The place is there when other work of its project has the same name. */
+export function titleOf(project: Project, activity: Activity): string {
+  const place = hasSharedName(project, activity) ? placeOfActivity(project, activity) : '';
+  return oneLine(`${activity.code} ${activity.name}${place && ` [${place}]`}${activity.isComplete ? ' ✓' : ''}`);
+}
+
+/** @deprecated Use `titleOf`. */
+export async function createTitleWriter(project: Project, _: Pacer): Promise<(activity: Activity) => string> {
+  return (activity) => titleOf(project, activity);
 }

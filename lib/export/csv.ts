@@ -9,7 +9,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const NEEDS_CARE = /^[\s=+\-@＝＋－＠]|[",;\0-\x1f]/;
 const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
 /** Where Excel splits on semicolons it ignores our quotes, so a cell can also begin after one, or after a line end. */
-const INNER_FORMULA = /([;\t\r\n])(?= *"* *=|[+\-@][^\s;]*[(|])/g;
+const INNER_FORMULA = /([;\t\r\n])(?=(?:[^\S\t\r\n]|")*[=+\-@＝＋－＠])/g;
 
 export const exportCsv: Exporter = async (request, pacer) => ({
   warnings: [],

@@ -1,8 +1,8 @@
 import { isoDay } from '../model/wall-time';
 import { firstMondayOf } from '../queries/look-ahead';
-import { chosenNames } from '../queries/trade-options';
-import type { ExportRequest } from './exporter';
 import { oneLine } from '../wording/plain-text';
+import type { ExportRequest } from './exporter';
+import { scopeOf } from './scope';
 import { splitByBytes } from './split-bytes';
 
 /** The screen that offers an export. */
@@ -17,15 +17,15 @@ const PART_BYTES = 80;
  * often "Project1" or an older job's, and it always differs from that name.
  */
 export function exportFileName(request: ExportRequest, source: ExportSource, extension: string): string {
-  const { project, fileName, filter, referenceDay, shiftWeeks, today, wording } = request;
+  const { project, fileName, referenceDay, shiftWeeks, onlyDay, today, wording } = request;
   const job = safePart(fileName.replace(/\.\w{1,5}$/, '')) || safePart(project.name);
-  const view = source === 'schedule' ? [] : [wording.t(LABELS[source]), chosenNames(project, filter).join(', ')];
-  const day = source === 'lookAhead' ? firstMondayOf(referenceDay, shiftWeeks) : today;
+  const view = source === 'schedule' ? [] : [wording.t(LABELS[source]), scopeOf(request).trades];
+  const day = source === 'lookAhead' ? (onlyDay ?? firstMondayOf(referenceDay, shiftWeeks)) : today;
   return `${[job, ...view.map(safePart), isoDay(day)].filter(Boolean).join(' - ')}.${extension}`;
 }
 
 /** Only letters, digits and a few signs pass every file system, URI parser and chat app. */
 function safePart(text: string): string {
-  const plain = oneLine(text.replace(/[^\p{L}\p{M}\p{N}_,()+.-]|\.{2,}/gu, ' '));
+  const plain = oneLine(text.replace(/\p{Cf}/gu, '').replace(/[^\p{L}\p{M}\p{N}_,()+.-]|\.{2,}/gu, ' '));
   return splitByBytes(plain, PART_BYTES)[0].replace(/^[ .-]+|[ .,-]+$/g, '');
 }

@@ -6,6 +6,7 @@ import { resourcesOf } from '../queries/links';
 import { outlineOf } from '../queries/outline';
 import { pathText } from '../queries/place';
 import { tagsOf, type StatusTag } from '../queries/status';
+import { pauseText } from '../wording/pause-text';
 import type { MessageKey } from '../wording/wording';
 import type { ExportRequest } from './exporter';
 
@@ -27,7 +28,12 @@ export async function tableOf(request: ExportRequest, pacer: Pacer): Promise<Tab
   const { activities } = outlineOf(project, request);
   const { predecessors, successors } = await linkTextsOf(project, pacer);
   const codeTypes = new Set<string>();
-  await pacer.each(activities, ({ codes }) => codes.forEach(({ type }) => codeTypes.add(type)));
+  const pauseOf = (activity: Activity): string => pauseText(wording, activity, referenceDay);
+  let hasPauses = false;
+  await pacer.each(activities, (activity) => {
+    activity.codes.forEach(({ type }) => codeTypes.add(type));
+    hasPauses ||= pauseOf(activity) !== '';
+  });
 
   const text = (key: MessageKey, cellOf: (activity: Activity) => string): Column => {
     return { heading: wording.t(key), type: 'text', cellOf };
@@ -64,6 +70,7 @@ export async function tableOf(request: ExportRequest, pacer: Pacer): Promise<Tab
     ...Array.from(codeTypes, codeColumn),
     text('field.notes', ({ notes }) => notes ?? ''),
   ];
+  if (hasPauses) columns.push(text('page.pause', pauseOf));
   return { columns, activities };
 }
 

@@ -1,43 +1,60 @@
 import type { Activity } from '../model/schedule';
-import { civilDateOf, dayOf, type Day } from '../model/wall-time';
+import { lookAheadDatesOf } from '../model/span';
+import type { Day } from '../model/wall-time';
 import { lookAheadOf } from '../queries/look-ahead';
+import { directionMark, joinParts } from '../wording/plain-text';
+import { dayText, spanEnds } from '../wording/spans';
 import type { Wording } from '../wording/wording';
-import { createTitleWriter } from './activity-title';
+import { titleOf } from './activity-title';
 import type { Exporter } from './exporter';
-import { directionMark } from '../wording/plain-text';
+import { createEntryWriter, handoutOf, onlyDayText } from './handout';
+import { jobNameOf, periodText, scopeOf } from './scope';
 
 export const exportText: Exporter = async (request, pacer) => ({
   warnings: [],
   render: async () => {
     const { project, wording } = request;
-    const { weeks, overdue, isOverdueOpen } = lookAheadOf(project, request);
-    const titleOf = await createTitleWriter(project, pacer);
-    const lines: string[] = [];
+    const { isRightToLeft, t } = wording;
+    const { span, overdue, weeks, movedOut, leftOut } = handoutOf(lookAheadOf(project, request), wording);
+    const entryOf = createEntryWriter(request, span);
     const valuesOf = (activity: Activity, monday: Day | null): Record<string, string> => {
-      const title = titleOf(activity);
+      const { facts, kind, pause, change } = entryOf(activity);
+      const title = titleOf(facts.project, activity);
+      const remarks = joinParts([change, pause, kind], isRightToLeft);
       return {
-        activity: title + directionMark(title, wording.isRightToLeft),
-        dates: datesOf(activity, monday, wording),
+        activity: title + directionMark(title, isRightToLeft),
+        dates: datesOf(activity, monday, wording) + (remarks && ` [${remarks}]`),
       };
     };
 
-    await pacer.each(isOverdueOpen ? overdue : [], (activity) => {
-      lines.push(wording.t('page.overdueLine', valuesOf(activity, null)));
-    });
-    for (const [index, { firstDay, activities }] of weeks.entries()) {
-      const date = wording.date(firstDay, 'full');
-      pacer.stage(index / weeks.length, (index + 1) / weeks.length);
-      await pacer.track(activities, (activity) => {
-        lines.push(wording.t('page.weekLine', { date, ...valuesOf(activity, firstDay) }));
-      });
+    const blocks = [
+      { activities: overdue, lineOf: (one: Activity) => t('page.overdueLine', valuesOf(one, null)) },
+      ...weeks.map(({ firstDay, activities }) => {
+        const date = wording.date(firstDay, 'full');
+        return { activities, lineOf: (one: Activity) => t('page.weekLine', { date, ...valuesOf(one, firstDay) }) };
+      }),
+      { activities: movedOut, lineOf: (one: Activity) => t('page.movedOutLine', valuesOf(one, null)) },
+    ];
+    const lines: string[] = [];
+    for (const [index, { activities, lineOf }] of blocks.entries()) {
+      pacer.stage(index / blocks.length, (index + 1) / blocks.length);
+      await pacer.track(activities, (activity) => lines.push(lineOf(activity)));
     }
-    return { type: 'text', text: lines.length > 0 ? lines.join('\n') : wording.t('lookAhead.empty') };
+
+    const { trades, flags, query } = scopeOf(request);
+    const parts = [jobNameOf(request), trades, periodText(span, wording), onlyDayText(request), flags, query];
+    const heading = joinParts(parts, isRightToLeft);
+    const closing = weeks.some(({ activities }) => activities.length > 0)
+      ? leftOut
+      : [t('lookAhead.empty'), ...leftOut];
+    return { type: 'text', text: [heading].concat(lines, closing).join('\n'), heading, lines, leftOut };
   },
 });
 
-/** The dates go without a year only where the line's own week gives it. */
-function datesOf({ start, finish }: Activity, monday: Day | null, wording: Wording): string {
-  const days = [dayOf(start ?? finish!), dayOf(finish ?? start!)];
-  const isYearPlain = monday !== null && days.every((day) => civilDateOf(day).year === civilDateOf(monday).year);
-  return days.map((day) => wording.date(day, isYearPlain ? 'short' : 'full')).join('–');
+/** Only a line that names its week can leave out the years. A missing finish stays blank. */
+function datesOf(activity: Activity, monday: Day | null, wording: Wording): string {
+  const { start, finish } = lookAheadDatesOf(activity);
+  if (start === null) return wording.t('list.noDates');
+  if (monday === null) return [start, finish].map((day) => (day === null ? '' : wording.date(day, 'full'))).join('–');
+  return finish === null ? `${dayText(wording, start, monday)}–` : spanEnds(wording, start, finish, monday).join('–');
 }

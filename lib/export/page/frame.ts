@@ -1,12 +1,11 @@
-import { dayOf } from '../../model/wall-time';
-import { STATUS_FLAGS } from '../../queries/filter';
-import { chosenNames } from '../../queries/trade-options';
 import type { ExportRequest } from '../exporter';
 import { joinParts, oneLine } from '../../wording/plain-text';
+import { dataDateText, jobNameOf, scopeOf } from '../scope';
 import { BOLD, Canvas, inset, lineHeightOf, PLAIN, RULE } from './canvas';
 import { layOutLegend, type LegendItem } from './legend';
 import type { Box } from './page';
 import { pageSizeFor } from './paper';
+import { drawStack, heightOfStack, paragraph } from './stack';
 import { textWidth, type Font } from './text-width';
 import { wrap } from './wrap';
 
@@ -22,6 +21,8 @@ const SCOPE: Font = { size: 10, isBold: true };
 
 export interface FrameContent {
   title: string;
+  /** Under the title: whose pages these are, in a PDF of several sections. */
+  subtitle?: string;
   period: string;
   /** What follows the filter, such as how many activities are listed. */
   counts: string[];
@@ -48,9 +49,9 @@ export function frameOf(request: ExportRequest, content: FrameContent): Frame {
   const width = tableWidthFor(wording.region);
   const x = MARGIN.side;
   const panel = layOutPanel(request, content, width - SHADOW);
-  const scope = wrap(scopeText(request, content.counts, width), width, SCOPE, 3);
+  const scope = wrap(scopeText(request, content.counts, width), width, SCOPE, 4);
   const scopeBox = { x, y: panel.bottom + GAP, width, height: scope.length * lineHeightOf(SCOPE) };
-  const legend = layOutLegend(content.legend, width);
+  const legend = layOutLegend(content.legend, width, PLAIN);
   const footer = { x, y: size.height - MARGIN.foot - FOOTER_HEIGHT, width, height: FOOTER_HEIGHT };
   const top = scopeBox.y + scopeBox.height + GAP;
   const dates = [
@@ -83,77 +84,50 @@ export function frameOf(request: ExportRequest, content: FrameContent): Frame {
 
 /** The title on black, then the project over its file, then the period over the data date. */
 function layOutPanel(
-  { project, fileName, wording }: ExportRequest,
+  request: ExportRequest,
   content: FrameContent,
   width: number,
 ): { bottom: number; draw(canvas: Canvas): void } {
+  const { fileName, wording } = request;
   const title = wording.capitals(content.title);
   const period = wording.capitals(content.period);
-  const dataDate =
-    project.dataDate === null
-      ? ''
-      : wording.t('page.dataDate', { date: wording.date(dayOf(project.dataDate), 'full') });
-  const titleWidth = Math.min(textWidth(title, TITLE), width / 4);
+  const dataDate = dataDateText(request);
+  const subtitle = oneLine(content.subtitle ?? '');
+  const titleWidth = Math.min(Math.max(textWidth(title, TITLE), textWidth(subtitle, HEADLINE)), width / 4);
   const datesWidth = Math.min(Math.max(textWidth(period, HEADLINE), textWidth(dataDate, BOLD)), width / 3);
   const namesWidth = width - titleWidth - datesWidth - 5 * PADDING;
 
-  const titleLines = wrap(title, titleWidth, TITLE, 2);
-  const projectName = oneLine(project.name);
-  const names = {
-    upper: wrap(projectName || oneLine(fileName), namesWidth, HEADLINE, 3),
-    lower: projectName ? wrap(oneLine(fileName), namesWidth, BOLD, 2) : [],
-  };
-  const dates = {
-    upper: wrap(period, datesWidth, HEADLINE, 2),
-    lower: dataDate ? wrap(dataDate, datesWidth, BOLD, 2) : [],
-  };
-  const heightOf = ({ upper, lower }: typeof names): number =>
-    upper.length * lineHeightOf(HEADLINE) + lower.length * lineHeightOf(BOLD);
-  const height = Math.max(titleLines.length * lineHeightOf(TITLE), heightOf(names), heightOf(dates)) + 2 * GAP;
+  const jobName = jobNameOf(request);
+  const titles = [paragraph(title, titleWidth, TITLE, 2), paragraph(subtitle, titleWidth, HEADLINE, 2)];
+  const names = [
+    paragraph(jobName, namesWidth, HEADLINE, 3),
+    paragraph(jobName === oneLine(fileName) ? '' : oneLine(fileName), namesWidth, BOLD, 2),
+  ];
+  const dates = [paragraph(period, datesWidth, HEADLINE, 2), paragraph(dataDate, datesWidth, BOLD, 2)];
+  const height = Math.max(...[titles, names, dates].map(heightOfStack)) + 2 * GAP;
 
   return {
     bottom: MARGIN.top + height + SHADOW,
     draw: (canvas) => {
-      const panel = canvas.mirror({ x: MARGIN.side, y: MARGIN.top, width, height });
-      const block = canvas.mirror({ x: MARGIN.side, y: MARGIN.top, width: titleWidth + 2 * PADDING, height });
-      canvas.rect(
-        canvas.mirror({ x: MARGIN.side + SHADOW, y: MARGIN.top + SHADOW, width, height }),
-        'text',
-        RULE.thick,
-      );
-      canvas.rect(panel, 'page', RULE.thick);
-      canvas.rect(block, 'text');
-      canvas.text(titleLines, block, TITLE, 'middle', 'page');
-      const x = MARGIN.side + block.width;
-      const rest = inset(canvas.mirror({ x, y: MARGIN.top, width: width - block.width, height }), PADDING);
-      [names, dates].forEach((stack) => {
-        const align = stack === names ? 'start' : 'end';
-        const upper = {
-          ...rest,
-          y: rest.y + (height - heightOf(stack)) / 2,
-          height: heightOf({ ...stack, lower: [] }),
-        };
-        const lower = { ...rest, y: upper.y + upper.height, height: heightOf(stack) - upper.height };
-        canvas.text(stack.upper, upper, HEADLINE, align);
-        canvas.text(stack.lower, lower, BOLD, align);
-      });
+      const panel = { x: MARGIN.side, y: MARGIN.top, width, height };
+      const block = { ...panel, width: titleWidth + 2 * PADDING };
+      const rest = inset(canvas.mirror({ ...panel, x: panel.x + block.width, width: width - block.width }), PADDING);
+      canvas.rect(canvas.mirror({ ...panel, x: panel.x + SHADOW, y: panel.y + SHADOW }), 'text', RULE.thick);
+      canvas.rect(canvas.mirror(panel), 'page', RULE.thick);
+      canvas.rect(canvas.mirror(block), 'text');
+      drawStack(canvas, titles, canvas.mirror(block), 'middle', 'page');
+      drawStack(canvas, names, rest, 'start');
+      drawStack(canvas, dates, rest, 'end');
     },
   };
 }
 
-/** Says what the pages leave out, so that a filtered sheet is not taken for the whole job. */
-function scopeText({ project, filter, wording }: ExportRequest, counts: string[], width: number): string {
-  const list = (items: string[]): string => joinParts(items, wording.isRightToLeft, ', ');
+/** Says what the pages leave out. */
+function scopeText(request: ExportRequest, counts: string[], width: number): string {
+  const { wording } = request;
+  const { trades, flags, query } = scopeOf(request);
   // However many trades are picked, the counts after them must stay on the page.
-  const shortened = (text: string): string => wrap(oneLine(text), width * 0.8, SCOPE, 1)[0];
-  const trades = list(chosenNames(project, filter));
-  const flags = list(STATUS_FLAGS.filter((flag) => filter[flag]).map((flag) => wording.t(`flag.${flag}`)));
-  const query = filter.query.trim();
-  const parts = [
-    trades && wording.t('page.trade', { names: shortened(trades) }),
-    flags && wording.t('page.only', { names: flags }),
-    query && wording.t('page.search', { query: shortened(query) }),
-    ...counts,
-  ];
+  const shortened = (text: string): string => wrap(text, width * 0.8, SCOPE, 1)[0];
+  const parts = [trades && shortened(wording.t('page.trade', { names: trades })), flags, shortened(query), ...counts];
   return oneLine(joinParts(parts, wording.isRightToLeft));
 }

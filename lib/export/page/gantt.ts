@@ -1,15 +1,19 @@
+import type { Pacer } from '../../io/pacer';
 import { dayOf, type Day } from '../../model/wall-time';
 import { isFiltering } from '../../queries/filter';
 import { outlineOf } from '../../queries/outline';
 import { statusOf } from '../../queries/status';
-import { isNode, spanOf } from '../../queries/tree';
+import { isNode, spansUnder, type DaySpan, type OutlineRow } from '../../queries/tree';
 import type { Exporter, ExportRequest } from '../exporter';
+import { periodText } from '../scope';
 import { BAR_HEIGHT, down, PLAIN, RULE, type Canvas } from './canvas';
+import type { Chart } from './draw-table';
 import { tableWidthFor } from './frame';
-import { barLegend, type LegendItem } from './legend';
-import { printDraftOf } from './print';
-import { layOutReport, type Chart, type Report } from './report';
-import { leadingColumns, marksBesideBar, outlineCounts, outlineRows, periodText } from './rows';
+import { barLegend, dayLegend, type LegendItem } from './legend';
+import { draftPdf } from './print';
+import { checkRowCount, printLimitOf } from './print-limit';
+import { layOutReport, type PagedReport, type Report } from './report';
+import { leadingColumns, marksBesideBar, outlineCounts, outlineRows } from './rows';
 import { drawAxisHead, drawLabels, fitTimeAxis, tickLines, TIER_HEIGHT, xOfDay, type TimeAxis } from './time-axis';
 
 const CHART_SHARE = 0.46;
@@ -23,12 +27,18 @@ interface DateLine {
   isDashed: boolean;
 }
 
-export const exportGanttPdf: Exporter = async (request, pacer) => {
+export const exportGanttPdf: Exporter = (request, pacer) => draftPdf(layOutGantt, request, pacer);
+
+async function layOutGantt(request: ExportRequest, pacer: Pacer): Promise<PagedReport[]> {
   const { project, filter, today, wording } = request;
   const outline = outlineOf(project, { ...request, datedOnly: true });
+  checkRowCount(outline.rows.length, printLimitOf(request));
+  await pacer.step();
+  // A branch spans only the work that passes the filter, or a week's work would be specks on an axis of years.
+  const spanOf = spansUnder(project, outline.matches);
   const columns = leadingColumns(wording);
-  const cells = { columnCount: columns.length, moreTexts: () => [], marksOf: marksBesideBar };
-  const { rows, span } = await outlineRows(request, outline, cells, pacer);
+  const cells = { columnCount: columns.length, moreTexts: () => [], marksOf: marksBesideBar, spanOf };
+  const { rows, span } = await outlineRows(request, outline, cells, pacer.part(0, 0.4));
   const width = tableWidthFor(wording.region) * CHART_SHARE;
   const axis = fitTimeAxis(span ?? { first: today, last: today }, width, wording);
   const lines = dateLinesOf(request).filter(({ day }) => span && day >= axis.first && day < axis.first + axis.days);
@@ -38,17 +48,17 @@ export const exportGanttPdf: Exporter = async (request, pacer) => {
     period: periodText(span, wording),
     counts: outlineCounts(outline, wording),
     legend: [
-      ...barLegend(wording),
+      ...(outline.activities.some(({ pauses }) => pauses.length > 0) ? dayLegend : barLegend)(wording),
       { label: wording.t('detail.summary'), sample: (canvas, x, y, length) => canvas.bars.summary(x, y, length) },
       ...lines.map(legendItemOf),
     ],
     columns,
     rows,
-    chart: chartOf(request, axis, width, lines),
+    chart: chartOf(request, spanOf, axis, width, lines),
     emptyText: wording.t(isFiltering(filter) ? 'filter.noMatch' : 'gantt.noDates'),
   };
-  return printDraftOf(await layOutReport(report, request, pacer), wording, pacer);
-};
+  return [await layOutReport(report, request, pacer.part(0.4, 1))];
+}
 
 function dateLinesOf({ project, today, wording }: ExportRequest): DateLine[] {
   const lines = [
@@ -72,20 +82,25 @@ function legendItemOf(line: DateLine): LegendItem {
   };
 }
 
-function chartOf({ project, referenceDay }: ExportRequest, axis: TimeAxis, width: number, lines: DateLine[]): Chart {
+function chartOf(
+  { referenceDay }: ExportRequest,
+  spanOf: (row: OutlineRow) => DaySpan | null,
+  axis: TimeAxis,
+  width: number,
+  lines: DateLine[],
+): Chart {
   return {
     width,
     headHeight: 2 * TIER_HEIGHT + RULE.thick,
     drawHead: (canvas, box) => drawLabels(canvas, axis, axis.lower, drawAxisHead(canvas, axis, box), PLAIN),
     drawGrid: (canvas, box) => canvas.stroke(tickLines(axis, axis.upper, box), RULE.fine),
     drawRow: (canvas, item, box) => {
-      const { first, last } = spanOf(project, item)!;
-      const length = Math.max(((last + 1 - first) * width) / axis.days, LEAST_BAR_WIDTH);
-      const x = Math.min(xOfDay(axis, box, first), box.x + width - length);
       const y = box.y + box.height / 2;
-      if (isNode(item)) canvas.bars.summary(x, y, length);
-      else if (item.isMilestone) canvas.bars.diamond(statusOf(item, referenceDay), xOfDay(axis, box, first + 0.5), y);
-      else canvas.bars.bar(statusOf(item, referenceDay), x, y, length);
+      const scale = { ...axis, x: box.x, dayWidth: width / axis.days, leastWidth: LEAST_BAR_WIDTH };
+      if (!isNode(item)) return canvas.bars.activity(statusOf(item, referenceDay), item, scale, y);
+      const { first, last } = spanOf(item)!;
+      const length = Math.max((last + 1 - first) * scale.dayWidth, LEAST_BAR_WIDTH);
+      canvas.bars.summary(Math.min(xOfDay(axis, box, first), box.x + width - length), y, length);
     },
     drawLines: (canvas, box) =>
       lines.forEach((line) => drawDateLine(canvas, line, xOfDay(axis, box, line.day + 0.5), box.y, box.height)),

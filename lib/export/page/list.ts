@@ -1,19 +1,24 @@
+import type { Pacer } from '../../io/pacer';
 import type { Activity } from '../../model/schedule';
 import { isFiltering } from '../../queries/filter';
 import { resourcesOf } from '../../queries/links';
 import { outlineOf } from '../../queries/outline';
-import { tagsOf } from '../../queries/status';
-import type { Exporter } from '../exporter';
+import { spanOf, type OutlineRow } from '../../queries/tree';
 import { oneLine } from '../../wording/plain-text';
-import { printDraftOf } from './print';
-import { layOutReport, type Report } from './report';
-import { column, leadingColumns, outlineCounts, outlineRows, PERCENT_COLUMN, periodText } from './rows';
+import type { Exporter, ExportRequest } from '../exporter';
+import { periodText } from '../scope';
+import { MARKS } from './legend';
+import { draftPdf } from './print';
+import { checkRowCount, printLimitOf } from './print-limit';
+import { layOutReport, type PagedReport, type Report } from './report';
+import { column, leadingColumns, marksOf, outlineCounts, outlineRows, PERCENT_COLUMN } from './rows';
 
-const MARKS = ['critical', 'late', 'complete', 'milestone'] as const;
+export const exportListPdf: Exporter = (request, pacer) => draftPdf(layOutList, request, pacer);
 
-export const exportListPdf: Exporter = async (request, pacer) => {
+async function layOutList(request: ExportRequest, pacer: Pacer): Promise<PagedReport[]> {
   const { project, filter, wording } = request;
   const outline = outlineOf(project, request);
+  checkRowCount(outline.rows.length, printLimitOf(request));
   const hasResources = outline.activities.some(({ resourceIds }) => resourceIds.length > 0);
   const columns = [
     ...leadingColumns(wording),
@@ -42,8 +47,8 @@ export const exportListPdf: Exporter = async (request, pacer) => {
       );
     return texts;
   };
-  const cells = { columnCount: columns.length, moreTexts, marksOf: tagsOf };
-  const { rows, span } = await outlineRows(request, outline, cells, pacer);
+  const cells = { columnCount: columns.length, moreTexts, marksOf, spanOf: (row: OutlineRow) => spanOf(project, row) };
+  const { rows, span } = await outlineRows(request, outline, cells, pacer.part(0, 0.4));
 
   const report: Report = {
     title: wording.t('tab.activities'),
@@ -55,5 +60,5 @@ export const exportListPdf: Exporter = async (request, pacer) => {
     chart: null,
     emptyText: wording.t(isFiltering(filter) ? 'filter.noMatch' : 'project.empty'),
   };
-  return printDraftOf(await layOutReport(report, request, pacer), wording, pacer);
-};
+  return [await layOutReport(report, request, pacer.part(0.4, 1))];
+}

@@ -1,14 +1,19 @@
 import type { Size } from './page';
 
-const A4: Size = { width: 842, height: 595 };
-const LETTER: Size = { width: 792, height: 612 };
+export type Paper = 'A4' | 'Letter';
+
+const SHEETS: Record<Paper, Size> = { A4: { width: 842, height: 595 }, Letter: { width: 792, height: 612 } };
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'PR', 'PH', 'CL', 'CO', 'VE', 'CR', 'GT', 'NI', 'PA', 'SV', 'BZ'];
 /** WebKit adds a blank sheet after a page that fills its own to the last point. */
 const SPARE_HEIGHT = 15;
 
+export function paperFor(region: string | null): Paper {
+  return region !== null && LETTER_REGIONS.includes(region) ? 'Letter' : 'A4';
+}
+
 /** Landscape, in points. */
 export function sheetFor(region: string | null): Size {
-  return region !== null && LETTER_REGIONS.includes(region) ? LETTER : A4;
+  return SHEETS[paperFor(region)];
 }
 
 export function pageSizeFor(region: string | null): Size {

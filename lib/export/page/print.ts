@@ -1,25 +1,40 @@
 import type { Pacer } from '../../io/pacer';
 import { xmlText } from '../../io/xml/xml-text';
-import type { Wording } from '../../wording/wording';
-import type { ExportDraft } from '../exporter';
+import type { ExportDraft, ExportRequest } from '../exporter';
 import { sheetFor } from './paper';
-import { LAYOUT_SHARE, type PagedReport } from './report';
+import { printLimitOf, TooManyPagesError } from './print-limit';
+import type { PagedReport } from './report';
 import { svgOf } from './svg';
 
 /** From here on, a PDF is slow to make on a phone and unlikely to be wanted whole. */
 const MANY_PAGES = 30;
 
-/** Pages are broken in code and not by the printer, since the platforms' engines disagree on where to break. */
-export function printDraftOf({ title, pageCount, draw }: PagedReport, wording: Wording, pacer: Pacer): ExportDraft {
+/** Of the progress bar. Drawing takes the rest. */
+const LAYOUT_SHARE = 0.35;
+
+/**
+ * One PDF of these reports, each on new pages. Pages are broken in code and not by the printer, since the platforms'
+ * engines disagree on where to break.
+ */
+export async function draftPdf(
+  layOut: (request: ExportRequest, pacer: Pacer) => Promise<PagedReport[]>,
+  request: ExportRequest,
+  pacer: Pacer,
+): Promise<ExportDraft> {
+  const { wording, warningWording = wording } = request;
+  const limit = printLimitOf(request);
+  const reports = await layOut(request, pacer.part(0, LAYOUT_SHARE));
+  const pageCount = reports.reduce((sum, report) => sum + report.pageCount, 0);
+  if (pageCount > limit.pages) throw new TooManyPagesError(limit.pages);
   return {
-    warnings: pageCount >= MANY_PAGES ? [wording.t('export.manyPages', { count: pageCount })] : [],
+    warnings: pageCount >= MANY_PAGES ? [warningWording.t('export.manyPages', { count: pageCount })] : [],
     render: async () => {
       const sheet = sheetFor(wording.region);
       const parts = [
         `<!DOCTYPE html>
 <html lang="${wording.language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>${xmlText(title)}</title>
+<title>${xmlText(reports[0].title)}</title>
 <style>
 @page { size: ${sheet.width}pt ${sheet.height}pt; margin: 0; }
 html, body { margin: 0; }
@@ -28,12 +43,19 @@ svg + svg { page-break-before: always; }
 </style></head><body>\n`,
       ];
       pacer.stage(LAYOUT_SHARE, 1);
-      for (let index = 0; index < pageCount; index++) {
-        parts.push(svgOf(draw(index)));
-        await pacer.step((index + 1) / pageCount);
+      let bytes = 0;
+      for (const report of reports) {
+        for (let index = 0; index < report.pageCount; index++) {
+          const svg = svgOf(report.draw(index));
+          bytes += new TextEncoder().encode(svg).length;
+          const drawn = parts.length - 1;
+          if (bytes > limit.bytes) throw new TooManyPagesError(drawn);
+          parts.push(svg);
+          await pacer.step((drawn + 1) / pageCount);
+        }
       }
       parts.push('</body></html>\n');
-      return { type: 'print', html: parts.join(''), page: sheet };
+      return { type: 'print', html: parts.join(''), page: sheet, pageCount };
     },
   };
 }

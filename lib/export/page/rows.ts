@@ -4,11 +4,14 @@ import { dayOf, type Day } from '../../model/wall-time';
 import type { Outline } from '../../queries/outline';
 import { pathText } from '../../queries/place';
 import { tagsOf, type StatusTag } from '../../queries/status';
-import { depthOf, isNode, spanOf, type DaySpan } from '../../queries/tree';
+import { depthOf, isNode, type DaySpan, type OutlineRow } from '../../queries/tree';
+import { pauseText } from '../../wording/pause-text';
+import { oneLine } from '../../wording/plain-text';
 import type { MessageKey, Wording } from '../../wording/wording';
 import type { ExportRequest } from '../exporter';
-import { joinParts, oneLine } from '../../wording/plain-text';
+import { kindText } from '../handout';
 import type { Align } from './canvas';
+import { MARKS, type Mark } from './legend';
 import type { PageColumn, Row } from './table-layout';
 
 const ID_WIDTH = { most: 130, least: 62 };
@@ -33,7 +36,7 @@ export function leadingColumns(wording: Wording): PageColumn[] {
 export const PERCENT_COLUMN: PageColumn = { heading: '%', align: 'end', maxWidth: 44 };
 
 /** The texts of the leading columns, with the dates as stored. */
-export function leadingTexts({ code, name, start, finish }: Activity, dateText: (day: Day) => string): string[] {
+function leadingTexts({ code, name, start, finish }: Activity, dateText: (day: Day) => string): string[] {
   return [
     oneLine(code),
     oneLine(name),
@@ -42,14 +45,15 @@ export function leadingTexts({ code, name, start, finish }: Activity, dateText: 
   ];
 }
 
-/** Beside a chart, where a milestone has its diamond already. */
-export function marksBesideBar(activity: Activity, referenceDay: Day): StatusTag[] {
-  return tagsOf(activity, referenceDay).filter((tag) => tag !== 'milestone');
+const isMark = (tag: StatusTag): tag is Mark => (MARKS as readonly string[]).includes(tag);
+
+export function marksOf(activity: Activity, referenceDay: Day): Mark[] {
+  return tagsOf(activity, referenceDay).filter(isMark);
 }
 
-export function periodText(span: DaySpan | null, wording: Wording): string {
-  if (span === null) return '';
-  return joinParts([wording.date(span.first, 'full'), wording.date(span.last, 'full')], wording.isRightToLeft, ' – ');
+/** Beside a chart, where a milestone has its diamond already. */
+export function marksBesideBar(activity: Activity, referenceDay: Day): Mark[] {
+  return marksOf(activity, referenceDay).filter((mark) => mark !== 'milestone');
 }
 
 interface OutlineRows {
@@ -62,14 +66,15 @@ interface OutlineCells {
   columnCount: number;
   /** An activity's texts after the leading ones. */
   moreTexts(activity: Activity): string[];
-  marksOf(activity: Activity, referenceDay: Day): StatusTag[];
+  marksOf(activity: Activity, referenceDay: Day): Mark[];
+  spanOf(row: OutlineRow): DaySpan | null;
 }
 
 /** The rows of the Gantt and the list. */
 export async function outlineRows(
   { project, referenceDay, wording }: ExportRequest,
   outline: Outline,
-  { columnCount, moreTexts, marksOf }: OutlineCells,
+  { columnCount, moreTexts, spanOf, ...cells }: OutlineCells,
   pacer: Pacer,
 ): Promise<OutlineRows> {
   const dateText = (day: Day): string => wording.date(day, 'full');
@@ -77,8 +82,8 @@ export async function outlineRows(
   const rows: Row[] = [];
   const whole = { first: Infinity, last: -Infinity };
   await pacer.step();
-  await pacer.each(outline.rows, (item) => {
-    const span = spanOf(project, item);
+  await pacer.track(outline.rows, (item) => {
+    const span = spanOf(item);
     if (span) {
       whole.first = Math.min(whole.first, span.first);
       whole.last = Math.max(whole.last, span.last);
@@ -91,15 +96,18 @@ export async function outlineRows(
       rows.push({ look: 'summary', texts, depth, marks: [], item, placeName });
     } else {
       const texts = leadingTexts(item, dateText).concat(moreTexts(item));
-      rows.push({ look: 'activity', texts, depth, marks: marksOf(item, referenceDay), item, placeName });
+      const marks = cells.marksOf(item, referenceDay);
+      const isPlain = item.kind === 'task' && item.pauses.length === 0;
+      const notes = isPlain ? undefined : [kindText(item, wording), pauseText(wording, item, referenceDay)];
+      rows.push({ look: 'activity', texts, depth, marks, item, placeName, notes });
     }
   });
   return { rows, span: whole.first <= whole.last ? whole : null };
 }
 
 /** How many activities are listed, and how many more lie in folded branches. */
-export function outlineCounts({ activities, matchCount }: Outline, wording: Wording): string[] {
-  const folded = matchCount - activities.length;
+export function outlineCounts({ activities, matches }: Outline, wording: Wording): string[] {
+  const folded = matches.length - activities.length;
   return [
     wording.t('unit.activities', { count: activities.length }),
     folded > 0 ? wording.t('page.folded', { count: folded }) : '',

@@ -1,29 +1,34 @@
 import type { Pacer } from '../../io/pacer';
-import type { StatusTag } from '../../queries/status';
 import type { OutlineRow } from '../../queries/tree';
+import { joinParts } from '../../wording/plain-text';
 import { BOLD, lineHeightOf, PLAIN, type Align } from './canvas';
-import { MARK_WIDTH } from './legend';
-import { textWidth, type Font } from './text-width';
+import { MARK_WIDTH, type Mark } from './legend';
+import { tagWidth } from './tag';
+import { textWidth, widestWord, type Font } from './text-width';
 import { wrap } from './wrap';
 
 export const CELL_PADDING = 3.5;
+/** Room for the hook that ties a note to its row. */
+export const NOTE_INDENT = 9;
 const ROW_PADDING = 4;
 /** Enough for 255 ideographs in the narrowest name column, and still well within a page. */
 const MAX_LINES = 18;
 const MAX_BAND_LINES = 3;
+const MAX_NOTE_LINES = 4;
 const INDENT = 8;
 const LEAST_NAME_WIDTH = 150;
-
-/** It takes the width that the others leave. */
-export const NAME_COLUMN = 1;
 
 export interface PageColumn {
   heading: string;
   align: Align;
-  /** Longer texts wrap. */
+  /** Longer texts wrap. The name has `Infinity`, and takes the width that the others leave. */
   maxWidth: number;
   /** Where set, the column shrinks to this before the name gets too narrow. */
   leastWidth?: number;
+  /** Where shrinking is not enough, columns that have one move into the rows' notes, the lowest first. */
+  keepRank?: number;
+  /** Only as wide as its longest word. */
+  isStacked?: boolean;
 }
 
 export interface Row {
@@ -32,14 +37,23 @@ export interface Row {
   /** Each on one line. */
   texts: string[];
   depth: number;
-  marks: StatusTag[];
+  marks: Mark[];
   item: OutlineRow | null;
   /** Where the row belongs, for when it is the first of a page. */
   placeName(): string;
+  /** Framed, at the end of the name. */
+  tag?: string;
+  /** Under the row. */
+  notes?: string[];
+  /** Stands in the chart, for work that has no day there. An empty line would read as nothing to do. */
+  chartText?: string;
 }
 
-export interface MeasuredRow extends Row {
+export interface MeasuredRow {
+  row: Row;
+  /** For each cell. */
   lines: string[][];
+  noteLines: string[];
   /** Before the name. */
   indent: number;
   height: number;
@@ -53,53 +67,100 @@ export const isBand = ({ look }: Row): boolean => look === 'section' || look ===
 export const fontOf = ({ look }: Row): Font => (look === 'activity' ? PLAIN : BOLD);
 export const heightOfLines = (count: number): number => count * lineHeightOf(PLAIN) + ROW_PADDING;
 
+/** A column that has found room on the page. */
+export interface Cell extends PageColumn {
+  /** Among a row's texts. */
+  index: number;
+  width: number;
+  isName: boolean;
+}
+
 export interface TableLayout {
-  widths: number[];
+  cells: Cell[];
   /** At the start of the name column. */
   marksWidth: number;
   measure(row: Row): MeasuredRow;
 }
 
-/** Fits the columns to their texts. Bands take the whole `width`, and the columns leave `chartWidth` of it. */
+export interface TableRoom {
+  /** Bands take all of it. */
+  width: number;
+  /** What the chart and the blank columns leave. */
+  textWidth: number;
+  leastRowHeight: number;
+  isRightToLeft: boolean;
+}
+
+const NO_LINES: string[] = [];
+
+/** Fits the columns to their texts. */
 export async function layOutTable(
   { columns, rows }: { columns: PageColumn[]; rows: Row[] },
-  width: number,
-  chartWidth: number,
+  room: TableRoom,
   pacer: Pacer,
 ): Promise<TableLayout> {
-  const needed = columns.map(({ heading }) => Math.max(...heading.split(' ').map((word) => textWidth(word, BOLD))));
+  const needed = columns.map(() => 0);
   let markCount = 0;
-  await pacer.each(rows, (row) => {
+  await pacer.track(rows, (row) => {
     if (isBand(row)) return;
     markCount = Math.max(markCount, row.marks.length);
     for (let i = 0; i < needed.length; i++) {
-      if (i !== NAME_COLUMN) needed[i] = Math.max(needed[i], textWidth(row.texts[i], fontOf(row)));
+      const { maxWidth, isStacked } = columns[i];
+      if (maxWidth === Infinity || needed[i] >= maxWidth) continue;
+      needed[i] = Math.max(needed[i], (isStacked ? widestWord : textWidth)(row.texts[i], fontOf(row)));
     }
   });
 
   const marksWidth = markCount * MARK_WIDTH;
-  const widths = columns.map(({ maxWidth }, i) =>
-    i === NAME_COLUMN ? 0 : Math.min(needed[i] + 2 * CELL_PADDING, maxWidth),
-  );
-  widths[NAME_COLUMN] = widths.reduce((rest, taken) => rest - taken, width - chartWidth);
-  for (let i = columns.length - 1; i >= 0; i--) {
-    const wanted = LEAST_NAME_WIDTH + marksWidth - widths[NAME_COLUMN];
-    const lent = Math.max(0, Math.min(wanted, widths[i] - (columns[i].leastWidth ?? Infinity)));
-    widths[i] -= lent;
-    widths[NAME_COLUMN] += lent;
-  }
+  const cells = fitCells(columns, needed, room.textWidth, LEAST_NAME_WIDTH + marksWidth);
+  const inNotes = columns.map((_, index) => index).filter((index) => !cells.some((cell) => cell.index === index));
+  const nameAt = cells.findIndex(({ isName }) => isName);
+  const noteWidth = cells.slice(nameAt).reduce((sum, { width }) => sum + width, -NOTE_INDENT - 2 * CELL_PADDING);
 
   const measure = (row: Row): MeasuredRow => {
-    const { look, texts, depth, marks, item, placeName } = row;
-    const indent = marksWidth + Math.min(depth * INDENT, widths[NAME_COLUMN] / 4);
+    const font = fontOf(row);
+    if (isBand(row)) {
+      const lines = wrap(row.texts[0], room.width - 2 * CELL_PADDING, font, MAX_BAND_LINES);
+      return { row, lines: [lines], noteLines: NO_LINES, indent: 0, height: heightOfLines(lines.length) };
+    }
+    const indent = marksWidth + Math.min(row.depth * INDENT, cells[nameAt].width / 4);
     let lineCount = 1;
-    const lines = texts.map((text, i) => {
-      const room = isBand(row) ? width : widths[i] - (i === NAME_COLUMN ? indent : 0);
-      const cell = wrap(text, room - 2 * CELL_PADDING, fontOf(row), isBand(row) ? MAX_BAND_LINES : MAX_LINES);
+    const lines = cells.map(({ index, width, isName }) => {
+      const taken = isName ? indent + (row.tag ? tagWidth(row.tag, BOLD) + CELL_PADDING : 0) : 0;
+      const cell = wrap(row.texts[index], width - taken - 2 * CELL_PADDING, font, MAX_LINES);
       lineCount = Math.max(lineCount, cell.length);
       return cell;
     });
-    return { look, texts, depth, marks, item, placeName, lines, indent, height: heightOfLines(lineCount) };
+    const note = row.notes && joinParts(inNotes.map((index) => row.texts[index]).concat(row.notes), room.isRightToLeft);
+    const noteLines = note ? wrap(note, noteWidth - indent, PLAIN, MAX_NOTE_LINES) : NO_LINES;
+    const height = Math.max(heightOfLines(lineCount + noteLines.length), room.leastRowHeight);
+    return { row, lines, noteLines, indent, height };
   };
-  return { widths, marksWidth, measure };
+  return { cells, marksWidth, measure };
+}
+
+/** No column is narrower than the longest word of its heading, and the name keeps a width that can be read. */
+function fitCells(columns: PageColumn[], needed: number[], width: number, leastNameWidth: number): Cell[] {
+  const forHeading = ({ heading }: PageColumn): number => widestWord(heading, BOLD) + 2 * CELL_PADDING;
+  const leastOf = (cell: Cell): number => Math.min(cell.width, Math.max(cell.leastWidth ?? Infinity, forHeading(cell)));
+  let cells = columns.map((column, index): Cell => {
+    const isName = column.maxWidth === Infinity;
+    const own = Math.max(Math.min(needed[index] + 2 * CELL_PADDING, column.maxWidth), forHeading(column));
+    return { ...column, index, isName, width: isName ? 0 : own };
+  });
+
+  const movable = cells.filter(({ keepRank }) => keepRank !== undefined).sort((a, b) => a.keepRank! - b.keepRank!);
+  for (const moved of movable) {
+    if (cells.reduce((rest, cell) => rest - leastOf(cell), width) >= leastNameWidth) break;
+    cells = cells.filter((cell) => cell !== moved);
+  }
+
+  const name = cells.find(({ isName }) => isName)!;
+  name.width = cells.reduce((rest, cell) => rest - cell.width, width);
+  for (const cell of [...cells].reverse()) {
+    const lent = cell === name ? 0 : Math.max(0, Math.min(leastNameWidth - name.width, cell.width - leastOf(cell)));
+    cell.width -= lent;
+    name.width += lent;
+  }
+  return cells;
 }

@@ -58,3 +58,7 @@ export function textWidth(text: string, font: Font): number {
   }
   return width * pointsPerUnit(font);
 }
+
+export function widestWord(text: string, font: Font): number {
+  return text.split(' ').reduce((widest, word) => Math.max(widest, textWidth(word, font)), 0);
+}

@@ -111,10 +111,11 @@ export function tickLines(axis: Period, ticks: Period[], box: Box): string {
   return ticks.map(({ first }, index) => (index > 0 ? down(xOfDay(axis, box, first), box.y, box.height) : '')).join('');
 }
 
-export function drawLabels(canvas: Canvas, axis: Period, ticks: Tick[], box: Box, font: Font): void {
+/** The label of the tick that begins on `blackDay` is white. */
+export function drawLabels(canvas: Canvas, axis: Period, ticks: Tick[], box: Box, font: Font, blackDay?: Day): void {
   ticks.forEach(({ first, days, label }) => {
     const cell = { ...box, x: xOfDay(axis, box, first), width: (days * box.width) / axis.days };
-    if (label !== '') canvas.text(wrap(label, cell.width, font, 1), cell, font, 'middle');
+    canvas.text(wrap(label, Infinity, font, 1), cell, font, 'middle', first === blackDay ? 'page' : 'text');
   });
 }
 

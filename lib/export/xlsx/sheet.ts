@@ -1,9 +1,9 @@
 import { Utf8Writer } from '../../io/text/utf8-writer';
 import { xmlText } from '../../io/xml/xml-text';
-import type { Activity } from '../../model/schedule';
-import { dayAt, isoDay, SERIAL_EPOCH } from '../../model/wall-time';
-import type { Column } from '../table';
-import { openingOf, STYLE } from './package';
+import { dayAt, isoDay, SERIAL_EPOCH, type Day } from '../../model/wall-time';
+import type { Paper } from '../page/paper';
+import { openingOf } from './package';
+import { StyleSheet, type CellStyle } from './styles';
 
 const MAX_CELL_CHARACTERS = 32_767;
 /** Excel counts a 29 February 1900, so programs disagree on the serial numbers before March. */
@@ -11,83 +11,118 @@ const FIRST_SERIAL_DAY = dayAt(1900, 3, 1);
 const LOOKS_LIKE_FORMULA = /^[=+\-@]/;
 /** A reader would take `_x0041_` for an escaped letter. */
 const LOOKS_ESCAPED = /_(?=x[0-9a-f]{4}_)/gi;
-/** In characters. A heading needs room for its filter button too. */
-const WIDTH = { least: 12, most: 60, margin: 2, button: 3 };
 
-/** Writes the rows of a sheet, and the table of strings that they refer to. */
+/** A cell's XML from the end of its address on. Empty for no cell. */
+export type Cell = string;
+
+/** Makes cells of one style. A missing value gives a blank cell. */
+export interface CellMaker {
+  text(text: string): Cell;
+  number(value: number | null): Cell;
+  day(day: Day | null): Cell;
+}
+
+export interface SheetSetUp {
+  /** In characters. */
+  widths: number[];
+  /** From 1. It and the rows above it are frozen, and it carries the filters. */
+  headingRow: number;
+  isRightToLeft: boolean;
+  /** From 0. These are too narrow for a filter's button. */
+  narrowColumns?: number[];
+  /** Such as `A1:C1`. */
+  merged?: string[];
+  /** Prints landscape, one page wide, with the headings on each page. */
+  paper?: Paper;
+}
+
+export interface WrittenSheet {
+  sheet: Uint8Array[];
+  strings: Uint8Array[];
+  styles: string;
+  /** Such as `A1:Q20`. */
+  filterRange: string;
+  /** How many rows repeat on each printed page. */
+  printedHeadingRows: number;
+}
+
+/** Writes the rows of a sheet, and the strings and styles that they refer to. */
 export class SheetWriter {
   /** Texts that were too long for a cell. */
   cutCount = 0;
+  rowCount = 0;
   private readonly rows = new Utf8Writer();
   private readonly strings = new Utf8Writer();
-  /** Each text's cell, from the end of its address on. */
-  private readonly textCells = new Map<string, string>();
-  private readonly openings: string[];
-  private readonly lengths: number[];
+  private readonly styles = new StyleSheet();
+  /** Of each column's cells. */
+  private readonly openings: string[] = [];
   private stringCount = 0;
-  private rowCount = 1;
 
-  constructor(private readonly columns: Column[]) {
-    this.openings = columns.map((_, index) => `<c r="${lettersOf(index)}`);
-    this.lengths = columns.map(({ heading }) => heading.length + WIDTH.button);
+  constructor() {
     this.strings.write(openingOf('sst'));
-    const cells = columns.map(({ heading }, i) => `${this.openings[i]}1${this.addString(heading, STYLE.heading)}`);
-    this.rows.write(`<row r="1">${cells.join('')}</row>`);
   }
 
-  get range(): string {
-    return `A1:${lettersOf(this.columns.length - 1)}${this.rowCount}`;
+  /** Make one for many cells: it stores each of its texts once. */
+  cellsOf(style: CellStyle): CellMaker {
+    const attributeOf = (index: number): string => (index === 0 ? '"' : `" s="${index}"`);
+    const own = attributeOf(this.styles.indexOf(style));
+    const quoted = attributeOf(this.styles.indexOf({ ...style, isQuoted: true }));
+    const blank = style.frame || style.fill ? `${own}/>` : '';
+    const known = new Map<string, Cell>([['', blank]]);
+    const text = (value: string): Cell => {
+      let cell = known.get(value);
+      if (cell === undefined) {
+        cell = `${LOOKS_LIKE_FORMULA.test(value) ? quoted : own} t="s"><v>${this.addString(value)}</v></c>`;
+        known.set(value, cell);
+      }
+      return cell;
+    };
+    const number = (value: number | null): Cell => (value === null ? blank : `${own}><v>${value}</v></c>`);
+    const day = (value: Day | null): Cell => {
+      if (value === null) return blank;
+      return value < FIRST_SERIAL_DAY ? text(isoDay(value)) : number(value - SERIAL_EPOCH);
+    };
+    return { text, number, day };
   }
 
-  add(activity: Activity): void {
+  /** Without a `height` in points, the row grows to fit its text. */
+  addRow(cells: Cell[], height?: number): void {
     const row = String(++this.rowCount);
-    const parts = ['<row r="', row, '">'];
-    for (let i = 0; i < this.columns.length; i++) {
-      const cell = this.cellOf(i, activity);
-      if (cell !== '') parts.push(this.openings[i], row, cell);
-    }
+    while (this.openings.length < cells.length) this.openings.push(`<c r="${lettersOf(this.openings.length)}`);
+    const parts = ['<row r="', row, height === undefined ? '">' : `" ht="${height}" customHeight="1">`];
+    for (let i = 0; i < cells.length; i++) if (cells[i] !== '') parts.push(this.openings[i], row, cells[i]);
     parts.push('</row>');
     this.rows.write(parts.join(''));
   }
 
-  close(isRightToLeft: boolean): { sheet: Uint8Array[]; strings: Uint8Array[] } {
-    const widths = this.lengths.map((length, i) => {
-      const width = Math.max(WIDTH.least, Math.min(WIDTH.most, length + WIDTH.margin));
-      return `<col min="${i + 1}" max="${i + 1}" width="${width}" customWidth="1"/>`;
-    });
+  close({ widths, headingRow, isRightToLeft, narrowColumns = [], merged = [], paper }: SheetSetUp): WrittenSheet {
+    const lastCell = `${lettersOf(widths.length - 1)}${this.rowCount}`;
+    const filterRange = `A${headingRow}:${lastCell}`;
+    const columns = widths.map((width, i) => `<col min="${i + 1}" max="${i + 1}" width="${width}" customWidth="1"/>`);
     const head = new Utf8Writer();
-    head.write(`${openingOf('worksheet')}<dimension ref="${this.range}"/>
-<sheetViews><sheetView workbookViewId="0" rightToLeft="${Number(isRightToLeft)}">
-<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
+    head.write(`${openingOf('worksheet')}${paper ? '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>' : ''}
+<dimension ref="A1:${lastCell}"/>
+<sheetViews><sheetView workbookViewId="0" rightToLeft="${Number(isRightToLeft)}"${paper ? ' showGridLines="0"' : ''}>
+<pane ySplit="${headingRow}" topLeftCell="A${headingRow + 1}" activePane="bottomLeft" state="frozen"/>
 </sheetView></sheetViews>
-<cols>${widths.join('')}</cols><sheetData>`);
-    this.rows.write(`</sheetData><autoFilter ref="${this.range}"/></worksheet>`);
+<cols>${columns.join('')}</cols><sheetData>`);
+
+    // The filter spans the narrow columns too, or sorting would tear the rows apart.
+    const buttonless = narrowColumns.map((index) => `<filterColumn colId="${index}" hiddenButton="1"/>`);
+    const merges = merged.map((range) => `<mergeCell ref="${range}"/>`).join('');
+    this.rows.write(`</sheetData><autoFilter ref="${filterRange}">${buttonless.join('')}</autoFilter>`);
+    this.rows.write(`${merges && `<mergeCells>${merges}</mergeCells>`}${paper ? printSetUp(paper) : ''}</worksheet>`);
     this.strings.write('</sst>');
-    return { sheet: head.close().concat(this.rows.close()), strings: this.strings.close() };
+    return {
+      sheet: head.close().concat(this.rows.close()),
+      strings: this.strings.close(),
+      styles: this.styles.xml,
+      filterRange,
+      printedHeadingRows: paper ? headingRow : 0,
+    };
   }
 
-  private cellOf(index: number, activity: Activity): string {
-    const column = this.columns[index];
-    if (column.type === 'text') return this.textCell(index, column.cellOf(activity));
-    const value = column.cellOf(activity);
-    if (value === null) return '';
-    if (column.type === 'number') return `"><v>${value}</v></c>`;
-    if (value < FIRST_SERIAL_DAY) return this.textCell(index, isoDay(value));
-    return `" s="${STYLE.date}"><v>${value - SERIAL_EPOCH}</v></c>`;
-  }
-
-  private textCell(index: number, text: string): string {
-    if (text === '') return '';
-    if (text.length > this.lengths[index]) this.lengths[index] = text.length;
-    let cell = this.textCells.get(text);
-    if (cell === undefined) {
-      cell = this.addString(text, LOOKS_LIKE_FORMULA.test(text) ? STYLE.text : null);
-      this.textCells.set(text, cell);
-    }
-    return cell;
-  }
-
-  private addString(text: string, style: number | null): string {
+  private addString(text: string): number {
     if (text.length > MAX_CELL_CHARACTERS) {
       text = `${text.slice(0, MAX_CELL_CHARACTERS - 1)}…`;
       this.cutCount++;
@@ -95,11 +130,17 @@ export class SheetWriter {
     if (text.includes('_')) text = text.replace(LOOKS_ESCAPED, '_x005F_');
     const keepsSpaces = text !== text.trim() || text.includes('\n');
     this.strings.write(`<si><t${keepsSpaces ? ' xml:space="preserve"' : ''}>${xmlText(text)}</t></si>`);
-    return `"${style === null ? '' : ` s="${style}"`} t="s"><v>${this.stringCount++}</v></c>`;
+    return this.stringCount++;
   }
 }
 
+function printSetUp(paper: Paper): string {
+  return `<pageMargins left="0.3" right="0.3" top="0.35" bottom="0.5" header="0.2" footer="0.25"/>
+<pageSetup paperSize="${paper === 'A4' ? 9 : 1}" orientation="landscape" fitToWidth="1" fitToHeight="0"/>
+<headerFooter><oddFooter>&amp;R&amp;P / &amp;N</oddFooter></headerFooter>`;
+}
+
 /** A, B, … Z, AA, AB. */
-function lettersOf(index: number): string {
+export function lettersOf(index: number): string {
   return (index >= 26 ? lettersOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 }

@@ -5,14 +5,14 @@ import { activity, project } from '@/tests/builders/model';
 import { read } from '@/tests/builders/read';
 
 import { manyScriptsJob, smallJob } from './jobs';
-import { exportedBytes, prepared } from './request';
+import { exportedBytes, prepared, resources } from './request';
 
 const KINDS = Object.keys(EXPORTS);
 const nameOf = async (kind, fields) => (await prepared(kind, await smallJob(), fields)).fileName;
 
 describe('file names', () => {
   test('tell the job, the view, the trade and the date', async () => {
-    const fields = { filter: { resourceIds: ['c'] }, shiftWeeks: 1 };
+    const fields = { filter: resources('Concrete'), shiftWeeks: 1 };
     expect(await nameOf('LA_PDF', fields)).toBe('depot - Look-ahead - Concrete - 2026-03-09.pdf');
     expect(await nameOf('CSV')).toBe('depot - Activities - 2026-03-04.csv');
     expect(await nameOf('XER', fields)).toBe('depot - 2026-03-04.xer');

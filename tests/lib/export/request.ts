@@ -2,6 +2,7 @@ import { PRINT_PALETTE } from '@/constants/palettes';
 import { messagesOf } from '@/data/locales';
 import { prepareExport } from '@/lib/export/catalogue';
 import { Pacer } from '@/lib/io/pacer';
+import { firstEventKeys } from '@/lib/jobs/event-keys';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED } from '@/lib/queries/outline';
@@ -9,6 +10,9 @@ import { createWording } from '@/lib/wording/wording';
 import { day } from '@/tests/builders/model';
 
 export const wordingFor = (language, locale = language) => createWording(language, messagesOf(language), locale);
+
+/** A filter for these resources. */
+export const resources = (...names) => ({ choices: names.map((name) => ({ kind: 'resource', name, group: null })) });
 
 /** A Wednesday, so the three weeks run from 2 to 22 March 2026. */
 const TODAY = day('2026-03-04');
@@ -20,6 +24,7 @@ export function requestFor(project, { filter, ...fields } = {}) {
     fileName: 'depot.xer',
     filter: { ...NO_FILTER, ...filter },
     referenceDay: TODAY,
+    eventKeys: { current: firstEventKeys(project.name), earlier: null },
     folds: ALL_EXPANDED,
     today: TODAY,
     now: Date.UTC(2026, 2, 4, 9, 30),

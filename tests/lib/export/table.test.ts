@@ -4,7 +4,7 @@ import { activity, project } from '@/tests/builders/model';
 import { openInLibreOffice } from '@/tests/support/spreadsheet';
 
 import { NAMES, smallJob } from './jobs';
-import { exportedBytes, prepared, wordingFor } from './request';
+import { exportedBytes, prepared, wordingFor, resources } from './request';
 
 const FORMULAS = ['=1+1', '+1+1', '-1+1', '@SUM(1)', '=HYPERLINK("#A1","x")'];
 const TEXTS = [NAMES[1], NAMES[2], 'a "b", c', '<b>&amp;</b>', '_x0041_'];
@@ -81,15 +81,17 @@ describe('CSV', () => {
 
   test('holds what the list shows, after filters and folds', async () => {
     const idsOf = async (fields) => (await csvLines(smallJob(), fields)).slice(1, -1).map((line) => line.slice(0, 5));
-    expect((await idsOf({ filter: { resourceIds: ['e'] } })).sort()).toEqual(['A0900', 'A1030']);
+    expect((await idsOf({ filter: resources('Electrical') })).sort()).toEqual(['A0900', 'A1030']);
     expect(await idsOf({ folds: { expanded: false, toggled: { L3: true } } })).toEqual(['A0900', 'A2000', 'A3000']);
   });
 
   test('guards a formula that would begin a cell where Excel splits on semicolons', async () => {
-    const job = project({ activities: [activity('A', { name: 'a;=1+1;+cmd|x', notes: 'To do:\n- pump\n=2+2' })] });
+    const job = project({
+      activities: [activity('A', { name: 'a;=1+1;+A1; -B2;"@C3;b-c', notes: 'To do:\n- pump\n=2+2' })],
+    });
     const [, line] = await csvLines(job);
-    expect(line).toContain(`"a;'=1+1;'+cmd|x"`);
-    expect(line).toContain(`"To do:\n- pump\n'=2+2"`);
+    expect(line).toContain(`"a;'=1+1;'+A1;' -B2;'""@C3;b-c"`);
+    expect(line).toContain(`"To do:\n'- pump\n'=2+2"`);
   });
 
   test('keeps a finish before the start as stored, and never rounds up to 100', async () => {

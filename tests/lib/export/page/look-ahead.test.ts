@@ -45,7 +45,10 @@ test.each(['en', 'ar'])(
 );
 
 test('paused work is dotted until it resumes', async () => {
-  const paused = work('A', 'Dig', '2026-02-02', '2026-03-13', { actualStart: '2026-02-02', resume: '2026-03-11' });
+  const paused = work('A', 'Dig', '2026-02-02', '2026-03-13', {
+    actualStart: '2026-02-02',
+    pauses: [{ from: '2026-03-04', to: '2026-03-11' }],
+  });
   const page = await pageOf(project({ dataDate: '2026-03-04', activities: [paused] }));
   expect(gridRow(page, 'A')).toBe('##:::::::###         ');
 });

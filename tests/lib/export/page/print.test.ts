@@ -5,7 +5,7 @@ import { launchChromium } from '@/scripts/chromium';
 import { pdfOfHtml, poppler, textOfPdf, withHtml } from '@/tests/support/printing';
 
 import { manyScriptsJob, NAMES, smallJob, work } from '../jobs';
-import { exported, requestFor, wordingFor } from '../request';
+import { exported, requestFor, wordingFor, resources } from '../request';
 
 const KINDS = ['LA_PDF', 'GANTT_PDF', 'LIST_PDF'];
 
@@ -20,7 +20,7 @@ async function print(kind, job, fields) {
 }
 
 test('a look-ahead filtered to one trade holds only that trade', async () => {
-  const { pages } = await print('LA_PDF', smallJob(), { filter: { resourceIds: ['c'] } });
+  const { pages } = await print('LA_PDF', smallJob(), { filter: resources('Concrete') });
   expect(pages).toHaveLength(1);
   expect(pages[0].match(/A\d{4}/g)).toEqual(['A1010', 'A1020', 'A1000']);
   expect(pages[0]).toMatch(/A1010 +Pour slab +3 Mar +9 Mar +40%/);
@@ -147,7 +147,7 @@ describe('nothing clips or overlaps', () => {
     const fields = {
       wording: wordingFor(language, 'en-US'),
       isOverdueOpen: true,
-      filter: { resourceIds: ['r0', 'r1', 'r2'] },
+      filter: resources(...job.resources.map(({ name }) => name)),
     };
     const documents = await Promise.all(KINDS.map((kind) => exported(kind, job, fields)));
     expect(await collisionsIn(documents.map(({ html }) => html).join(''))).toEqual([]);
@@ -160,7 +160,7 @@ describe('nothing clips or overlaps', () => {
       work(long + i, long, '1990-01-01', '2040-03-06', { wbsId: 'W29', resourceIds: ['r'] }),
     );
     const job = await project({ name: long, wbs, activities, resources: [{ id: 'r', name: long, trade: null }] });
-    const filter = { resourceIds: ['r'], wbsIds: ['W0'], query: NAMES[0] };
+    const filter = { choices: [...resources(long).choices, { kind: 'branch', path: [long] }], query: NAMES[0] };
     expect(await collisionsIn((await exported(kind, job, { fileName: long, filter })).html)).toEqual([]);
   });
 });

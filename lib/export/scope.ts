@@ -1,0 +1,42 @@
+import { dayOf } from '../model/wall-time';
+import { FILTER_FLAGS } from '../queries/filter';
+import type { DaySpan } from '../queries/tree';
+import { chosenTradeNames } from '../wording/look-ahead';
+import { joinParts, oneLine } from '../wording/plain-text';
+import type { Wording } from '../wording/wording';
+import type { ExportRequest } from './exporter';
+
+/** What an export is narrowed to, so that it is not taken for the whole job. Each part is empty where it does not apply. */
+export interface Scope {
+  /** Only the names. */
+  trades: string;
+  /** "Only: Late, Critical". */
+  flags: string;
+  query: string;
+}
+
+export function scopeOf({ filter, wording }: Pick<ExportRequest, 'filter' | 'wording'>): Scope {
+  const list = (items: string[]): string => oneLine(joinParts(items, wording.isRightToLeft, ', '));
+  const flags = list(FILTER_FLAGS.filter((flag) => filter[flag]).map((flag) => wording.t(`flag.${flag}`)));
+  const query = oneLine(filter.query);
+  return {
+    trades: list(chosenTradeNames(wording, filter.choices)),
+    flags: flags && wording.t('page.only', { names: flags }),
+    query: query && wording.t('page.search', { query }),
+  };
+}
+
+export function jobNameOf({ project, fileName }: Pick<ExportRequest, 'project' | 'fileName'>): string {
+  return oneLine(project.name) || oneLine(fileName);
+}
+
+export function periodText(span: DaySpan | null, wording: Wording): string {
+  if (span === null) return '';
+  return joinParts([wording.date(span.first, 'full'), wording.date(span.last, 'full')], wording.isRightToLeft, ' – ');
+}
+
+/** Empty where the file has none. */
+export function dataDateText({ project, wording }: ExportRequest): string {
+  const { dataDate } = project;
+  return dataDate === null ? '' : wording.t('page.dataDate', { date: wording.date(dayOf(dataDate), 'full') });
+}

@@ -1,0 +1,93 @@
+import type { Activity } from '../../model/schedule';
+import type { Day } from '../../model/wall-time';
+import { dayMarksOf, type DayMark } from '../../queries/day-marks';
+import { LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS } from '../../queries/look-ahead';
+import { statusOf, type Status } from '../../queries/status';
+import { joinParts } from '../../wording/plain-text';
+import { spanText } from '../../wording/spans';
+import type { Wording } from '../../wording/wording';
+import type { ExportRequest } from '../exporter';
+import { lettersOf, type Cell, type SheetWriter } from './sheet';
+import type { CellStyle } from './styles';
+
+/** In characters. */
+export const DAY_WIDTH = 3;
+export const BODY = { size: 10, wraps: true, frame: 'thin' } satisfies CellStyle;
+
+const IDLE_FILL = '#D9D9D9';
+const SATURDAY = 5;
+
+/** Each shaded day has a sign too, which a black-and-white print keeps and a formula can count. */
+const SIGNS = { normal: 'X', critical: '▲', late: '!', complete: '✓', milestone: '◆', idle: '·' };
+
+type Sign = keyof typeof SIGNS;
+
+export function legendText({ t, isRightToLeft }: Wording): string {
+  const labelOf = (sign: Sign): string =>
+    t(sign === 'normal' ? 'page.work' : sign === 'idle' ? 'page.idle' : `status.${sign}`);
+  const items = (Object.keys(SIGNS) as Sign[]).map((sign) => `${SIGNS[sign]} ${labelOf(sign)}`);
+  return joinParts(items, isRightToLeft, '    ');
+}
+
+/** The 21 day columns. The first three lists are their heading rows. */
+export interface DayColumns {
+  weeks: Cell[];
+  letters: Cell[];
+  /** Real dates, shown as the day of the month. */
+  dates: Cell[];
+  /** The cells to merge in the row of `weeks`. */
+  weekRanges(firstColumn: number, row: number): string[];
+  /** Null gives blank days. */
+  cellsOf(activity: Activity | null): Cell[];
+}
+
+export function dayColumnsOf(writer: SheetWriter, request: ExportRequest, first: Day): DayColumns {
+  const { referenceDay, wording, inks } = request;
+  const span = { first, last: first + LOOK_AHEAD_DAYS - 1 };
+  const indexes = Array.from({ length: LOOK_AHEAD_DAYS }, (_, index) => index);
+  const styleAt = (index: number, style: CellStyle): CellStyle => {
+    return { ...BODY, isBold: true, isCentred: true, frame: index % 7 === 0 ? 'week' : 'thin', ...style };
+  };
+  const onBlack = { colour: inks.page, fill: inks.text };
+  const headingAt = (index: number): CellStyle => {
+    if (first + index === referenceDay) return styleAt(index, onBlack);
+    return styleAt(index, index % 7 >= SATURDAY ? { fill: IDLE_FILL } : {});
+  };
+
+  // By whether the day begins a week.
+  const cellsWith = (text: string, style: CellStyle): Cell[] =>
+    [1, 0].map((index) => writer.cellsOf(styleAt(index, style)).text(text));
+  const shaded = (sign: Exclude<Sign, 'idle'>): Cell[] =>
+    cellsWith(SIGNS[sign], { colour: inks.page, fill: inks[sign] });
+  const cells: Record<Status | Exclude<DayMark, 'work'>, Cell[]> = {
+    none: cellsWith('', {}),
+    idle: cellsWith(SIGNS.idle, { fill: IDLE_FILL }),
+    milestone: shaded('milestone'),
+    normal: shaded('normal'),
+    critical: shaded('critical'),
+    late: shaded('late'),
+    complete: shaded('complete'),
+  };
+
+  return {
+    weeks: indexes.map((index) => {
+      const text = index % 7 === 0 ? spanText(wording, first + index, first + index + 6, span) : '';
+      return writer.cellsOf(styleAt(index, onBlack)).text(text);
+    }),
+    letters: indexes.map((index) =>
+      writer.cellsOf(headingAt(index)).text(wording.date(first + index, 'weekdayLetter')),
+    ),
+    dates: indexes.map((index) => writer.cellsOf({ ...headingAt(index), format: 'dayOfMonth' }).day(first + index)),
+    weekRanges: (firstColumn, row) =>
+      Array.from({ length: LOOK_AHEAD_WEEKS }, (_, week) => {
+        const monday = firstColumn + week * 7;
+        return `${lettersOf(monday)}${row}:${lettersOf(monday + 6)}${row}`;
+      }),
+    cellsOf: (activity) => {
+      if (activity === null) return indexes.map((index) => cells.none[Number(index % 7 === 0)]);
+      const status = statusOf(activity, referenceDay);
+      const marks = dayMarksOf(activity, first, LOOK_AHEAD_DAYS);
+      return marks.map((mark, index) => cells[mark === 'work' ? status : mark][Number(index % 7 === 0)]);
+    },
+  };
+}
