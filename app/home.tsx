@@ -8,20 +8,22 @@ import { Label } from '@/components/ui/label';
 import { Question } from '@/components/ui/question';
 import { Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
+import type { RecentFile } from '@/device/recent-file';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { importSample, pickAndImport } from '@/store/import-file';
 import { failureDismissed } from '@/store/import-slice';
+import { removeRecent } from '@/store/library';
 import { openRecent } from '@/store/open-recent';
-import { removeRecent } from '@/store/recents';
-import type { RecentFile } from '@/store/recents-slice';
+import { listedRecents, newerCopyOf } from '@/store/recent-rules';
 
 export function HomeScreen(): ReactElement {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
-  const recents = useAppSelector((state) => state.recents);
+  const library = useAppSelector((state) => state.library);
+  const recents = listedRecents(library);
   const failure = useAppSelector((state) => (state.import.phase === 'failed' ? state.import : null));
   const [removing, setRemoving] = useState<RecentFile | null>(null);
 
@@ -52,6 +54,7 @@ export function HomeScreen(): ReactElement {
             <RecentCard
               key={recent.id}
               recent={recent}
+              isOlder={newerCopyOf(library, recent, recent.lastProjectId) !== null}
               onOpen={() => dispatch(openRecent(recent.id))}
               onRemove={() => setRemoving(recent)}
             />
@@ -68,7 +71,7 @@ export function HomeScreen(): ReactElement {
           <Button
             title={t('action.remove')}
             onPress={() => {
-              void dispatch(removeRecent(removing.id));
+              void dispatch(removeRecent(removing));
               setRemoving(null);
             }}
           />

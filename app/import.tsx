@@ -1,26 +1,30 @@
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { CodePageQuestion } from '@/components/code-page-question';
+import { FilingQuestionPanel } from '@/components/filing-question';
 import { ProjectList } from '@/components/project-list';
 import { Button } from '@/components/ui/button';
 import { Label } from '@/components/ui/label';
 import { Meter } from '@/components/ui/meter';
-import { Panel } from '@/components/ui/panel';
+import { Panel, PanelButton } from '@/components/ui/panel';
 import { Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { guardAgainstDoubleTap } from '@/hooks/use-tap-guard';
 import { useWording } from '@/hooks/use-wording';
-import { dayOf } from '@/lib/model/wall-time';
-import type { Wording } from '@/lib/wording/wording';
+import { sizeText } from '@/lib/wording/file-facts';
 import { answerQuestion, cancelImport } from '@/store/import-steps';
 import type { Question } from '@/store/questions';
 
 export function ImportScreen(): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const { t } = useWording();
   const dispatch = useAppDispatch();
   const state = useAppSelector((root) => root.import);
+  const kind = state.phase === 'asking' ? state.question.kind : null;
+  const cancel = (): void => dispatch(cancelImport());
 
+  useEffect(() => guardAgainstDoubleTap(), [kind]);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -30,10 +34,12 @@ export function ImportScreen(): ReactElement {
     return () => subscription.remove();
   }, [dispatch]);
 
+  // A list may be long, so its way out stands above it.
+  const listTitle = kind === 'project' ? t('project.choose') : kind === 'zip' ? t('import.chooseInZip') : null;
   return (
     <Screen>
-      <TopBar title={t('import.title')} />
-      <ScrollColumn>
+      <TopBar title={listTitle ?? t('import.title')} onBack={listTitle ? cancel : undefined} />
+      <ScrollColumn key={kind}>
         <Stacked>
           {state.phase === 'reading' && (
             <Panel>
@@ -41,42 +47,40 @@ export function ImportScreen(): ReactElement {
               <Meter label={t('import.progress')} fraction={state.progress} />
             </Panel>
           )}
-          {state.phase === 'asking' && state.question.kind === 'project' && (
-            <ProjectList
-              fileName={state.fileName}
-              projects={state.question.projects}
-              currentId={null}
-              onChoose={(id) => dispatch(answerQuestion(id))}
-            />
-          )}
-          {state.phase === 'asking' && state.question.kind === 'replace' && (
-            <>
-              <Panel role="alert">
-                <Label role="heading" capitals size="lead">
-                  {t('import.conflictQuestion')}
-                </Label>
-                <Label>{conflictText(wording, state.fileName, state.question)}</Label>
-              </Panel>
-              <Button title={t('import.keepBoth')} onPress={() => dispatch(answerQuestion('keepBoth'))} />
-              <Button variant="plain" title={t('import.replace')} onPress={() => dispatch(answerQuestion('replace'))} />
-            </>
-          )}
-          <Button variant="plain" title={t('action.cancel')} onPress={() => dispatch(cancelImport())} />
+          {state.phase === 'asking' && <AskedQuestion fileName={state.fileName} question={state.question} />}
+          {!listTitle && <Button variant="plain" title={t('action.cancel')} onPress={cancel} />}
         </Stacked>
       </ScrollColumn>
     </Screen>
   );
 }
 
-function conflictText(
-  { t, date }: Wording,
-  fileName: string,
-  conflict: Extract<Question, { kind: 'replace' }>,
-): string {
-  const { reason, kept, incoming } = conflict;
-  const describe = ({ projectName, dataDate }: typeof kept): string =>
-    reason === 'earlierDataDate' && dataDate !== null
-      ? date(dayOf(dataDate), 'full')
-      : projectName || t('project.unnamed');
-  return t(`import.${reason}`, { file: fileName, kept: describe(kept), incoming: describe(incoming) });
+function AskedQuestion({ fileName, question }: { fileName: string; question: Question }): ReactElement {
+  const wording = useWording();
+  const dispatch = useAppDispatch();
+  const answer = (given: string): void => dispatch(answerQuestion(given));
+  switch (question.kind) {
+    case 'codePage':
+      return <CodePageQuestion readings={question.readings} onPick={answer} />;
+    case 'project':
+      return <ProjectList fileName={fileName} projects={question.projects} currentId={null} onChoose={answer} />;
+    case 'filing':
+      return <FilingQuestionPanel question={question} onAnswer={answer} />;
+    case 'zip':
+      return (
+        <>
+          {question.schedules.map(({ path, sizeBytes }, place) => {
+            const size = sizeText(wording, sizeBytes);
+            return (
+              <PanelButton key={place} label={`${path}, ${size}`} onPress={() => answer(String(place))}>
+                <Label weight="bold">{path}</Label>
+                <Label size="small" ink="muted">
+                  {size}
+                </Label>
+              </PanelButton>
+            );
+          })}
+        </>
+      );
+  }
 }

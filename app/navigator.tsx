@@ -2,13 +2,16 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { NoticeBar } from '@/components/notice-bar';
 import { navigationThemeOf } from '@/constants/library-themes';
 import { useImportRouting } from '@/hooks/use-import-routing';
 import { useLook } from '@/hooks/use-look';
 import { OpenProjectContext, useOpenProject, useOpenProjectFromStore } from '@/hooks/use-open-project';
 import type { StackRoutes } from '@/hooks/use-routes';
+import { guardAgainstDoubleTap } from '@/hooks/use-tap-guard';
 import { useWording } from '@/hooks/use-wording';
 
+import { ChangesScreen } from './changes';
 import { CodePageScreen } from './code-page';
 import { DetailScreen } from './detail';
 import { ExportScreen } from './export';
@@ -38,6 +41,7 @@ export function Navigator(): ReactElement {
         theme={theme}
         direction={isRightToLeft ? 'rtl' : 'ltr'}
         documentTitle={{ formatter: () => t('app.name') }}
+        onStateChange={guardAgainstDoubleTap}
         onReady={() => setIsReady(true)}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -47,6 +51,7 @@ export function Navigator(): ReactElement {
           <Stack.Group screenLayout={({ children }) => <WithOpenProject>{children}</WithOpenProject>}>
             <Stack.Screen name="Schedule" component={ScheduleTabs} />
             <Stack.Screen name="Projects" component={ProjectsScreen} />
+            <Stack.Screen name="Changes" component={ChangesScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />
             <Stack.Screen name="Trades" component={TradesScreen} />
             <Stack.Screen name="CodePage" component={CodePageScreen} />
@@ -62,6 +67,7 @@ export function Navigator(): ReactElement {
           </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>
+      <NoticeBar />
     </OpenProjectContext>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useWording } from '@/hooks/use-wording';
-import { dayOf } from '@/lib/model/wall-time';
+import { dataDateText, factsText } from '@/lib/wording/file-facts';
 import type { ProjectFacts } from '@/store/questions';
 
 import { Label } from './ui/label';
@@ -18,15 +18,15 @@ interface ProjectListProps {
 
 /** Projects of one file often share a name, so each shows its number and its data date. */
 export function ProjectList({ fileName, projects, currentId, onChoose }: ProjectListProps): ReactElement {
-  const { t, date, number } = useWording();
+  const wording = useWording();
+  const { t, number } = wording;
   return (
     <>
       <Label weight="medium">{fileName}</Label>
       {projects.map(({ id, name, activityCount, dataDate }, index) => {
         const title = `${number(index + 1)}. ${name || t('project.unnamed')}`;
         const count = t('unit.activities', { count: activityCount });
-        const facts =
-          dataDate === null ? count : `${count} · ${t('page.dataDate', { date: date(dayOf(dataDate), 'full') })}`;
+        const facts = factsText(count, dataDateText(wording, dataDate));
         const current = id === currentId && t('project.current');
         const isEmpty = activityCount === 0;
         return (

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BORDER } from '@/constants/metrics';
+import type { RecentFile } from '@/device/recent-file';
 import { useLook } from '@/hooks/use-look';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
-import { MEGABYTE } from '@/lib/io/limits';
 import type { ScheduleFormat } from '@/lib/model/schedule';
 import { clockText, localDayOf, type Day } from '@/lib/model/wall-time';
+import { dataDateText, factsText, sizeText } from '@/lib/wording/file-facts';
 import type { Wording } from '@/lib/wording/wording';
-import type { RecentFile } from '@/store/recents-slice';
 
 import { IconButton } from './ui/icon-button';
 import { Label } from './ui/label';
@@ -27,29 +27,39 @@ const FORMAT_NAMES: Record<ScheduleFormat, string> = {
 
 interface RecentCardProps {
   recent: RecentFile;
+  /** Another recent holds a newer version of its job. */
+  isOlder: boolean;
   onOpen: () => void;
   onRemove: () => void;
 }
 
-export function RecentCard({ recent, onOpen, onRemove }: RecentCardProps): ReactElement {
+export function RecentCard({ recent, isOlder, onOpen, onRemove }: RecentCardProps): ReactElement {
   const wording = useWording();
   const { target } = useLook();
   const today = useToday();
   const { displayName, projectName } = recent;
   const format = FORMAT_NAMES[recent.format];
-  const facts = `${sizeText(wording, recent.sizeBytes)} · ${openedText(wording, recent.lastOpenedAt, today)}`;
+  const facts = factsText(sizeText(wording, recent.sizeBytes), openedText(wording, recent.lastOpenedAt, today));
+  const dataDate = dataDateText(wording, recent.dataDate);
+  const older = isOlder && wording.t('home.olderVersion');
   return (
     <View>
       <PanelButton
-        label={[displayName, projectName, format, facts].filter(Boolean).join(', ')}
+        label={[displayName, projectName, format, facts, dataDate, older].filter(Boolean).join(', ')}
         onPress={onOpen}
         onLongPress={onRemove}
         style={{ paddingEnd: target }}
       >
         <Label weight="bold">{displayName}</Label>
         {projectName !== '' && <Label>{projectName}</Label>}
+        {dataDate !== '' && (
+          <Label size="small" weight="medium">
+            {dataDate}
+          </Label>
+        )}
         <Line wraps>
           <Tag ink="normal">{format}</Tag>
+          {older && <Tag ink="late">{older}</Tag>}
           <Label size="small" ink="muted">
             {facts}
           </Label>
@@ -64,11 +74,6 @@ export function RecentCard({ recent, onOpen, onRemove }: RecentCardProps): React
       </View>
     </View>
   );
-}
-
-function sizeText({ t, number }: Wording, bytes: number): string {
-  if (bytes < MEGABYTE) return t('unit.kilobytes', { value: number(Math.ceil(bytes / 1024)) });
-  return t('unit.megabytes', { value: number(Math.round((bytes / MEGABYTE) * 10) / 10) });
 }
 
 function openedText({ t, date }: Wording, openedAt: number, today: Day): string {

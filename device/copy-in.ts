@@ -28,8 +28,8 @@ export async function copyIn({ uri, name, content }: IncomingFile, pathFor: Path
   throw new ReadError('NOT_DOWNLOADED');
 }
 
-export function clearLanding(): Promise<void> {
-  return bestEffort(unlink(LANDING));
+export async function clearLanding(): Promise<void> {
+  await bestEffort(unlink(LANDING));
 }
 
 async function copyLocalFile(uri: string, name: string, pathFor: PathFor): Promise<string> {

@@ -8,25 +8,39 @@ export interface Reading {
   sourceUri: string | null;
 }
 
+/** For a wait on the user, during which nothing is being read. */
+type Unwatched = <Answer>(wait: () => Promise<Answer>) => Promise<Answer>;
+
 let watched: Reading | null = null;
 
-function leaveNote(appState: string): Promise<void> {
+function leaveNote(appState: string): Promise<unknown> {
   // The system ends background apps for many reasons, and the user's swipe also passes through the background.
   const isInFront = appState !== 'background' && appState !== 'inactive';
   return bestEffort(watched && isInFront ? save('reading', watched) : forget('reading'));
 }
 
 /** Running out of memory ends the process and no `catch` runs, so a note stands for as long as `read` runs in front. */
-export async function watchForKill<Result>(reading: Reading, read: () => Promise<Result>): Promise<Result> {
-  watched = reading;
+export async function watchForKill<Result>(
+  reading: Reading,
+  read: (unwatched: Unwatched) => Promise<Result>,
+): Promise<Result> {
+  const watch = (isOn: boolean): Promise<unknown> => {
+    if (isOn || watched === reading) watched = isOn ? reading : null;
+    return leaveNote(AppState.currentState);
+  };
+  const unwatched: Unwatched = async (wait) => {
+    await watch(false);
+    const answer = await wait();
+    await watch(true);
+    return answer;
+  };
   const subscription = AppState.addEventListener('change', leaveNote);
   try {
-    await leaveNote(AppState.currentState);
-    return await read();
+    await watch(true);
+    return await read(unwatched);
   } finally {
     subscription.remove();
-    if (watched === reading) watched = null;
-    await leaveNote(AppState.currentState);
+    await watch(false);
   }
 }
 

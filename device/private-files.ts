@@ -1,4 +1,5 @@
 import {
+  appendFile,
   DocumentDirectoryPath,
   exists,
   hash,
@@ -10,11 +11,13 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { toBase64 } from '@exodus/bytes/base64.js';
 
 import { sha256InSlices } from '@/device/sha256';
 import { sourceOverBinary, type ByteSource } from '@/lib/io/byte-source';
 import { MEGABYTE } from '@/lib/io/limits';
 import type { Pacer } from '@/lib/io/pacer';
+import type { ByteSink } from '@/lib/io/zip/unpack';
 
 /** Callers use paths relative to this, since iOS moves the app's container on update. */
 const ROOT = `${DocumentDirectoryPath}/recents`;
@@ -40,8 +43,18 @@ export function writeText(path: string, text: string): Promise<void> {
   return writeFile(absolutePath(path), text, 'utf8');
 }
 
+/** Writes all that `produce` gives to its sink, without holding it. Chunks of a few hundred kilobytes suit it. */
+export async function writeChunks(path: string, produce: (write: ByteSink) => Promise<void>): Promise<void> {
+  await writeFile(absolutePath(path), '', 'base64');
+  await produce((chunk) => appendFile(absolutePath(path), toBase64(chunk as Uint8Array<ArrayBuffer>), 'base64'));
+}
+
+export function hasFile(path: string): Promise<boolean> {
+  return exists(absolutePath(path));
+}
+
 export async function removeFile(path: string): Promise<void> {
-  if (await exists(absolutePath(path))) await unlink(absolutePath(path));
+  if (await hasFile(path)) await unlink(absolutePath(path));
 }
 
 export async function openFile(path: string): Promise<ByteSource> {

@@ -3,6 +3,7 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 import { sha256InSlices } from '@/device/sha256';
 import { sourceOverBytes, type ByteSource } from '@/lib/io/byte-source';
 import type { Pacer } from '@/lib/io/pacer';
+import type { ByteSink } from '@/lib/io/zip/unpack';
 
 const files = createStore('schedule-viewer', 'files');
 
@@ -29,6 +30,17 @@ export async function readText(path: string): Promise<string> {
 
 export function writeText(path: string, text: string): Promise<void> {
   return writeBlob(path, new Blob([text]));
+}
+
+export async function writeChunks(path: string, produce: (write: ByteSink) => Promise<void>): Promise<void> {
+  // Each as a blob, which the browser keeps outside the page's heap.
+  const parts: Blob[] = [];
+  await produce((chunk) => void parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>])));
+  await writeBlob(path, new Blob(parts));
+}
+
+export async function hasFile(path: string): Promise<boolean> {
+  return (await get(path, files)) !== undefined;
 }
 
 export function removeFile(path: string): Promise<void> {

@@ -1,5 +1,8 @@
-import { fieldsOf } from '@/device/saved-state';
+import type { Job } from '@/device/job';
+import type { ZippedSchedule } from '@/lib/formats/zipped';
 import type { Pacer } from '@/lib/io/pacer';
+import type { Fingerprint } from '@/lib/jobs/fingerprint';
+import type { Version } from '@/lib/jobs/version-list';
 import type { ScheduleFormat } from '@/lib/model/schedule';
 import type { WallTime } from '@/lib/model/wall-time';
 
@@ -33,28 +36,44 @@ export interface RecentFile extends StagedCopy {
   lastProjectId: string | null;
   projectName: string;
   dataDate: WallTime | null;
-  /** The code page that the user picked. */
+  /** The code page that this copy is read in, where the file names none. */
   encoding: string | null;
+  /** Of the whole file. Both are 0 until a migrated copy has been read. */
+  projectCount: number;
+  activityCount: number;
+  /** The version of a job that each opened project is. */
+  versions: { projectId: string; versionId: string }[];
+  /** Versions from the copy that this one replaced. They keep a job alive until its project is opened here. */
+  inheritedVersionIds: string[];
+  isSample: boolean;
+  /** Format 1 stored it. */
+  isMigrated: boolean;
+}
+
+/** All that the app keeps of schedules. It is saved as a whole. */
+export interface Library {
+  /** The most recently opened first. */
+  recents: RecentFile[];
+  jobs: Job[];
+}
+
+export interface UnzipSteps {
+  /** Called where the zip holds several schedules. */
+  choose(schedules: ZippedSchedule[]): Promise<ZippedSchedule>;
+  pacer: Pacer;
 }
 
 export interface RecentStore {
-  /** The rows, newest first. Call it once, at start: it also clears what an interrupted import left behind. */
-  load(): Promise<RecentFile[]>;
-  stage(file: IncomingFile): Promise<StagedCopy>;
+  /** Call it once, at start: it also migrates, and clears what an interrupted import left behind. */
+  load(): Promise<Library>;
+  /** Of a zip, only the unpacked schedule is staged. */
+  stage(file: IncomingFile, unzip: UnzipSteps): Promise<StagedCopy>;
   discard(copy: StagedCopy): Promise<void>;
-  /** Saves the changed rows, all or nothing, then deletes the copies of the rows that are gone. */
-  update(change: (rows: RecentFile[]) => RecentFile[]): Promise<RecentFile[]>;
+  /** Saves the changed library, all or nothing, then deletes the copies and lists that it no longer names. */
+  update(change: (library: Library) => Library): Promise<Library>;
   hash(copy: StagedCopy, pacer: Pacer): Promise<string>;
-}
-
-const FORMATS: Record<ScheduleFormat, true> = { MPP: true, MPX: true, XER: true, MSPDI: true, PMXML: true };
-
-export function isRecentFile(value: unknown): value is RecentFile {
-  const row = fieldsOf(value);
-  return (
-    [row.id, row.displayName, row.localPath, row.contentHash, row.projectName].every((v) => typeof v === 'string') &&
-    [row.sourceUri, row.lastProjectId, row.encoding].every((v) => v === null || typeof v === 'string') &&
-    [row.sizeBytes, row.lastOpenedAt, row.dataDate ?? 0].every(Number.isFinite) &&
-    Object.keys(FORMATS).includes(row.format as string)
-  );
+  /** Null where it is missing or damaged, as with `readList`. */
+  readFingerprint(versionId: string): Promise<Fingerprint | null>;
+  readList(versionId: string, pacer: Pacer): Promise<Version | null>;
+  writeList(versionId: string, version: Version, fingerprint: Fingerprint, pacer: Pacer): Promise<void>;
 }

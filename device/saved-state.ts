@@ -1,29 +1,48 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { NewerFormatError } from '@/device/storage-error';
+
 type SavedKey = 'settings' | 'recents' | 'reading' | 'reloadedFor';
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
+
+export interface Stored {
+  version: number;
+  value: unknown;
+}
 
 export function toStoredText(value: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, value });
-}
-
-/** Null for anything that this version did not write. The caller checks the value's shape. */
-export async function fromStoredText(text: Promise<string | null>): Promise<unknown> {
-  try {
-    const stored = JSON.parse((await text) ?? 'null');
-    return stored?.version === FORMAT_VERSION ? (stored.value ?? null) : null;
-  } catch {
-    return null;
-  }
 }
 
 export function fieldsOf(value: unknown): Record<string, unknown> {
   return typeof value === 'object' && value !== null ? (value as Record<string, unknown>) : {};
 }
 
-export function loadSaved(key: SavedKey): Promise<unknown> {
-  return fromStoredText(AsyncStorage.getItem(key));
+/** Null for text that is missing or damaged. The caller checks the value's shape. */
+export function fromStoredText(text: string | null): Stored | null {
+  const { version, value } = fieldsOf(parsedJson(text ?? ''));
+  if (typeof version !== 'number') return null;
+  if (version > FORMAT_VERSION) throw new NewerFormatError(`Stored in format ${version}`);
+  return { version, value };
+}
+
+export function parsedJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/** Fails where the storage does, since a value that cannot be read just now is not missing. */
+export async function loadStored(key: SavedKey): Promise<Stored | null> {
+  return fromStoredText(await AsyncStorage.getItem(key));
+}
+
+/** For values that have one shape in every format, and whose defaults will do when they cannot be read. */
+export async function loadSaved(key: SavedKey): Promise<unknown> {
+  return (await loadStored(key).catch(() => null))?.value ?? null;
 }
 
 export function save(key: SavedKey, value: unknown): Promise<void> {

@@ -1,13 +1,13 @@
 import { openFile } from '@/device/private-files';
-import { blameStorage } from '@/device/storage-error';
+import { throwAsStorageError } from '@/device/storage-error';
 import { createScheduleParser } from '@/lib/formats/parse';
 
 /** Reads the private copy at a recent file's `localPath`. */
 export const deviceParser = createScheduleParser(async (localPath) => {
-  const source = await openFile(localPath).catch(blameStorage);
+  const source = await openFile(localPath).catch(throwAsStorageError);
   return {
     ...source,
-    readBinary: (position, length) => source.readBinary(position, length).catch(blameStorage),
-    readBytes: (position, length) => source.readBytes(position, length).catch(blameStorage),
+    readBinary: (position, length) => source.readBinary(position, length).catch(throwAsStorageError),
+    readBytes: (position, length) => source.readBytes(position, length).catch(throwAsStorageError),
   };
 });

@@ -8,19 +8,19 @@ import { useAppSelector } from './use-store';
 export function useImportRouting(container: NavigationContainerRef<StackRoutes>, isReady: boolean): void {
   const isImporting = useAppSelector(({ import: { phase } }) => phase === 'reading' || phase === 'asking');
   const hasFailed = useAppSelector((state) => state.import.phase === 'failed');
-  const project = useAppSelector((state) => state.open?.project);
-  const shownProject = useRef<typeof project>(undefined);
+  const openingId = useAppSelector((state) => state.open?.openingId);
+  const shownId = useRef<string>(undefined);
 
   const route = useEffectEvent(() => {
     const routes: { key?: string; name: keyof StackRoutes }[] = [
       { key: container.getRootState()?.routes[0].key, name: 'Home' },
     ];
     if (isImporting) routes.push({ name: 'Import' });
-    else if (project && project !== shownProject.current) routes.push({ name: 'Schedule' });
-    if (!isImporting) shownProject.current = project;
+    else if (openingId && openingId !== shownId.current) routes.push({ name: 'Schedule' });
+    if (!isImporting) shownId.current = openingId;
     container.resetRoot({ index: routes.length - 1, routes });
   });
   useEffect(() => {
     if (isReady) route();
-  }, [isReady, isImporting, hasFailed, project]);
+  }, [isReady, isImporting, hasFailed, openingId]);
 }

@@ -1,8 +1,9 @@
 import { createContext, use, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { startModeOf } from '@/device/job-choices';
 import type { Day } from '@/lib/model/wall-time';
-import { defaultStartMode, referenceDayOf, type StartMode } from '@/lib/queries/reference-day';
+import { referenceDayOf, type StartMode } from '@/lib/queries/reference-day';
 import { selectChoices, type OpenState } from '@/store/open-slice';
 
 import { useAppSelector } from './use-store';
@@ -30,7 +31,7 @@ export function useOpenProjectFromStore(): OpenProject | null {
   return useMemo(() => {
     if (!open) return null;
     const { project } = open;
-    const startMode = start?.wasStale ? start.mode : defaultStartMode(project, today, start?.mode ?? lastMode);
+    const startMode = startModeOf(project, today, start, lastMode);
     return { ...open, today, startMode, referenceDay: referenceDayOf(project, startMode, today) };
   }, [open, start, lastMode, today]);
 }

@@ -2,6 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { ExportSource } from '@/lib/export/catalogue';
+import type { Day } from '@/lib/model/wall-time';
 
 export type TabRoutes = {
   Overview: undefined;
@@ -16,8 +17,12 @@ export type StackRoutes = {
   Settings: undefined;
   Projects: undefined;
   Schedule: NavigatorScreenParams<TabRoutes> | undefined;
+  Changes: undefined;
   Detail: { rowId: string };
   Trades: { countsLookAhead: boolean };
+  Trade: { trade: string };
+  Start: undefined;
+  Day: { monday: Day };
   CodePage: undefined;
   Export: { source: ExportSource };
 };

@@ -1,4 +1,4 @@
-import { CancelledError } from '@/lib/io/pacer';
+import { CancelledError, Pacer } from '@/lib/io/pacer';
 import type { ImportState } from '@/store/import-slice';
 import type { Question } from '@/store/questions';
 
@@ -25,6 +25,16 @@ export class ImportRun {
     this.report({ phase: 'reading', fileName: this.fileName, progress });
   }
 
+  /** For a step that has the progress bar to itself. */
+  pacer(): Pacer {
+    return new Pacer({ signal: this.signal, onProgress: (fraction) => this.reportProgress(fraction) });
+  }
+
+  /** For a short step, which leaves the bar where it is. */
+  quietPacer(): Pacer {
+    return new Pacer({ signal: this.signal });
+  }
+
   async ask(question: Question): Promise<string> {
     this.throwIfAborted();
     const answer = await new Promise<string>((resolve) => {
@@ -43,11 +53,11 @@ export class ImportRun {
   }
 
   /** Runs a step that Cancel must not interrupt. */
-  async commit<Result>(write: () => Promise<Result>): Promise<Result> {
+  async commit(write: () => Promise<unknown>): Promise<void> {
     this.throwIfAborted();
     this.isCommitting = true;
     this.reportProgress(1);
-    return write();
+    await write().finally(() => (this.isCommitting = false));
   }
 
   abort(): void {

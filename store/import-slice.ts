@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { StorageError } from '@/device/storage-error';
+import { NewerFormatError, StorageError } from '@/device/storage-error';
 import { ReadError, type ReadCause, type ReadErrorCode } from '@/lib/io/read-error';
 import type { Question } from '@/store/questions';
 
@@ -41,8 +41,10 @@ export function failureOf(fileName: string, error: unknown): ImportState {
     return { phase: 'failed', fileName, code, reason, detail };
   };
   if (error instanceof ReadError) return failed(error.code, error.detail, error.reason);
+  if (error instanceof NewerFormatError) return failed('NEWER_STORAGE');
   if (error instanceof StorageError) return failed('STORAGE');
   if (error instanceof RangeError && REFUSED_ALLOCATION.test(error.message)) return failed('TOO_LARGE');
+  console.error(error);
   return failed('BUG', String(error));
 }
 

@@ -8,8 +8,9 @@ import exportReducer from '@/store/export-slice';
 import filterReducer from '@/store/filter-slice';
 import type { ImportRun } from '@/store/import-run';
 import importReducer from '@/store/import-slice';
+import libraryReducer from '@/store/library-slice';
+import noticeReducer from '@/store/notice-slice';
 import openReducer, { projectCompared, projectOpened } from '@/store/open-slice';
-import recentsReducer from '@/store/recents-slice';
 import settingsReducer from '@/store/settings-slice';
 
 export interface Services {
@@ -24,7 +25,8 @@ interface ThunkContext extends Services {
 
 const reducer = combineReducers({
   settings: settingsReducer,
-  recents: recentsReducer,
+  library: libraryReducer,
+  notice: noticeReducer,
   import: importReducer,
   open: openReducer,
   filter: filterReducer,

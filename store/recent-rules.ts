@@ -1,27 +1,18 @@
-import type { RecentFile } from '@/device/recent-file';
+import { versionOfProject, wholeVersions } from '@/device/library';
+import type { Library, RecentFile } from '@/device/recent-file';
 import type { Project, Schedule } from '@/lib/model/schedule';
-import { dayOf, type WallTime } from '@/lib/model/wall-time';
+import type { WallTime } from '@/lib/model/wall-time';
 
 const MAX_RECENTS = 10;
 
-export type ConflictReason = 'otherProject' | 'earlierDataDate';
-
-export interface ProjectSummary {
-  projectName: string;
-  dataDate: WallTime | null;
+/** What a card says of the project that stands for its file. */
+export function summaryOf({ name, dataDate }: Project): Pick<RecentFile, 'projectName' | 'dataDate'> {
+  return { projectName: name, dataDate };
 }
 
-/** The recent that an incoming file would replace. */
-export interface Rival {
-  recent: RecentFile;
-  /** The incoming project that stands against it. */
-  project: Project;
-  /** Why the user has to be asked first. */
-  conflict: ConflictReason | null;
-}
-
-export function summaryOf(project: Project): ProjectSummary {
-  return { projectName: project.name, dataDate: project.dataDate };
+export function countsOf({ projects }: Schedule): Pick<RecentFile, 'projectCount' | 'activityCount'> {
+  const activityCount = projects.reduce((sum, { activities }) => sum + activities.length, 0);
+  return { projectCount: projects.length, activityCount };
 }
 
 /** The project that names a file until the user has chosen one. */
@@ -29,26 +20,43 @@ export function largestProject({ projects }: Schedule): Project {
   return projects.reduce((largest, next) => (next.activities.length > largest.activities.length ? next : largest));
 }
 
-/** Names only: a file's own ids change between updates. `namesakes` are the recents with the incoming file's name. */
-export function findRival(namesakes: RecentFile[], schedule: Schedule): Rival | null {
-  if (namesakes.length === 0) return null;
-  const sameProject = namesakes.flatMap((recent): Rival[] => {
-    const project = schedule.projects.find(({ name }) => name === recent.projectName);
-    if (!project) return [];
-    return [{ recent, project, conflict: isEarlier(project.dataDate, recent.dataDate) ? 'earlierDataDate' : null }];
-  });
-  // After "keep both" there are several versions. An update succeeds the latest one that is not ahead of it.
-  sameProject.sort((a, b) => (b.recent.dataDate ?? 0) - (a.recent.dataDate ?? 0));
-  return (
-    sameProject.find(({ conflict }) => conflict === null) ??
-    sameProject.at(-1) ?? { recent: namesakes[0], project: largestProject(schedule), conflict: 'otherProject' }
-  );
+/**
+ * Makes room by dropping the sample, or else the oldest file of another name: one of the same name is there because it
+ * was to be kept. The sample itself takes nobody's place.
+ */
+export function withNewest(rows: RecentFile[], newest: RecentFile): RecentFile[] {
+  let kept = rows;
+  while (!newest.isSample && kept.length >= MAX_RECENTS) {
+    const dropped =
+      kept.find(({ isSample }) => isSample) ??
+      kept.findLast(({ displayName }) => displayName !== newest.displayName) ??
+      kept.at(-1);
+    kept = kept.filter((row) => row !== dropped);
+  }
+  return [newest, ...kept];
 }
 
-function isEarlier(incoming: WallTime | null, kept: WallTime | null): boolean {
-  return incoming !== null && kept !== null && dayOf(incoming) < dayOf(kept);
+/** The sample is listed only where there is room for it. */
+export function listedRecents({ recents }: Library): RecentFile[] {
+  return recents.length > MAX_RECENTS ? recents.filter(({ isSample }) => !isSample) : recents;
 }
 
-export function withNewest(rows: RecentFile[], newest: RecentFile, replacedId: string | null): RecentFile[] {
-  return [newest, ...rows.filter(({ id }) => id !== replacedId)].slice(0, MAX_RECENTS);
+export interface ProjectInRecent {
+  recent: RecentFile;
+  projectId: string;
+  dataDate: WallTime | null;
+}
+
+/** The newest copy of the job that this project is an older version of. */
+export function newerCopyOf(library: Library, recent: RecentFile, projectId: string | null): ProjectInRecent | null {
+  const own = versionOfProject(library, recent, projectId);
+  if (!own) return null;
+  for (const version of wholeVersions(own.job).reverse()) {
+    if (version === own.version) break;
+    for (const other of library.recents) {
+      const link = other.versions.find(({ versionId }) => versionId === version.id);
+      if (link) return { recent: other, projectId: link.projectId, dataDate: version.dataDate };
+    }
+  }
+  return null;
 }

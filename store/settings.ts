@@ -3,7 +3,8 @@ import { Appearance } from 'react-native';
 import { THEMES } from '@/constants/palettes';
 import { applyDirection } from '@/device/direction';
 import { deviceLocale } from '@/device/locale';
-import { fieldsOf, loadSaved, save } from '@/device/saved-state';
+import { fieldsOf, loadSaved, loadStored, save } from '@/device/saved-state';
+import { bestEffort } from '@/device/storage-error';
 import { matchLanguage } from '@/lib/wording/languages';
 import type { AppThunk } from '@/store';
 import { settingsChanged, type Settings } from '@/store/settings-slice';
@@ -24,12 +25,10 @@ export function changeSettings(change: Partial<Settings>): AppThunk<Promise<bool
   return async (dispatch, getState) => {
     dispatch(settingsChanged(change));
     const { theme, language, lastStartMode } = getState().settings;
-    try {
-      await save('settings', { theme, language, lastStartMode });
-    } catch {
-      // No reload, which would bring the old language back.
-      return false;
-    }
+    // Reading first fails on the settings of a later release, which must stay as they are.
+    const saving = loadStored('settings').then(() => save('settings', { theme, language, lastStartMode }));
+    // No reload then, which would bring the old language back.
+    if (!(await bestEffort(saving))) return false;
     if (change.language !== undefined) await applyDirection(getState().settings.language);
     return true;
   };

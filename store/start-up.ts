@@ -6,7 +6,7 @@ import { tooLarge } from '@/lib/io/read-error';
 import type { AppThunk } from '@/store';
 import { importFile } from '@/store/import-file';
 import { failureOf, importChanged } from '@/store/import-slice';
-import { recentsChanged } from '@/store/recents-slice';
+import { libraryChanged } from '@/store/library-slice';
 import { loadSettings } from '@/store/settings';
 import { settingsLoaded } from '@/store/settings-slice';
 
@@ -23,7 +23,7 @@ export function startUp(): AppThunk<Promise<void>> {
     const [killed] = await Promise.all([takeKilledReading(), clearIncomingLeftovers(), clearOldExports()]);
     if (killed) dispatch(importChanged(failureOf(killed.fileName, tooLarge())));
     try {
-      dispatch(recentsChanged(await recentStore.load()));
+      dispatch(libraryChanged(await recentStore.load()));
     } catch (error) {
       dispatch(importChanged(failureOf('', error)));
     }

@@ -11,19 +11,23 @@ import { Line } from '@/components/ui/line';
 import { Meter } from '@/components/ui/meter';
 import { PanelButton } from '@/components/ui/panel';
 import { Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
+import { JobAnswerButton, OlderVersionNotice, UpdateCard } from '@/components/update-cards';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
+import { dayOf } from '@/lib/model/wall-time';
 import type { StatusFlag } from '@/lib/queries/filter';
 import { cardOpened } from '@/store/filter-slice';
 
 export function OverviewScreen(): ReactElement {
-  const { t, percent } = useWording();
+  const { t, percent, date } = useWording();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const { schedule, project } = useOpenProject();
   const total = t('unit.activities', { count: project.activities.length });
+  const finish =
+    project.finishDate === null ? '' : t('overview.finish', { date: date(dayOf(project.finishDate), 'full') });
   const done = percent(project.percentComplete);
 
   const openList = (flag: StatusFlag | null): void => {
@@ -38,9 +42,14 @@ export function OverviewScreen(): ReactElement {
       </ProjectBar>
       <ScrollColumn>
         <Stacked>
+          <OlderVersionNotice />
           <StartSelector />
           <LossNotice />
-          <PanelButton label={`${t('overview.complete')}: ${done}, ${total}`} onPress={() => openList(null)}>
+          <UpdateCard />
+          <PanelButton
+            label={[`${t('overview.complete')}: ${done}`, total, finish].filter(Boolean).join(', ')}
+            onPress={() => openList(null)}
+          >
             <Line wraps spread>
               <Line wraps>
                 <Label size="figure" weight="heavy">
@@ -55,6 +64,7 @@ export function OverviewScreen(): ReactElement {
               </Label>
             </Line>
             <Meter label={t('overview.complete')} fraction={project.percentComplete / 100} />
+            {finish !== '' && <Label weight="bold">{finish}</Label>}
           </PanelButton>
           <StatusCards onOpen={openList} />
           <CodePageNotice />
@@ -70,6 +80,7 @@ export function OverviewScreen(): ReactElement {
           {schedule.projects.length > 1 && (
             <Button variant="plain" title={t('project.change')} onPress={() => routes.navigate('Projects')} />
           )}
+          <JobAnswerButton />
         </Stacked>
       </ScrollColumn>
     </Screen>

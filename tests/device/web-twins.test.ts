@@ -11,7 +11,7 @@ import { shareText } from '@/device/share-text.web';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
 import { pickAndImport } from '@/store/import-file';
 import { openRecent } from '@/store/open-recent';
-import { removeRecent } from '@/store/recents';
+import { removeRecent } from '@/store/library';
 import { disk } from '../fakes/disk';
 import { expoDocumentPicker } from '../fakes/phone';
 import { launch, openProject, recentNames, relaunch, until, xer } from '../store/harness';
@@ -47,15 +47,15 @@ test('recents live in IndexedDB, survive a reload and a lost index, and leave no
   const first = await launch();
   await pick(first, 'photo.xer', 'not a schedule');
   await pick(first, 'depot.xer', xer());
-  await until(() => first.getState().recents[0].contentHash !== '');
+  await until(() => first.getState().library.recents[0].contentHash !== '');
   expect(await listFolder('copies')).toHaveLength(2);
-  expect((await relaunch()).getState().recents).toEqual(first.getState().recents);
+  expect((await relaunch()).getState().library.recents).toEqual(first.getState().library.recents);
 
   disk.items.clear();
   const store = await relaunch();
-  await store.dispatch(openRecent(store.getState().recents[0].id));
+  await store.dispatch(openRecent(store.getState().library.recents[0].id));
   expect(openProject(store).name).toBe('Depot');
-  await store.dispatch(removeRecent(store.getState().recents[0].id));
+  await store.dispatch(removeRecent(store.getState().library.recents[0].id));
   expect(await listFolder('copies')).toEqual([]);
 });
 
@@ -70,9 +70,9 @@ test('a picked file is read through once, since its original may be moved or cha
 test("two tabs keep each other's recents", async () => {
   const [left, right] = [await launch(), await launch()];
   await pick(left, 'left.xer', xer());
-  await until(() => left.getState().recents[0].contentHash !== '');
+  await until(() => left.getState().library.recents[0].contentHash !== '');
   await pick(right, 'right.xer', xer());
-  await until(() => right.getState().recents[0].contentHash !== '');
+  await until(() => right.getState().library.recents[0].contentHash !== '');
   expect(recentNames(await relaunch())).toEqual(['right.xer', 'left.xer']);
 });
 

@@ -3,8 +3,8 @@ import { createHash } from 'node:crypto';
 import { CancelledError } from '@/lib/io/pacer';
 import { activity, project } from '../builders/model';
 
-export async function fixedSchedule(projects = [{ name: 'Depot', dataDate: '2026-03-02' }]) {
-  const activities = [activity('A1010', { start: '2026-03-03', finish: '2026-03-06' })];
+export async function fixedSchedule(projects = [{ name: 'Depot', dataDate: '2026-03-02' }], start = '2026-03-03') {
+  const activities = [activity('A1010', { start, finish: '2026-03-06' })];
   return {
     fileId: 'fixed',
     format: 'XER',
@@ -13,37 +13,33 @@ export async function fixedSchedule(projects = [{ name: 'Depot', dataDate: '2026
   };
 }
 
-/** A ScheduleParser that gives the same schedule for any file. */
-export function fixedParser(schedule = fixedSchedule()) {
+/** A ScheduleParser that gives these schedules in turn, and then the last one for any file. */
+export function fixedParser(...schedules) {
   return {
     async parse(_, signal) {
-      const result = await schedule;
+      const result = await ((schedules.length > 1 ? schedules.shift() : schedules[0]) ?? fixedSchedule());
       if (signal?.aborted) throw new CancelledError();
       return result;
     },
   };
 }
 
-/** A RecentStore that keeps nothing on a disk. `copies` holds each copy's content, by its path. */
-export function memoryRecentStore(initialRows = []) {
-  let rows = initialRows;
+/** A RecentStore that keeps nothing on a disk. */
+export function memoryRecentStore() {
+  let library = { recents: [], jobs: [] };
   let staged = 0;
-  const copies = new Map();
+  const lists = new Map();
   return {
-    copies,
-    load: async () => rows,
+    load: async () => library,
     async stage({ uri, name, content = uri }) {
       const id = `copy-${++staged}`;
-      copies.set(id, content);
       return { id, displayName: name ?? id, localPath: id, sourceUri: uri, sizeBytes: content.length };
     },
-    discard: async ({ localPath }) => void copies.delete(localPath),
-    async update(change) {
-      const before = rows;
-      rows = change(before);
-      before.filter((old) => !rows.some(({ id }) => id === old.id)).forEach((old) => copies.delete(old.localPath));
-      return rows;
-    },
-    hash: async ({ localPath }) => createHash('sha256').update(copies.get(localPath)).digest('hex'),
+    discard: async () => {},
+    update: async (change) => (library = change(library)),
+    hash: async ({ localPath }) => createHash('sha256').update(localPath).digest('hex'),
+    readFingerprint: async (id) => lists.get(id)?.fingerprint ?? null,
+    readList: async (id) => lists.get(id)?.version ?? null,
+    writeList: async (id, version, fingerprint) => void lists.set(id, { version, fingerprint }),
   };
 }

@@ -72,10 +72,10 @@ export async function receive(store, name, content = xer(), options) {
 
 export const openProject = (store) => store.getState().open?.project;
 
-export const recentNames = (store) => store.getState().recents.map((row) => row.displayName);
+export const recentNames = (store) => store.getState().library.recents.map((row) => row.displayName);
 
 /** Every file on the phone that is not a listed recent's copy or label. */
 export function strayFiles(store) {
-  const copies = store.getState().recents.map((row) => `${FOLDERS.documents}/recents/${row.localPath}`);
+  const copies = store.getState().library.recents.map((row) => `${FOLDERS.documents}/recents/${row.localPath}`);
   return [...disk.files.keys()].filter((path) => !copies.includes(path.replace(/\.label$/, '')));
 }

@@ -3,7 +3,7 @@ import { ReadError } from '@/lib/io/read-error';
 import { importSample } from '@/store/import-file';
 import { answerQuestion, cancelImport } from '@/store/import-steps';
 import { openRecent, reopenWithEncoding } from '@/store/open-recent';
-import { removeRecent } from '@/store/recents';
+import { removeRecent } from '@/store/library';
 import { at } from '../builders/model';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
@@ -12,7 +12,7 @@ import { launch, openProject, receive, recentNames, relaunch, settle, strayFiles
 
 beforeEach(() => phone.reset());
 
-const dataDates = (store) => store.getState().recents.map((row) => row.dataDate);
+const dataDates = (store) => store.getState().library.recents.map((row) => row.dataDate);
 const morning = (day) => at(`2026-${day} 08:00`);
 
 async function answer(store, choice) {
@@ -24,7 +24,7 @@ test('the sample takes the same way as any file', async () => {
   const store = await launch();
   await store.dispatch(importSample());
   await store.dispatch(importSample());
-  expect(store.getState().recents).toMatchObject([
+  expect(store.getState().library.recents).toMatchObject([
     { displayName: SAMPLE_SCHEDULE.fileName, sizeBytes: SAMPLE_SCHEDULE.text.length, sourceUri: null },
   ]);
   expect(openProject(store).activities.length).toBeGreaterThan(10);
@@ -36,7 +36,7 @@ test('the fixed parser and the in-memory recents stand in for the device', async
   await store.dispatch(importSample());
   await settle(store);
   expect(openProject(store).activities.map(({ code }) => code)).toEqual(['A1010']);
-  expect(store.getState().recents).toMatchObject([
+  expect(store.getState().library.recents).toMatchObject([
     { projectName: 'Depot', contentHash: expect.stringMatching(/^\w{64}$/) },
   ]);
   expect([recentStore.copies.size, disk.files.size]).toEqual([1, 0]);
@@ -45,7 +45,9 @@ test('the fixed parser and the in-memory recents stand in for the device', async
 test('the schedule is held beside the store, and is on screen before its hash is made', async () => {
   const store = await launch();
   const hashesAtOpening = new Set();
-  store.subscribe(() => store.getState().open && hashesAtOpening.add(store.getState().recents[0].contentHash.length));
+  store.subscribe(
+    () => store.getState().open && hashesAtOpening.add(store.getState().library.recents[0].contentHash.length),
+  );
   await receive(store, 'depot.xer');
   expect([...hashesAtOpening]).toEqual([0, 64]);
   expect(JSON.stringify(store.getState())).not.toContain('Pour slab');
@@ -154,7 +156,7 @@ describe('a file with the name of a recent', () => {
       incoming: { projectName: 'School', dataDate: morning('04-01') },
     });
     await answer(store, 'replace');
-    expect(store.getState().recents).toMatchObject([{ projectName: 'School' }]);
+    expect(store.getState().library.recents).toMatchObject([{ projectName: 'School' }]);
     expect(strayFiles(store)).toEqual([]);
   });
 
@@ -203,7 +205,7 @@ test('the chosen project is remembered, and follows its name when an update chan
   await receive(first, 'jobs.xer', xer({ projects: ['School', 'Depot', 'Clinic'], dataDate: '2026-03-09' }));
   expect(first.getState()).toMatchObject({ open: { projectId: null }, recents: [{ projectName: 'School' }] });
   const store = await relaunch();
-  await store.dispatch(openRecent(store.getState().recents[0].id));
+  await store.dispatch(openRecent(store.getState().library.recents[0].id));
   expect(openProject(store)).toMatchObject({ name: 'School', dataDate: morning('03-09') });
 });
 
@@ -218,12 +220,12 @@ test('the chosen code page is remembered for the file and its updates, and not f
   await settle(first);
 
   const store = await relaunch();
-  await store.dispatch(openRecent(store.getState().recents[0].id));
+  await store.dispatch(openRecent(store.getState().library.recents[0].id));
   expect(openProject(store).activities[0].name).toBe(AS_CYRILLIC);
   await receive(store, 'job.xer', inBytes({ dataDate: '2026-03-09' }));
   expect(openProject(store).activities[0].name).toBe(AS_CYRILLIC);
   await receive(store, 'job.xer', inBytes({ projects: ['School'] }));
   await answer(store, 'keepBoth');
   expect(openProject(store).activities[0].name).toBe(guessed);
-  expect(store.getState().recents.map((row) => row.encoding)).toEqual([null, 'windows-1251']);
+  expect(store.getState().library.recents.map((row) => row.encoding)).toEqual([null, 'windows-1251']);
 });

@@ -32,7 +32,7 @@ test('acceptance check 2: a picked file is listed under recents with its format'
   phone.willPick('depot.xml', xer());
   await store.dispatch(pickAndImport());
   await settle(store);
-  expect(store.getState().recents).toEqual([
+  expect(store.getState().library.recents).toEqual([
     {
       id: expect.any(String),
       displayName: 'depot.xml',
@@ -48,15 +48,15 @@ test('acceptance check 2: a picked file is listed under recents with its format'
       encoding: null,
     },
   ]);
-  expect(store.getState().recents[0].lastOpenedAt).toBeGreaterThanOrEqual(before);
+  expect(store.getState().library.recents[0].lastOpenedAt).toBeGreaterThanOrEqual(before);
   expect(strayFiles(store)).toEqual([]);
-  expect((await relaunch()).getState().recents).toEqual(store.getState().recents);
+  expect((await relaunch()).getState().library.recents).toEqual(store.getState().library.recents);
 });
 
 test('acceptance check 3: an 11th file evicts the oldest and deletes its copy', async () => {
   const store = await launch();
   for (let n = 1; n <= 10; n++) await receive(store, `${n}.xer`);
-  await store.dispatch(openRecent(store.getState().recents.at(-1).id));
+  await store.dispatch(openRecent(store.getState().library.recents.at(-1).id));
   await receive(store, '11.xer');
   expect(recentNames(store)).toEqual([11, 1, 10, 9, 8, 7, 6, 5, 4, 3].map((n) => `${n}.xer`));
   expect(strayFiles(store)).toEqual([]);
@@ -71,7 +71,7 @@ test('acceptance check 4: after an update of the same name is shared, the recent
 
   const store = await relaunch();
   expect(recentNames(store)).toEqual(['depot.xer']);
-  await store.dispatch(openRecent(store.getState().recents[0].id));
+  await store.dispatch(openRecent(store.getState().library.recents[0].id));
   expect(openProject(store).dataDate).toBe(at('2026-03-09 08:00'));
 });
 
@@ -79,7 +79,7 @@ test('acceptance check 12: a renamed JPEG cannot be read, and no recent is added
   const store = await launch();
   await receive(store, 'site.mpp', JPEG);
   expect(store.getState().import).toMatchObject({ phase: 'failed', code: 'UNREADABLE', fileName: 'site.mpp' });
-  expect(store.getState().recents).toEqual([]);
+  expect(store.getState().library.recents).toEqual([]);
   expect(strayFiles(store)).toEqual([]);
 });
 
@@ -115,7 +115,7 @@ test.each(['Week 12 [rev B] #2 100%.xer', 'Café façade?.XER', '工程表.xer',
   async (name) => {
     const store = await launch();
     await receive(store, name);
-    expect(store.getState().recents).toMatchObject([
+    expect(store.getState().library.recents).toMatchObject([
       { displayName: name, localPath: expect.stringMatching(/^copies\/[\w-]+(\.xer)?$/i) },
     ]);
   },
@@ -166,7 +166,7 @@ onAndroid('on Android', () => {
   test('a provider that streams is read to its end, under its own name', async () => {
     const store = await launch();
     await receive(store, 'depot.xer', xer(), { isStreaming: true });
-    expect(store.getState().recents).toMatchObject([{ displayName: 'depot.xer', sizeBytes: xer().length }]);
+    expect(store.getState().library.recents).toMatchObject([{ displayName: 'depot.xer', sizeBytes: xer().length }]);
     expect(strayFiles(store)).toEqual([]);
   });
 

@@ -1,7 +1,7 @@
 import { createAppStore } from '@/store';
 import { failureDismissed } from '@/store/import-slice';
 import { openRecent } from '@/store/open-recent';
-import { removeRecent } from '@/store/recents';
+import { removeRecent } from '@/store/library';
 import { startUp } from '@/store/start-up';
 import { at } from '../builders/model';
 import { disk, FAULT_KINDS } from '../fakes/disk';
@@ -21,7 +21,7 @@ async function launchWithTwoRecents() {
 /** Opens every recent, and gives each one's data date by its name. */
 async function openAll(store) {
   const dates = [];
-  for (const { id, displayName } of store.getState().recents) {
+  for (const { id, displayName } of store.getState().library.recents) {
     await store.dispatch(openRecent(id));
     expect(store.getState()).toMatchObject({ import: { phase: 'idle' }, open: { recentId: id } });
     dates.push([displayName, openProject(store).dataDate]);
@@ -68,14 +68,18 @@ describe.each(FAULT_KINDS)('a "%s" fault at each storage step in turn', (kind) =
   });
 
   test('of reopening loses nothing', async () => {
-    const act = (store, arm) => (arm(), void store.dispatch(openRecent(store.getState().recents[1].id)), settle(store));
+    const act = (store, arm) => (
+      arm(),
+      void store.dispatch(openRecent(store.getState().library.recents[1].id)),
+      settle(store)
+    );
     expect(await atEachStep(kind, act, (dates) => expect(dates).toEqual(both(OLD)))).toBeGreaterThan(5);
   });
 
   test('of removing one recent spares the other', async () => {
     const act = (store, arm) => (
       arm(),
-      void store.dispatch(removeRecent(store.getState().recents[0].id)),
+      void store.dispatch(removeRecent(store.getState().library.recents[0].id)),
       settle(store)
     );
     const steps = await atEachStep(kind, act, (dates, before) => {
@@ -115,7 +119,7 @@ test.each([
   const store = await relaunch();
   expect(recentNames(store)).toEqual(['depot.xer', 'school.xer']);
   expect(await openAll(store)).toEqual(both(OLD));
-  expect(store.getState().recents.map((row) => row.contentHash.length)).toEqual([64, 64]);
+  expect(store.getState().library.recents.map((row) => row.contentHash.length)).toEqual([64, 64]);
 });
 
 test('a copy whose label is broken as well is still listed, and opens', async () => {
@@ -134,7 +138,7 @@ test('a copy whose label is broken as well is still listed, and opens', async ()
 
 test('a row whose copy is gone is dropped at start', async () => {
   const before = await launchWithTwoRecents();
-  disk.remove(disk.filesUnder(COPIES).find((path) => path.endsWith(before.getState().recents[0].localPath)));
+  disk.remove(disk.filesUnder(COPIES).find((path) => path.endsWith(before.getState().library.recents[0].localPath)));
   const store = await relaunch();
   expect(recentNames(store)).toEqual(['school.xer']);
   expect(strayFiles(store)).toEqual([]);
@@ -160,7 +164,7 @@ describe('when the system ends the app during a parse', () => {
     phone.openWith('huge.xer', xer(), { uri });
     const store = await launch();
     expect(store.getState().import).toMatchObject({ phase: 'failed', code: 'TOO_LARGE', fileName: 'huge.xer' });
-    expect(store.getState().recents).toEqual([]);
+    expect(store.getState().library.recents).toEqual([]);
     expect(disk.filesUnder(COPIES)).toEqual([]);
     store.dispatch(failureDismissed());
     expect(store.getState().import).toEqual({ phase: 'idle' });

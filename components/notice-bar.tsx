@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { withTapGuard } from '@/hooks/use-tap-guard';
+import { useWording } from '@/hooks/use-wording';
+import { noticeDismissed } from '@/store/notice-slice';
+
+import { IconButton } from './ui/icon-button';
+import { Label } from './ui/label';
+import { Fill, Line } from './ui/line';
+import { Panel } from './ui/panel';
+
+const MESSAGES = { choiceNotSaved: 'settings.notSaved', changesUnknown: 'changes.unknown' } as const;
+
+/** Stays over the top of any screen until it is closed. */
+export function NoticeBar(): ReactElement | null {
+  const { t } = useWording();
+  const { top } = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector((state) => state.notice);
+  if (notice === null) return null;
+  return (
+    <View style={[styles.bar, { top }]}>
+      <Panel role="alert" ink="late">
+        <Line>
+          <Fill>
+            <Label weight="medium">{t(MESSAGES[notice])}</Label>
+          </Fill>
+          <IconButton
+            icon="close"
+            label={t('action.close')}
+            onPress={withTapGuard(() => dispatch(noticeDismissed()))}
+          />
+        </Line>
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH, padding: SPACE.sm },
+});
