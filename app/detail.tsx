@@ -1,43 +1,53 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SectionList } from 'react-native';
 
-import { RowFacts } from '@/components/row-facts';
+import { FactList } from '@/components/fact-list';
+import { LinkRow } from '@/components/link-row';
 import { StatusTags } from '@/components/status-tags';
 import { Heading } from '@/components/ui/heading';
 import { Label } from '@/components/ui/label';
 import { Line } from '@/components/ui/line';
 import { LIST_SETTINGS } from '@/components/ui/list-settings';
-import { OptionRow } from '@/components/ui/option-row';
 import { Panel } from '@/components/ui/panel';
 import { Screen, Stacked } from '@/components/ui/screen';
+import { Tag } from '@/components/ui/tag';
 import { TopBar } from '@/components/ui/top-bar';
+import { useView } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import type { StackRoutes } from '@/hooks/use-routes';
 import { useWording } from '@/hooks/use-wording';
-import { findRow, linksOf, type LinkedRow } from '@/lib/queries/links';
+import type { Activity, WbsNode } from '@/lib/model/schedule';
+import { findRow, linksOf } from '@/lib/queries/links';
 import { pathText } from '@/lib/queries/place';
+import { rowFactsOf } from '@/lib/queries/row-facts';
 import { tagsOf } from '@/lib/queries/status';
 import { isNode, type OutlineRow } from '@/lib/queries/tree';
-import { joinParts } from '@/lib/wording/plain-text';
-import { daysText } from '@/lib/wording/spans';
-import type { Wording } from '@/lib/wording/wording';
+import { whoSourceOf } from '@/lib/queries/who';
+import {
+  assignmentFacts,
+  branchFacts,
+  changeFacts,
+  dateFacts,
+  progressFacts,
+  type Fact,
+} from '@/lib/wording/activity-facts';
+import { changeText } from '@/lib/wording/look-ahead';
 
 export function DetailScreen({
   route,
   navigation,
 }: NativeStackScreenProps<StackRoutes, 'Detail'>): ReactElement | null {
   const { rowId } = route.params;
-  const wording = useWording();
-  const { t } = wording;
-  const { project } = useOpenProject();
+  const { t } = useWording();
+  const { project, comparison } = useOpenProject();
   const sections = useMemo(() => {
     const links = linksOf(project, rowId);
     return (['predecessors', 'successors'] as const)
       .map((key) => ({ key, data: links[key] }))
       .filter(({ data }) => data.length > 0);
   }, [project, rowId]);
-  const row = findRow(project, rowId);
+  const row = findRow(project, rowId) ?? comparison?.removed.find(({ id }) => id === rowId);
   if (!row) return null;
 
   return (
@@ -47,48 +57,64 @@ export function DetailScreen({
         {...LIST_SETTINGS}
         sections={sections}
         stickySectionHeadersEnabled={false}
-        ListHeaderComponent={<Description row={row} />}
+        ListHeaderComponent={isNode(row) ? <BranchDescription node={row} /> : <ActivityDescription activity={row} />}
         renderSectionHeader={({ section }) => <Heading>{t(`field.${section.key}`)}</Heading>}
-        renderItem={({ item }) => (
-          <OptionRow
-            title={item.row.name || item.row.code}
-            hint={linkText(wording, item)}
-            mark={{ role: 'button', icon: 'chevron-right' }}
-            onPress={() => navigation.push('Detail', { rowId: item.row.id })}
-          />
-        )}
+        renderItem={({ item }) => <LinkRow link={item} onOpen={(id) => navigation.push('Detail', { rowId: id })} />}
       />
     </Screen>
   );
 }
 
-function Description({ row }: { row: OutlineRow }): ReactElement {
-  const { t } = useWording();
-  const { project, referenceDay } = useOpenProject();
-  const path = pathText(project, isNode(row) ? row.parentId : row.wbsId);
-  const tags = isNode(row) ? [] : tagsOf(row, referenceDay);
-  const notes = isNode(row) ? null : row.notes;
+function BranchDescription({ node }: { node: WbsNode }): ReactElement {
+  const wording = useWording();
+  const { project } = useOpenProject();
   return (
     <>
-      <Stacked>
-        <Panel>
-          <Label role="heading" size="lead" weight="heavy" selectable>
-            {row.name || row.code}
-          </Label>
-          {path !== '' && <Label size="small">{path}</Label>}
-          {tags.length > 0 && (
-            <Line wraps>
-              <StatusTags tags={tags} />
-            </Line>
-          )}
-        </Panel>
-      </Stacked>
-      <RowFacts row={row} />
-      {notes ? (
+      <Title row={node} path={pathText(project, node.parentId)} />
+      <FactList facts={branchFacts(wording, project, node)} />
+    </>
+  );
+}
+
+function ActivityDescription({ activity }: { activity: Activity }): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const open = useOpenProject();
+  const { comparison, referenceDay, today } = open;
+  const { filter } = useView();
+  const { project, who, change } = rowFactsOf(
+    open.project,
+    { filter, referenceDay, comparison },
+    wording.language,
+  )(activity);
+  // Of removed work only what was kept to compare by is known, and it can no longer be late.
+  const isRemoved = change?.kind === 'removed';
+  const tags = isRemoved ? [] : tagsOf(activity, referenceDay);
+  const changeTag = change && change.kind !== 'done' ? changeText(wording, change) : null;
+  const isGuessed = whoSourceOf(open.project, filter).kind === 'trade';
+  const facts: Fact[] = [
+    ...dateFacts(wording, activity),
+    ...(comparison ? changeFacts(wording, comparison, activity, today) : []),
+    [t(isGuessed ? 'detail.whoGuessed' : 'detail.who'), who.join('\n')],
+    ...(isRemoved ? [] : progressFacts(wording, activity)),
+    ...assignmentFacts(wording, project, activity),
+  ];
+  return (
+    <>
+      <Title row={activity} path={pathText(project, activity.wbsId)}>
+        {(tags.length > 0 || changeTag !== null) && (
+          <Line wraps>
+            <StatusTags tags={tags} />
+            {changeTag !== null && <Tag>{changeTag}</Tag>}
+          </Line>
+        )}
+      </Title>
+      <FactList facts={facts} />
+      {activity.notes ? (
         <>
           <Heading>{t('field.notes')}</Heading>
           <Stacked>
-            <Label selectable>{notes}</Label>
+            <Label selectable>{activity.notes}</Label>
           </Stacked>
         </>
       ) : null}
@@ -96,12 +122,16 @@ function Description({ row }: { row: OutlineRow }): ReactElement {
   );
 }
 
-function linkText(wording: Wording, { row, relation }: LinkedRow): string {
-  const { t } = wording;
-  const parts = [
-    isNode(row) ? t('detail.summary') : row.code,
-    t(`detail.relation.${relation.type}`),
-    t('detail.lag', { days: daysText(wording, relation.lagDays, relation.isElapsed) }),
-  ];
-  return joinParts(parts, wording.isRightToLeft);
+function Title({ row, path, children }: { row: OutlineRow; path: string; children?: ReactNode }): ReactElement {
+  return (
+    <Stacked>
+      <Panel>
+        <Label role="heading" size="lead" weight="heavy" selectable>
+          {row.name || row.code}
+        </Label>
+        {path !== '' && <Label size="small">{path}</Label>}
+        {children}
+      </Panel>
+    </Stacked>
+  );
 }

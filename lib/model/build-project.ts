@@ -68,7 +68,7 @@ export async function buildProject(draft: ProjectDraft, pacer: Pacer): Promise<P
     percentComplete: progress.percent,
     ...(await arrangeOutline(nodes, draft.activities, pacer)),
     relations,
-    externalLinks: draft.externalLinks?.filter(({ activityId }) => activityIds.has(activityId)) ?? [],
+    externalLinks: draft.externalLinks?.filter(({ rowId }) => isKnown(rowId)) ?? [],
     subprojectFiles: draft.subprojectFiles ?? [],
     lagCalendar: draft.lagCalendar ?? null,
     resources: Array.from(resources.values()),

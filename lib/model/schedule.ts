@@ -123,23 +123,30 @@ export interface ActivityCode {
 
 export type RelationType = 'FS' | 'SS' | 'FF' | 'SF';
 
-/** Each end is an activity or, in Project files, a WBS node. */
-export interface Relation {
-  predecessorId: string;
-  successorId: string;
+export interface LinkTerms {
   type: RelationType;
   lagDays: number;
   /** The lag counts days of 24 hours. */
   isElapsed: boolean;
 }
 
+/** Each end is an activity or, in Project files, a WBS node. */
+export interface Relation extends LinkTerms {
+  predecessorId: string;
+  successorId: string;
+}
+
 export type LagCalendar = 'predecessor' | 'successor' | 'project' | '24hour';
 
-export interface ExternalLink extends Pick<Relation, 'type' | 'lagDays' | 'isElapsed'> {
-  activityId: string;
-  /** What the other end is to this project's activity. */
+export interface ExternalLink extends LinkTerms {
+  /** This project's end, as in a relation. */
+  rowId: string;
+  /** What the other end is to that row. */
   role: 'predecessor' | 'successor';
-  other: { projectName: string } & Pick<Activity, 'code' | 'name' | 'start' | 'finish'>;
+  /** It may be a mere stub, and its references mean nothing in this project. */
+  other: Activity;
+  /** Empty where the file does not name it. */
+  otherProject: string;
 }
 
 export interface Resource {

@@ -4,9 +4,9 @@ import { tooLarge } from '../io/read-error';
 import { buildProject, type ProjectDraft } from '../model/build-project';
 import type { WorkCalendar } from '../model/calendar';
 import { CodePool } from '../model/code-pool';
-import { NO_PAUSES } from '../model/pauses';
 import type { Activity, Project } from '../model/schedule';
 import { MINUTES_PER_DAY } from '../model/wall-time';
+import { activityOf } from './activity';
 import { flattenCalendars, RuleBudget } from './calendars';
 import { CodeBook } from './codes';
 import { fileNameOf, linksOf, type Plan } from './links';
@@ -19,7 +19,7 @@ import { Staff } from './staff';
 export const MAX_TASK_ROWS = 1.5 * MAX_ACTIVITIES;
 
 const DEFAULT_MINUTES_PER_DAY = 480;
-const NONE: readonly never[] = [];
+const NOBODY: readonly string[] = [];
 
 /** The length of a working day, given what the file states. */
 export function minutesPerDayOf(stated: number | null): number {
@@ -78,15 +78,20 @@ class Assembly {
     const pauses = new PauseFinder();
     const holders: TaskRow[] = [];
     await pacer.each(tree.rows, (row, sortOrder) => {
-      const { task, id, parent } = row;
+      const { task, id } = row;
+      const parentId = row.parent ? row.parent.id : null;
       if (isSummaryRow(row)) {
-        this.wbs.push({ id, parentId: parent?.id ?? null, code: wbsCodeOf(row), name: task.name, sortOrder });
+        this.wbs.push({ id, parentId, code: wbsCodeOf(row), name: task.name, sortOrder });
         if (task.otherFile !== undefined || task.subproject) holders.push(row);
         return;
       }
       const calendar = calendars.byUid.get(task.calendarUid) ?? calendars.projectCalendar;
-      const activity = activityOf(row, idPrefix, sortOrder, calendar, minutesPerDay);
-      activity.resourceIds = resourceIds.get(task.uid) ?? NONE;
+      const activity = activityOf(task, calendar, minutesPerDay);
+      activity.id = id;
+      activity.key = idPrefix + activity.key;
+      activity.wbsId = parentId;
+      activity.sortOrder = sortOrder;
+      activity.resourceIds = resourceIds.get(task.uid) ?? NOBODY;
       activity.codes = codeBook.codesOf(task.fields);
       const activityId = codeBook.activityIdOf(task.fields);
       if (activityId !== null) activity.key = activity.code = activityId;
@@ -107,43 +112,4 @@ class Assembly {
 /** Project names an inserted project's row after its file. */
 function subprojectFileOf({ task }: TaskRow): string {
   return fileNameOf(task.otherFile ?? '') || task.name.trim() || String(task.rowId);
-}
-
-/** What other tables attach to it is left empty. */
-function activityOf(
-  { task, id, parent }: TaskRow,
-  idPrefix: string,
-  sortOrder: number,
-  calendar: WorkCalendar,
-  minutesPerDay: number,
-): Activity {
-  const dayLength = task.isElapsed ? MINUTES_PER_DAY : minutesPerDay;
-  const { remainingMinutes = null } = task;
-  return {
-    id,
-    key: idPrefix + task.uid,
-    code: String(task.rowId),
-    name: task.name,
-    kind: 'task',
-    wbsId: parent ? parent.id : null,
-    sortOrder,
-    start: task.start,
-    finish: task.finish,
-    actualStart: task.actualStart,
-    actualFinish: task.actualFinish,
-    baselineFinish: task.baselineFinish,
-    pauses: NO_PAUSES,
-    durationDays: task.durationMinutes === null ? null : task.durationMinutes / dayLength,
-    remainingDays: remainingMinutes === null ? null : remainingMinutes / dayLength,
-    isElapsed: task.isElapsed,
-    percentComplete: task.percentComplete,
-    isComplete: task.percentComplete >= 100 || task.actualFinish !== null,
-    totalFloatDays: task.totalSlackMinutes === null ? null : task.totalSlackMinutes / dayLength,
-    isCritical: task.isCritical,
-    isMilestone: task.isMilestone,
-    notes: task.notes?.trim() || null,
-    resourceIds: NONE,
-    codes: NONE,
-    calendar,
-  };
 }

@@ -1,7 +1,9 @@
 import type { Pacer } from '../io/pacer';
+import { STANDARD_CALENDAR } from '../model/calendar';
 import { oncePer } from '../model/once-per';
-import type { ExternalLink, Relation } from '../model/schedule';
+import type { ExternalLink, LinkTerms, Relation } from '../model/schedule';
 import { MINUTES_PER_DAY } from '../model/wall-time';
+import { activityOf } from './activity';
 import type { TaskRow, TaskTree } from './outline';
 import type { LinkRecord, ProjectRecords, TaskRecord } from './records';
 import { PROJECT_FILE_ENDING } from './vocabulary';
@@ -14,6 +16,9 @@ export interface Plan {
   /** What links from other plans call it. */
   fileName: string;
 }
+
+/** A path to a task ends in its row's number. */
+const ROW_IN_PATH = /\\(\d+)$/;
 
 interface Links {
   relations: Relation[];
@@ -43,11 +48,12 @@ export async function linksOf(plans: readonly Plan[], pacer: Pacer): Promise<Lin
       const own = successor ?? predecessor;
       const ghost = tree.ghosts.get(successor ? predecessorUid : link.successorUid);
       if (!own || !ghost) return;
-      const { name, start, finish } = ghost;
       links.externalLinks.push({
-        activityId: own.id,
+        rowId: own.id,
         role: successor ? 'predecessor' : 'successor',
-        other: { projectName: fileNameOf(ghost.otherFile ?? ''), code: '', name, start, finish },
+        // Its row number is that of the ghost, and not the one in its own file.
+        other: { ...activityOf(ghost, STANDARD_CALENDAR, minutesPerDay), code: '' },
+        otherProject: fileNameOf((ghost.otherFile ?? '').replace(ROW_IN_PATH, '')),
         ...termsOf(link, predecessor?.task ?? ghost, minutesPerDay),
       });
     });
@@ -60,7 +66,7 @@ function termsOf(
   { type, lag, isPercent, isElapsed: isLagElapsed }: LinkRecord,
   predecessor: TaskRecord,
   minutesPerDay: number,
-): Pick<Relation, 'type' | 'lagDays' | 'isElapsed'> {
+): LinkTerms {
   const isElapsed = isPercent ? predecessor.isElapsed : isLagElapsed;
   const minutes = isPercent ? ((predecessor.durationMinutes ?? 0) * lag) / 100 : lag;
   return { type, lagDays: minutes / (isElapsed ? MINUTES_PER_DAY : minutesPerDay), isElapsed };
@@ -72,8 +78,8 @@ function rowFinder(plans: readonly Plan[]): (path: string) => TaskRow | undefine
   const plansByStem = new Map(plans.map((plan) => [stemOf(plan.fileName), plan]));
   const rowsById = oncePer(({ tree }: Plan) => new Map(tree.rows.map((row) => [row.task.rowId, row])));
   return (path) => {
-    const parts = /^(.+)\\(\d+)$/.exec(path);
-    const plan = parts ? plansByStem.get(stemOf(fileNameOf(parts[1]))) : undefined;
-    return plan && rowsById(plan).get(Number(parts![2]));
+    const parts = ROW_IN_PATH.exec(path);
+    const plan = parts ? plansByStem.get(stemOf(fileNameOf(path.slice(0, parts.index)))) : undefined;
+    return plan && rowsById(plan).get(Number(parts![1]));
   };
 }

@@ -1,5 +1,5 @@
 import type { Pacer } from '../io/pacer';
-import type { Activity, ExternalLink, Project } from '../model/schedule';
+import type { Activity, ExternalLink, LinkTerms, Project } from '../model/schedule';
 import type { P6Details, P6Link } from './records';
 
 /** A project of the file. One that is only referred to has nowhere to list its links. */
@@ -52,11 +52,6 @@ export function lagDaysOf({ lagHours }: P6Link, predecessor: Activity): number {
   return (lagHours ?? 0) / predecessor.calendar.hoursPerDay;
 }
 
-function seenFrom(
-  own: End,
-  role: ExternalLink['role'],
-  other: End,
-): Pick<ExternalLink, 'activityId' | 'role' | 'other'> {
-  const { code, name, start, finish } = other.activity;
-  return { activityId: own.activity.id, role, other: { projectName: other.project.name, code, name, start, finish } };
+function seenFrom(own: End, role: ExternalLink['role'], other: End): Omit<ExternalLink, keyof LinkTerms> {
+  return { rowId: own.activity.id, role, other: other.activity, otherProject: other.project.name };
 }

@@ -1,5 +1,5 @@
 import { oncePer } from '../model/once-per';
-import type { Activity, Project, Relation, Resource } from '../model/schedule';
+import type { Activity, LinkTerms, Project, Resource } from '../model/schedule';
 import { nodesById } from '../model/wbs-path';
 import type { OutlineRow } from './tree';
 
@@ -21,17 +21,29 @@ export function resourcesOf(project: Project, activity: Activity): Resource[] {
 }
 
 export interface LinkedRow {
-  relation: Relation;
+  terms: LinkTerms;
   row: OutlineRow;
+  /** Null for a row of this project, and empty for a project that the file does not name. */
+  otherProject: string | null;
 }
 
-/** Links to and from summary rows are included. */
+/** Links to and from summary rows and other projects are included. */
 export function linksOf(project: Project, id: string): { predecessors: LinkedRow[]; successors: LinkedRow[] } {
   const predecessors: LinkedRow[] = [];
   const successors: LinkedRow[] = [];
+  const linked = (terms: LinkTerms, rowId: string): LinkedRow => ({
+    terms,
+    row: findRow(project, rowId)!,
+    otherProject: null,
+  });
   project.relations.forEach((relation) => {
-    if (relation.successorId === id) predecessors.push({ relation, row: findRow(project, relation.predecessorId)! });
-    if (relation.predecessorId === id) successors.push({ relation, row: findRow(project, relation.successorId)! });
+    if (relation.successorId === id) predecessors.push(linked(relation, relation.predecessorId));
+    if (relation.predecessorId === id) successors.push(linked(relation, relation.successorId));
+  });
+  project.externalLinks.forEach((link) => {
+    if (link.rowId !== id) return;
+    const list = link.role === 'predecessor' ? predecessors : successors;
+    list.push({ terms: link, row: link.other, otherProject: link.otherProject });
   });
   return { predecessors, successors };
 }
