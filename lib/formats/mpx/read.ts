@@ -75,17 +75,22 @@ function taskRecord(row: TaskRow, minutesPerDay: number, decode: Decode): TaskRe
   task.name = decode(task.name).trim();
   task.wbsCode = task.wbsCode && decode(task.wbsCode).trim();
   task.notes = task.notes && decode(task.notes).split(NOTE_BREAK).join('\n');
+  if (task.otherFile) task.otherFile = decode(task.otherFile).trim() || undefined;
+  task.isSummary = task.otherFile !== undefined;
 
   task.actualStart = row.actualStart.value;
   task.actualFinish = row.actualFinish.value;
   task.start = row.start.value ?? task.actualStart;
   task.finish = row.finish.value ?? task.actualFinish;
   task.baselineFinish = row.baselineFinish.value;
+  task.stop = row.stop.value;
+  task.resume = row.resume.value ?? row.resumeNoEarlier.value;
 
   const duration = row.duration.value;
   task.isElapsed = duration !== null && duration.isElapsed;
   const dayLength = task.isElapsed ? MINUTES_PER_DAY : minutesPerDay;
   task.durationMinutes = duration && duration.days * dayLength;
+  task.remainingMinutes = row.remaining.value && row.remaining.value.days * dayLength;
   task.totalSlackMinutes = row.slack.value && row.slack.value.days * dayLength;
   task.percentComplete = row.percent.value ?? 0;
   task.isCritical = row.critical.value === true;

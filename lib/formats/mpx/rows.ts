@@ -3,6 +3,7 @@ import { withoutPadding } from './fields';
 import {
   ColumnHeadings,
   COMMENT_KEYS,
+  NO_PLACE,
   NO_RECORD,
   OTHER_RECORDS,
   RECORD,
@@ -74,6 +75,7 @@ export class MpxRows {
 
   private addResource(fields: string[]): void {
     const at = (this.resourcePlaces ??= this.resourceHeadings.placesOf(RESOURCE_COLUMNS));
+    fields[NO_PLACE] = '';
     this.values.count(1);
     const id = this.values.wholeNumber(fields[at.id]) ?? this.resources.length + 1;
     this.resources.push({

@@ -26,7 +26,11 @@ export interface TaskRow {
   actualStart: Spelling<WallTime>;
   actualFinish: Spelling<WallTime>;
   baselineFinish: Spelling<WallTime>;
+  stop: Spelling<WallTime>;
+  resume: Spelling<WallTime>;
+  resumeNoEarlier: Spelling<WallTime>;
   duration: Spelling<Duration>;
+  remaining: Spelling<Duration>;
   slack: Spelling<Duration>;
   percent: Spelling<number>;
   milestone: Spelling<boolean>;
@@ -69,6 +73,7 @@ export class TaskRows {
 
   add(fields: string[], separator: string, decimalMark: string | undefined): void {
     const at = this.places ?? this.placeColumns();
+    fields[NO_PLACE] = '';
     const { values, previous } = this;
     const { dates, durations, flags, sample } = values;
     this.endInShortRow = this.rows.length > 1 && fields.length < (this.usualWidth ?? 0);
@@ -94,6 +99,7 @@ export class TaskRows {
     previous.level = task.outlineLevel;
     previous.wbsCode = fields[at.wbs] ?? '';
     task.name = sample.add(fields[at.name] ?? '');
+    if (fields[at.subprojectFile]) task.otherFile = sample.add(fields[at.subprojectFile]);
     if (this.textPlaces.length > 0) task.fields = this.textFields(fields);
     this.current = {
       task,
@@ -102,10 +108,16 @@ export class TaskRows {
       actualStart: dates.of(fields[at.actualStart]),
       actualFinish: dates.of(fields[at.actualFinish]),
       baselineFinish: dates.of(fields[at.baselineFinish]),
+      stop: dates.of(fields[at.stop]),
+      resume: dates.of(fields[at.resume]),
+      resumeNoEarlier: dates.of(fields[at.resumeNoEarlier]),
       duration: durations.of(fields[at.duration]),
+      remaining: durations.of(fields[at.remaining]),
       // Some tools leave a slack of zero blank.
       slack: durations.of(
-        fields[at.slack] === '' && finish && fields[at.lateFinish] === finish ? '0' : fields[at.slack],
+        at.slack !== NO_PLACE && fields[at.slack] === '' && finish && fields[at.lateFinish] === finish
+          ? '0'
+          : fields[at.slack],
       ),
       percent: values.percents.of(fields[at.percent]),
       milestone: flags.of(fields[at.milestone]),

@@ -205,6 +205,22 @@ it('reads back what our exports state in comments', async () => {
   expect(projects[0].activities).toMatchObject([{ name: 'СВАИ', codes: [{ type: 'ЗОНА', value: 'A' }] }]);
 });
 
+it('reads a pause, the remaining duration and the files of a master schedule', async () => {
+  const { activities, subprojectFiles } = await readMpxRecords([
+    DAY_FIRST,
+    '61,1,40,43,44,50,51,58,150,151,152,96',
+    '70,Dig,5d,3d,40%,02/03/2026 08:00,18/03/2026 17:00,02/03/2026 08:00,03/03/2026 17:00,09/03/2026 08:00,16/03/2026 08:00',
+    '70,Fill,5d,24h,40%,02/03/2026 08:00,11/03/2026 17:00,02/03/2026 08:00,03/03/2026 17:00,09/03/2026 08:00,NA',
+    '70,Block B,20d,,,,,,,,,C:\\Jobs\\Block B.mpp',
+  ]);
+  const seen = activities.map(({ remainingDays, pauses }) => [remainingDays, ...pauses.map(({ to }) => timeText(to))]);
+  expect(seen).toEqual([
+    [3, '2026-03-16 08:00'],
+    [3, '2026-03-09 08:00'],
+  ]);
+  expect(subprojectFiles).toEqual(['Block B.mpp']);
+});
+
 describe('bad input', () => {
   const WHOLE = mpx([
     DAY_FIRST,
