@@ -2,9 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { BORDER, SPACE, TYPE_SIZE } from '@/constants/metrics';
+import { BORDER, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
 import type { TabRoutes } from '@/hooks/use-routes';
+import { useIsShortWindow } from '@/hooks/use-short-window';
 import { useWording } from '@/hooks/use-wording';
 import type { MessageKey } from '@/lib/wording/wording';
 
@@ -19,12 +20,19 @@ const TABS: Record<keyof TabRoutes, { title: MessageKey; icon: IconName }> = {
   LookAhead: { title: 'tab.lookAhead', icon: 'calendar-week' },
 };
 
+/** In a short window it is a rail at the side. The titles ignore the phone's text size, as the platforms' own do. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { palette, target } = useLook();
+  const { palette, target, hasLargeText } = useLook();
   const { t } = useWording();
-  const clearance = { paddingBottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) };
+  const side = Math.max(insets.left, insets.right);
+  const placing = useIsShortWindow()
+    ? [styles.rail, { paddingTop: insets.top, paddingStart: side }]
+    : [styles.bar, { paddingHorizontal: side }];
   return (
-    <View role="tablist" style={[styles.bar, clearance, { borderColor: palette.frame, backgroundColor: palette.page }]}>
+    <View
+      role="tablist"
+      style={[placing, { paddingBottom: insets.bottom, borderColor: palette.frame, backgroundColor: palette.page }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const { title, icon } = TABS[name as keyof TabRoutes];
         const isOpen = index === state.index;
@@ -49,7 +57,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             ]}
           >
             <Icon name={icon} ink={ink} />
-            <Label capitals centred ink={ink} allowFontScaling={false} style={styles.title}>
+            {/* Four titles must share 320 dp, which large ones do only in small letters. */}
+            <Label
+              capitals={!hasLargeText}
+              centred
+              size="caption"
+              weight="heavy"
+              ink={ink}
+              allowFontScaling={false}
+              style={styles.title}
+            >
               {t(title)}
             </Label>
           </Pressable>
@@ -61,7 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: BORDER.frame },
+  rail: { borderEndWidth: BORDER.frame },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', padding: 2 },
-  // Four titles must share 320 dp, so these keep one size, as the platforms' own tab bars do.
-  title: { fontSize: TYPE_SIZE.caption, letterSpacing: 0 },
+  title: { letterSpacing: 0 },
 });

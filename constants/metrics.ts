@@ -17,9 +17,10 @@ export interface Sizes {
   /** The least height and width of anything that can be tapped. */
   target: number;
   smallestText: number;
+  hasLargeText: boolean;
 }
 
-export const STANDARD_SIZES: Sizes = { target: 48, smallestText: TYPE_SIZE.caption };
+export const STANDARD_SIZES: Sizes = { target: 48, smallestText: TYPE_SIZE.caption, hasLargeText: false };
 
 /** For gloves and sunlight. */
-export const SITE_SIZES: Sizes = { target: 56, smallestText: TYPE_SIZE.body };
+export const SITE_SIZES: Sizes = { target: 56, smallestText: TYPE_SIZE.body, hasLargeText: true };

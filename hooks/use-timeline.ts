@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -24,10 +25,12 @@ const LANDING = 0.3;
 /** A pinch stretches the drawing by at most this before it is drawn afresh. */
 const MOST_STRETCH = 2;
 
+const IS_ANDROID = Platform.OS === 'android';
+
 export type Scale = 'day' | 'week' | 'month';
 
 export function scaleOf(dayWidth: number): Scale {
-  if (dayWidth >= 18) return 'day';
+  if (dayWidth >= 20) return 'day';
   return dayWidth >= 4 ? 'week' : 'month';
 }
 
@@ -47,13 +50,19 @@ export interface Viewport {
   origin: Day;
 }
 
-interface Timeline {
+export interface Timeline {
   viewport: Viewport;
   drawn: Drawn;
   gesture: ComposedGesture;
   /** A mouse ends a drag with a click, which must not open the row under it. */
   wasJustDragged(): boolean;
   jumpTo(day: Day): void;
+  /** The whole days on the screen. */
+  daysInView(): DaySpan;
+  /** Those that a jump to `day` would bring there. */
+  daysAround(day: Day): DaySpan;
+  /** The day that stands where a jump lands. */
+  dayInView(): Day;
   /** Null at the last stop. */
   zoomIn: (() => void) | null;
   zoomOut: (() => void) | null;
@@ -85,7 +94,7 @@ export function useTimeline({ range, openingDay, width, offset }: TimelineOption
   const left = useSharedValue(openingLeft);
   const dayWidth = useSharedValue(openingWidth);
   const ordered = useSharedValue(drawn);
-  const pinchStart = useSharedValue({ day: 0, dayWidth: 0, scale: 1 });
+  const pinchStart = useSharedValue<{ day: number; dayWidth: number; scale: number } | null>(null);
   const didDrag = useSharedValue(false);
   const { first, last } = range;
 
@@ -142,16 +151,26 @@ export function useTimeline({ range, openingDay, width, offset }: TimelineOption
 
   const pinch = Gesture.Pinch()
     .withTestId('gantt-pinch')
-    .onStart(({ focalX, scale }) => {
+    .onTouchesDown(({ numberOfTouches }, manager) => {
+      'worklet';
+      // Android's list takes the touch once a finger has gone 8 dp up or down, and the pinch would wait for 24.
+      if (IS_ANDROID && numberOfTouches === 2) manager.activate();
+    })
+    .onStart(() => {
       'worklet';
       cancelAnimation(left);
-      pinchStart.set({ day: left.get() + (focalX - offset) / dayWidth.get(), dayWidth: dayWidth.get(), scale });
+      pinchStart.set(null);
     })
     .onUpdate(({ focalX, scale, numberOfPointers }) => {
       'worklet';
-      // When one finger lifts, the focus jumps to the other.
-      if (numberOfPointers < 2) return;
-      const start = pinchStart.get();
+      // The focus jumps when a finger lands or lifts, so the pinch takes hold anew each time.
+      if (numberOfPointers < 2) return pinchStart.set(null);
+      const start = pinchStart.get() ?? {
+        day: left.get() + (focalX - offset) / dayWidth.get(),
+        dayWidth: dayWidth.get(),
+        scale,
+      };
+      pinchStart.set(start);
       dayWidth.set(clamp((start.dayWidth * scale) / start.scale, NARROWEST_DAY, WIDEST_DAY));
       moveTo(start.day - (focalX - offset) / dayWidth.get());
     })
@@ -165,8 +184,13 @@ export function useTimeline({ range, openingDay, width, offset }: TimelineOption
     left.set(next);
     setDrawn(drawing);
   };
+  const daysBeforeLanding = (): number => (LANDING * width) / dayWidth.get();
+  const daysFrom = (edge: number): DaySpan => ({
+    first: Math.ceil(edge),
+    last: Math.floor(edge + width / dayWidth.get()) - 1,
+  });
   const zoomTo = (size: number | undefined): (() => void) | null =>
-    size === undefined ? null : () => show(left.get() + (LANDING * width) / dayWidth.get(), size);
+    size === undefined ? null : () => show(left.get() + daysBeforeLanding(), size);
 
   return {
     viewport: { left, dayWidth, origin },
@@ -178,6 +202,9 @@ export function useTimeline({ range, openingDay, width, offset }: TimelineOption
       return answer;
     },
     jumpTo: (day) => show(day + 0.5, dayWidth.get()),
+    daysInView: () => daysFrom(left.get()),
+    daysAround: (day) => daysFrom(day + 0.5 - daysBeforeLanding()),
+    dayInView: () => Math.floor(left.get() + daysBeforeLanding()),
     zoomIn: zoomTo(ZOOM_STOPS.find((stop) => stop > drawn.dayWidth)),
     zoomOut: zoomTo(ZOOM_STOPS.findLast((stop) => stop < drawn.dayWidth)),
   };

@@ -11,6 +11,7 @@ import { Label } from '@/components/ui/label';
 import { LIST_SETTINGS } from '@/components/ui/list-settings';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/metrics';
+import { useListKey } from '@/hooks/use-list-key';
 import { useOutline } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRowPress } from '@/hooks/use-row-press';
@@ -28,6 +29,7 @@ export function ActivitiesScreen(): ReactElement {
   const { outline, folds, filter } = useOutline(false);
   const onPress = useRowPress();
   const list = useRef<FlatList<OutlineRow>>(null);
+  const listKey = useListKey(outline.rows);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter, folds.expanded]);
 
@@ -50,6 +52,7 @@ export function ActivitiesScreen(): ReactElement {
         {t('unit.activities', { count: outline.matchCount })}
       </Label>
       <FlatList
+        key={listKey}
         ref={list}
         {...LIST_SETTINGS}
         testID="activity-list"

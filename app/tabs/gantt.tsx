@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { FilterBar } from '@/components/filter-bar';
 import { GanttChart } from '@/components/gantt/chart';
@@ -8,18 +8,22 @@ import { ExportButton, ProjectBar } from '@/components/project-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useOutline } from '@/hooks/use-listing';
+import { useOpenProject } from '@/hooks/use-open-project';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { isFiltering } from '@/lib/queries/filter';
+import { ganttRowsOf } from '@/lib/queries/gantt-view';
 
 export function GanttScreen(): ReactElement {
   const { t } = useWording();
   const { outline, folds, filter } = useOutline(true);
+  const { project } = useOpenProject();
+  const gantt = useMemo(() => ganttRowsOf(project, outline, folds), [project, outline, folds]);
   const isFiltered = useAppSelector((state) => isFiltering(state.filter.activities));
   // The chart needs the height, so the bar shows unasked only while a filter hides some of the work.
   const [wantsBar, setWantsBar] = useState<boolean | null>(null);
   const showsBar = wantsBar ?? isFiltered;
-  const [width, setWidth] = useState(0);
+  const [size, setSize] = useState<LayoutRectangle | null>(null);
   const isEmpty = outline.rows.length === 0;
 
   return (
@@ -41,9 +45,9 @@ export function GanttScreen(): ReactElement {
       <View
         testID="gantt-area"
         style={styles.area}
-        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
       >
-        {isEmpty ? <NoRows /> : width > 0 && <GanttChart rows={outline.rows} {...{ folds, filter, width }} />}
+        {isEmpty ? <NoRows /> : size && <GanttChart {...{ gantt, filter, size }} />}
       </View>
     </Screen>
   );

@@ -8,12 +8,14 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { scaleOf, type Drawn, type Viewport } from '@/hooks/use-timeline';
 import { useWording } from '@/hooks/use-wording';
 import { BarPaths } from '@/lib/drawing/bar-paths';
+import { MINUTES_PER_DAY } from '@/lib/model/wall-time';
 import { dayMarksOf } from '@/lib/queries/day-marks';
-import { isExpanded, type Folds } from '@/lib/queries/outline';
+import type { GanttRows } from '@/lib/queries/gantt-view';
+import { isExpanded } from '@/lib/queries/outline';
 import { statusOf, tagsOf } from '@/lib/queries/status';
 import { periodsBetween } from '@/lib/queries/time-scale';
-import { depthOf, isNode, spanOf, type OutlineRow } from '@/lib/queries/tree';
-import { spanText } from '@/lib/wording/spans';
+import { depthOf, isNode, type DaySpan, type OutlineRow } from '@/lib/queries/tree';
+import { activityDatesText, spanText } from '@/lib/wording/spans';
 
 import { BarLayers } from '../bar-layers';
 import { Icon } from '../ui/icon';
@@ -27,13 +29,15 @@ export const NAME_LINE_HEIGHT = 1.25;
 export const LARGEST_NAME_SCALE = 1.5;
 
 interface Rows {
+  gantt: GanttRows;
+  /** This block's share of them. */
   rows: OutlineRow[];
   rowHeight: number;
 }
 
 interface NamesProps extends Rows {
-  folds: Folds;
   nameWidth: number;
+  nameLines: number;
   onPress: (row: OutlineRow) => void;
 }
 
@@ -47,24 +51,28 @@ export function RowBlock({ viewport, drawn, ...names }: NamesProps & BarsProps &
     <View>
       <Names {...names} />
       <TimeWindow viewport={viewport} drawn={drawn} style={[styles.bars, { start: names.nameWidth }]}>
-        <Bars rows={names.rows} rowHeight={names.rowHeight} drawn={drawn} />
+        <Bars gantt={names.gantt} rows={names.rows} rowHeight={names.rowHeight} drawn={drawn} />
       </TimeWindow>
     </View>
   );
 }
 
 /** Each row's target runs the whole width, under its bar too. */
-const Names = memo(function Names({ rows, rowHeight, folds, nameWidth, onPress }: NamesProps): ReactElement[] {
+const Names = memo(function Names(props: NamesProps): ReactElement[] {
+  const { gantt, rows, rowHeight, nameWidth, nameLines, onPress } = props;
   const wording = useWording();
   const { palette, smallestText } = useLook();
   const { project, referenceDay, today } = useOpenProject();
   return rows.map((row) => {
     const isBranch = isNode(row);
-    const isOpen = isBranch ? isExpanded(folds, row.id) : undefined;
-    const span = spanOf(project, row);
+    const isOpen = isBranch ? isExpanded(gantt.folds, row.id) : undefined;
+    const span = gantt.spanOf(row);
     const name = row.name || row.code;
     const tags = isBranch ? [] : tagsOf(row, referenceDay).map((tag) => wording.t(`status.${tag}`));
-    const label = [name, span && spanText(wording, span.first, span.last, today), ...tags].filter(Boolean).join(', ');
+    const dates = isBranch
+      ? span && spanText(wording, span.first, span.last, today)
+      : activityDatesText(wording, row, today);
+    const label = [name, dates, ...tags].filter(Boolean).join(', ');
     const paddingStart = Math.min(depthOf(project, row), DEEPEST_INDENT) * SPACE.xs + (isBranch ? 0 : SPACE.sm);
     return (
       <Pressable
@@ -84,7 +92,7 @@ const Names = memo(function Names({ rows, rowHeight, folds, nameWidth, onPress }
           <Label
             size="caption"
             weight={isBranch ? 'heavy' : 'medium'}
-            numberOfLines={3}
+            numberOfLines={nameLines}
             maxFontSizeMultiplier={LARGEST_NAME_SCALE}
             style={{ lineHeight: smallestText * NAME_LINE_HEIGHT }}
           >
@@ -96,7 +104,7 @@ const Names = memo(function Names({ rows, rowHeight, folds, nameWidth, onPress }
   });
 });
 
-const Bars = memo(function Bars({ rows, rowHeight, drawn: { first, days, dayWidth } }: BarsProps): ReactElement {
+const Bars = memo(function Bars({ gantt, rows, rowHeight, drawn: { first, days, dayWidth } }: BarsProps): ReactElement {
   const { palette } = useLook();
   const { project, referenceDay, today } = useOpenProject();
   const scale = scaleOf(dayWidth);
@@ -104,17 +112,17 @@ const Bars = memo(function Bars({ rows, rowHeight, drawn: { first, days, dayWidt
   const xOf = (day: number): number => (day - first) * dayWidth;
 
   const bars = new BarPaths(BAR_HEIGHT);
-  rows.forEach((row, index) => {
-    const span = spanOf(project, row);
+  const drawBranch = (span: DaySpan | null, y: number): void => {
     if (!span || span.last < first || span.first >= first + days) return;
-    const y = (index + 0.5) * rowHeight;
     const x = xOf(Math.max(span.first, first));
-    const width = Math.max(xOf(Math.min(span.last + 1, first + days)) - x, SHORTEST_BAR);
-    if (isNode(row)) return bars.summary(x, y, width);
+    bars.summary(x, y, Math.max(xOf(Math.min(span.last + 1, first + days)) - x, SHORTEST_BAR));
+  };
+  rows.forEach((row, index) => {
+    const y = (index + 0.5) * rowHeight;
+    if (isNode(row)) return drawBranch(gantt.spanOf(row), y);
     const status = statusOf(row, referenceDay);
-    if (row.isMilestone) bars.diamond(status, xOf(span.last + 0.5), y);
-    else if (scale === 'day') bars.days(status, dayMarksOf(row, project.dataDate, first, days), 0, y, dayWidth);
-    else bars.bar(status, x, y, width);
+    if (scale === 'day') bars.days(status, dayMarksOf(row, first, days), 0, y, dayWidth);
+    else bars.activity(status, row, { first, days, x: 0, dayWidth, leastWidth: SHORTEST_BAR }, y);
   });
 
   const grid = periodsBetween(scale, first, first + days).map((period) => `M${xOf(period.first)} 0v${height}`);
@@ -122,6 +130,15 @@ const Bars = memo(function Bars({ rows, rowHeight, drawn: { first, days, dayWidt
     <Svg width={days * dayWidth} height={height}>
       <Path d={grid.join('')} stroke={palette.muted} strokeOpacity={0.3} />
       <BarLayers bars={bars} />
+      {project.dataDate !== null && (
+        <Path
+          testID="data-date-line"
+          d={`M${xOf(project.dataDate / MINUTES_PER_DAY)} 0v${height}`}
+          stroke={palette.text}
+          strokeWidth={BORDER.rule}
+          strokeDasharray={[rowHeight / 8, rowHeight / 8]}
+        />
+      )}
       <Path
         testID="today-line"
         d={`M${xOf(today + 0.5)} 0v${height}`}

@@ -3,19 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { BORDER, SPACE, TYPE_SIZE } from '@/constants/metrics';
+import { BORDER, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { scaleOf, type Drawn, type Scale, type Viewport } from '@/hooks/use-timeline';
 import { useWording } from '@/hooks/use-wording';
-import { civilDateOf, MS_PER_DAY, type Day } from '@/lib/model/wall-time';
+import { civilDateOf, dayOf, MS_PER_DAY, type Day } from '@/lib/model/wall-time';
 import { periodsBetween, type TimeUnit } from '@/lib/queries/time-scale';
 import type { Wording } from '@/lib/wording/wording';
 
 import { Label } from '../ui/label';
+import { Line } from '../ui/line';
 import { TimeWindow } from './time-window';
 
 const TIER_HEIGHT = 22;
+export const AXIS_HEIGHT = 2 * TIER_HEIGHT + SPACE.xs + 2 * BORDER.rule;
 
 type Tier = [TimeUnit, (wording: Wording, day: Day) => string];
 
@@ -47,6 +49,7 @@ export function TimeAxis({ viewport, drawn, nameWidth }: TimeAxisProps): ReactEl
     <View style={[styles.axis, { borderColor: palette.frame }]}>
       <View style={[styles.corner, { width: nameWidth, borderColor: palette.frame }]}>
         <MonthInView viewport={viewport} />
+        <DataDateKey />
       </View>
       <TimeWindow viewport={viewport} drawn={drawn} style={styles.dates}>
         <Dates drawn={drawn} />
@@ -71,9 +74,33 @@ function MonthInView({ viewport: { left, origin } }: { viewport: Viewport }): Re
     },
   );
   return (
-    <Label capitals size="small" maxFontSizeMultiplier={1.2}>
+    <Label capitals size="small" numberOfLines={1} allowFontScaling={false}>
       {date(day, 'monthAndYear')}
     </Label>
+  );
+}
+
+function DataDateKey(): ReactElement | null {
+  const { t, date } = useWording();
+  const { palette } = useLook();
+  const { dataDate } = useOpenProject().project;
+  if (dataDate === null) return null;
+  const dash = [styles.dash, { backgroundColor: palette.text }];
+  return (
+    <Line
+      accessible
+      role="img"
+      aria-label={t('page.dataDate', { date: date(dayOf(dataDate), 'full') })}
+      style={styles.key}
+    >
+      <View style={styles.dashes}>
+        <View style={dash} />
+        <View style={dash} />
+      </View>
+      <Label size="caption" weight="medium" numberOfLines={1} allowFontScaling={false}>
+        {t('field.dataDate')}
+      </Label>
+    </Line>
   );
 }
 
@@ -90,9 +117,11 @@ const Dates = memo(function Dates({ drawn: { first, days, dayWidth } }: { drawn:
         <Label
           key={`${tier} ${period.first}`}
           aria-hidden
+          size="caption"
           centred={unit === 'day'}
           weight={tier === 0 ? 'medium' : 'heavy'}
           ink={isToday ? 'page' : 'text'}
+          // The cells' widths follow the zoom, and not the phone's text size.
           allowFontScaling={false}
           numberOfLines={1}
           style={[
@@ -120,11 +149,13 @@ const Dates = memo(function Dates({ drawn: { first, days, dayWidth } }: { drawn:
 });
 
 const styles = StyleSheet.create({
-  axis: { flexDirection: 'row', borderTopWidth: BORDER.rule, borderBottomWidth: BORDER.rule },
+  axis: { height: AXIS_HEIGHT, flexDirection: 'row', borderTopWidth: BORDER.rule, borderBottomWidth: BORDER.rule },
   corner: { justifyContent: 'center', paddingHorizontal: SPACE.sm, borderEndWidth: BORDER.rule },
-  dates: { flex: 1, height: 2 * TIER_HEIGHT + SPACE.xs },
-  // The cells' widths follow the zoom, so their text has one size.
-  cell: { position: 'absolute', height: TIER_HEIGHT, lineHeight: TIER_HEIGHT, fontSize: TYPE_SIZE.caption },
+  dates: { flex: 1 },
+  key: { columnGap: SPACE.xs },
+  dashes: { gap: 3 },
+  dash: { width: BORDER.rule, height: 6 },
+  cell: { position: 'absolute', height: TIER_HEIGHT, lineHeight: TIER_HEIGHT },
   period: { paddingLeft: 2, borderLeftWidth: BORDER.hair, textAlign: 'left' },
   today: { position: 'absolute', bottom: 0, width: SPACE.sm, height: SPACE.xs },
 });

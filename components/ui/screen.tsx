@@ -4,10 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER, COLUMN_WIDTH, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
+import { useIsShortWindow } from '@/hooks/use-short-window';
 
 interface ScreenProps {
   children: ReactNode;
-  /** The tab bar keeps clear of the home bar itself. */
+  /** The tab bar keeps clear of its own edge. */
   isTab?: boolean;
 }
 
@@ -15,7 +16,14 @@ interface ScreenProps {
 export function Screen({ children, isTab }: ScreenProps): ReactElement {
   const { palette } = useLook();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const clearance = { paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingHorizontal: Math.max(left, right) };
+  const isShort = useIsShortWindow();
+  const side = Math.max(left, right);
+  const clearance = {
+    paddingTop: top,
+    paddingBottom: isTab && !isShort ? 0 : bottom,
+    paddingStart: isTab && isShort ? 0 : side,
+    paddingEnd: side,
+  };
   return (
     <View style={[styles.screen, clearance, { backgroundColor: palette.page }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
