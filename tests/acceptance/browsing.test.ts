@@ -72,7 +72,7 @@ test('the detail shows what the file holds, hides the rest, and follows links', 
   await expectShown(app.text(/^Tue,? 17 Mar 2026 · 16:00$/));
   await expectShown(app.text('Total float'));
   for (const absent of ['Actual start', 'Baseline finish', 'NOTES', 'SUCCESSORS']) await expectGone(app.text(absent));
-  await app.button('Pour slab, A1 · Start to start · lag 3 days').tap();
+  await app.button(/^Pour slab, A1 · Start to start · lag 3 days/).tap();
   await expectShown(app.control('heading', 'Pour slab'));
   await expectShown(app.text('Six days'));
 });
