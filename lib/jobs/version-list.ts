@@ -2,7 +2,8 @@ import type { Pacer } from '../io/pacer';
 import { buildProject } from '../model/build-project';
 import { STANDARD_CALENDAR } from '../model/calendar';
 import type { Activity, ActivityCode, ActivityKind, Project } from '../model/schedule';
-import type { WallTime } from '../model/wall-time';
+import { isMoment, lastDayOf } from '../model/span';
+import { MINUTES_PER_DAY, startOfDay, type WallTime } from '../model/wall-time';
 import type { EventKeys } from './event-keys';
 
 /** One version of a job, as far as comparing with it and correcting its calendar events takes. */
@@ -29,7 +30,7 @@ interface Tables {
     start: Time,
     finish: Time,
     actualStart: Time,
-    durationDays: number | null,
+    elapsedMinutes: number,
     flags: number,
     resources: number[],
     codes: number[],
@@ -37,7 +38,7 @@ interface Tables {
   ][];
 }
 
-const [COMPLETE, MILESTONE, CRITICAL, ELAPSED] = [1, 2, 4, 8];
+const [COMPLETE, MILESTONE, CRITICAL] = [1, 2, 4];
 /** One call of `JSON` cannot be interrupted, and this many rows take it a few milliseconds on Hermes. */
 const ROWS_PER_LINE = 500;
 const NONE: readonly never[] = [];
@@ -75,11 +76,8 @@ export async function linesOfVersion({ project, eventKeys }: Version, pacer: Pac
       one.start,
       one.finish,
       one.actualStart,
-      one.durationDays,
-      (one.isComplete ? COMPLETE : 0) |
-        (one.isMilestone ? MILESTONE : 0) |
-        (one.isCritical ? CRITICAL : 0) |
-        (one.isElapsed ? ELAPSED : 0),
+      elapsedMinutesOf(one),
+      (one.isComplete ? COMPLETE : 0) | (one.isMilestone ? MILESTONE : 0) | (one.isCritical ? CRITICAL : 0),
       one.resourceIds.map(resourceIndexOf),
       one.codes.map(codeIndexOf),
       eventKeys.others.get(one) ?? null,
@@ -131,11 +129,10 @@ export async function versionOfLines(lines: readonly string[], pacer: Pacer): Pr
       actualStart: row[8],
       actualFinish: flags & COMPLETE ? row[7] : null,
       baselineFinish: null,
-      resume: null,
       pauses: NONE,
-      durationDays: row[9],
+      durationDays: row[9] / MINUTES_PER_DAY,
       remainingDays: null,
-      isElapsed: (flags & ELAPSED) !== 0,
+      isElapsed: true,
       percentComplete: flags & COMPLETE ? 100 : 0,
       isComplete: (flags & COMPLETE) !== 0,
       totalFloatDays: null,
@@ -152,6 +149,12 @@ export async function versionOfLines(lines: readonly string[], pacer: Pacer): Pr
 
   const draft = { id: 'earlier', name, dataDate, defaultCalendar: STANDARD_CALENDAR, wbs, activities, resources };
   return { project: await buildProject({ ...draft, relations: NONE }, pacer), eventKeys: { calendarName, others } };
+}
+
+/** From the start to the end of the last day. As an elapsed duration, this gives the same days without a calendar. */
+function elapsedMinutesOf(activity: Activity): number {
+  const start = activity.start ?? activity.finish;
+  return start === null || isMoment(activity) ? 0 : startOfDay(lastDayOf(activity)! + 1) - start;
 }
 
 function emptyTables(): Tables {

@@ -1,6 +1,7 @@
 import { Pacer } from '@/lib/io/pacer';
 import { compareVersions } from '@/lib/jobs/comparison';
 import { linesOfVersion, versionOfLines } from '@/lib/jobs/version-list';
+import { firstDayOf, lastDayOf } from '@/lib/model/span';
 import { wbsPath } from '@/lib/model/wbs-path';
 import { node } from '@/tests/builders/model';
 
@@ -41,4 +42,18 @@ test('a list that is cut short or damaged is not taken for a smaller version', a
   for (const damaged of [[], lines.slice(0, -1), [...lines.slice(0, -1), lines.at(-1).slice(0, 99)], ['{}']]) {
     expect(await versionOfLines(damaged, pacer)).toBeNull();
   }
+});
+
+test('listed work keeps its days without its calendar', async () => {
+  const project = await version([
+    march('A', 'Ends at midnight', 2, 2, { finish: '2026-03-03 00:00' }),
+    march('B', 'Dated without a time', 2, 2, { finish: '2026-03-03 00:00', durationDays: 2 }),
+    march('C', 'Milestone', 2, 6, { isMilestone: true, durationDays: 0 }),
+    march('D', 'Long milestone', 2, 6, { isMilestone: true, durationDays: 5 }),
+    march('E', 'Backwards', 6, 2),
+    march('F', 'Undated', 2, 2, { start: null, finish: null }),
+  ]);
+  const lines = await linesOfVersion({ project, eventKeys: { calendarName: '', others: new Map() } }, pacer);
+  const daysOf = ({ activities }) => activities.map((one) => [firstDayOf(one), lastDayOf(one)]);
+  expect(daysOf((await versionOfLines(lines, pacer)).project)).toEqual(daysOf(project));
 });
