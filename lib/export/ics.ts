@@ -1,16 +1,18 @@
 import { Utf8Writer } from '../io/text/utf8-writer';
-import type { Activity } from '../model/schedule';
-import { firstDayOf, lastDayOf } from '../model/span';
+import { isOpenEnded } from '../model/span';
 import { isoDay, type Day } from '../model/wall-time';
-import { pauseOf } from '../queries/day-marks';
 import { resourcesOf } from '../queries/links';
-import { lookAheadOf } from '../queries/look-ahead';
+import { LOOK_AHEAD_DAYS, lookAheadOf } from '../queries/look-ahead';
 import { pathText } from '../queries/place';
+import { rowFactsOf, type RowFacts } from '../queries/row-facts';
 import { tagsOf } from '../queries/status';
-import { createTitleWriter } from './activity-title';
-import { createEventIds } from './event-ids';
-import type { Exporter, ExportRequest } from './exporter';
+import { afterText, changeText } from '../wording/look-ahead';
+import { pauseText } from '../wording/pause-text';
 import { oneLine } from '../wording/plain-text';
+import { titleOf } from './activity-title';
+import { calendarEventsOf, type CalendarEvent } from './calendar-events';
+import type { Exporter, ExportRequest } from './exporter';
+import { jobNameOf } from './scope';
 import { splitByBytes } from './split-bytes';
 
 /** RFC 5545 allows 75 bytes a line, and a continued line spends one on its leading space. */
@@ -19,47 +21,59 @@ const LINE_BYTES = 74;
 export const exportIcs: Exporter = async (request, pacer) => ({
   warnings: [],
   render: async () => {
-    const { project, now } = request;
-    const { listed } = lookAheadOf(project, request);
-    const titleOf = await createTitleWriter(project, pacer);
-    const uidOf = await createEventIds(request, pacer);
+    const { project, now, wording } = request;
+    const lookAhead = lookAheadOf(project, request);
+    const factsOf = rowFactsOf(project, request, wording.language);
+    const events = await calendarEventsOf(lookAhead, request, pacer.part(0, 0.5));
     const stamp = new Date(now).toISOString().replace(/[-:]|\.\d+/g, '');
     const file = new Utf8Writer();
     const write = (lines: string[]): void =>
       lines.forEach((line) => file.write(`${splitByBytes(line, LINE_BYTES).join('\r\n ')}\r\n`));
 
     write(['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Schedule Viewer//Look-ahead//EN', 'CALSCALE:GREGORIAN']);
-    await pacer.track(listed, (activity) =>
+    await pacer.part(0.5, 1).track(events, (event) => {
+      const facts = factsOf(event.activity);
+      const title = titleOf(facts.project, event.activity);
       write([
         'BEGIN:VEVENT',
-        `UID:${uidOf(activity)}`,
+        `UID:${event.uid}`,
         `DTSTAMP:${stamp}`,
         // Calendars keep the copy with the higher number, so it is the minute of the export.
         `SEQUENCE:${Math.floor(now / 60_000)}`,
-        `DTSTART;VALUE=DATE:${dateValue(firstDayOf(activity)!)}`,
-        `DTEND;VALUE=DATE:${dateValue(lastDayOf(activity)! + 1)}`,
-        `SUMMARY:${textValue(titleOf(activity))}`,
-        `DESCRIPTION:${describe(activity, request).map(textValue).join('\\n')}`,
+        `DTSTART;VALUE=DATE:${dateValue(event.first)}`,
+        `DTEND;VALUE=DATE:${dateValue(event.last + 1)}`,
+        // Some calendars go on showing a cancelled event, so its title says so too.
+        `SUMMARY:${textValue(event.isCancelled ? wording.t('event.cancelled', { title }) : title)}`,
+        `STATUS:${event.isCancelled ? 'CANCELLED' : 'CONFIRMED'}`,
+        // Calendars show this under the title, which tells two jobs apart.
+        `LOCATION:${textValue(jobNameOf(request))}`,
+        `DESCRIPTION:${describe(event, facts, lookAhead.firstDay, request).map(textValue).join('\\n')}`,
         // Weeks of site work must not mark the reader as busy.
         'TRANSP:TRANSPARENT',
         'END:VEVENT',
-      ]),
-    );
+      ]);
+    });
     write(['END:VCALENDAR']);
     return { type: 'file', chunks: file.close() };
   },
 });
 
-function describe(activity: Activity, { project, fileName, referenceDay, wording }: ExportRequest): string[] {
-  const pause = pauseOf(activity, project.dataDate);
+function describe(event: CalendarEvent, facts: RowFacts, firstDay: Day, request: ExportRequest): string[] {
+  const { activity, first, last } = event;
+  const { project, fileName, referenceDay, wording } = request;
+  const source = [project.name, fileName, pathText(facts.project, activity.wbsId)];
+  if (event.isCancelled) return source.filter(Boolean);
+
   const labelled = (label: string, value: string): string => value && wording.t('page.labelled', { label, value });
   const resources = resourcesOf(project, activity).map(({ name }) => name);
   const tags = tagsOf(activity, referenceDay).map((tag) => wording.t(`status.${tag}`));
+  if (facts.change && facts.change.kind !== 'done') tags.push(changeText(wording, facts.change));
   return [
-    project.name || fileName,
-    pathText(project, activity.wbsId),
+    ...source,
     tags.join(', '),
-    pause ? wording.t('lookAhead.resumes', { date: wording.date(pause.resumes, 'full') }) : '',
+    pauseText(wording, activity, firstDay, Math.max(last, firstDay + LOOK_AHEAD_DAYS - 1)),
+    isOpenEnded(activity) ? wording.t('event.noEnd') : '',
+    facts.after && facts.showsAfter ? afterText(wording, facts.after, first) : '',
     labelled(wording.t('field.percentComplete'), wording.percent(activity.percentComplete)),
     labelled(wording.t('field.resources'), resources.join(', ')),
   ].filter(Boolean);
