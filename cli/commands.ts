@@ -1,5 +1,5 @@
-import { EXPORTS, prepareExport, type ExportKind, type ExportRequest } from '@/lib/export/catalogue';
-import { TooManyRowsError } from '@/lib/formats/writer';
+import { EXPORTS, prepareExport, type ExportKind, type ExportOutput, type ExportRequest } from '@/lib/export/catalogue';
+import { refusalText } from '@/lib/export/refusal';
 import { Pacer } from '@/lib/io/pacer';
 import { isFiltering } from '@/lib/queries/filter';
 import { lookAheadOf } from '@/lib/queries/look-ahead';
@@ -7,73 +7,96 @@ import { nearestWork } from '@/lib/queries/nearest-work';
 
 import type { Options } from './arguments';
 import { Failure, usageFailure } from './failure';
+import { lookAheadJson } from './look-ahead-json';
 import { refuseToOverwrite, writeWhole } from './output-file';
+import { createPdfPrinter, type PdfPrinter } from './pdf-printer';
 import { requestOf } from './request';
-import type { Terminal } from './run';
+import type { Terminal } from './terminal';
 
 const KINDS = new Map(
   (Object.keys(EXPORTS) as ExportKind[]).map((kind) => [kind.toLowerCase().replace('_', '-'), kind]),
 );
 
+/** Options that would do nothing elsewhere, and where each belongs. */
+const ONLY_FOR = { json: 'lookahead', by: 'la-pdf', 'write-in': 'la-pdf' };
+
+function refuseStrayOptions(target: string, options: Options): void {
+  for (const [option, home] of Object.entries(ONLY_FOR)) {
+    if (option in options && target !== home) throw usageFailure(`--${option} is for ${home} only.`);
+  }
+}
+
 export async function printLookAhead(operands: string[], options: Options, terminal: Terminal): Promise<void> {
   if (operands.length !== 1) throw usageFailure('lookahead takes one FILE.');
   if (options.out !== undefined) throw usageFailure('lookahead takes no --out. Use export la-text.');
+  refuseStrayOptions('lookahead', options);
   const request = await requestOf(operands[0], options, terminal);
-  if (!warnIfEmpty(request, terminal)) await terminal.print(String(await contentOf('LA_TEXT', request, terminal)));
+  if (options.json) return terminal.print(`${lookAheadJson(request, request.sameJob)}\n`);
+
+  // Standard output holds one activity per line and nothing else, for scripts.
+  const { heading, lines, leftOut } = (await outputOf('LA_TEXT', request, terminal)) as ExportOutput & { type: 'text' };
+  terminal.warn(heading);
+  if (lines.length > 0) await terminal.print(`${lines.join('\n')}\n`);
+  warnIfEmpty(request, terminal);
+  leftOut.forEach((count) => terminal.warn(`${count} (--overdue)`));
 }
 
 export async function writeExport(operands: string[], options: Options, terminal: Terminal): Promise<void> {
   const [kindName, file] = operands;
   const kind = KINDS.get(kindName);
+  const { out, since } = options;
   if (operands.length !== 2) throw usageFailure('export takes a KIND and one FILE.');
   if (!kind) throw usageFailure(`Unknown kind "${kindName}". Use one of: ${[...KINDS.keys()].join(', ')}.`);
-  if (!options.out) throw usageFailure('export needs --out PATH.');
-  refuseToOverwrite(file, options.out);
+  if (!out) throw usageFailure('export needs --out PATH.');
+  refuseStrayOptions(kindName, options);
+  for (const input of since === undefined ? [file] : [file, since]) refuseToOverwrite(input, out);
+  const { source, extension } = EXPORTS[kind];
+  const isNamedPdf = /\.pdf$/i.test(out);
+  if (isNamedPdf && extension !== 'pdf') throw usageFailure(`${kindName} is not a PDF. Give --out another ending.`);
+  const printer = isNamedPdf ? createPdfPrinter() : null;
 
   const request = await requestOf(file, options, terminal);
-  const { source, extension } = EXPORTS[kind];
   if (source === 'lookAhead') warnIfEmpty(request, terminal);
-  if (source === 'schedule' && isFiltering(request.filter)) {
-    terminal.warn(`Filters do not apply to ${kindName}, which holds the whole project.`);
+  if (source === 'schedule') {
+    if (isFiltering(request.filter))
+      terminal.warn(`Filters do not apply to ${kindName}, which holds the whole project.`);
+    terminal.warn(request.wording.t('export.neverCarried'));
   }
-  writeWhole(options.out, await contentOf(kind, request, terminal));
-  if (['pdf', 'png'].includes(extension) && options.out.toLowerCase().endsWith(`.${extension}`)) {
-    terminal.warn(
-      `${options.out} holds ${extension === 'pdf' ? 'HTML. Print it from a browser to get a PDF' : 'SVG'}.`,
-    );
-  }
+  writeWhole(out, await contentOf(await outputOf(kind, request, terminal), printer));
+  if (extension === 'png' && /\.png$/i.test(out)) terminal.warn(`${out} holds SVG.`);
 }
 
 /** Says where the nearest work is, as the app does. */
-function warnIfEmpty(request: ExportRequest, terminal: Terminal): boolean {
+function warnIfEmpty(request: ExportRequest, terminal: Terminal): void {
   const { project, wording } = request;
-  const { listed, overdue } = lookAheadOf(project, request);
-  if (listed.length > 0) return false;
+  if (lookAheadOf(project, request).listed.length > 0) return;
   terminal.warn(wording.t('lookAhead.empty'));
-  if (overdue.length > 0) terminal.warn(`${wording.t('page.overdueHidden', { count: overdue.length })} (--late)`);
   for (const { kind, day, shiftWeeks } of nearestWork(project, request)) {
     terminal.warn(
       `${wording.t(`lookAhead.jump.${kind}`, { date: wording.date(day, 'full') })} (--shift ${shiftWeeks})`,
     );
   }
-  return true;
 }
 
-async function contentOf(kind: ExportKind, request: ExportRequest, terminal: Terminal): Promise<Uint8Array | string> {
-  const { wording } = request;
-  const { warnings, render } = await prepareExport(kind, request, new Pacer({ sliceMs: Infinity })).catch((error) => {
-    if (!(error instanceof TooManyRowsError)) throw error;
-    throw new Failure(wording.t('export.tooManyRows', { limit: wording.number(error.limit) }));
-  });
-  warnings.forEach((warning) => terminal.warn(warning));
-  const output = await render();
+async function outputOf(kind: ExportKind, request: ExportRequest, terminal: Terminal): Promise<ExportOutput> {
+  try {
+    const { warnings, render } = await prepareExport(kind, request, new Pacer({ sliceMs: Infinity }));
+    warnings.forEach((warning) => terminal.warn(warning));
+    return await render();
+  } catch (error) {
+    const refusal = refusalText(error, request.wording);
+    throw refusal === null ? error : new Failure(refusal);
+  }
+}
+
+async function contentOf(output: ExportOutput, printer: PdfPrinter | null): Promise<Uint8Array | string> {
   switch (output.type) {
     case 'file':
       return Buffer.concat(output.chunks);
     case 'text':
       return `${output.text}\n`;
     case 'print':
-      return output.html;
+      return printer ? printer(output.html) : output.html;
     case 'image':
       return (await import('@/lib/export/page/svg')).svgOf(output.page);
   }

@@ -4,14 +4,14 @@ import type { Activity, Project } from '@/lib/model/schedule';
 import { dayOf, isoWallTime, type WallTime } from '@/lib/model/wall-time';
 import { wbsPath } from '@/lib/model/wbs-path';
 
-import { readScheduleFile } from './file-source';
+import { readScheduleFile, type FileOptions } from './file-source';
 
 const WORKDAYS_SHOWN = 21;
 
 /** One line of JSON for the file. A refused file is a line too. */
-export async function dumpLine(file: string, encoding: string | null): Promise<string> {
+export async function dumpLine(file: string, options: FileOptions): Promise<string> {
   try {
-    const { format, projects, warnings } = await readScheduleFile(file, encoding);
+    const { format, projects, warnings } = await readScheduleFile(file, { ...options, mayGuess: true });
     return JSON.stringify({ file, format, warnings, projects: projects.map(dumpProject) });
   } catch (error) {
     if (!(error instanceof ReadError)) throw error;

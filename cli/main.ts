@@ -1,4 +1,5 @@
-import { run, type Terminal } from './run';
+import { run } from './run';
+import type { Terminal } from './terminal';
 
 // A reader such as `head` may close the pipe once it has enough.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

@@ -1,54 +1,66 @@
-import { basename } from 'node:path';
-
 import { PRINT_PALETTE } from '@/constants/palettes';
 import { messagesOf } from '@/data/locales';
 import type { ExportRequest } from '@/lib/export/catalogue';
-import { oneLine } from '@/lib/wording/plain-text';
-import { ReadError } from '@/lib/io/read-error';
-import type { Project, Schedule } from '@/lib/model/schedule';
+import type { Verdict } from '@/lib/jobs/recognition';
 import { dayOf, localDayOf, parseWallTime, type Day } from '@/lib/model/wall-time';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED } from '@/lib/queries/outline';
 import { defaultStartMode, referenceDayOf, type StartMode } from '@/lib/queries/reference-day';
 import { findLanguage, LANGUAGES } from '@/lib/wording/languages';
+import { lossNotices } from '@/lib/wording/loss-notices';
 import { createWording, type Wording } from '@/lib/wording/wording';
 
 import { encodingOf, type Options } from './arguments';
 import { Failure, usageFailure } from './failure';
-import { readScheduleFile } from './file-source';
-import type { Terminal } from './run';
-import { tradeChoicesOf } from './trade-names';
+import { chooseProject, openSchedule } from './open-project';
+import { firstVersion, historySince } from './since';
+import type { Terminal } from './terminal';
+import { tradeChoicesOf, whoSourceNamed } from './trade-names';
+
+export interface CommandRequest extends ExportRequest {
+  /** With `--since`: whether the two files are versions of one job. */
+  sameJob?: Verdict;
+}
 
 /** A century either way. */
 const MAX_SHIFT_WEEKS = 5200;
 
 /** What the app's screens would hold after these choices. Every option is checked before the file is read. */
-export async function requestOf(file: string, options: Options, terminal: Terminal): Promise<ExportRequest> {
+export async function requestOf(file: string, options: Options, terminal: Terminal): Promise<CommandRequest> {
   const now = new Date();
   const wording = wordingOf(options.language ?? 'en');
   const today = options.today === undefined ? localDayOf(now) : todayOf(options.today);
   const startMode = options.start === undefined ? null : startModeOf(options.start);
   const shiftWeeks = wholeNumberOf('shift', options.shift ?? '0', -MAX_SHIFT_WEEKS, MAX_SHIFT_WEEKS);
   const projectNumber = options.project === undefined ? null : wholeNumberOf('project', options.project, 1);
+  if (options.changed && options.since === undefined) throw usageFailure('--changed needs --since FILE.');
 
-  const schedule = await read(file, encodingOf(options), wording);
+  const reading = { encoding: encodingOf(options), locale: options.language };
+  const schedule = await openSchedule(file, { ...reading, entry: options.entry }, wording);
   const project = chooseProject(schedule.projects, projectNumber, wording);
   if (startMode === 'DATA_DATE' && project.dataDate === null) throw new Failure(wording.t('reference.noDataDate'));
-  const { mayBeIncomplete, unreadableValues } = schedule.warnings;
-  if (mayBeIncomplete) terminal.warn(wording.t('overview.mayBeIncomplete'));
-  if (unreadableValues > 0) terminal.warn(wording.t('overview.unreadableValues', { count: unreadableValues }));
+  lossNotices(wording, schedule.warnings, project).forEach((notice) => terminal.warn(notice));
+  const trades = tradeChoicesOf(project, options, wording.language);
 
-  const { late = false, critical = false, milestones = false, query = '' } = options;
-  const trades = tradeChoicesOf(project, options);
+  const current = { project, fileName: schedule.fileId };
+  const earlier = options.since === undefined ? null : await openSchedule(options.since, reading, wording);
+  if (earlier?.warnings.mayBeIncomplete) {
+    terminal.warn(`${earlier.fileId}: ${wording.t('overview.mayBeIncomplete')}`);
+  }
+
+  const { late = false, critical = false, milestones = false, changed = false, query = '' } = options;
+  const chips = { lateOnly: late, criticalOnly: critical, milestonesOnly: milestones, changedOnly: changed };
   return {
     ...DEFAULT_VIEW,
-    project,
-    fileName: basename(file),
-    filter: { ...NO_FILTER, ...trades, lateOnly: late, criticalOnly: critical, milestonesOnly: milestones, query },
+    ...current,
+    ...(earlier ? await historySince(earlier, current, options.job, terminal) : firstVersion(current, options.job)),
+    filter: { ...NO_FILTER, ...trades, ...chips, query },
     referenceDay: referenceDayOf(project, startMode ?? defaultStartMode(project, today, 'TODAY'), today),
     shiftWeeks,
-    isOverdueOpen: late,
+    isOverdueOpen: late || options.overdue === true,
+    sectionsBy: options.by === undefined ? undefined : whoSourceNamed(project, options.by),
+    hasWriteIn: options['write-in'],
     folds: ALL_EXPANDED,
     today,
     now: now.getTime(),
@@ -80,24 +92,4 @@ function wholeNumberOf(option: string, text: string, least: number, most = Infin
   if (value >= least && value <= most) return value;
   const range = most === Infinity ? `from ${least}` : `from ${least} to ${most}`;
   throw usageFailure(`--${option} takes a whole number ${range}, not "${text}".`);
-}
-
-async function read(file: string, encoding: string | null, wording: Wording): Promise<Schedule> {
-  try {
-    return await readScheduleFile(file, encoding);
-  } catch (error) {
-    if (!(error instanceof ReadError)) throw error;
-    const cause = error.reason === null ? '' : `\n${wording.t(`cause.${error.reason}`, { detail: error.detail })}`;
-    throw new Failure(wording.t(`error.${error.code}`) + cause);
-  }
-}
-
-function chooseProject(projects: Project[], number: number | null, wording: Wording): Project {
-  if (number === null ? projects.length === 1 : number <= projects.length) return projects[(number ?? 1) - 1];
-  const lines = projects.map(({ name, activities }, index) => {
-    const count = wording.t('unit.activities', { count: activities.length });
-    return `  ${index + 1}  ${oneLine(name) || wording.t('project.unnamed')} (${count})`;
-  });
-  const problem = number === null ? 'This file holds several projects.' : `This file has no project ${number}.`;
-  throw new Failure([`${problem} Choose one with --project N:`, ...lines].join('\n'));
 }

@@ -4,12 +4,7 @@ import { encodingOf, parseArguments, type Options } from './arguments';
 import { dumpLine } from './dump';
 import { Failure, usageFailure } from './failure';
 import { HELP } from './help';
-
-export interface Terminal {
-  /** Resolves once the text is taken, so that a slow pipe holds the work back. */
-  print(text: string): Promise<void>;
-  warn(line: string): void;
-}
+import type { Terminal } from './terminal';
 
 /** Gives the exit code. */
 export async function run(args: readonly string[], terminal: Terminal): Promise<number> {
@@ -28,14 +23,14 @@ export async function run(args: readonly string[], terminal: Terminal): Promise<
 
 /** A file that cannot be opened does not stop the others. */
 async function dump(files: string[], options: Options, terminal: Terminal): Promise<number> {
-  const stray = Object.keys(options).find((name) => name !== 'encoding');
+  const stray = Object.keys(options).find((name) => name !== 'encoding' && name !== 'entry');
   if (stray) throw usageFailure(`dump takes no --${stray}.`);
   if (files.length === 0) throw usageFailure('dump needs at least one FILE.');
-  const encoding = encodingOf(options);
+  const reading = { encoding: encodingOf(options), entry: options.entry };
   let worst = 0;
   for (const file of files) {
     const code = await exitCodeOf(terminal, async () => {
-      await terminal.print(`${await dumpLine(file, encoding)}\n`);
+      await terminal.print(`${await dumpLine(file, reading)}\n`);
       return 0;
     });
     worst = Math.max(worst, code);

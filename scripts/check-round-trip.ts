@@ -91,7 +91,7 @@ async function check(folder: string, peer: string[], scratch: string): Promise<b
     const lines = await peerLines(peer, batch);
     for (const [index, exported] of batch.entries()) {
       const differences = [
-        ...differencesOf(exported, await dumpLine(exported.path, null), false, allowed),
+        ...differencesOf(exported, await dumpLine(exported.path, { encoding: null }), false, allowed),
         ...differencesOf(exported, lines[index] ?? '{"error":"no output"}', true, allowed),
       ];
       if (differences.length === 0) continue;

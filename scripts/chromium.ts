@@ -1,34 +1,11 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import { chromium, type Browser, type CDPSession } from 'playwright-core';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+import { findChromium, NO_CHROMIUM, OFFLINE_FLAGS } from '@/cli/find-chromium';
 
-export function findProgram(name: string): string | undefined {
-  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
-  return folders.map((folder) => join(folder, name)).find((path) => existsSync(path));
-}
-
-export function findChromium(): string | undefined {
-  const chosen: string | undefined = process.env.CHROMIUM_PATH;
-  const candidates = chosen ? [chosen] : [...NAMES.map(findProgram), MAC_CHROME];
-  return candidates.find((path) => path !== undefined && existsSync(path));
-}
-
-/** A browser that can reach this machine alone. */
 export function launchChromium(): Promise<Browser> {
   const executablePath = findChromium();
-  if (!executablePath) throw new Error(`Install one of ${NAMES.join(', ')}, or point CHROMIUM_PATH at it.`);
-  return chromium.launch({
-    executablePath,
-    args: [
-      '--disable-background-networking',
-      '--disable-component-update',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-    ],
-  });
+  if (!executablePath) throw new Error(NO_CHROMIUM);
+  return chromium.launch({ executablePath, args: OFFLINE_FLAGS });
 }
 
 export type Point = [x: number, y: number];

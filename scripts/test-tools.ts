@@ -1,7 +1,7 @@
 // The tests read the app's exports back with other people's programs. This installs those that are missing.
 import { execFileSync, spawnSync } from 'node:child_process';
 
-import { findChromium, findProgram } from './chromium';
+import { findChromium, findProgram } from '@/cli/find-chromium';
 
 function hasFont(pattern: string): boolean {
   // Without fontconfig this is macOS or Windows, which come with fonts that do.

@@ -1,0 +1,28 @@
+import { ReadError } from '@/lib/io/read-error';
+import type { Project, Schedule } from '@/lib/model/schedule';
+import { oneLine } from '@/lib/wording/plain-text';
+import type { Wording } from '@/lib/wording/wording';
+
+import { Failure } from './failure';
+import { readScheduleFile, type FileOptions } from './file-source';
+
+/** Words a refusal as the app does. */
+export async function openSchedule(file: string, options: FileOptions, wording: Wording): Promise<Schedule> {
+  try {
+    return await readScheduleFile(file, options);
+  } catch (error) {
+    if (!(error instanceof ReadError)) throw error;
+    const cause = error.reason === null ? '' : `\n${wording.t(`cause.${error.reason}`, { detail: error.detail })}`;
+    throw new Failure(wording.t(`error.${error.code}`) + cause);
+  }
+}
+
+export function chooseProject(projects: Project[], number: number | null, wording: Wording): Project {
+  if (number === null ? projects.length === 1 : number <= projects.length) return projects[(number ?? 1) - 1];
+  const lines = projects.map(({ name, activities }, index) => {
+    const count = wording.t('unit.activities', { count: activities.length });
+    return `  ${index + 1}  ${oneLine(name) || wording.t('project.unnamed')} (${count})`;
+  });
+  const problem = number === null ? 'This file holds several projects.' : `This file has no project ${number}.`;
+  throw new Failure([`${problem} Choose one with --project N:`, ...lines].join('\n'));
+}
