@@ -2,49 +2,46 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
+import { TradeOptionRow } from '@/components/trade-option-row';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Heading } from '@/components/ui/heading';
 import { Label } from '@/components/ui/label';
 import { Fill, Line } from '@/components/ui/line';
 import { LIST_SETTINGS } from '@/components/ui/list-settings';
-import { OptionRow } from '@/components/ui/option-row';
 import { Footer, Screen, Stacked } from '@/components/ui/screen';
 import { SearchBox } from '@/components/ui/search-box';
 import { TopBar } from '@/components/ui/top-bar';
 import { SPACE } from '@/constants/metrics';
+import { useView } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
-import type { StackRoutes } from '@/hooks/use-routes';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useRoutes, type StackRoutes } from '@/hooks/use-routes';
+import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { keyOfChoice } from '@/lib/queries/choices';
-import { DEFAULT_VIEW, lookAheadOf } from '@/lib/queries/look-ahead';
-import { searchForm } from '@/lib/model/search-form';
-import { tradeSectionsOf } from '@/lib/queries/trade-options';
-import { tradesCleared, tradeToggled } from '@/store/filter-slice';
+import { pickableRows, searchedOptions, tradeSectionsOf } from '@/lib/queries/trade-options';
+import { tradeNamed, type TradeEdit } from '@/lib/trades/edits';
+import { hasWords } from '@/lib/trades/word-finder';
+import { ownTrade } from '@/lib/trades/word-lists';
+import { addOwnTrade, clearChoices } from '@/store/trades';
 
 export function TradesScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Trades'>): ReactElement {
   const { countsLookAhead } = route.params;
-  const { t, number } = useWording();
+  const { t } = useWording();
   const dispatch = useAppDispatch();
-  const { project, referenceDay } = useOpenProject();
-  const { activities: filter, shiftWeeks, isOverdueOpen } = useAppSelector((state) => state.filter);
+  const { project } = useOpenProject();
+  const view = useView();
   const [query, setQuery] = useState('');
-  const wanted = searchForm(useDeferredValue(query)).trim();
+  const wanted = useDeferredValue(query).trim();
 
-  const offered = useMemo(() => {
-    const weeks = { ...DEFAULT_VIEW, referenceDay, shiftWeeks, isOverdueOpen };
-    return tradeSectionsOf(project, countsLookAhead ? lookAheadOf(project, weeks).listed : project.activities, filter);
-  }, [project, filter, countsLookAhead, referenceDay, shiftWeeks, isOverdueOpen]);
+  const offered = useMemo(
+    () => tradeSectionsOf(project, pickableRows(project, view, countsLookAhead), view.filter),
+    [project, view, countsLookAhead],
+  );
   const sections = useMemo(
     () =>
       offered
-        .map(({ kind, codeType, options }) => ({
-          key: `${kind} ${codeType}`,
-          kind,
-          codeType,
-          data: wanted === '' ? options : options.filter(({ label }) => searchForm(label).includes(wanted)),
-        }))
+        .map(({ kind, codeType, options }) => {
+          return { key: `${kind} ${codeType}`, kind, codeType, data: searchedOptions(options, wanted) };
+        })
         .filter(({ data }) => data.length > 0),
     [offered, wanted],
   );
@@ -56,38 +53,32 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
         <Line>
           <SearchBox label={t('filter.searchTrades')} value={query} onChange={setQuery} />
         </Line>
-        {countsLookAhead && (
-          <Label size="small" ink="muted">
-            {t('filter.countsInWeeks')}
-          </Label>
-        )}
+        {countsLookAhead && <Note>{t('filter.countsInWeeks')}</Note>}
       </Stacked>
       <SectionList
         {...LIST_SETTINGS}
+        testID="trade-list"
         sections={sections}
         stickySectionHeadersEnabled={false}
-        keyExtractor={({ choice }) => keyOfChoice(choice)}
-        ListEmptyComponent={<EmptyState message={t(offered.length > 0 ? 'filter.noTradeMatch' : 'filter.noTrades')} />}
+        keyExtractor={({ id }) => id}
         renderSectionHeader={({ section: { kind, codeType } }) => (
-          <Heading keepsCase={kind === 'code'}>
-            {kind === 'code' ? codeType : t(`trades.section.${kind as 'trade'}`)}
-          </Heading>
+          <>
+            <Heading keepsCase={kind === 'code'}>{kind === 'code' ? codeType : t(`trades.section.${kind}`)}</Heading>
+            {kind === 'trade' && <Note isInset>{t('trades.guess')}</Note>}
+          </>
         )}
-        renderItem={({ item: { choice, label, hint, count, isOn } }) => (
-          <OptionRow
-            title={label}
-            hint={hint}
-            trailing={number(count)}
-            mark={{ role: 'checkbox', isOn }}
-            onPress={() => dispatch(tradeToggled(choice))}
-          />
-        )}
+        renderSectionFooter={({ section: { kind } }) =>
+          kind === 'trade' && wanted === '' ? <Note isInset>{t('trades.howToAdd')}</Note> : null
+        }
+        renderItem={({ item }) => <TradeOptionRow option={item} />}
+        ListEmptyComponent={<Note isInset>{t('filter.noTradeMatch')}</Note>}
+        ListFooterComponent={<AddTrade name={wanted} edits={view.filter.edits} onAdded={() => setQuery('')} />}
       />
       <Footer>
         <Line style={styles.answers}>
-          {filter.choices.length > 0 && (
+          {view.filter.choices.length > 0 && (
             <Fill>
-              <Button variant="plain" title={t('action.clear')} onPress={() => dispatch(tradesCleared())} />
+              <Button variant="plain" title={t('action.clear')} onPress={() => dispatch(clearChoices())} />
             </Fill>
           )}
           <Fill>
@@ -99,7 +90,35 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
   );
 }
 
+function Note({ children, isInset }: { children: string; isInset?: boolean }): ReactElement {
+  return (
+    <Label size="small" ink="muted" style={isInset && styles.note}>
+      {children}
+    </Label>
+  );
+}
+
+/** What was searched for becomes a trade, unless there is one of that name. */
+function AddTrade(props: { name: string; edits: TradeEdit[]; onAdded: () => void }): ReactElement | null {
+  const { name, edits, onAdded } = props;
+  const { t, language } = useWording();
+  const dispatch = useAppDispatch();
+  const routes = useRoutes();
+  if (!hasWords(name) || tradeNamed(edits, name, language)) return null;
+  const add = (): void => {
+    dispatch(addOwnTrade(name));
+    onAdded();
+    routes.navigate('Trade', { trade: ownTrade(name) });
+  };
+  return (
+    <Stacked>
+      <Button variant="plain" icon="plus" title={t('trades.add', { name })} onPress={add} />
+    </Stacked>
+  );
+}
+
 const styles = StyleSheet.create({
   search: { gap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+  note: { flexShrink: 0, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   answers: { columnGap: SPACE.md },
 });

@@ -1,75 +1,136 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/metrics';
+import { useFilter } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { STATUS_FLAGS, type StatusFlag } from '@/lib/queries/filter';
-import { chosenNames } from '@/lib/queries/trade-options';
-import { flagToggled, queryTyped } from '@/store/filter-slice';
+import { missingFrom } from '@/lib/queries/choice-tests';
+import { choiceName } from '@/lib/queries/choices';
+import { hasChips, type FilterFlag } from '@/lib/queries/filter';
+import { chosenTradeNames } from '@/lib/wording/look-ahead';
+import { filterCleared, flagToggled, pickerOpened } from '@/store/filter-slice';
+import { clearChoices, forgetMissing } from '@/store/trades';
 
+import { Button } from './ui/button';
 import { Chip } from './ui/chip';
-import { Line } from './ui/line';
-import { SearchBox } from './ui/search-box';
+import { Label } from './ui/label';
+import { Panel } from './ui/panel';
 
 /** Only a card of Overview sets these, so their chips show only while they are on. */
-const CARD_FLAGS: StatusFlag[] = ['dueThisWeekOnly', 'inProgressOnly'];
+const CARD_FLAGS: FilterFlag[] = ['dueThisWeekOnly', 'inProgressOnly'];
+/** Of a trade's name, so that the other chips stay in view. The header has more of it. */
+const LONGEST_TITLE = 18;
 
 interface FilterBarProps {
   /** The trade picker then counts the three weeks, and not the whole project. */
   countsLookAhead?: boolean;
-  /** Buttons beside the search box. */
+  /** Buttons before the chips. */
   children?: ReactNode;
 }
 
+/** One row that scrolls sideways. */
 export function FilterBar({ countsLookAhead = false, children }: FilterBarProps): ReactElement {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const dispatch = useAppDispatch();
   const routes = useRoutes();
-  const { project } = useOpenProject();
-  const filter = useAppSelector((state) => state.filter.activities);
-  const names = chosenNames(project, filter);
+  const { earlier } = useOpenProject();
+  const filter = useFilter();
+  const card = useAppSelector((state) => state.filter.card);
+  const names = chosenTradeNames(wording, filter.choices);
   const hasTrade = names.length > 0;
+  const flags: FilterFlag[] = ['lateOnly', 'criticalOnly', ...(earlier ? ['changedOnly' as const] : []), 'milestonesOnly'];
+  // A card's chip must be in view on arrival, since nothing else says why the list is short.
+  const isLeading = (flag: FilterFlag): boolean => card?.flag === flag;
+  const chips = [...flags, ...CARD_FLAGS.filter((flag) => filter[flag])];
+  const chipOf = (flag: FilterFlag): ReactElement => (
+    <Chip
+      key={flag}
+      role="checkbox"
+      title={t(`flag.${flag}`)}
+      icon={filter[flag] ? 'close' : undefined}
+      isOn={filter[flag]}
+      onPress={() => dispatch(flagToggled(flag))}
+    />
+  );
 
   return (
-    <View style={styles.bar}>
-      <Line style={styles.line}>
-        <SearchBox
-          label={t('filter.search')}
-          placeholder={`${t('field.name')} / ${t('field.id')}`}
-          value={filter.query}
-          onChange={(text) => dispatch(queryTyped(text))}
-        />
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bar}
+        contentContainerStyle={styles.chips}
+      >
         {children}
-      </Line>
-      <Line wraps style={styles.line}>
+        {chips.filter(isLeading).map(chipOf)}
         <Chip
           role="button"
           icon="menu-down"
-          title={names.length > 1 ? `${names[0]} +${names.length - 1}` : (names[0] ?? t('filter.trade'))}
+          title={hasTrade ? shortTitle(names) : t('filter.trade')}
           label={hasTrade ? `${t('filter.trade')}: ${names.join(', ')}` : undefined}
           keepsCase={hasTrade}
           isOn={hasTrade}
-          onPress={() => routes.navigate('Trades', { countsLookAhead })}
+          onPress={() => {
+            dispatch(pickerOpened());
+            routes.navigate('Trades', { countsLookAhead });
+          }}
         />
-        {STATUS_FLAGS.filter((flag) => filter[flag] || !CARD_FLAGS.includes(flag)).map((flag) => (
-          <Chip
-            key={flag}
-            role="checkbox"
-            title={t(`flag.${flag}`)}
-            icon={filter[flag] ? 'close' : undefined}
-            isOn={filter[flag]}
-            onPress={() => dispatch(flagToggled(flag))}
-          />
-        ))}
-      </Line>
-    </View>
+        {chips.filter((flag) => !isLeading(flag)).map(chipOf)}
+      </ScrollView>
+      <MissingNotice />
+    </>
+  );
+}
+
+function shortTitle([first, ...others]: string[]): string {
+  const letters = Array.from(first);
+  const name = letters.length > LONGEST_TITLE ? `${letters.slice(0, LONGEST_TITLE - 1).join('')}…` : first;
+  return others.length > 0 ? `${name} +${others.length}` : name;
+}
+
+/** Names what the job remembers and this update lacks, so that a list never widens or empties in silence. */
+function MissingNotice(): ReactElement | null {
+  const { t, language } = useWording();
+  const dispatch = useAppDispatch();
+  const { project } = useOpenProject();
+  const { choices, edits } = useFilter();
+  const missing = useMemo(() => missingFrom(project, { choices, edits, language }), [project, choices, edits, language]);
+  const names = [...missing.choices.map((one) => choiceName(one, language)), ...missing.ticks.map(({ name }) => name)];
+  if (names.length === 0) return null;
+  return (
+    <Panel role="alert" ink="late" style={styles.notice}>
+      <Label size="small" weight="medium" numberOfLines={5}>
+        {t('trades.missing', { names: names.join(', ') })}
+      </Label>
+      <Button variant="plain" title={t('trades.forget')} onPress={() => dispatch(forgetMissing(missing))} />
+    </Panel>
+  );
+}
+
+/** For an empty list. The trade has its own button, since a search that finds nothing is no reason to lose it. */
+export function ClearFilterButtons({ hasDay = false }: { hasDay?: boolean }): ReactElement {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const filter = useFilter();
+  return (
+    <>
+      {(hasDay || hasChips(filter)) && (
+        <Button variant="plain" title={t('filter.clear')} onPress={() => dispatch(filterCleared())} />
+      )}
+      {filter.choices.length > 0 && (
+        <Button variant="plain" title={t('trades.showAll')} onPress={() => dispatch(clearChoices())} />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-  line: { columnGap: SPACE.xs },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
+  notice: { marginHorizontal: SPACE.sm, marginBottom: SPACE.sm, gap: SPACE.sm },
 });

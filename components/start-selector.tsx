@@ -9,15 +9,14 @@ import { dayOf, type Day } from '@/lib/model/wall-time';
 import type { StartMode } from '@/lib/queries/reference-day';
 import { dayText } from '@/lib/wording/spans';
 import type { Wording } from '@/lib/wording/wording';
-import { startModeChosen } from '@/store/filter-slice';
-import { changeSettings } from '@/store/settings-slice';
+import { chooseStartMode } from '@/store/choices';
 
 import { Chip } from './ui/chip';
 import { Label } from './ui/label';
 import { Line } from './ui/line';
 
 /** Picks the one reference date of every tab, and says how old the schedule's status is. */
-export function StartSelector(): ReactElement {
+export function StartSelector({ onChosen }: { onChosen?: () => void }): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const dispatch = useAppDispatch();
@@ -31,8 +30,8 @@ export function StartSelector(): ReactElement {
       isOn={startMode === mode}
       disabled={day === null}
       onPress={() => {
-        dispatch(startModeChosen(mode));
-        void dispatch(changeSettings({ lastStartMode: mode }));
+        void dispatch(chooseStartMode(mode, today));
+        onChosen?.();
       }}
     />
   );

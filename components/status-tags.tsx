@@ -1,14 +1,30 @@
 import type { ReactElement } from 'react';
 
+import type { Ink } from '@/constants/palettes';
 import { useWording } from '@/hooks/use-wording';
+import type { Change } from '@/lib/jobs/comparison';
 import type { StatusTag } from '@/lib/queries/status';
+import { changeText } from '@/lib/wording/look-ahead';
 
 import { Tag } from './ui/tag';
 
 /** A sign beside each word, so that colour is never the only difference. */
-const SIGNS: Record<StatusTag, string> = { complete: '✓', late: '!', critical: '▲', milestone: '◆' };
+const MARKS: Record<StatusTag | 'levelOfEffort' | 'wbsSummary', { sign: string; ink: Ink }> = {
+  complete: { sign: '✓', ink: 'complete' },
+  late: { sign: '!', ink: 'late' },
+  critical: { sign: '▲', ink: 'critical' },
+  milestone: { sign: '◆', ink: 'milestone' },
+  levelOfEffort: { sign: '≈', ink: 'muted' },
+  wbsSummary: { sign: '≡', ink: 'muted' },
+};
 
 export function StatusTags({ tags }: { tags: StatusTag[] }): ReactElement[] {
   const { t } = useWording();
-  return tags.map((tag) => <Tag key={tag} ink={tag}>{`${SIGNS[tag]} ${t(`status.${tag}`)}`}</Tag>);
+  return tags.map((tag) => <Tag key={tag} ink={MARKS[tag].ink}>{`${MARKS[tag].sign} ${t(`status.${tag}`)}`}</Tag>);
+}
+
+/** Work that the update finished has its Done tag already. */
+export function ChangeTag({ change }: { change: Change | null }): ReactElement | null {
+  const wording = useWording();
+  return change && change.kind !== 'done' ? <Tag ink="normal">{changeText(wording, change)}</Tag> : null;
 }

@@ -1,39 +1,70 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import type { ActivityFilter } from '@/lib/queries/filter';
-import { DEFAULT_VIEW, lookAheadOf, type LookAhead, type LookAheadOptions } from '@/lib/queries/look-ahead';
+import { lookAheadOf, type LookAhead, type LookAheadOptions } from '@/lib/queries/look-ahead';
 import { outlineOf, type Folds, type Outline } from '@/lib/queries/outline';
-import { listingOf, type Listing } from '@/store/filter-slice';
+import { foldsKeyOf } from '@/store/filter-slice';
+import { selectChoices } from '@/store/open-slice';
 
 import { useOpenProject } from './use-open-project';
 import { useAppSelector } from './use-store';
+import { useWording } from './use-wording';
 
-/** Deferred, so that a chip or a keystroke shows at once and the rows follow. */
-function useListing(): Listing {
-  return listingOf(useDeferredValue(useAppSelector((state) => state.filter)));
+/** A card of Overview filters the list alone. The other tabs stay mounted behind it, and keep their rows. */
+function useFilterOf(followsCard: boolean): ActivityFilter {
+  const { language } = useWording();
+  const card = useAppSelector(({ filter }) => (followsCard ? filter.card : null));
+  const chips = useAppSelector(({ filter }) => (card ?? filter).chips);
+  const trades = useAppSelector((state) => selectChoices(state).trades);
+  const showsAllTrades = card?.showsAllTrades;
+  return useMemo(
+    () => ({ ...chips, ...trades, language, ...(showsAllTrades && { choices: [] }) }),
+    [chips, trades, language, showsAllTrades],
+  );
 }
 
-export function useOutline(datedOnly: boolean): { outline: Outline; filter: ActivityFilter; folds: Folds } {
-  const { project, referenceDay } = useOpenProject();
-  const { filter, folds } = useListing();
+/** The filter of the tab in front. */
+export function useFilter(): ActivityFilter {
+  return useFilterOf(true);
+}
+
+function useFolds(filter: ActivityFilter): Folds {
+  return useAppSelector((state) => state.filter[foldsKeyOf(filter)]);
+}
+
+function useOptions(filter: ActivityFilter): LookAheadOptions {
+  const { referenceDay, comparison } = useOpenProject();
+  const shiftWeeks = useAppSelector((state) => state.filter.shiftWeeks);
+  const onlyDay = useAppSelector((state) => state.filter.onlyDay);
+  const isOverdueOpen = useAppSelector((state) => state.filter.isOverdueOpen);
+  const isMovedOutOpen = useAppSelector((state) => state.filter.isMovedOutOpen);
   return useMemo(
-    () => ({ outline: outlineOf(project, { filter, referenceDay, folds, datedOnly }), filter, folds }),
-    [project, filter, referenceDay, folds, datedOnly],
+    () => ({ filter, referenceDay, comparison, shiftWeeks, onlyDay, isOverdueOpen, isMovedOutOpen }),
+    [filter, referenceDay, comparison, shiftWeeks, onlyDay, isOverdueOpen, isMovedOutOpen],
+  );
+}
+
+/** Deferred, so that a chip or a keystroke shows at once and the rows follow. */
+export function useOutline(datedOnly: boolean): { outline: Outline; filter: ActivityFilter; folds: Folds } {
+  const { project, referenceDay, comparison } = useOpenProject();
+  const current = useFilterOf(!datedOnly);
+  const filter = useDeferredValue(current);
+  const folds = useDeferredValue(useFolds(current));
+  return useMemo(
+    () => ({ outline: outlineOf(project, { filter, referenceDay, comparison, folds, datedOnly }), filter, folds }),
+    [project, filter, referenceDay, comparison, folds, datedOnly],
   );
 }
 
 export function useLookAhead(): { lookAhead: LookAhead; options: LookAheadOptions } {
-  const { project, referenceDay } = useOpenProject();
-  const { filter, shiftWeeks, isOverdueOpen } = useListing();
-  return useMemo(() => {
-    const options = { ...DEFAULT_VIEW, filter, referenceDay, shiftWeeks, isOverdueOpen };
-    return { lookAhead: lookAheadOf(project, options), options };
-  }, [project, filter, referenceDay, shiftWeeks, isOverdueOpen]);
+  const { project } = useOpenProject();
+  const options = useDeferredValue(useOptions(useFilterOf(false)));
+  return useMemo(() => ({ lookAhead: lookAheadOf(project, options), options }), [project, options]);
 }
 
 /** All that decides the rows of the screens, and so of their exports. */
 export function useView(): LookAheadOptions & { folds: Folds } {
-  const { referenceDay } = useOpenProject();
-  const state = useAppSelector((root) => root.filter);
-  return useMemo(() => ({ ...DEFAULT_VIEW, ...listingOf(state), referenceDay }), [referenceDay, state]);
+  const options = useOptions(useFilter());
+  const folds = useFolds(options.filter);
+  return useMemo(() => ({ ...options, folds }), [options, folds]);
 }

@@ -1,100 +1,132 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { NO_FILTER, type ActivityFilter, type StatusFlag } from '@/lib/queries/filter';
+import type { Day } from '@/lib/model/wall-time';
+import { NO_CHIPS, NO_FILTER, type ActivityFilter, type Chips, type FilterFlag, type StatusFlag } from '@/lib/queries/filter';
+import { DEFAULT_VIEW, LOOK_AHEAD_WEEKS, type LookAheadOptions } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED, type Folds } from '@/lib/queries/outline';
-import type { StartMode } from '@/lib/queries/reference-day';
-import { NO_TRADES, withChoiceToggled, type TradeChoice } from '@/lib/queries/choices';
 
-import { projectChosen, scheduleOpened } from './open-slice';
+import { projectOpened, startModeChosen } from './open-slice';
 
-/** One filter serves the list, the Gantt and the look-ahead, so a foreman picks a trade once. */
-export interface FilterState {
+/** What the list, the Gantt and the look-ahead show, apart from the trade, which belongs to the job. */
+export interface FilterState extends Pick<LookAheadOptions, 'shiftWeeks' | 'onlyDay' | 'isOverdueOpen' | 'isMovedOutOpen'> {
+  /** @deprecated Use `useFilter()`. */
   activities: ActivityFilter;
-  /** Null until the user chooses, while the default for this project applies. */
-  startMode: StartMode | null;
-  shiftWeeks: number;
-  isOverdueOpen: boolean;
+  chips: Chips;
+  /** While the list is open from a card of Overview, it has chips of its own, and at first no trade. */
+  card: { flag: StatusFlag | null; chips: Chips; showsAllTrades: boolean } | null;
+  /** By week, from 0. */
+  foldedWeeks: boolean[];
   folds: Folds;
   /** A search opens every branch, and leaves `folds` as they were for when it ends. */
   searchFolds: Folds;
 }
 
+const everyWeek = (isFolded: boolean): boolean[] => new Array<boolean>(LOOK_AHEAD_WEEKS).fill(isFolded);
+
 const initialState: FilterState = {
   activities: NO_FILTER,
-  startMode: null,
-  shiftWeeks: 0,
-  isOverdueOpen: false,
+  chips: NO_CHIPS,
+  card: null,
+  shiftWeeks: DEFAULT_VIEW.shiftWeeks,
+  onlyDay: DEFAULT_VIEW.onlyDay,
+  isOverdueOpen: DEFAULT_VIEW.isOverdueOpen,
+  isMovedOutOpen: DEFAULT_VIEW.isMovedOutOpen,
+  foldedWeeks: everyWeek(false),
   folds: ALL_EXPANDED,
   searchFolds: ALL_EXPANDED,
 };
 
-function foldsKeyOf(state: FilterState): 'folds' | 'searchFolds' {
-  return state.activities.query.trim() === '' ? 'folds' : 'searchFolds';
+export function foldsKeyOf({ query }: Chips): 'folds' | 'searchFolds' {
+  return query.trim() === '' ? 'folds' : 'searchFolds';
 }
 
-/** What decides the rows of a screen, and so of its exports. */
-export interface Listing extends Pick<FilterState, 'shiftWeeks' | 'isOverdueOpen' | 'folds'> {
-  filter: ActivityFilter;
+const chipsOf = (state: FilterState): Chips => (state.card ?? state).chips;
+
+/** Whoever asks for late work, or searches, must see what is found, so the blocks that could hide it open. */
+function changeChips(state: FilterState, change: Partial<Chips>): void {
+  const before = chipsOf(state);
+  const chips = { ...before, ...change };
+  (state.card ?? state).chips = chips;
+  if (state.card) return;
+  const wantsOverdue = ({ lateOnly, query }: Chips): boolean => lateOnly || query.trim() !== '';
+  if (wantsOverdue(chips) === wantsOverdue(before) && chips.lateOnly === before.lateOnly) return;
+  state.isOverdueOpen = wantsOverdue(chips);
+  state.foldedWeeks = everyWeek(false);
 }
 
-export function listingOf(state: FilterState): Listing {
-  const { activities: filter, shiftWeeks, isOverdueOpen } = state;
-  return { filter, shiftWeeks, isOverdueOpen, folds: state[foldsKeyOf(state)] };
-}
-
-function narrowed(state: FilterState, change: Partial<ActivityFilter>): FilterState {
-  const activities = { ...state.activities, ...change };
-  const lateChanged = activities.lateOnly !== state.activities.lateOnly;
-  return { ...state, activities, isOverdueOpen: lateChanged ? activities.lateOnly : state.isOverdueOpen };
+function shiftTo(state: FilterState, shiftWeeks: number): void {
+  Object.assign(state, { shiftWeeks, onlyDay: null, foldedWeeks: everyWeek(false) });
 }
 
 const filterSlice = createSlice({
   name: 'filter',
   initialState,
   reducers: {
-    flagToggled: (state: FilterState, { payload: flag }: PayloadAction<StatusFlag>) =>
-      narrowed(state, { [flag]: !state.activities[flag] }),
-    tradeToggled: (state: FilterState, { payload: choice }: PayloadAction<TradeChoice>) =>
-      narrowed(state, withChoiceToggled(state.activities, choice)),
-    tradesCleared: (state: FilterState) => narrowed(state, NO_TRADES),
-    filterCleared: (state: FilterState) => narrowed(state, NO_FILTER),
-    queryTyped: (state: FilterState, { payload: query }: PayloadAction<string>) => ({
-      ...narrowed(state, { query }),
-      searchFolds: ALL_EXPANDED,
-    }),
-    /** The list must then show exactly the card's count, so every other filter and fold goes. */
-    cardOpened: (state: FilterState, { payload: flag }: PayloadAction<StatusFlag | null>) => ({
-      ...narrowed(state, flag ? { ...NO_FILTER, [flag]: true } : NO_FILTER),
-      folds: ALL_EXPANDED,
-    }),
-    startModeChosen: (state: FilterState, { payload: startMode }: PayloadAction<StartMode>) => ({
-      ...state,
-      startMode,
-      shiftWeeks: 0,
-    }),
-    weeksShifted: (state: FilterState, { payload: shiftWeeks }: PayloadAction<number>) => ({ ...state, shiftWeeks }),
-    overdueToggled: (state: FilterState) => ({ ...state, isOverdueOpen: !state.isOverdueOpen }),
+    flagToggled: (state, { payload: flag }: PayloadAction<FilterFlag>) =>
+      changeChips(state, { [flag]: !chipsOf(state)[flag] }),
+    queryTyped: (state, { payload: query }: PayloadAction<string>) => {
+      changeChips(state, { query });
+      state.searchFolds = ALL_EXPANDED;
+    },
+    filterCleared: (state) => {
+      changeChips(state, NO_CHIPS);
+      state.onlyDay = null;
+    },
+    /** The list must then show exactly the card's count, so no other filter or fold applies. */
+    cardOpened: (state, { payload: flag }: PayloadAction<StatusFlag | null>) => {
+      state.card = { flag, chips: flag ? { ...NO_CHIPS, [flag]: true } : NO_CHIPS, showsAllTrades: true };
+      state.folds = ALL_EXPANDED;
+    },
+    cardClosed: (state) => {
+      state.card = null;
+    },
+    pickerOpened: (state) => {
+      if (state.card) state.card.showsAllTrades = false;
+    },
+    weeksShifted: (state, { payload: shiftWeeks }: PayloadAction<number>) => shiftTo(state, shiftWeeks),
+    dayChosen: (state, { payload: day }: PayloadAction<Day | null>) => {
+      state.onlyDay = day;
+      state.foldedWeeks = everyWeek(false);
+    },
+    weekToggled: (state, { payload: week }: PayloadAction<number>) => {
+      state.foldedWeeks[week] = !state.foldedWeeks[week];
+    },
+    overdueToggled: (state) => {
+      state.isOverdueOpen = !state.isOverdueOpen;
+    },
+    movedOutToggled: (state) => {
+      state.isMovedOutOpen = !state.isMovedOutOpen;
+    },
+    /** A long list cannot scroll to rows that it has not measured, so what lies above the block folds. Again, it unfolds. */
+    movedOutJumped: (state) => {
+      const isThere = state.foldedWeeks.every(Boolean) && state.isMovedOutOpen && !state.isOverdueOpen;
+      Object.assign(state, { foldedWeeks: everyWeek(!isThere), isOverdueOpen: false, isMovedOutOpen: true });
+    },
     branchToggled: (state, { payload: nodeId }: PayloadAction<string>) => {
-      const { toggled } = state[foldsKeyOf(state)];
+      const { toggled } = state[foldsKeyOf(chipsOf(state))];
       toggled[nodeId] = toggled[nodeId] !== true;
     },
     allBranchesSet: (state, { payload: expanded }: PayloadAction<boolean>) => {
-      state[foldsKeyOf(state)] = { expanded, toggled: {} };
+      state[foldsKeyOf(chipsOf(state))] = { expanded, toggled: {} };
     },
   },
-  extraReducers: (builder) => builder.addMatcher(isAnyOf(scheduleOpened, projectChosen), () => initialState),
+  extraReducers: (builder) =>
+    builder.addCase(projectOpened, () => initialState).addCase(startModeChosen, (state) => shiftTo(state, 0)),
 });
 
 export const {
   flagToggled,
-  tradeToggled,
-  tradesCleared,
-  filterCleared,
   queryTyped,
+  filterCleared,
   cardOpened,
-  startModeChosen,
+  cardClosed,
+  pickerOpened,
   weeksShifted,
+  dayChosen,
+  weekToggled,
   overdueToggled,
+  movedOutToggled,
+  movedOutJumped,
   branchToggled,
   allBranchesSet,
 } = filterSlice.actions;

@@ -1,103 +1,91 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, type ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { SectionList } from 'react-native';
 
-import { ActivityRow } from '@/components/activity-row';
 import { FilterBar } from '@/components/filter-bar';
-import { NoWork, OverdueHeading, WeekHeading, WeekShifter } from '@/components/look-ahead-parts';
+import { useBlocks, type Block } from '@/components/look-ahead/blocks';
+import { DatesBar } from '@/components/look-ahead/dates-bar';
+import { WorkRow } from '@/components/look-ahead/work-row';
 import { ProjectBar } from '@/components/project-bar';
-import { StartSelector } from '@/components/start-selector';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
 import { LIST_SETTINGS } from '@/components/ui/list-settings';
-import { Footer, Screen } from '@/components/ui/screen';
-import { SPACE } from '@/constants/metrics';
+import { Screen } from '@/components/ui/screen';
 import { useLookAhead } from '@/hooks/use-listing';
+import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useRowPress } from '@/hooks/use-row-press';
+import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
-import type { Day } from '@/lib/model/wall-time';
-import type { LookAhead } from '@/lib/queries/look-ahead';
+import { rowFactsOf } from '@/lib/queries/row-facts';
+import { isOneDoerPicked } from '@/lib/queries/who';
+import { dayChosen } from '@/store/filter-slice';
 
-interface Block {
-  key: string;
-  data: Activity[];
-  /** Absent for the Overdue block. */
-  week?: { number: number; monday: Day };
-}
+/** The first screen holds about ten rows, and each heading counts as two. */
+const FIRST_ITEMS = 16;
 
 export function LookAheadScreen(): ReactElement {
-  const { t } = useWording();
+  const { t, date, language } = useWording();
   const routes = useRoutes();
+  const dispatch = useAppDispatch();
+  const { project } = useOpenProject();
   const { lookAhead, options } = useLookAhead();
-  const blocks = useMemo(() => blocksOf(lookAhead), [lookAhead]);
+  const { filter, referenceDay, comparison, onlyDay } = options;
+  const { firstDay, listed, movedOut, isMovedOutOpen } = lookAhead;
+  const blocks = useBlocks(lookAhead, options);
+  const factsOf = useMemo(
+    () => rowFactsOf(project, { filter, referenceDay, comparison }, language),
+    [project, filter, referenceDay, comparison, language],
+  );
+  const showsWho = useMemo(() => !isOneDoerPicked(project, filter), [project, filter]);
   const onPress = useRowPress();
   const list = useRef<SectionList<Activity, Block>>(null);
   useScrollToTop(list);
-  const count = lookAhead.listed.length;
+  useEffect(() => list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false }), [filter.query, onlyDay]);
+  const count = listed.length + (isMovedOutOpen ? movedOut.length : 0);
 
   // The controls scroll away with the list, which needs the room more on a small phone.
   const controls = (
     <>
-      <View style={styles.dates}>
-        <StartSelector />
-        <WeekShifter firstDay={lookAhead.firstDay} shiftWeeks={options.shiftWeeks} />
-      </View>
-      <FilterBar countsLookAhead />
+      <DatesBar />
+      <FilterBar countsLookAhead>
+        {onlyDay !== null && (
+          <Chip role="checkbox" isOn icon="close" title={date(onlyDay, 'short')} onPress={() => dispatch(dayChosen(null))} />
+        )}
+      </FilterBar>
     </>
   );
 
   return (
     <Screen isTab>
-      <ProjectBar />
+      <ProjectBar period={date(onlyDay ?? firstDay, 'monthAndYear')}>
+        <IconButton
+          variant="framed"
+          icon="share-variant"
+          label={t('lookAhead.share', { count })}
+          disabled={listed.length + movedOut.length + lookAhead.overdue.length === 0}
+          onPress={() => routes.navigate('Export', { source: 'lookAhead' })}
+        />
+      </ProjectBar>
       <SectionList
         ref={list}
         {...LIST_SETTINGS}
+        initialNumToRender={FIRST_ITEMS}
         testID="look-ahead-list"
         sections={blocks}
+        keyExtractor={idOf}
         stickySectionHeadersEnabled
         ListHeaderComponent={controls}
-        ListFooterComponent={blocks.some(({ week }) => week) ? null : <NoWork options={options} />}
-        renderSectionHeader={({ section: { week } }) =>
-          week ? (
-            <WeekHeading {...week} />
-          ) : (
-            <OverdueHeading count={lookAhead.overdue.length} isOpen={lookAhead.isOverdueOpen} />
-          )
-        }
-        renderSectionFooter={({ section: { week, data } }) =>
-          week && data.length === 0 ? <EmptyState message={t('lookAhead.emptyWeek')} /> : null
-        }
+        renderSectionHeader={({ section }) => section.heading}
+        renderSectionFooter={({ section }) => section.footer ?? null}
         renderItem={({ item, section }) => (
-          <ActivityRow activity={item} showsPlace monday={section.week?.monday} onPress={onPress} />
+          <WorkRow activity={item} monday={section.monday} {...{ factsOf, firstDay, showsWho, onPress }} />
         )}
       />
-      {count > 0 && (
-        <Footer>
-          <Button
-            icon="share-variant"
-            title={t('lookAhead.share', { count })}
-            onPress={() => routes.navigate('Export', { source: 'lookAhead' })}
-          />
-        </Footer>
-      )}
     </Screen>
   );
 }
 
-function blocksOf({ overdue, isOverdueOpen, weeks }: LookAhead): Block[] {
-  const blocks: Block[] = overdue.length > 0 ? [{ key: 'overdue', data: isOverdueOpen ? overdue : [] }] : [];
-  if (weeks.every(({ activities }) => activities.length === 0)) return blocks;
-  return blocks.concat(
-    weeks.map(({ firstDay, activities }, index) => ({
-      key: `week ${index}`,
-      data: activities,
-      week: { number: index + 1, monday: firstDay },
-    })),
-  );
-}
-
-const styles = StyleSheet.create({
-  dates: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
-});
+/** A list would go by `key`, which a removed activity may share with one that took its place. */
+const idOf = ({ id, sortOrder }: Activity): string => `${id} ${sortOrder}`;

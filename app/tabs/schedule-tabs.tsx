@@ -1,9 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 
 import { TabBar } from '@/components/tab-bar';
 import { useOpenProject } from '@/hooks/use-open-project';
 import type { TabRoutes } from '@/hooks/use-routes';
+import { useAppDispatch } from '@/hooks/use-store';
+import { useWording } from '@/hooks/use-wording';
+import { CancelledError, Pacer } from '@/lib/io/pacer';
+import { prepareQueries } from '@/lib/queries/prepare';
+import { cardClosed } from '@/store/filter-slice';
 
 import { ActivitiesScreen } from './activities';
 import { GanttScreen } from './gantt';
@@ -13,13 +18,16 @@ import { OverviewScreen } from './overview';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function ScheduleTabs(): ReactElement {
-  const { project } = useOpenProject();
+  const dispatch = useAppDispatch();
+  const { project, recentId } = useOpenProject();
+  usePreparedQueries();
   return (
     // The key gives another project fresh tabs, without the last one's zoom and scroll positions.
     <Tabs.Navigator
-      key={project.id}
+      key={`${recentId} ${project.id}`}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({ focus: () => route.name !== 'Activities' && dispatch(cardClosed()) })}
       screenLayout={({ children }) => <MountedInSlices>{children}</MountedInSlices>}
     >
       <Tabs.Screen name="Overview" component={OverviewScreen} />
@@ -28,6 +36,20 @@ export function ScheduleTabs(): ReactElement {
       <Tabs.Screen name="LookAhead" component={LookAheadScreen} />
     </Tabs.Navigator>
   );
+}
+
+/** While the user reads Overview. Whatever is not ready by the first tap is worked out then. */
+function usePreparedQueries(): void {
+  const { project, comparison } = useOpenProject();
+  const { language } = useWording();
+  useEffect(() => {
+    const running = new AbortController();
+    const pacer = new Pacer({ signal: running.signal });
+    prepareQueries(comparison ? [project, comparison.earlier] : [project], language, pacer).catch((error) => {
+      if (!(error instanceof CancelledError)) throw error;
+    });
+    return () => running.abort();
+  }, [project, comparison, language]);
 }
 
 /** A deferred render yields between components, so a tab's first rows never hold up a touch. */

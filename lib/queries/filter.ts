@@ -23,15 +23,12 @@ export type FilterFlag = StatusFlag | 'changedOnly';
 
 export const FILTER_FLAGS: FilterFlag[] = [...STATUS_FLAGS, 'changedOnly'];
 
-export interface ActivityFilter extends TradeChoices, TradeRules, Record<FilterFlag, boolean> {
+/** The status chips and the search. A job does not remember them. */
+export interface Chips extends Record<FilterFlag, boolean> {
   query: string;
-  /** @deprecated Ignored. Use `choices`. */
-  resourceIds?: string[];
 }
 
-export const NO_FILTER: ActivityFilter = {
-  ...NO_TRADES,
-  language: 'en',
+export const NO_CHIPS: Chips = {
   lateOnly: false,
   dueThisWeekOnly: false,
   inProgressOnly: false,
@@ -41,8 +38,19 @@ export const NO_FILTER: ActivityFilter = {
   query: '',
 };
 
+export interface ActivityFilter extends Chips, TradeChoices, TradeRules {
+  /** @deprecated Ignored. Use `choices`. */
+  resourceIds?: string[];
+}
+
+export const NO_FILTER: ActivityFilter = { ...NO_CHIPS, ...NO_TRADES, language: 'en' };
+
+export function hasChips(chips: Chips): boolean {
+  return chips.query.trim() !== '' || FILTER_FLAGS.some((flag) => chips[flag]);
+}
+
 export function isFiltering(filter: ActivityFilter): boolean {
-  return filter.choices.length > 0 || filter.query.trim() !== '' || FILTER_FLAGS.some((flag) => filter[flag]);
+  return filter.choices.length > 0 || hasChips(filter);
 }
 
 export interface FilterOptions {

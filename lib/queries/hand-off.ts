@@ -15,7 +15,7 @@ export interface HandOff {
   isLate: boolean;
 }
 
-const linksBySuccessor = oncePer((project: Project) => {
+export const linksBySuccessor = oncePer((project: Project) => {
   const links = new Map<string, Relation[]>();
   project.relations.forEach((relation) => {
     if (relation.type !== 'FS' && relation.type !== 'SS') return;

@@ -118,11 +118,17 @@ export function newWorkWithoutTrade(project: Project, options: LookAheadOptions)
   );
 }
 
+/** How many rows each day of a week would give as `onlyDay`. */
+export function countPerDay(project: Project, options: LookAheadOptions, monday: Day): number[] {
+  const work = workInWeeks(project, monday).filter(filterTest(project, options));
+  return Array.from({ length: 7 }, (_, weekday) => work.filter((one) => isWorkedOn(one, monday + weekday)).length);
+}
+
 const AFTER_ANY_DAY = 1_000_000;
 const NO_DAYS = [Infinity, -Infinity];
 
 /** By `sortOrder`. Undated work has NaN, which fails every comparison, and work without an end runs past any day. */
-const daysOf = oncePer((project: Project) => {
+export const daysOf = oncePer((project: Project) => {
   const firsts = new Float64Array(project.wbs.length + project.activities.length);
   const lasts = new Float64Array(firsts.length);
   project.activities.forEach((activity) => {
@@ -142,7 +148,7 @@ function workInWeeks(project: Project, firstDay: Day): Activity[] {
 }
 
 /** A crew is not told to come on a day off or in a pause. */
-export function isWorkedOn(activity: Activity, day: Day | null): boolean {
+function isWorkedOn(activity: Activity, day: Day | null): boolean {
   if (day === null) return true;
   const [mark] = dayMarksOf(activity, day, 1);
   return mark === 'work' || mark === 'milestone';

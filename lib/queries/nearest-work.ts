@@ -2,7 +2,7 @@ import type { Project } from '../model/schedule';
 import { firstDayOf, lastShownDayOf } from '../model/span';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
 import { filterActivities } from './filter';
-import { firstMondayOf, LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS, type LookAheadOptions } from './look-ahead';
+import { DEFAULT_VIEW, firstMondayOf, LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS, lookAheadOf, type LookAhead, type LookAheadOptions } from './look-ahead';
 
 export interface NearbyWork {
   kind: 'later' | 'earlier' | 'firstUnfinished';
@@ -37,4 +37,15 @@ export function nearestWork(project: Project, options: LookAheadOptions): Nearby
   if (project.dataDate === null && later === Infinity) offer('firstUnfinished', firstUnfinished, 0);
   offer('earlier', earlier, LOOK_AHEAD_WEEKS - 1);
   return found;
+}
+
+export type NoWorkCause = { kind: 'project' | 'weeks' | 'onlyOverdue' } | { kind: 'filters'; hidden: number };
+
+/** Why the three weeks have no rows. */
+export function causeOfNoWork(project: Project, { overdue }: LookAhead, options: LookAheadOptions): NoWorkCause {
+  if (project.activities.length === 0) return { kind: 'project' };
+  if (overdue.length > 0) return { kind: 'onlyOverdue' };
+  const { referenceDay, shiftWeeks } = options;
+  const hidden = lookAheadOf(project, { ...DEFAULT_VIEW, referenceDay, shiftWeeks }).listed.length;
+  return hidden > 0 ? { kind: 'filters', hidden } : { kind: 'weeks' };
 }

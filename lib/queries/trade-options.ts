@@ -1,14 +1,19 @@
 import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
+import { searchForm } from '../model/search-form';
 import { OTHER_WORK } from '../trades/word-lists';
 import { allOf, familyTests, offersFor, type Picks } from './choice-tests';
 import { choiceName, familyOf, type TradeChoice } from './choices';
-import { NO_FILTER, type ActivityFilter } from './filter';
+import { filterActivities, NO_FILTER, type ActivityFilter } from './filter';
 import { sortedByLabel } from './label-order';
+import { lookAheadOf, type LookAheadOptions } from './look-ahead';
 import { fieldOf, type Field, type Offer } from './offers';
 import { PATH_SEPARATOR } from './place';
+import { textMatcher } from './search';
 
 export interface TradeOption {
+  /** Unique within the picker. */
+  id: string;
   /** Toggle this to tick or untick the option. */
   choice: TradeChoice;
   isOn: boolean;
@@ -22,10 +27,22 @@ export interface TradeOption {
 }
 
 export interface TradeSection {
-  kind: TradeChoice['kind'];
+  kind: Exclude<TradeChoice['kind'], 'leftOut'>;
   /** Set for codes, which have a section per type. */
   codeType: string;
   options: TradeOption[];
+}
+
+/** What the look-ahead, with its overdue work, or else the activity list would show with no trade picked. */
+export function pickableRows(project: Project, options: LookAheadOptions, isLookAhead: boolean): readonly Activity[] {
+  const filter = { ...options.filter, choices: [] };
+  if (isLookAhead) return lookAheadOf(project, { ...options, filter, isOverdueOpen: true }).listed;
+  return filterActivities(project, filter, options.referenceDay, options.comparison);
+}
+
+export function searchedOptions(options: TradeOption[], query: string): TradeOption[] {
+  const matches = textMatcher(query);
+  return matches ? options.filter(({ label, hint }) => matches(searchForm(`${label}\n${hint}`))) : options;
 }
 
 /** Everything that the project's work can be picked by. `rows` are those that would be listed with nothing picked. */
@@ -53,9 +70,9 @@ export function tradeSectionsOf(project: Project, rows: readonly Activity[], pic
       }
       const codeType = choice.kind === 'code' ? choice.type : '';
       const key = `${choice.kind} ${codeType}`;
-      if (!sections.has(key)) sections.set(key, { kind: choice.kind, codeType, options: [] });
+      if (!sections.has(key)) sections.set(key, { kind: choice.kind as TradeSection['kind'], codeType, options: [] });
       const count = tallies.get(family)![offer.index];
-      sections.get(key)!.options.push(optionOf(choice, held.get(offer) ?? null, count, picks.language));
+      sections.get(key)!.options.push(optionOf(offer, held.get(offer) ?? null, count, picks.language));
     }
     return Array.from(sections.values(), (section) => ({ ...section, options: inPickingOrder(section) }));
   };
@@ -69,10 +86,11 @@ function heldByOffer(field: Field, choices: TradeChoice[]): Map<Offer, TradeChoi
   return new Map(choices.flatMap((choice) => offersFor(field, choice).map((offer) => [offer, choice] as const)));
 }
 
-function optionOf(choice: TradeChoice, held: TradeChoice | null, count: number, language: string): TradeOption {
+function optionOf({ choice, index }: Offer, held: TradeChoice | null, count: number, language: string): TradeOption {
   const isOn = held !== null && held.kind !== 'leftOut';
   const above = 'path' in choice ? choice.path.slice(0, -1).join(PATH_SEPARATOR) : '';
   return {
+    id: `${choice.kind} ${index}`,
     choice: isOn ? held : choice,
     isOn,
     leftOutBy: isOn ? null : held,

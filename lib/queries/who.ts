@@ -37,3 +37,9 @@ export function doersOf(project: Project, source: WhoSource, rules: TradeRules):
     return doers;
   };
 }
+
+/** Whether the filter leaves the work of just one of those that `whoSourceOf` names. */
+export function isOneDoerPicked(project: Project, filter: TradeChoices & TradeRules): boolean {
+  const family = familyOf(whoSourceOf(project, filter));
+  return filter.choices.filter((choice) => familyOf(choice) === family).length === 1;
+}

@@ -1,6 +1,6 @@
 import type { Activity } from '../model/schedule';
 import { searchForm } from '../model/search-form';
-import { COMMON_TRADES, isOwnTrade, type TradeId } from './word-lists';
+import { COMMON_TRADES, isOwnTrade, tradeName, type TradeId } from './word-lists';
 
 /** An activity that the user put into a trade or took out of it. Planners reuse keys, so the name is held too. */
 export interface Tick extends Pick<Activity, 'key' | 'name'> {
@@ -28,21 +28,19 @@ export function tradesOf(edits: readonly TradeEdit[]): TradeId[] {
   return [...edits.map(({ trade }) => trade).filter(isOwnTrade), ...COMMON_TRADES];
 }
 
-const without = (words: string[], word: string): string[] =>
-  words.filter((other) => searchForm(other) !== searchForm(word));
+const isSameWord = (a: string, b: string): boolean => searchForm(a) === searchForm(b);
 
+export function tradeNamed(edits: readonly TradeEdit[], name: string, language: string): TradeId | undefined {
+  return tradesOf(edits).find((trade) => isSameWord(tradeName(trade, language), name));
+}
+
+/** A listed word that was removed comes back as it was listed. */
 export function withWordAdded(edit: TradeEdit, word: string): TradeEdit {
-  return {
-    ...edit,
-    addedWords: [...without(edit.addedWords, word), word],
-    removedWords: without(edit.removedWords, word),
-  };
+  if (edit.removedWords.includes(word)) return { ...edit, removedWords: edit.removedWords.filter((other) => other !== word) };
+  return { ...edit, addedWords: [...edit.addedWords.filter((other) => !isSameWord(other, word)), word] };
 }
 
 export function withWordRemoved(edit: TradeEdit, word: string): TradeEdit {
-  return {
-    ...edit,
-    addedWords: without(edit.addedWords, word),
-    removedWords: [...without(edit.removedWords, word), word],
-  };
+  if (edit.addedWords.includes(word)) return { ...edit, addedWords: edit.addedWords.filter((other) => other !== word) };
+  return { ...edit, removedWords: [...edit.removedWords, word] };
 }

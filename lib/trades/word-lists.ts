@@ -40,8 +40,9 @@ export function splitList(commaSeparated: string): string[] {
   return commaSeparated === '' ? [] : commaSeparated.split(', ');
 }
 
-/** What a common trade comes with. */
-export function listedWords(trade: TradeId, language: string, part: 'words' | 'hints'): string[] {
-  const lists = wordListsFor(language).map(({ trades }) => trades[trade as CommonTrade]?.[part] ?? '');
-  return Array.from(new Set(lists.flatMap(splitList)));
+/** The words and hints that a trade comes with. */
+export function listedWords(trade: TradeId, language: string): string[] {
+  if (isOwnTrade(trade)) return [];
+  const entries = wordListsFor(language).map(({ trades }) => trades[trade as CommonTrade]);
+  return Array.from(new Set(entries.flatMap(({ words, hints }) => [...splitList(words), ...splitList(hints)])));
 }

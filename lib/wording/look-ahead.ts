@@ -1,6 +1,7 @@
 import type { Change } from '../jobs/comparison';
 import { choiceName, type TradeChoice } from '../queries/choices';
 import type { HandOff } from '../queries/hand-off';
+import type { NoWorkCause } from '../queries/nearest-work';
 import { dayText, type DateContext } from './spans';
 import type { Wording } from './wording';
 
@@ -24,4 +25,9 @@ export function afterText(wording: Wording, { activity, awaits, due, isLate }: H
   const name = activity.name || activity.code;
   if (due === null) return wording.t('after.undated', { name });
   return wording.t(`after.${awaits}${isLate ? 'Late' : ''}`, { name, date: dayText(wording, due, context) });
+}
+
+export function noWorkText({ t }: Wording, cause: NoWorkCause): string {
+  if (cause.kind === 'filters') return t('lookAhead.hiddenByFilters', { count: cause.hidden });
+  return t(({ project: 'project.empty', weeks: 'lookAhead.empty', onlyOverdue: 'lookAhead.onlyOverdue' } as const)[cause.kind]);
 }

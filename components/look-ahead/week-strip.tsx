@@ -12,23 +12,23 @@ import { civilDateOf, type Day } from '@/lib/model/wall-time';
 import { dayMarksOf } from '@/lib/queries/day-marks';
 import { statusOf } from '@/lib/queries/status';
 
-import { BarLayers } from './bar-layers';
-import { Directed } from './ui/direction';
-import { Label } from './ui/label';
+import { BarLayers } from '../bar-layers';
+import { Directed } from '../ui/direction';
+import { Label } from '../ui/label';
 
-const CELL = 20;
+const CELL = 17;
 const WIDTH = 7 * CELL;
-const HEIGHT = 22;
-const BAR_HEIGHT = 16;
+const HEIGHT = 20;
+const BAR_HEIGHT = 15;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const CELLS = WEEKDAYS.map((day) => `M${day * CELL + 1} 0h${CELL - 2}v${HEIGHT}h${2 - CELL}z`).join('');
 
 /** An activity's seven days. Time runs left to right in every language. */
 export function WeekStrip({ activity, monday }: { activity: Activity; monday: Day }): ReactElement {
   const { palette } = useLook();
-  const { project, referenceDay } = useOpenProject();
+  const { referenceDay } = useOpenProject();
   const bars = new BarPaths(BAR_HEIGHT);
-  bars.days(statusOf(activity, referenceDay), dayMarksOf(activity, project.dataDate, monday, 7), 0, HEIGHT / 2, CELL);
+  bars.days(statusOf(activity, referenceDay), dayMarksOf(activity, monday, 7), 0, HEIGHT / 2, CELL);
   return (
     <Svg width={WIDTH} height={HEIGHT}>
       <Path d={CELLS} fill={palette.band} />
@@ -37,19 +37,18 @@ export function WeekStrip({ activity, monday }: { activity: Activity; monday: Da
   );
 }
 
-/** The weekday and date over each cell of the strips. */
-export function WeekStripHeader({ monday }: { monday: Day }): ReactElement {
+/** The weekday and date over each cell of the strips. One day may be marked. */
+export function WeekStripHeader({ monday, marked }: { monday: Day; marked: Day }): ReactElement {
   const { date } = useWording();
   const { palette } = useLook();
-  const { today } = useOpenProject();
   return (
     <Directed direction="ltr" aria-hidden style={styles.days}>
       {WEEKDAYS.map((weekday) => {
         const day = monday + weekday;
         const text = { centred: true, allowFontScaling: false, style: styles.text };
-        const ink = day === today ? 'page' : 'text';
+        const ink = day === marked ? 'page' : 'text';
         return (
-          <View key={weekday} style={[styles.day, day === today && { backgroundColor: palette.text }]}>
+          <View key={weekday} style={[styles.day, day === marked && { backgroundColor: palette.text }]}>
             <Label {...text} ink={ink}>
               {date(day, 'weekdayLetter')}
             </Label>

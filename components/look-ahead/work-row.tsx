@@ -1,0 +1,102 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/constants/metrics';
+import { useOpenProject } from '@/hooks/use-open-project';
+import { useWording } from '@/hooks/use-wording';
+import type { Activity } from '@/lib/model/schedule';
+import { lookAheadDatesOf } from '@/lib/model/span';
+import type { Day } from '@/lib/model/wall-time';
+import { LOOK_AHEAD_DAYS } from '@/lib/queries/look-ahead';
+import type { RowFacts } from '@/lib/queries/row-facts';
+import { isInProgress, tagsOf } from '@/lib/queries/status';
+import { afterText, changeText } from '@/lib/wording/look-ahead';
+import { pauseText } from '@/lib/wording/pause-text';
+import { joinParts } from '@/lib/wording/plain-text';
+import { datesText } from '@/lib/wording/spans';
+
+import { ChangeTag, StatusTags } from '../status-tags';
+import { Label } from '../ui/label';
+import { Fill, Line } from '../ui/line';
+import { ListRow } from '../ui/list-row';
+import { WeekStrip } from './week-strip';
+
+interface WorkRowProps {
+  activity: Activity;
+  factsOf: (activity: Activity) => RowFacts;
+  /** The Monday of week 1. */
+  firstDay: Day;
+  /** Draws the activity's days in the week from this Monday. */
+  monday?: Day;
+  /** Under one trade, every row would repeat its name. */
+  showsWho: boolean;
+  onPress: (activity: Activity) => void;
+}
+
+/** A row of the look-ahead. Its name is never cut, since what tells two rows apart is often at the end. */
+export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement {
+  const { activity, factsOf, firstDay, monday, showsWho, onPress } = props;
+  const wording = useWording();
+  const { t, isRightToLeft } = wording;
+  const { referenceDay } = useOpenProject();
+  const { place, who, after, showsAfter, change } = factsOf(activity);
+  const isRemoved = change?.kind === 'removed';
+  const tags = isRemoved ? [] : tagsOf(activity, referenceDay);
+  const weeks = { first: firstDay, last: firstDay + LOOK_AHEAD_DAYS - 1 };
+  const { start, finish } = lookAheadDatesOf(activity);
+
+  const when = [datesText(wording, start, finish, weeks), isInProgress(activity) ? wording.percent(activity.percentComplete) : ''];
+  const where = [place, showsWho ? whoText(who) : ''];
+  const pause = pauseText(wording, activity, weeks.first, weeks.last);
+  const handOff = after && showsAfter ? afterText(wording, after, weeks) : '';
+  const changed = change && change.kind !== 'done' ? changeText(wording, change) : '';
+  const spoken = [activity.name, ...where, activity.code, ...when, changed, pause, handOff];
+
+  return (
+    <ListRow
+      testID="work-row"
+      label={[...spoken, ...tags.map((tag) => t(`status.${tag}`))].filter(Boolean).join(', ')}
+      disabled={isRemoved}
+      onPress={() => onPress(activity)}
+      style={styles.row}
+    >
+      <Line wraps style={styles.title}>
+        <Label weight="medium" ink={activity.isComplete ? 'muted' : 'text'} style={isRemoved && styles.removed}>
+          {activity.name}
+        </Label>
+        <StatusTags tags={tags} />
+        <ChangeTag change={change} />
+      </Line>
+      <Line style={styles.facts}>
+        <Fill>
+          <Label size="small" ink="muted">
+            {joinParts([...when, activity.code, ...where], isRightToLeft)}
+          </Label>
+        </Fill>
+        {monday !== undefined && <WeekStrip activity={activity} monday={monday} />}
+      </Line>
+      {pause !== '' && (
+        <Label size="small" weight="medium">
+          {pause}
+        </Label>
+      )}
+      {handOff !== '' && (
+        <Label size="small" weight="medium" ink={after?.isLate ? 'late' : 'text'}>
+          {handOff}
+        </Label>
+      )}
+    </ListRow>
+  );
+});
+
+/** Some planners load every tool and material. The detail has them all. */
+function whoText([first = '', ...others]: string[]): string {
+  return others.length > 0 ? `${first} +${others.length}` : first;
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0, paddingVertical: SPACE.xs, paddingStart: SPACE.sm, paddingEnd: SPACE.sm },
+  title: { rowGap: 0, columnGap: SPACE.xs },
+  facts: { columnGap: SPACE.xs },
+  removed: { textDecorationLine: 'line-through' },
+});
