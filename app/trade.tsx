@@ -56,7 +56,12 @@ export function TradeScreen({ route, navigation }: NativeStackScreenProps<StackR
     setShowsOtherWork(false);
   };
   const tab = (title: string, isOtherWork: boolean): ReactElement => (
-    <Chip role="radio" title={title} isOn={showsOtherWork === isOtherWork} onPress={() => setShowsOtherWork(isOtherWork)} />
+    <Chip
+      role="radio"
+      title={title}
+      isOn={showsOtherWork === isOtherWork}
+      onPress={() => setShowsOtherWork(isOtherWork)}
+    />
   );
   const head = (
     <Stacked style={styles.head}>
@@ -88,7 +93,9 @@ export function TradeScreen({ route, navigation }: NativeStackScreenProps<StackR
         data={rows}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={head}
-        ListEmptyComponent={<EmptyState message={t(typed || showsOtherWork ? 'filter.noTradeMatch' : 'trades.noMatches')} />}
+        ListEmptyComponent={
+          <EmptyState message={t(typed || showsOtherWork ? 'filter.noTradeMatch' : 'trades.noMatches')} />
+        }
         renderItem={({ item: activity }) => (
           <OptionRow
             title={activity.name}

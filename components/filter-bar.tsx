@@ -42,7 +42,12 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
   const card = useAppSelector((state) => state.filter.card);
   const names = chosenTradeNames(wording, filter.choices);
   const hasTrade = names.length > 0;
-  const flags: FilterFlag[] = ['lateOnly', 'criticalOnly', ...(earlier ? ['changedOnly' as const] : []), 'milestonesOnly'];
+  const flags: FilterFlag[] = [
+    'lateOnly',
+    'criticalOnly',
+    ...(earlier ? ['changedOnly' as const] : []),
+    'milestonesOnly',
+  ];
   // A card's chip must be in view on arrival, since nothing else says why the list is short.
   const isLeading = (flag: FilterFlag): boolean => card?.flag === flag;
   const chips = [...flags, ...CARD_FLAGS.filter((flag) => filter[flag])];
@@ -99,7 +104,10 @@ function MissingNotice(): ReactElement | null {
   const dispatch = useAppDispatch();
   const { project } = useOpenProject();
   const { choices, edits } = useFilter();
-  const missing = useMemo(() => missingFrom(project, { choices, edits, language }), [project, choices, edits, language]);
+  const missing = useMemo(
+    () => missingFrom(project, { choices, edits, language }),
+    [project, choices, edits, language],
+  );
   const names = [...missing.choices.map((one) => choiceName(one, language)), ...missing.ticks.map(({ name }) => name)];
   if (names.length === 0) return null;
   return (

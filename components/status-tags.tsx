@@ -9,7 +9,7 @@ import { changeText } from '@/lib/wording/look-ahead';
 import { Tag } from './ui/tag';
 
 /** A sign beside each word, so that colour is never the only difference. */
-const MARKS: Record<StatusTag | 'levelOfEffort' | 'wbsSummary', { sign: string; ink: Ink }> = {
+const MARKS: Record<StatusTag, { sign: string; ink: Ink }> = {
   complete: { sign: '✓', ink: 'complete' },
   late: { sign: '!', ink: 'late' },
   critical: { sign: '▲', ink: 'critical' },

@@ -44,7 +44,13 @@ export function TradeWords({ trade }: { trade: TradeId }): ReactElement {
         ))}
         {!showsAll && unused.length > 0 && (
           <View style={styles.word}>
-            <Chip role="button" icon="menu-down" title={t('trades.allWords')} isOn={false} onPress={() => setShowsAll(true)} />
+            <Chip
+              role="button"
+              icon="menu-down"
+              title={t('trades.allWords')}
+              isOn={false}
+              onPress={() => setShowsAll(true)}
+            />
           </View>
         )}
       </Line>

@@ -1,14 +1,24 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Day } from '@/lib/model/wall-time';
-import { NO_CHIPS, NO_FILTER, type ActivityFilter, type Chips, type FilterFlag, type StatusFlag } from '@/lib/queries/filter';
+import {
+  NO_CHIPS,
+  NO_FILTER,
+  type ActivityFilter,
+  type Chips,
+  type FilterFlag,
+  type StatusFlag,
+} from '@/lib/queries/filter';
 import { DEFAULT_VIEW, LOOK_AHEAD_WEEKS, type LookAheadOptions } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED, type Folds } from '@/lib/queries/outline';
 
 import { projectOpened, startModeChosen } from './open-slice';
 
 /** What the list, the Gantt and the look-ahead show, apart from the trade, which belongs to the job. */
-export interface FilterState extends Pick<LookAheadOptions, 'shiftWeeks' | 'onlyDay' | 'isOverdueOpen' | 'isMovedOutOpen'> {
+export interface FilterState extends Pick<
+  LookAheadOptions,
+  'shiftWeeks' | 'onlyDay' | 'isOverdueOpen' | 'isMovedOutOpen'
+> {
   /** @deprecated Use `useFilter()`. */
   activities: ActivityFilter;
   chips: Chips;

@@ -51,7 +51,13 @@ export function LookAheadScreen(): ReactElement {
       <DatesBar />
       <FilterBar countsLookAhead>
         {onlyDay !== null && (
-          <Chip role="checkbox" isOn icon="close" title={date(onlyDay, 'short')} onPress={() => dispatch(dayChosen(null))} />
+          <Chip
+            role="checkbox"
+            isOn
+            icon="close"
+            title={date(onlyDay, 'short')}
+            onPress={() => dispatch(dayChosen(null))}
+          />
         )}
       </FilterBar>
     </>

@@ -45,7 +45,10 @@ export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement 
   const weeks = { first: firstDay, last: firstDay + LOOK_AHEAD_DAYS - 1 };
   const { start, finish } = lookAheadDatesOf(activity);
 
-  const when = [datesText(wording, start, finish, weeks), isInProgress(activity) ? wording.percent(activity.percentComplete) : ''];
+  const when = [
+    datesText(wording, start, finish, weeks),
+    isInProgress(activity) ? wording.percent(activity.percentComplete) : '',
+  ];
   const where = [place, showsWho ? whoText(who) : ''];
   const pause = pauseText(wording, activity, weeks.first, weeks.last);
   const handOff = after && showsAfter ? afterText(wording, after, weeks) : '';

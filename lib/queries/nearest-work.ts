@@ -2,7 +2,15 @@ import type { Project } from '../model/schedule';
 import { firstDayOf, lastShownDayOf } from '../model/span';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
 import { filterActivities } from './filter';
-import { DEFAULT_VIEW, firstMondayOf, LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS, lookAheadOf, type LookAhead, type LookAheadOptions } from './look-ahead';
+import {
+  DEFAULT_VIEW,
+  firstMondayOf,
+  LOOK_AHEAD_DAYS,
+  LOOK_AHEAD_WEEKS,
+  lookAheadOf,
+  type LookAhead,
+  type LookAheadOptions,
+} from './look-ahead';
 
 export interface NearbyWork {
   kind: 'later' | 'earlier' | 'firstUnfinished';

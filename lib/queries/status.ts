@@ -1,4 +1,4 @@
-import type { Activity } from '../model/schedule';
+import type { Activity, ActivityKind } from '../model/schedule';
 import { dayOf, mondayOnOrBefore, type Day } from '../model/wall-time';
 
 /** Dates are compared, not times: work due on the reference date is not late. */
@@ -32,7 +32,7 @@ export function statusOf(activity: Activity, referenceDay: Day): Status {
   return isCritical(activity) ? 'critical' : 'normal';
 }
 
-export type StatusTag = Exclude<Status, 'normal'> | 'milestone';
+export type StatusTag = Exclude<Status, 'normal'> | 'milestone' | Exclude<ActivityKind, 'task'>;
 
 /** Every status that applies. */
 export function tagsOf(activity: Activity, referenceDay: Day): StatusTag[] {
@@ -41,5 +41,6 @@ export function tagsOf(activity: Activity, referenceDay: Day): StatusTag[] {
   if (isLate(activity, referenceDay)) tags.push('late');
   if (isCritical(activity)) tags.push('critical');
   if (activity.isMilestone) tags.push('milestone');
+  if (activity.kind !== 'task') tags.push(activity.kind);
   return tags;
 }

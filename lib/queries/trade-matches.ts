@@ -17,7 +17,9 @@ export function wordsOfTrade(project: Project, trade: TradeId, { edits, language
   const { addedWords, removedWords } = editOf(edits, trade);
   const termsOf = listedTermsOf(project, language);
   const found = new Set<string>();
-  project.activities.forEach((activity) => termsOf(activity).forEach((term) => term.trade === trade && found.add(term.text)));
+  project.activities.forEach((activity) =>
+    termsOf(activity).forEach((term) => term.trade === trade && found.add(term.text)),
+  );
   const listed = listedWords(trade, language).filter((word) => !addedWords.includes(word));
   const isInUse = (word: string): boolean => found.has(word) || removedWords.includes(word);
   return {
@@ -61,7 +63,12 @@ export function matchesOfTrade(project: Project, trade: TradeId, options: LookAh
 }
 
 /** Puts an activity into the trade or takes it out. A tick that only undoes another leaves none. */
-export function withActivityToggled(project: Project, edit: TradeEdit, activity: Activity, matches: TradeMatches): TradeEdit {
+export function withActivityToggled(
+  project: Project,
+  edit: TradeEdit,
+  activity: Activity,
+  matches: TradeMatches,
+): TradeEdit {
   const isIn = !matches.isInTrade(activity);
   const ticks = edit.ticks.filter((tick) => findTicked(project, tick) !== activity);
   if (isIn !== matches.isMatch(activity)) ticks.push({ key: activity.key, name: activity.name, isIn });

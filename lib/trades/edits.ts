@@ -36,7 +36,8 @@ export function tradeNamed(edits: readonly TradeEdit[], name: string, language: 
 
 /** A listed word that was removed comes back as it was listed. */
 export function withWordAdded(edit: TradeEdit, word: string): TradeEdit {
-  if (edit.removedWords.includes(word)) return { ...edit, removedWords: edit.removedWords.filter((other) => other !== word) };
+  if (edit.removedWords.includes(word))
+    return { ...edit, removedWords: edit.removedWords.filter((other) => other !== word) };
   return { ...edit, addedWords: [...edit.addedWords.filter((other) => !isSameWord(other, word)), word] };
 }
 

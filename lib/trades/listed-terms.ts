@@ -24,6 +24,14 @@ const termsOfList = oncePer((list: WordList): ListedTerm[] => {
   );
 });
 
+/** A language may disown an English word that is one of its own, such as the French "pour". */
+function termsFor(language: string): ListedTerm[] {
+  const [own, english] = wordListsFor(language);
+  const disowned = splitList(own.misleading);
+  const borrowed = english ? termsOfList(english).filter(({ text }) => !disowned.includes(text.toLowerCase())) : [];
+  return termsOfList(own).concat(borrowed);
+}
+
 type TermsOf = (activity: Activity) => readonly ListedTerm[];
 
 const byProject = oncePer((_: Project) => new Map<string, TermsOf>());
@@ -38,7 +46,7 @@ export function listedTermsOf(project: Project, language: string): TermsOf {
 const namesTrade = ({ trade, isHint }: ListedTerm): boolean => trade !== null && !isHint;
 
 function makeTermsOf(project: Project, language: string): TermsOf {
-  const finder = new WordFinder(wordListsFor(language).flatMap(termsOfList));
+  const finder = new WordFinder(termsFor(language));
   const nameOf = searchNamesOf(project);
   const byName = new Map<string, ListedTerm[]>();
   const byRow = new Array<readonly ListedTerm[]>(project.wbs.length + project.activities.length);

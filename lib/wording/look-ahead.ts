@@ -29,5 +29,7 @@ export function afterText(wording: Wording, { activity, awaits, due, isLate }: H
 
 export function noWorkText({ t }: Wording, cause: NoWorkCause): string {
   if (cause.kind === 'filters') return t('lookAhead.hiddenByFilters', { count: cause.hidden });
-  return t(({ project: 'project.empty', weeks: 'lookAhead.empty', onlyOverdue: 'lookAhead.onlyOverdue' } as const)[cause.kind]);
+  return t(
+    ({ project: 'project.empty', weeks: 'lookAhead.empty', onlyOverdue: 'lookAhead.onlyOverdue' } as const)[cause.kind],
+  );
 }
