@@ -13,16 +13,25 @@ import { useWording } from '@/hooks/use-wording';
 
 import { ChangesScreen } from './changes';
 import { CodePageScreen } from './code-page';
+import { DayScreen } from './day';
 import { DetailScreen } from './detail';
 import { ExportScreen } from './export';
 import { HomeScreen } from './home';
 import { ImportScreen } from './import';
 import { ProjectsScreen } from './projects';
 import { SettingsScreen } from './settings';
+import { StartScreen } from './start';
 import { ScheduleTabs } from './tabs/schedule-tabs';
+import { TradeScreen } from './trade';
 import { TradesScreen } from './trades';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const AS_SHEET = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
 
 export function Navigator(): ReactElement {
   const { palette } = useLook();
@@ -55,15 +64,10 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="Detail" component={DetailScreen} />
             <Stack.Screen name="Trades" component={TradesScreen} />
             <Stack.Screen name="CodePage" component={CodePageScreen} />
-            <Stack.Screen
-              name="Export"
-              component={ExportScreen}
-              options={{
-                presentation: 'transparentModal',
-                animation: 'fade',
-                contentStyle: { backgroundColor: 'transparent' },
-              }}
-            />
+            <Stack.Screen name="Trade" component={TradeScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} options={AS_SHEET} />
+            <Stack.Screen name="Start" component={StartScreen} options={AS_SHEET} />
+            <Stack.Screen name="Day" component={DayScreen} options={AS_SHEET} />
           </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>

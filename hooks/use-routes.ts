@@ -20,7 +20,7 @@ export type StackRoutes = {
   Changes: undefined;
   Detail: { rowId: string };
   Trades: { countsLookAhead: boolean };
-  Trade: { trade: string };
+  Trade: { trade: string; showsOtherWork?: boolean };
   Start: undefined;
   Day: { monday: Day };
   CodePage: undefined;

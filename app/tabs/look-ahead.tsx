@@ -67,7 +67,7 @@ export function LookAheadScreen(): ReactElement {
     <Screen isTab>
       <ProjectBar period={date(onlyDay ?? firstDay, 'monthAndYear')}>
         <IconButton
-          variant="framed"
+          variant="main"
           icon="share-variant"
           label={t('lookAhead.share', { count })}
           disabled={listed.length + movedOut.length + lookAhead.overdue.length === 0}

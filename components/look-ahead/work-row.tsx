@@ -59,7 +59,6 @@ export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement 
     <ListRow
       testID="work-row"
       label={[...spoken, ...tags.map((tag) => t(`status.${tag}`))].filter(Boolean).join(', ')}
-      disabled={isRemoved}
       onPress={() => onPress(activity)}
       style={styles.row}
     >

@@ -13,11 +13,13 @@ export function chosenTradeNames({ t, language }: Wording, choices: readonly Tra
 }
 
 /** "+7 d", "−2 d", "New", "Done" or "Removed". */
-export function changeText({ t, number }: Wording, change: Change): string {
+export function changeText({ t, number, isRightToLeft }: Wording, change: Change): string {
   if (change.kind === 'done') return t('status.complete');
   if (change.kind !== 'moved') return t(`changeTag.${change.kind}`);
   if (change.days === 0) return t('changeTag.startMoved');
-  return t('changeTag.moved', { days: (change.days < 0 ? '−' : '+') + number(Math.abs(change.days)) });
+  // The mark keeps the sign on the left of its number in Arabic.
+  const sign = (isRightToLeft ? '\u200e' : '') + (change.days < 0 ? '−' : '+');
+  return t('changeTag.moved', { days: sign + number(Math.abs(change.days)) });
 }
 
 /** "After: Frame walls, due 2 Mar". */
