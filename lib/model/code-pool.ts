@@ -2,12 +2,15 @@ import type { ActivityCode } from './schedule';
 
 /** Keeps the promise that activities with the same value share one object. */
 export class CodePool {
-  private readonly codes = new Map<string, ActivityCode>();
+  private readonly byType = new Map<string, Map<string, ActivityCode>>();
 
   share(code: ActivityCode): ActivityCode {
-    const key = [code.type, ...(code.parents ?? []), code.value].join('\0');
-    const known = this.codes.get(key);
-    if (!known) this.codes.set(key, code);
+    const { type, parents, value } = code;
+    let codes = this.byType.get(type);
+    if (!codes) this.byType.set(type, (codes = new Map()));
+    const key = parents ? `${parents.join('\0')}\0${value}` : value;
+    const known = codes.get(key);
+    if (!known) codes.set(key, code);
     return known ?? code;
   }
 }

@@ -73,6 +73,8 @@ export interface Activity {
   sortOrder: number;
   start: WallTime | null;
   finish: WallTime | null;
+  /** False where the file gives the finish as a date alone, so that its 00:00 is no midnight. */
+  hasFinishTime?: boolean;
   actualStart: WallTime | null;
   actualFinish: WallTime | null;
   baselineFinish: WallTime | null;

@@ -47,7 +47,7 @@ export function lookAheadDatesOf(activity: Activity): { start: Day | null; finis
 /** A finish at 00:00 is either the end of the day before, or a date without a time. The duration tells which. */
 function isUsedUpBy(activity: Activity, start: WallTime, finish: WallTime): boolean {
   const { durationDays, calendar } = activity;
-  if (activity.isComplete || durationDays === null) return false;
+  if (activity.isComplete || activity.hasFinishTime === false || durationDays === null) return false;
   if (activity.isElapsed) return finish - start >= Math.round(durationDays * MINUTES_PER_DAY);
   const available = workingMinutesBetween(calendar, start, finish) - pausedMinutesOf(activity, start, finish);
   return available >= Math.round(durationDays * calendar.hoursPerDay * 60);

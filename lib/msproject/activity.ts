@@ -21,6 +21,7 @@ export function activityOf(task: TaskRecord, calendar: WorkCalendar, minutesPerD
     sortOrder: 0,
     start: task.start,
     finish: task.finish,
+    hasFinishTime: task.hasFinishTime,
     actualStart: task.actualStart,
     actualFinish: task.actualFinish,
     baselineFinish: task.baselineFinish,

@@ -68,24 +68,24 @@ export class CodeBook {
   private codeFor(type: CodeType, stored: string | number): ActivityCode | null {
     let code = type.codes.get(stored);
     if (code === undefined) {
-      const parents = typeof stored === 'number' ? this.lookUp(stored, type.isOutlineCode) : [stored];
-      const value = parents.pop() ?? '';
-      const own = parents.length > 0 ? { type: type.name, value, parents } : { type: type.name, value };
-      type.codes.set(stored, (code = value.trim() === '' ? null : this.pool.share(own)));
+      code = typeof stored === 'string' ? { type: type.name, value: stored } : this.lookUp(type, stored);
+      code = code.value.trim() === '' ? null : this.pool.share(code);
+      type.codes.set(stored, code);
     }
     return code;
   }
 
-  /** The values from the top down to this one. A text field shows its own alone, and an outline code its whole path. */
-  private lookUp(uid: number, withParents: boolean): string[] {
+  /** A text field shows the value alone, and an outline code its whole path. */
+  private lookUp({ name, isOutlineCode }: CodeType, uid: number): ActivityCode {
     const path: LookupValueRecord[] = [];
     let entry = this.lookupValues.get(uid);
     while (entry && !path.includes(entry) && path.length < MAX_NESTING) {
       path.unshift(entry);
-      entry = withParents && entry.parentUid !== null ? this.lookupValues.get(entry.parentUid) : undefined;
+      entry = isOutlineCode && entry.parentUid !== null ? this.lookupValues.get(entry.parentUid) : undefined;
     }
     const values: string[] = [];
     path.forEach(({ text }, depth) => values.push(depth === 0 ? text : `${values[depth - 1]}.${text}`));
-    return values;
+    const value = values.pop() ?? '';
+    return values.length > 0 ? { type: name, value, parents: values } : { type: name, value };
   }
 }

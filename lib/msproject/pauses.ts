@@ -68,10 +68,10 @@ function gapsBetween(stretches: readonly Stretch[], suspect: Suspect): Pause[] {
 
 /** Work that does not fit was counted on a resource's own calendar, and would put its gaps on the wrong days. */
 function fitsTask(stretches: readonly Stretch[], { task, activity, finish, minutesTo }: Suspect): boolean {
-  if (task.isFixedDuration) {
-    const overrun = Math.max(-stretches[0].from, stretches[stretches.length - 1].to - minutesTo(finish));
-    return overrun <= TOLERANCE_MINUTES;
-  }
+  const spareAtEnd = minutesTo(finish) - stretches[stretches.length - 1].to;
+  if (Math.min(stretches[0].from, spareAtEnd) < -TOLERANCE_MINUTES) return false;
+  if (task.isFixedDuration) return true;
+  if (spareAtEnd > TOLERANCE_MINUTES) return false;
   const paused = activity.pauses.map(({ from, to }) => ({ from: minutesTo(from), to: minutesTo(to ?? finish) }));
   const worked = lengthOf(joinStretches([...stretches, ...paused])) - lengthOf(paused);
   return Math.abs(worked - task.durationMinutes!) <= TOLERANCE_MINUTES;

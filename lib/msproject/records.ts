@@ -64,6 +64,8 @@ export interface TaskRecord {
   subproject?: ProjectRecords;
   start: WallTime | null;
   finish: WallTime | null;
+  /** False where the file gives the finish as a date alone. */
+  hasFinishTime?: boolean;
   actualStart: WallTime | null;
   actualFinish: WallTime | null;
   baselineFinish: WallTime | null;
@@ -198,12 +200,17 @@ export function newTask(uid: number, rowId: number): TaskRecord {
     isSummary: false,
     isActive: true,
     isExternal: false,
+    otherFile: undefined,
     start: null,
     finish: null,
+    hasFinishTime: true,
     actualStart: null,
     actualFinish: null,
     baselineFinish: null,
+    stop: null,
+    resume: null,
     durationMinutes: null,
+    remainingMinutes: null,
     isElapsed: false,
     percentComplete: 0,
     totalSlackMinutes: null,

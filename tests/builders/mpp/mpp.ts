@@ -23,6 +23,8 @@ export interface Plan extends ContainerOptions {
   assignments?: RowValues[];
   calendars?: (CalendarData & { uid?: number; name?: string; base?: number })[];
   lookups?: RowValues[];
+  /** The stored list of inserted projects. */
+  subprojects?: Buffer;
   aliases?: Record<number, string>;
 }
 
@@ -72,6 +74,7 @@ export function mppStreams(plan: Plan = {}): Streams {
     [0x0240000e, wide(plan.calendarName ?? 'Standard')],
     [0x0240001d, int(plan.minutesPerDay ?? 480)],
     [0x02400045, dateTime(plan.statusDate ?? null)],
+    [0x024000a2, plan.subprojects ?? null],
     [0x02401388, calendarData({ week: plan.defaultWeek }, format)],
     [0x00100001, format === 9 ? mpp9AliasList(plan.aliases ?? {}) : null],
   ];

@@ -52,6 +52,9 @@ export const LAYOUTS: Record<string, TableLayout> = {
         calendar: [401, 'i32', 178],
         startSlack: [438, 'i32', 186],
         finishSlack: [439, 'i32', 190],
+        stop: [100, 'date', 128],
+        resume: [99, 'date', 132],
+        subproject: [458, 'i32', 194],
         name: [14, 'variable'],
         notes: [15, 'variable'],
         wbs: [16, 'variable'],
@@ -91,7 +94,16 @@ export const LAYOUTS: Record<string, TableLayout> = {
     first: {
       entryCount: 204,
       recordSize: 110,
-      columns: { uid: [0, 'i32', 0], task: [1, 'i32', 4], resource: [2, 'i32', 8] },
+      columns: {
+        uid: [0, 'i32', 0],
+        task: [1, 'i32', 4],
+        resource: [2, 'i32', 8],
+        start: [20, 'date', 12],
+        finish: [21, 'date', 16],
+        resume: [24, 'date', 20],
+        remaining: [49, 'variable'],
+        done: [50, 'variable'],
+      },
     },
   },
   TBkndCons: {
