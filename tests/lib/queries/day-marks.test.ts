@@ -1,3 +1,4 @@
+import { messagesOf } from '@/data/locales';
 import { BarPaths } from '@/lib/drawing/bar-paths';
 import { STANDARD_CALENDAR } from '@/lib/model/calendar';
 import { lastShownDayOf, lookAheadDatesOf, overlapsDays } from '@/lib/model/span';
@@ -60,7 +61,7 @@ test('a pause outside the days in view leaves them alone', () => {
 });
 
 test('the crew is told when work resumes', () => {
-  const wording = createWording('en', MESSAGES.en, 'en-GB');
+  const wording = createWording('en', messagesOf('en'), 'en-GB');
   const told = (one, first) => pauseText(wording, one, first, MONDAY + 20);
   expect(told(paused(['02 16:00', '05 16:00']), MONDAY)).toBe('Paused from 3 Jun, resumes 8 Jun');
   expect(told(paused(['02 16:00', '05 16:00']), MONDAY + 2)).toBe('Resumes 8 Jun');
