@@ -12,7 +12,7 @@ export function layoutSizeFor(pixels: Size): Size {
 
 /** `view` is mounted, opaque, not collapsable and of `layoutSizeFor(pixels)`. It may be off the screen. */
 export async function capturePng(view: View | RefObject<View | null>, pixels: Size): Promise<Uint8Array> {
-  // iOS takes points. Android and the web take whole pixels.
+  // iOS takes points. Android takes whole pixels.
   const size =
     Platform.OS === 'ios'
       ? layoutSizeFor(pixels)

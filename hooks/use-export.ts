@@ -1,30 +1,23 @@
 import { useCallback, useEffect, useRef } from 'react';
 
-import { PRINT_PALETTE } from '@/constants/palettes';
-import type { ExportKind, ExportSource } from '@/lib/export/catalogue';
-import { lookAheadOf } from '@/lib/queries/look-ahead';
-import { outlineOf } from '@/lib/queries/outline';
+import type { ExportKind, ExportRequest } from '@/lib/export/catalogue';
 import { runExport, type ExportSheet } from '@/store/export-job';
 import { exportDismissed, type ExportJob } from '@/store/export-slice';
 
-import { useView } from './use-listing';
-import { useOpenProject } from './use-open-project';
 import { useAppDispatch, useAppSelector } from './use-store';
 import { useWording } from './use-wording';
 
 interface ExportControls {
   job: ExportJob | null;
-  start(kind: ExportKind): void;
+  start(kind: ExportKind, request: ExportRequest): void;
   acceptWarnings(): void;
   cancel(): void;
 }
 
-/** Exports what the screen lists. Leaving the sheet cancels the job. */
+/** Runs one export at a time. Leaving the sheet cancels it. */
 export function useExport(drawPng: ExportSheet['drawPng']): ExportControls {
   const dispatch = useAppDispatch();
   const wording = useWording();
-  const { project, fileName, today } = useOpenProject();
-  const view = useView();
   const job = useAppSelector((state) => state.export);
   const controller = useRef<AbortController>(null);
   const giveConsent = useRef<() => void>(null);
@@ -35,22 +28,13 @@ export function useExport(drawPng: ExportSheet['drawPng']): ExportControls {
   }, [dispatch]);
   useEffect(() => cancel, [cancel]);
 
-  const start = (kind: ExportKind): void => {
+  const start = (kind: ExportKind, request: ExportRequest): void => {
     cancel();
     controller.current = new AbortController();
-    const request = { ...view, project, fileName, today, now: Date.now(), wording, inks: PRINT_PALETTE };
     const awaitConsent = (): Promise<void> => new Promise((resolve) => (giveConsent.current = resolve));
-    void dispatch(runExport(kind, request, { signal: controller.current.signal, wording, awaitConsent, drawPng }));
+    const sheet = { signal: controller.current.signal, wording, awaitConsent, drawPng };
+    void dispatch(runExport(kind, { ...request, now: Date.now() }, sheet));
   };
 
   return { job, start, cancel, acceptWarnings: () => giveConsent.current?.() };
-}
-
-/** How many activities an export from that screen holds. */
-export function useExportCount(source: ExportSource): number {
-  const { project } = useOpenProject();
-  const view = useView();
-  if (source === 'schedule') return project.activities.length;
-  if (source === 'lookAhead') return lookAheadOf(project, view).listed.length;
-  return outlineOf(project, { ...view, datedOnly: source === 'gantt' }).activities.length;
 }

@@ -40,6 +40,10 @@ export const EXPORTS: Record<ExportKind, { source: ExportSource; extension: stri
   MPX: { source: 'schedule', extension: 'mpx', mimeType: 'application/octet-stream' },
 };
 
+export function kindsOf(source: ExportSource): ExportKind[] {
+  return (Object.keys(EXPORTS) as ExportKind[]).filter((kind) => EXPORTS[kind].source === source);
+}
+
 /** Exporters load on first use, so that an export pays only for its own. */
 const LOADERS: Record<ExportKind, () => Promise<Exporter>> = {
   LA_PDF: async () => (await import('./page/look-ahead')).exportLookAheadPdf,

@@ -13,8 +13,9 @@ import { bandOf, remarkOf, rowOf, type Block } from './rows';
 const MOST_ROWS = 20;
 /** Overdue and moved-out work each keep this many rows, however full the weeks are. */
 const ROWS_KEPT = 3;
-/** Portrait even when it is nearly empty. Chat apps shrink the long side to 1,600 px, and the width must stay 360. */
-const HEIGHT = { least: 400, most: 1600 };
+/** Portrait even when it is nearly empty. Chat apps shrink a picture by its long side, so very tall rows are fewer. */
+const HEIGHT = { least: 400, most: 2000 };
+const BAR_HEIGHT = 13;
 
 /** A picture for a chat, which reads without zooming. */
 export const exportCard: Exporter = async (request, pacer) => ({
@@ -29,7 +30,7 @@ export const exportCard: Exporter = async (request, pacer) => ({
       const shown = shareRows(blocks, rowCount);
       const rows: Piece[] = [];
       for (const [index, block] of blocks.entries()) {
-        rows.push(bandOf(block, request));
+        rows.push(bandOf(block, shown[index].length > 0, request));
         await pacer.each(shown[index], (activity) => rows.push(rowOf(entryOf(activity), block, request, handout.span)));
         const remark = remarkText(block, shown[index].length, request);
         if (remark !== '') rows.push(remarkOf(remark));
@@ -63,24 +64,26 @@ function blocksOf({ span, overdue, weeks, movedOut }: Handout, { wording, onlyDa
     activities.length === 0
       ? []
       : [{ kind, title: t(`lookAhead.${kind}`), dates: '', monday: span.first, activities, carriedOver: 0 }];
+  const finishedLast = [false, true].flatMap((isDone) => movedOut.filter(({ isComplete }) => isComplete === isDone));
   const isWanted = ({ monday }: Block): boolean => onlyDay === null || (onlyDay >= monday && onlyDay < monday + 7);
-  return [...aside('overdue', overdue), ...weekBlocks.filter(isWanted), ...aside('movedOut', movedOut)];
+  return [...aside('overdue', overdue), ...weekBlocks.filter(isWanted), ...aside('movedOut', finishedLast)];
 }
 
-/** The rows that each block shows. The weeks are served first, and the nearest before the others. */
+/** The rows that each block shows. The weeks' open work is served first, the nearest week before the others. */
 function shareRows(blocks: Block[], rowCount: number): Activity[][] {
   let left = rowCount;
   const counts = blocks.map(() => 0);
-  const serve = (isWeek: boolean, most: number): void =>
-    blocks.forEach(({ kind, activities }, index) => {
-      if ((kind === 'week') !== isWeek) return;
-      const added = Math.min(activities.length - counts[index], most, left);
+  const serve = (wantedOf: (block: Block) => number): void =>
+    blocks.forEach((block, index) => {
+      const added = Math.max(0, Math.min(Math.min(wantedOf(block), block.activities.length) - counts[index], left));
       counts[index] += added;
       left -= added;
     });
-  serve(false, Math.min(ROWS_KEPT, Math.floor(rowCount / 4)));
-  serve(true, Infinity);
-  serve(false, Infinity);
+  const openCountOf = ({ activities }: Block): number => activities.filter(({ isComplete }) => !isComplete).length;
+  serve(({ kind }) => (kind === 'week' ? 0 : Math.min(ROWS_KEPT, Math.floor(rowCount / 4))));
+  serve((block) => (block.kind === 'week' ? openCountOf(block) : 0));
+  serve(openCountOf);
+  serve(() => Infinity);
   return blocks.map(({ activities }, index) => activities.slice(0, counts[index]));
 }
 
@@ -98,7 +101,7 @@ function remarkText({ activities, carriedOver }: Block, shownCount: number, { wo
 
 function draw(pieces: Piece[], height: number, { inks, wording }: ExportRequest): Page {
   const size = { width: CARD_WIDTH, height: Math.max(HEIGHT.least, 2 * Math.ceil(height / 2)) };
-  const canvas = new Canvas(size, inks, wording.isRightToLeft);
+  const canvas = new Canvas(size, inks, wording.isRightToLeft, BAR_HEIGHT);
   drawPieces(canvas, pieces, MARGIN);
   return canvas.finish();
 }

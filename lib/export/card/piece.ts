@@ -5,15 +5,15 @@ import type { Font } from '../page/text-width';
 /** A small phone's width, so that each size below is what the reader sees, in pixels. */
 export const CARD_WIDTH = 360;
 export const MARGIN = 8;
-export const SHADOW = 4;
+const SHADOW = 4;
 export const PADDING = 7;
-export const FRAME = 3;
+const FRAME = 3;
 export const PANEL_WIDTH = CARD_WIDTH - 2 * MARGIN - SHADOW;
 export const TEXT_WIDTH = PANEL_WIDTH - 2 * PADDING;
 
 export const SMALL: Font = { size: 12, isBold: false };
 export const SMALL_BOLD: Font = { size: 12, isBold: true };
-export const NAME: Font = { size: 15, isBold: true };
+export const NAME: Font = { size: 14, isBold: true };
 
 /** A strip across the card. */
 export interface Piece {

@@ -20,7 +20,7 @@ import { MARGIN, NAME, PADDING, PANEL_WIDTH, panelBox, SMALL, SMALL_BOLD, TEXT_W
 const DAY_WIDTH = 17;
 const STRIP = { width: 7 * DAY_WIDTH, height: 16 };
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
-const ROW_PADDING = 5;
+const ROW_PADDING = 4;
 const TEXT_START = MARGIN + PADDING;
 /** Enough for a name of 255 ideographs. */
 const MAX_NAME_LINES = 16;
@@ -42,9 +42,14 @@ const stripBox = (canvas: Canvas, y: number, height: number): Box =>
 const dayBox = (strip: Box, index: number): Box => ({ ...strip, x: strip.x + index * DAY_WIDTH, width: DAY_WIDTH });
 
 /** A week's heading also heads its rows' days. */
-export function bandOf({ kind, title, dates, monday }: Block, { referenceDay, wording }: ExportRequest): Piece {
-  const width = TEXT_WIDTH - (kind === 'week' ? STRIP.width + PADDING : 0);
-  const stack = [paragraph(wording.capitals(title), width, NAME, 2), paragraph(dates, width, SMALL_BOLD, 2)];
+export function bandOf({ kind, title, dates, monday }: Block, hasRows: boolean, request: ExportRequest): Piece {
+  const { referenceDay, wording } = request;
+  const hasDays = kind === 'week' && hasRows;
+  const heading = wording.capitals(title);
+  const width = TEXT_WIDTH - STRIP.width - PADDING;
+  const stack = hasDays
+    ? [paragraph(heading, width, NAME, 2), paragraph(dates, width, SMALL_BOLD, 2)]
+    : [paragraph(joinParts([heading, dates], wording.isRightToLeft), TEXT_WIDTH, NAME, 2)];
   const height = heightOfStack(stack) + 2 * ROW_PADDING;
   return {
     height,
@@ -52,7 +57,7 @@ export function bandOf({ kind, title, dates, monday }: Block, { referenceDay, wo
       const box = panelBox(canvas, y, height);
       canvas.rect(box, 'text');
       drawStack(canvas, stack, inset(box, PADDING), 'start', 'page');
-      if (kind !== 'week') return;
+      if (!hasDays) return;
       WEEK.forEach((index) => {
         const day = monday + index;
         const cell = dayBox(stripBox(canvas, y + ROW_PADDING, height - 2 * ROW_PADDING), index);
@@ -85,18 +90,14 @@ export function rowOf(entry: Entry, block: Block, request: ExportRequest, span: 
   // The card's heading names the trade that was picked.
   const who = entry.who === scopeOf(request).trades ? '' : entry.who;
   const when = [
-    paragraph(
-      line([dates, hasStrip ? '' : insteadOfStrip()]),
-      TEXT_WIDTH - (hasStrip ? STRIP.width + PADDING : 0),
-      SMALL_BOLD,
-      2,
-    ),
+    paragraph(dates, TEXT_WIDTH - (hasStrip ? STRIP.width + PADDING : 0), SMALL_BOLD, 2),
+    paragraph(hasStrip ? '' : insteadOfStrip(), TEXT_WIDTH, SMALL, 2),
   ];
   const details = [
     paragraph(line([oneLine(activity.code), oneLine(facts.place), who]), TEXT_WIDTH, SMALL, 4),
     paragraph(line(entry.notes), TEXT_WIDTH, SMALL, 4),
   ];
-  const heights = [name.length * lineHeightOf(NAME), Math.max(heightOfStack(when), STRIP.height + 2)];
+  const heights = [name.length * lineHeightOf(NAME), Math.max(heightOfStack(when), hasStrip ? STRIP.height + 2 : 0)];
 
   return {
     height: heights[0] + heights[1] + heightOfStack(details) + 2 * ROW_PADDING,
@@ -123,11 +124,10 @@ export function rowOf(entry: Entry, block: Block, request: ExportRequest, span: 
 
 function drawStrip(canvas: Canvas, activity: Activity, monday: Day, referenceDay: Day, y: number): void {
   const strip = stripBox(canvas, y, STRIP.height);
-  canvas.rect(strip, 'band');
+  canvas.rect(strip, 'none', RULE.fine);
   canvas.stroke(
-    WEEK.slice(1).reduce((d, index) => d + down(dayBox(strip, index).x, y, STRIP.height), ''),
-    1.5,
-    'page',
+    WEEK.map((index) => (index > 0 ? down(dayBox(strip, index).x, y, STRIP.height) : '')).join(''),
+    RULE.fine,
   );
   const marks = dayMarksOf(activity, monday, WEEK.length);
   canvas.bars.days(statusOf(activity, referenceDay), marks, strip.x, y + STRIP.height / 2, DAY_WIDTH);

@@ -16,14 +16,16 @@ export const lineHeightOf = ({ size }: Font): number => size * 1.25;
 
 /** One page in the making. Its methods take true positions, and `mirror` gives those for a right-to-left page. */
 export class Canvas {
-  bars = new BarPaths(BAR_HEIGHT);
+  bars: BarPaths;
   private readonly shapes: Shape[] = [];
 
   constructor(
     private readonly size: Size,
     private readonly inks: Inks,
     private readonly isRightToLeft: boolean,
+    private readonly barHeight = BAR_HEIGHT,
   ) {
+    this.bars = new BarPaths(barHeight);
     this.rect({ x: 0, y: 0, ...size }, 'page');
   }
 
@@ -63,7 +65,7 @@ export class Canvas {
   /** Paints the bars gathered so far, so that what is drawn next lies over them. */
   paintBars(): void {
     this.bars.paint(this.inks).forEach((layer) => this.shapes.push({ type: 'path', ...layer }));
-    this.bars = new BarPaths(BAR_HEIGHT);
+    this.bars = new BarPaths(this.barHeight);
   }
 
   finish(): Page {

@@ -65,6 +65,6 @@ export function referenceDayLegend(request: ExportRequest, { first, last }: DayS
     referenceDay === today
       ? wording.t('gantt.todayLine', { date: wording.date(today, 'short') })
       : wording.t('field.dataDate');
-  const sample = tagSample(String(civilDateOf(referenceDay).dayOfMonth));
+  const sample = tagSample(String(civilDateOf(referenceDay).dayOfMonth), true);
   return [{ label, sample }];
 }

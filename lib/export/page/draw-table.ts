@@ -110,17 +110,28 @@ function drawBand(canvas: Canvas, { row: { look }, lines }: MeasuredRow, box: Bo
 
 function drawRow(table: PlacedTable, measured: MeasuredRow, top: number): void {
   const { canvas, cells, starts, chart } = table;
-  const { row, lines, noteLines, indent } = measured;
-  const lineCount = lines.reduce((most, { length }) => Math.max(most, length), 1);
+  const { row, lines, noteLines, isNoteWide, indent } = measured;
+  const nameAt = cells.findIndex(({ isName }) => isName);
+  const nameStart = starts[nameAt] + indent;
+  const lineCount = isNoteWide ? Math.max(...lines.map(({ length }) => length)) : lines[nameAt].length;
+  // The name and its note are centred together. The other cells stand beside both, or above a wide note.
   const height = heightOfLines(lineCount);
   const y = top + (measured.height - heightOfLines(lineCount + noteLines.length)) / 2;
   const middle = y + height / 2;
   const leftOf = (x: number, width: number): number => canvas.mirror({ x, y, width, height }).x;
-  const nameAt = cells.findIndex(({ isName }) => isName);
-  const nameStart = starts[nameAt] + indent;
 
-  if (noteLines.length > 0) drawNote(table, noteLines, nameStart, y + height, top + measured.height);
-  lines.forEach((cell, i) => canvas.text(cell, cellBox(table, i, y, height, indent), fontOf(row), cells[i].align));
+  if (noteLines.length > 0) {
+    const noteTop = y + height - CELL_PADDING / 2;
+    const x = nameStart + CELL_PADDING;
+    const box = { x, y: noteTop, width: table.chartStart - RULE.medium / 2 - x };
+    if (isNoteWide) canvas.rect(canvas.mirror({ ...box, height: top + measured.height - noteTop }), 'page');
+    drawNote(canvas, noteLines, { ...box, height: noteLines.length * lineHeightOf(PLAIN) });
+  }
+  lines.forEach((cell, i) => {
+    const isBeside = i !== nameAt && !isNoteWide;
+    const box = cellBox(table, i, isBeside ? top : y, isBeside ? measured.height : height, indent);
+    canvas.text(cell, box, fontOf(row), cells[i].align);
+  });
   row.marks.forEach((mark, i) => {
     const x = nameStart - (row.marks.length - i) * MARK_WIDTH + CELL_PADDING / 2;
     drawMark(canvas, mark, leftOf(x, MARK_WIDTH) + MARK_WIDTH / 2, middle);
@@ -138,13 +149,8 @@ function drawRow(table: PlacedTable, measured: MeasuredRow, top: number): void {
   canvas.text(wrap(row.chartText, cell.width, BOLD, 1), cell, BOLD);
 }
 
-/** It runs on under the columns after the name, as in a merged cell. */
-function drawNote({ canvas, chartStart }: PlacedTable, lines: string[], x: number, y: number, bottom: number): void {
-  const top = y - CELL_PADDING / 2;
-  const width = chartStart - RULE.medium / 2 - x - CELL_PADDING;
-  canvas.rect(canvas.mirror({ x: x + CELL_PADDING, y: top, width, height: bottom - top }), 'page');
-  const box = { x: x + CELL_PADDING + NOTE_INDENT, y: top, width: width - NOTE_INDENT };
-  canvas.text(lines, canvas.mirror({ ...box, height: lines.length * lineHeightOf(PLAIN) }), PLAIN);
-  const [corner, tip] = [1.5, 6.5].map((dx) => canvas.mirror({ x: x + CELL_PADDING + dx, y, width: 0, height: 0 }).x);
-  canvas.stroke(`M${round(corner)} ${round(top + 1)}v5H${round(tip)}`, 2 * RULE.fine);
+function drawNote(canvas: Canvas, lines: string[], box: Box): void {
+  canvas.text(lines, canvas.mirror({ ...box, x: box.x + NOTE_INDENT, width: box.width - NOTE_INDENT }), PLAIN);
+  const [corner, tip] = [1.5, 6.5].map((dx) => canvas.mirror({ ...box, x: box.x + dx, width: 0 }).x);
+  canvas.stroke(`M${round(corner)} ${round(box.y + 1)}v5H${round(tip)}`, 2 * RULE.fine);
 }

@@ -51,8 +51,8 @@ export function dayLegend(wording: Wording): LegendItem[] {
   return [...barLegend(wording), { label: wording.t('page.idle'), sample: idle }];
 }
 
-export function tagSample(text: string): LegendItem['sample'] {
-  return (canvas, x, y, width) => drawTag(canvas, text, BOLD, x + (width - tagWidth(text, BOLD)) / 2, y);
+export function tagSample(text: string, isBlack = false): LegendItem['sample'] {
+  return (canvas, x, y, width) => drawTag(canvas, text, BOLD, x + (width - tagWidth(text, BOLD)) / 2, y, isBlack);
 }
 
 interface Legend {

@@ -13,7 +13,7 @@ import type { Report } from './report';
 import { column, leadingColumns, marksBesideBar, PERCENT_COLUMN } from './rows';
 import { bandRow, type PageColumn, type Row } from './table-layout';
 
-const WHO_WIDTH = { most: 100, least: 72 };
+const WHO_WIDTH = { most: 100, least: 66 };
 const MAX_DATES_WIDTH = 110;
 const LEAST_PLACE_LEVELS = 2;
 

@@ -15,7 +15,7 @@ import { checkRowCount, printLimitOf, TooManyPagesError } from './print-limit';
 import { layOutReport, type PagedReport, type Report } from './report';
 
 /** The grid gives way to the columns to write in. */
-const DAY_WIDTH = { usual: 14, withWriteIn: 12 };
+const DAY_WIDTH = { usual: 13, withWriteIn: 12 };
 
 interface Section {
   /** Empty for a PDF without sections. */

@@ -17,6 +17,7 @@ const MAX_BAND_LINES = 3;
 const MAX_NOTE_LINES = 4;
 const INDENT = 8;
 const LEAST_NAME_WIDTH = 150;
+const USUAL_TAG_WIDTH = 30;
 
 export interface PageColumn {
   heading: string;
@@ -54,6 +55,8 @@ export interface MeasuredRow {
   /** For each cell. */
   lines: string[][];
   noteLines: string[];
+  /** The note runs on under the columns after the name, which saves lines. */
+  isNoteWide: boolean;
   /** Before the name. */
   indent: number;
   height: number;
@@ -101,9 +104,11 @@ export async function layOutTable(
 ): Promise<TableLayout> {
   const needed = columns.map(() => 0);
   let markCount = 0;
+  let hasTags = false;
   await pacer.track(rows, (row) => {
     if (isBand(row)) return;
     markCount = Math.max(markCount, row.marks.length);
+    hasTags ||= Boolean(row.tag);
     for (let i = 0; i < needed.length; i++) {
       const { maxWidth, isStacked } = columns[i];
       if (maxWidth === Infinity || needed[i] >= maxWidth) continue;
@@ -112,16 +117,28 @@ export async function layOutTable(
   });
 
   const marksWidth = markCount * MARK_WIDTH;
-  const cells = fitCells(columns, needed, room.textWidth, LEAST_NAME_WIDTH + marksWidth);
+  const cells = fitCells(
+    columns,
+    needed,
+    room.textWidth,
+    LEAST_NAME_WIDTH + marksWidth + (hasTags ? USUAL_TAG_WIDTH : 0),
+  );
   const inNotes = columns.map((_, index) => index).filter((index) => !cells.some((cell) => cell.index === index));
   const nameAt = cells.findIndex(({ isName }) => isName);
-  const noteWidth = cells.slice(nameAt).reduce((sum, { width }) => sum + width, -NOTE_INDENT - 2 * CELL_PADDING);
+  const widthFromName = cells.slice(nameAt).reduce((sum, { width }) => sum + width, 0);
 
   const measure = (row: Row): MeasuredRow => {
     const font = fontOf(row);
     if (isBand(row)) {
       const lines = wrap(row.texts[0], room.width - 2 * CELL_PADDING, font, MAX_BAND_LINES);
-      return { row, lines: [lines], noteLines: NO_LINES, indent: 0, height: heightOfLines(lines.length) };
+      return {
+        row,
+        lines: [lines],
+        noteLines: NO_LINES,
+        isNoteWide: false,
+        indent: 0,
+        height: heightOfLines(lines.length),
+      };
     }
     const indent = marksWidth + Math.min(row.depth * INDENT, cells[nameAt].width / 4);
     let lineCount = 1;
@@ -132,9 +149,14 @@ export async function layOutTable(
       return cell;
     });
     const note = row.notes && joinParts(inNotes.map((index) => row.texts[index]).concat(row.notes), room.isRightToLeft);
-    const noteLines = note ? wrap(note, noteWidth - indent, PLAIN, MAX_NOTE_LINES) : NO_LINES;
-    const height = Math.max(heightOfLines(lineCount + noteLines.length), room.leastRowHeight);
-    return { row, lines, noteLines, indent, height };
+    const noteIn = (width: number, maxLines: number): string[] =>
+      note ? wrap(note, width - indent - NOTE_INDENT - 2 * CELL_PADDING, PLAIN, maxLines) : NO_LINES;
+    const narrow = noteIn(cells[nameAt].width, MAX_NOTE_LINES + 1);
+    const wide = narrow.length > 1 ? noteIn(widthFromName, MAX_NOTE_LINES) : narrow;
+    const narrowCount = Math.max(lineCount, lines[nameAt].length + narrow.length);
+    const isNoteWide = narrow.length > MAX_NOTE_LINES || lineCount + wide.length < narrowCount;
+    const height = Math.max(heightOfLines(isNoteWide ? lineCount + wide.length : narrowCount), room.leastRowHeight);
+    return { row, lines, noteLines: isNoteWide ? wide : narrow, isNoteWide, indent, height };
   };
   return { cells, marksWidth, measure };
 }

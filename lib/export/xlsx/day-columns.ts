@@ -1,5 +1,5 @@
 import type { Activity } from '../../model/schedule';
-import type { Day } from '../../model/wall-time';
+import { mondayOnOrBefore, type Day } from '../../model/wall-time';
 import { dayMarksOf, type DayMark } from '../../queries/day-marks';
 import { LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS } from '../../queries/look-ahead';
 import { statusOf, type Status } from '../../queries/status';
@@ -45,16 +45,19 @@ export function dayColumnsOf(writer: SheetWriter, request: ExportRequest, first:
   const { referenceDay, wording, inks } = request;
   const span = { first, last: first + LOOK_AHEAD_DAYS - 1 };
   const indexes = Array.from({ length: LOOK_AHEAD_DAYS }, (_, index) => index);
+  // Time runs left to right in every language, and a right-to-left sheet puts its later columns further left.
+  const inColumnOrder = <Item>(items: Item[]): Item[] => (wording.isRightToLeft ? items.reverse() : items);
+  const days = inColumnOrder(indexes.map((index) => first + index));
   const styleAt = (index: number, style: CellStyle): CellStyle => {
-    return { ...BODY, isBold: true, isCentred: true, frame: index % 7 === 0 ? 'week' : 'thin', ...style };
+    return { ...BODY, wraps: false, isBold: true, isCentred: true, frame: index % 7 === 0 ? 'week' : 'thin', ...style };
   };
   const onBlack = { colour: inks.page, fill: inks.text };
   const headingAt = (index: number): CellStyle => {
-    if (first + index === referenceDay) return styleAt(index, onBlack);
-    return styleAt(index, index % 7 >= SATURDAY ? { fill: IDLE_FILL } : {});
+    if (days[index] === referenceDay) return styleAt(index, onBlack);
+    return styleAt(index, (days[index] - first) % 7 >= SATURDAY ? { fill: IDLE_FILL } : {});
   };
 
-  // By whether the day begins a week.
+  // By whether the column is the first of a week.
   const cellsWith = (text: string, style: CellStyle): Cell[] =>
     [1, 0].map((index) => writer.cellsOf(styleAt(index, style)).text(text));
   const shaded = (sign: Exclude<Sign, 'idle'>): Cell[] =>
@@ -71,13 +74,12 @@ export function dayColumnsOf(writer: SheetWriter, request: ExportRequest, first:
 
   return {
     weeks: indexes.map((index) => {
-      const text = index % 7 === 0 ? spanText(wording, first + index, first + index + 6, span) : '';
+      const monday = mondayOnOrBefore(days[index]);
+      const text = index % 7 === 0 ? spanText(wording, monday, monday + 6, span) : '';
       return writer.cellsOf(styleAt(index, onBlack)).text(text);
     }),
-    letters: indexes.map((index) =>
-      writer.cellsOf(headingAt(index)).text(wording.date(first + index, 'weekdayLetter')),
-    ),
-    dates: indexes.map((index) => writer.cellsOf({ ...headingAt(index), format: 'dayOfMonth' }).day(first + index)),
+    letters: indexes.map((index) => writer.cellsOf(headingAt(index)).text(wording.date(days[index], 'weekdayLetter'))),
+    dates: indexes.map((index) => writer.cellsOf({ ...headingAt(index), format: 'dayOfMonth' }).day(days[index])),
     weekRanges: (firstColumn, row) =>
       Array.from({ length: LOOK_AHEAD_WEEKS }, (_, week) => {
         const monday = firstColumn + week * 7;
@@ -86,7 +88,7 @@ export function dayColumnsOf(writer: SheetWriter, request: ExportRequest, first:
     cellsOf: (activity) => {
       if (activity === null) return indexes.map((index) => cells.none[Number(index % 7 === 0)]);
       const status = statusOf(activity, referenceDay);
-      const marks = dayMarksOf(activity, first, LOOK_AHEAD_DAYS);
+      const marks = inColumnOrder(dayMarksOf(activity, first, LOOK_AHEAD_DAYS));
       return marks.map((mark, index) => cells[mark === 'work' ? status : mark][Number(index % 7 === 0)]);
     },
   };

@@ -85,7 +85,7 @@ export class SheetWriter {
     return { text, number, day };
   }
 
-  /** Without a `height` in points, the row grows to fit its text. */
+  /** `height` is in points. */
   addRow(cells: Cell[], height?: number): void {
     const row = String(++this.rowCount);
     while (this.openings.length < cells.length) this.openings.push(`<c r="${lettersOf(this.openings.length)}`);

@@ -8,9 +8,8 @@ export interface CellStyle {
   fill?: string;
   format?: keyof typeof FORMAT_IDS;
   isCentred?: boolean;
-  /** Wraps its text, and is centred in its row's height. */
   wraps?: boolean;
-  /** A thin frame, whose first side is heavy where a week begins. */
+  /** A thin frame, whose first side is heavy where a week begins. Its text is centred in the row's height. */
   frame?: 'thin' | 'week';
   /** Keeps text such as "=1+1" text when its cell is edited. */
   isQuoted?: boolean;
@@ -18,7 +17,7 @@ export interface CellStyle {
 
 /** 14 is the reader's own short date. */
 const FORMAT_IDS = { date: 14, percent: 9, dayOfMonth: 164 };
-const DEFAULT_SIZE = 11;
+const DEFAULT_SIZE = 10;
 
 const argb = (colour: string): string => `FF${colour.slice(1)}`;
 
@@ -58,12 +57,12 @@ export class StyleSheet {
   indexOf(style: CellStyle): number {
     const { size = DEFAULT_SIZE, isBold, colour, fill, format, isCentred, wraps, frame, isQuoted } = style;
     const ink = colour ? `<color rgb="${argb(colour)}"/>` : '';
-    const font = this.fonts.indexOf(
-      `<font>${isBold ? '<b/>' : ''}<sz val="${size}"/>${ink}<name val="Calibri"/></font>`,
-    );
+    const font = this.fonts.indexOf(`<font>${isBold ? '<b/>' : ''}<sz val="${size}"/>${ink}<name val="Arial"/></font>`);
     const fillId = fill ? this.fills.indexOf(patternFill('solid', `<fgColor rgb="${argb(fill)}"/>`)) : 0;
     const border = this.borders.indexOf(borderOf(frame));
-    const alignment = `${isCentred ? ' horizontal="center"' : ''}${wraps ? ' vertical="center" wrapText="1"' : ''}`;
+    const alignment = [isCentred && ' horizontal="center"', frame && ' vertical="center"', wraps && ' wrapText="1"']
+      .filter(Boolean)
+      .join('');
     const ids = `numFmtId="${format ? FORMAT_IDS[format] : 0}" fontId="${font}" fillId="${fillId}" borderId="${border}"`;
     const applied = 'xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1"';
     return this.formats.indexOf(

@@ -1,0 +1,134 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Heading } from '@/components/ui/heading';
+import { Label } from '@/components/ui/label';
+import { OptionRow } from '@/components/ui/option-row';
+import { Stacked } from '@/components/ui/screen';
+import { BORDER, COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import type { CrewRequest } from '@/hooks/use-export-request';
+import { useLook } from '@/hooks/use-look';
+import { withTapGuard } from '@/hooks/use-tap-guard';
+import { useWording } from '@/hooks/use-wording';
+import { kindsOf, type ExportKind, type ExportRequest } from '@/lib/export/catalogue';
+import { handoutOf, onlyDayText, type Handout } from '@/lib/export/handout';
+import { scopeOf } from '@/lib/export/scope';
+import { lookAheadOf } from '@/lib/queries/look-ahead';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/lib/wording/languages';
+import { joinParts } from '@/lib/wording/plain-text';
+import { spanText } from '@/lib/wording/spans';
+
+import { FirstPage } from './first-page';
+import { KindRows } from './kind-rows';
+
+/** Of the sheet's width. */
+const PREVIEW_SHARE = 0.42;
+
+type Switch = 'withOverdue' | 'withMovedOut' | 'hasTradeSections' | 'hasWriteIn';
+
+interface LookAheadMenuProps extends CrewRequest {
+  onPick(kind: ExportKind, request: ExportRequest): void;
+}
+
+/** What the crew will get, the switches that change it, and its kinds. */
+export function LookAheadMenu({ request, choices, change, onPick }: LookAheadMenuProps): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const { palette } = useLook();
+  const [isPickingLanguage, setIsPickingLanguage] = useState(false);
+  const lookAhead = useMemo(() => lookAheadOf(request.project, request), [request]);
+  const handout = handoutOf(lookAhead, wording);
+
+  if (isPickingLanguage) {
+    const pick = (language: Language): void => {
+      change({ language: language === wording.language ? null : language });
+      setIsPickingLanguage(false);
+    };
+    return <LanguageList chosen={request.wording.language} onPick={pick} />;
+  }
+
+  const switchOf = (name: Switch, count?: number): ReactElement => (
+    <OptionRow
+      title={t(`export.switch.${name}`)}
+      trailing={count === undefined ? undefined : wording.number(count)}
+      mark={{ role: 'switch', isOn: choices[name] }}
+      onPress={() => change({ [name]: !choices[name] })}
+    />
+  );
+  return (
+    <>
+      <Summary request={request} handout={handout} />
+      <View style={[styles.switches, { borderColor: palette.band }]}>
+        {lookAhead.overdue.length > 0 && switchOf('withOverdue', lookAhead.overdue.length)}
+        {lookAhead.movedOut.length > 0 && switchOf('withMovedOut', lookAhead.movedOut.length)}
+      </View>
+      {handout.count > 0 && (
+        <>
+          {switchOf('hasTradeSections')}
+          {switchOf('hasWriteIn')}
+          <OptionRow
+            title={t('export.language')}
+            trailing={LANGUAGE_NAMES[request.wording.language]}
+            mark={{ role: 'button', icon: 'translate' }}
+            onPress={() => setIsPickingLanguage(true)}
+          />
+          <Heading>{t('export.shareAs')}</Heading>
+          <KindRows kinds={kindsOf('lookAhead')} onPick={(kind) => onPick(kind, request)} />
+        </>
+      )}
+    </>
+  );
+}
+
+function Summary({ request, handout }: { request: ExportRequest; handout: Handout }): ReactElement {
+  const wording = useWording();
+  const { width } = useWindowDimensions();
+  const { span, count, counts, leftOut } = handout;
+  const own = { ...request, wording };
+  const { trades, flags, query } = scopeOf(own);
+  const line = (parts: string[]): string => joinParts(parts, wording.isRightToLeft);
+  const narrowing = line([onlyDayText(own), flags, query]);
+  return (
+    <Stacked style={styles.summary}>
+      {count > 0 && <FirstPage request={request} width={Math.min(width, COLUMN_WIDTH) * PREVIEW_SHARE} />}
+      <View style={styles.facts}>
+        <Label weight="heavy" size="lead" numberOfLines={3}>
+          {trades || wording.t('export.allTrades')}
+        </Label>
+        <Label weight="bold" size="small">
+          {spanText(wording, span.first, span.last, request.today)}
+        </Label>
+        {narrowing !== '' && <Label size="small">{narrowing}</Label>}
+        <Label size="small">{count > 0 ? line(counts) : wording.t('export.nothing')}</Label>
+        {leftOut.length > 0 && (
+          <Label size="small" weight="bold" ink="late">
+            {line(leftOut)}
+          </Label>
+        )}
+      </View>
+    </Stacked>
+  );
+}
+
+function LanguageList({ chosen, onPick }: { chosen: Language; onPick(language: Language): void }): ReactElement {
+  const { t } = useWording();
+  return (
+    <View role="radiogroup" aria-label={t('export.language')}>
+      <Heading>{t('export.language')}</Heading>
+      {LANGUAGES.map((language) => (
+        <OptionRow
+          key={language}
+          title={LANGUAGE_NAMES[language]}
+          mark={{ role: 'radio', isOn: language === chosen }}
+          onPress={withTapGuard(() => onPick(language))}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: SPACE.sm + SPACE.xs, paddingVertical: SPACE.sm },
+  facts: { flex: 1, gap: 2 },
+  switches: { borderTopWidth: BORDER.rule },
+});
