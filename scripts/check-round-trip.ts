@@ -1,24 +1,26 @@
-import { execFile } from 'node:child_process';
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
+import { parseArgs } from 'node:util';
 
+import { dumpLine } from '@/cli/dump';
+import { readScheduleFile } from '@/cli/file-source';
 import { writeMpx } from '@/lib/formats/mpx/write';
 import { writeMspdi } from '@/lib/formats/mspdi/write';
-import type { Loss, Writer } from '@/lib/formats/writer';
+import type { Writer } from '@/lib/formats/writer';
 import { writeXer } from '@/lib/formats/xer/write';
 import { Pacer } from '@/lib/io/pacer';
 import { ReadError } from '@/lib/io/read-error';
 import type { Project } from '@/lib/model/schedule';
 import { localDayOf } from '@/lib/model/wall-time';
+import { LOSS_KINDS, type Loss } from '@/lib/writing/losses';
 
-import { dumpLine } from '@/cli/dump';
-import { readScheduleFile } from '@/cli/file-source';
-import { ALLOWANCES, Comparison, type Allowance, type DumpedProject, type ExportFormat } from './round-trip/compare';
+import { faultsOfRoundTrip } from './round-trip/compare';
+import { peerDumps, peerFaults } from './round-trip/peer';
+import type { ExportFormat } from './round-trip/round-trip';
 
-const USAGE = `Usage: tsx scripts/check-round-trip.ts FOLDER PEER_DUMP_COMMAND [PEER_ARGUMENT...]
-Exports every readable project under FOLDER as Project XML, XER and MPX. Our readers and the peer read each back.`;
+const USAGE = `Usage: tsx scripts/check-round-trip.ts [--peer DUMP_COMMAND] FOLDER...
+Exports every readable project in the folders as Project XML, XER and MPX, and reads each export back.`;
 
 const EXPORTS: { format: ExportFormat; extension: string; write: Writer }[] = [
   { format: 'MSPDI', extension: 'xml', write: writeMspdi },
@@ -26,99 +28,101 @@ const EXPORTS: { format: ExportFormat; extension: string; write: Writer }[] = [
   { format: 'MPX', extension: 'mpx', write: writeMpx },
 ];
 const SCHEDULE_FILE = /\.(?:mpp|mpt|mpx|xer|xml)$/i;
-/** The peer takes seconds to start. */
-const FILES_PER_PEER_RUN = 300;
-const DIFFERENCES_SHOWN = 4;
+const FAULTS_SHOWN = 4;
 
 interface Export {
   label: string;
-  project: Project;
   format: ExportFormat;
   path: string;
   losses: Loss[];
+  faults: string[];
 }
 
 async function projectsOf(path: string): Promise<Project[]> {
   try {
-    return (await readScheduleFile(path)).projects;
+    return (await readScheduleFile(path, { encoding: null, mayGuess: true })).projects;
   } catch (error) {
     if (error instanceof ReadError) return [];
     throw error;
   }
 }
 
-async function exportAll(folder: string, scratch: string): Promise<{ exports: Export[]; refusedFiles: number }> {
-  const files = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((file) => SCHEDULE_FILE.test(file));
+/** An export must open with no question about its code page, and with nothing unreadable. */
+async function faultsOf(project: Project, { format, path, losses }: Omit<Export, 'faults'>): Promise<string[]> {
+  try {
+    const { projects, warnings } = await readScheduleFile(path, { encoding: null });
+    if (Object.values(warnings).some(Boolean)) return [`warnings: ${JSON.stringify(warnings)}`];
+    return faultsOfRoundTrip(project, projects[0], format, losses);
+  } catch (error) {
+    return [String(error)];
+  }
+}
+
+async function exportAll(files: string[], scratch: string): Promise<Export[]> {
   const context = { pacer: new Pacer({ sliceMs: Infinity }), today: localDayOf(new Date()) };
   const exports: Export[] = [];
   let refusedFiles = 0;
-  for (const file of files.sort()) {
-    const projects = await projectsOf(join(folder, file));
+  for (const file of files) {
+    const projects = await projectsOf(file);
     if (projects.length === 0) refusedFiles++;
     for (const [index, project] of projects.entries()) {
       for (const { format, extension, write } of EXPORTS) {
         const { chunks, losses } = await write(project, context);
         const path = join(scratch, `${exports.length}.${extension}`);
         writeFileSync(path, Buffer.concat(chunks));
-        exports.push({ label: `${file}, project ${index + 1}, as ${format}`, project, format, path, losses });
+        const exported = { label: `${file}, project ${index + 1}, as ${format}`, format, path, losses };
+        exports.push({ ...exported, faults: await faultsOf(project, exported) });
       }
     }
   }
-  return { exports, refusedFiles };
+  console.log(`${files.length - refusedFiles} files were exported, and ${refusedFiles} are not readable`);
+  return exports;
 }
 
-async function peerLines([command, ...options]: string[], exports: Export[]): Promise<string[]> {
-  const paths = exports.map(({ path }) => path);
-  const { stdout } = await promisify(execFile)(command, [...options, ...paths], { maxBuffer: Infinity });
-  return stdout.trim().split('\n');
+async function addPeerFaults(exports: Export[], command: string): Promise<void> {
+  const peerLines = peerDumps(
+    command,
+    exports.map(({ path }) => path),
+  );
+  const ourLines: string[] = [];
+  for (const { path } of exports) ourLines.push(await dumpLine(path, { encoding: null }));
+  const lines = await peerLines;
+  exports.forEach(({ faults }, index) => faults.push(...peerFaults(ourLines[index], lines[index])));
 }
 
-function differencesOf(exported: Export, line: string, isPeer: boolean, allowed: Map<Allowance, number>): string[] {
-  const reader = isPeer ? 'peer' : 'ours';
-  const { projects, error } = JSON.parse(line) as { projects?: DumpedProject[]; error?: string };
-  if (projects?.length !== 1) return [`${reader}: ${error ?? `${projects?.length} projects`}`];
-  const comparison = new Comparison(exported.project, projects[0], { ...exported, isPeer });
-  comparison.allowed.forEach((allowance) => allowed.set(allowance, (allowed.get(allowance) ?? 0) + 1));
-  return comparison.differences.map((difference) => `${reader}: ${difference}`);
-}
-
-async function check(folder: string, peer: string[], scratch: string): Promise<boolean> {
-  const { exports, refusedFiles } = await exportAll(folder, scratch);
-  const allowed = new Map<Allowance, number>();
-  let failed = 0;
-  for (let first = 0; first < exports.length; first += FILES_PER_PEER_RUN) {
-    const batch = exports.slice(first, first + FILES_PER_PEER_RUN);
-    const lines = await peerLines(peer, batch);
-    for (const [index, exported] of batch.entries()) {
-      const differences = [
-        ...differencesOf(exported, await dumpLine(exported.path, { encoding: null }), false, allowed),
-        ...differencesOf(exported, lines[index] ?? '{"error":"no output"}', true, allowed),
-      ];
-      if (differences.length === 0) continue;
-      failed++;
-      console.log(`FAIL ${exported.label}: ${differences.length} different`);
-      differences.slice(0, DIFFERENCES_SHOWN).forEach((difference) => console.log(`  ${difference}`));
-    }
+function report(exports: Export[]): boolean {
+  const failed = exports.filter(({ faults }) => faults.length > 0);
+  for (const { label, faults } of failed) {
+    console.log(`FAIL ${label}: ${faults.length} faults`);
+    faults.slice(0, FAULTS_SHOWN).forEach((fault) => console.log(`  ${fault.slice(0, 300)}`));
   }
-  console.log(`${refusedFiles} files are not readable, and were not exported`);
-  for (const [allowance, reason] of Object.entries(ALLOWANCES)) {
-    console.log(`${allowed.get(allowance as Allowance) ?? 0} allowed: ${reason}`);
+  console.log(`Exports that reported each loss, as ${EXPORTS.map(({ format }) => format).join(', ')}:`);
+  for (const kind of LOSS_KINDS) {
+    const reporting = exports.filter(({ losses }) => losses.some((loss) => loss.kind === kind));
+    const counts = EXPORTS.map(({ format }) => reporting.filter((each) => each.format === format).length);
+    console.log(`  ${kind.padEnd(20)}${counts.map((count) => String(count).padStart(5)).join('')}`);
   }
-  console.log(`${exports.length - failed} passed, ${failed} failed`);
-  return exports.length > 0 && failed === 0;
+  console.log(`${exports.length - failed.length} passed, ${failed.length} failed`);
+  return exports.length > 0 && failed.length === 0;
 }
 
-async function main([folder, ...peer]: string[]): Promise<void> {
-  if (peer.length === 0) {
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({ options: { peer: { type: 'string' } }, allowPositionals: true });
+  if (positionals.length === 0) {
     console.error(USAGE);
     process.exit(2);
   }
+  const files = positionals.flatMap((folder) =>
+    readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((file) => join(folder, file)),
+  );
   const scratch = mkdtempSync(join(tmpdir(), 'round-trip-'));
   try {
-    process.exitCode = (await check(folder, peer, scratch)) ? 0 : 1;
+    const exports = await exportAll(files.filter((file) => SCHEDULE_FILE.test(file)).sort(), scratch);
+    if (values.peer) await addPeerFaults(exports, values.peer);
+    process.exitCode = report(exports) ? 0 : 1;
   } finally {
     rmSync(scratch, { recursive: true });
   }
 }
 
-void main(process.argv.slice(2));
+void main();

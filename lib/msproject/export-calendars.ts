@@ -1,7 +1,8 @@
 import type { Pacer } from '../io/pacer';
 import type { Shifts, WorkCalendar } from '../model/calendar';
 import type { Project } from '../model/schedule';
-import { weekdayOf } from '../model/wall-time';
+import { dayOf, weekdayOf, type Day } from '../model/wall-time';
+import type { LossReport } from '../writing/losses';
 import type { DayRange } from './records';
 import { areSameShifts } from './shifts';
 
@@ -9,16 +10,26 @@ export interface ExceptionRun extends DayRange {
   shifts: Shifts;
 }
 
-/** The calendar that most activities use, which a P6 project's default often is not, and how many use another. */
-export async function mainCalendarOf(
-  project: Project,
-  pacer: Pacer,
-): Promise<{ calendar: WorkCalendar; activitiesOnOthers: number }> {
-  const uses = new Map<WorkCalendar, number>();
-  await pacer.each(project.activities, ({ calendar }) => uses.set(calendar, (uses.get(calendar) ?? 0) + 1));
-  const usesOf = (calendar: WorkCalendar): number => uses.get(calendar) ?? 0;
-  const calendar = project.calendars.reduce((most, next) => (usesOf(next) > usesOf(most) ? next : most));
-  return { calendar, activitiesOnOthers: project.activities.length - usesOf(calendar) };
+/** How many activities are on a calendar, and the days that they span. */
+export interface CalendarUse extends DayRange {
+  count: number;
+}
+
+/** For each of the project's calendars, in their order. */
+export async function calendarUses(project: Project, pacer: Pacer): Promise<Map<WorkCalendar, CalendarUse>> {
+  const uses = new Map<WorkCalendar, CalendarUse>();
+  await pacer.each(project.calendars, (calendar) => uses.set(calendar, { count: 0, from: Infinity, to: -Infinity }));
+  await pacer.each(project.activities, ({ calendar, start, finish }) => {
+    const use = uses.get(calendar)!;
+    use.count++;
+    if (start !== null) use.from = Math.min(use.from, dayOf(start));
+    if (finish !== null) use.to = Math.max(use.to, dayOf(finish));
+  });
+  return uses;
+}
+
+export function projectDaysOf({ startDate, finishDate, dataDate }: Project): DayRange {
+  return { from: dayOf(startDate ?? dataDate ?? 0), to: dayOf(finishDate ?? dataDate ?? 0) };
 }
 
 /** In date order, with like neighbours joined, and without those that only repeat the usual week. */
@@ -33,8 +44,22 @@ export async function exceptionRuns({ week, exceptions }: WorkCalendar, pacer: P
   return runs;
 }
 
+/** Keeps the runs from the first day of the work on, and earlier ones with any room that is left. */
+export function atMostRuns(
+  runs: readonly ExceptionRun[],
+  limit: number,
+  firstDay: Day,
+  losses: LossReport,
+): readonly ExceptionRun[] {
+  if (runs.length <= limit) return runs;
+  losses.add('calendarDays', runs.length - limit);
+  const first = Math.min(runs.filter(({ to }) => to < firstDay).length, runs.length - limit);
+  return runs.slice(first, first + limit);
+}
+
 /** The last period that the format has room for takes in those after it. */
-export function atMostPeriods(shifts: Shifts, count: number): Shifts {
+export function atMostPeriods(shifts: Shifts, count: number, losses: LossReport): Shifts {
   if (shifts.length <= count) return shifts;
+  losses.add('workingHours');
   return [...shifts.slice(0, count - 1), { from: shifts[count - 1].from, to: shifts[shifts.length - 1].to }];
 }

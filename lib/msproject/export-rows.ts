@@ -1,25 +1,35 @@
 import type { Pacer } from '../io/pacer';
-import type { Activity, Project, Relation, WbsNode } from '../model/schedule';
+import type { Activity, Project, WbsNode } from '../model/schedule';
 import type { WallTime } from '../model/wall-time';
-import { UniqueNames, type TextFitter } from './export-text';
+import type { LossReport } from '../writing/losses';
+import { UniqueNames, type TextFitter } from '../writing/text-fitter';
+import type { ExportLink } from './export-links';
+import { projectWorkOf, type ProjectWork } from './export-work';
+
+/** Project's limit for names and text fields. */
+export const TEXT_LENGTH = 255;
 
 /** A row of Project's task list. */
 export interface ExportRow {
-  /** From 1, in outline order. It serves as the unique ID too. */
+  source: WbsNode | Activity;
+  /** The row number, which ascends in outline order. */
   id: number;
+  uid: number;
   parent: ExportRow | null;
   /** From 1. */
   level: number;
+  /** Its place among its siblings, from 1. */
+  position: number;
   outlineNumber: string;
   /** No other row has the same. */
   wbsCode: string;
   name: string;
   /** Null for a summary row. */
-  activity: Activity | null;
+  work: ProjectWork | null;
   /** A summary row spans the work under it. */
   start: WallTime | null;
   finish: WallTime | null;
-  predecessors: { id: number; link: Relation }[];
+  predecessors: ExportLink[];
   childCount: number;
 }
 
@@ -27,59 +37,47 @@ export interface ExportRow {
 export async function exportRows(
   project: Project,
   texts: TextFitter,
+  losses: LossReport,
   pacer: Pacer,
-): Promise<{ rows: ExportRow[]; lostLinks: number }> {
+): Promise<ExportRow[]> {
   const nodes = new Map<string | null, WbsNode>();
-  const nodeCodes = new Set<string>();
-  await pacer.each(project.wbs, (node) => {
-    nodes.set(node.id, node);
-    nodeCodes.add(node.code);
-  });
-  // P6's codes are unique only among siblings, and each stands for its whole path.
-  const areCodesWhole = nodeCodes.size === nodes.size;
-  const wbsCodes = new UniqueNames();
+  await pacer.each(project.wbs, (node) => nodes.set(node.id, node));
   const rows: ExportRow[] = [];
-  const byId = new Map<string | null, ExportRow>();
+  const summaries = new Map<string | null, ExportRow>();
   let topCount = 0;
 
-  const add = (source: WbsNode | Activity, parent: ExportRow | null, activity: Activity | null): ExportRow => {
-    const position = String(parent ? ++parent.childCount : ++topCount);
-    const ownCode = activity ? '' : texts.fit(source.code);
-    const path = parent ? `${parent.wbsCode}.${ownCode || position}` : ownCode || position;
+  const add = (source: WbsNode | Activity, parent: ExportRow | null, work: ProjectWork | null): ExportRow => {
+    const position = parent ? ++parent.childCount : ++topCount;
     const row: ExportRow = {
+      source,
       id: rows.length + 1,
+      uid: rows.length + 1,
       parent,
       level: parent ? parent.level + 1 : 1,
-      outlineNumber: parent ? `${parent.outlineNumber}.${position}` : position,
-      wbsCode: wbsCodes.claim(areCodesWhole && ownCode ? ownCode : texts.fit(path)),
-      name: texts.fit(source.name),
-      activity,
-      start: activity && activity.start,
-      finish: activity && activity.finish,
+      position,
+      outlineNumber: parent ? `${parent.outlineNumber}.${position}` : String(position),
+      wbsCode: '',
+      name: texts.fit(source.name, TEXT_LENGTH),
+      work,
+      start: work && work.start,
+      finish: work && work.activity.finish,
       predecessors: [],
       childCount: 0,
     };
     rows.push(row);
-    byId.set(source.id, row);
+    if (!work) summaries.set(source.id, row);
     return row;
   };
   const summaryRow = (id: string | null): ExportRow | null => {
     const node = nodes.get(id);
-    return node ? (byId.get(id) ?? add(node, summaryRow(node.parentId), null)) : null;
+    return node ? (summaries.get(id) ?? add(node, summaryRow(node.parentId), null)) : null;
   };
   await pacer.each(project.activities, (activity) =>
-    widenSummaries(add(activity, summaryRow(activity.wbsId), activity)),
+    widenSummaries(add(activity, summaryRow(activity.wbsId), projectWorkOf(activity, project.dataDate, losses))),
   );
-
-  let lostLinks = 0;
-  await pacer.each(project.relations, (link) => {
-    const predecessor = byId.get(link.predecessorId);
-    const successor = byId.get(link.successorId);
-    if (predecessor && successor && predecessor !== successor)
-      successor.predecessors.push({ id: predecessor.id, link });
-    else lostLinks++;
-  });
-  return { rows, lostLinks };
+  losses.add('emptyBranches', nodes.size - summaries.size);
+  await assignWbsCodes(rows, Array.from(summaries.values()), texts, pacer);
+  return rows;
 }
 
 function widenSummaries({ parent, start, finish }: ExportRow): void {
@@ -89,7 +87,26 @@ function widenSummaries({ parent, start, finish }: ExportRow): void {
   }
 }
 
-/** Project holds whole percentages, and takes 100 to mean finished. */
-export function wholePercent({ percentComplete }: Activity): number {
-  return percentComplete < 100 ? Math.min(Math.round(percentComplete), 99) : 100;
+/** P6 refuses a file with a repeated WBS code. Branches choose first, since activities have no code of their own. */
+async function assignWbsCodes(
+  rows: ExportRow[],
+  summaries: ExportRow[],
+  texts: TextFitter,
+  pacer: Pacer,
+): Promise<void> {
+  const ownCodes = new Set<string>();
+  await pacer.each(summaries, ({ source }) => ownCodes.add(source.code.toLowerCase()));
+  // P6's own codes are unique only among siblings, and each stands for its whole path.
+  const areWhole = ownCodes.size === summaries.length;
+  const codes = new UniqueNames(TEXT_LENGTH);
+  const under = ({ parent }: ExportRow, code: string | number): string =>
+    parent ? `${parent.wbsCode}.${code}` : String(code);
+  await pacer.each(summaries, (row) => {
+    const { code } = row.source;
+    const isWhole = areWhole || code === '' || code.startsWith(under(row, ''));
+    row.wbsCode = texts.fitUnique(isWhole ? code : under(row, code), codes, under(row, row.position));
+  });
+  await pacer.each(rows, (row) => {
+    if (row.work) row.wbsCode = codes.claim(under(row, row.position));
+  });
 }

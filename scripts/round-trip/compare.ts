@@ -1,136 +1,110 @@
-import type { Loss } from '@/lib/formats/writer';
-import type { Project } from '@/lib/model/schedule';
-import { isoWallTime, type WallTime } from '@/lib/model/wall-time';
-import { wbsPath } from '@/lib/model/wbs-path';
+import type { Activity, Project, Resource } from '@/lib/model/schedule';
+import { dayOf } from '@/lib/model/wall-time';
+import { countStatuses } from '@/lib/queries/overview';
+import type { Loss, LossKind } from '@/lib/writing/losses';
 
-export type ExportFormat = 'MSPDI' | 'XER' | 'MPX';
+import { activityRules } from './activities';
+import { CALENDAR_RULES, originalsOf } from './calendars';
+import { compareLinks } from './links';
+import { compareOutline } from './outline';
+import { Check, COMPARED_ELSEWHERE, inWrittenOrder, RoundTrip, type ExportFormat, type Rules } from './round-trip';
 
-/** The compared part of a `dump` line. The peer leaves out what it cannot read. */
-export interface DumpedProject {
-  name?: string;
-  activities: { id: string; name?: string; wbs?: string[]; start?: Time; finish?: Time; percentComplete: number }[];
-  relations: { predecessorId: string; successorId: string; type: string; lagDays?: number }[];
-}
-
-type Time = string | null;
-
-export interface Reading {
-  format: ExportFormat;
-  isPeer: boolean;
-  /** What the writer said that it left out. */
-  losses: readonly Loss[];
-}
-
-/** The only differences that pass. */
-export const ALLOWANCES = {
-  wholePercent: 'Project holds whole percentages',
-  oneLine: 'a name is one line, without control characters or outer spaces',
-  shortened: 'a name is cut to the length that the format holds, and the export says so',
-  codePage: 'a character is in no code page that fits the rest, and the export says so',
-  summaryLink: 'P6 cannot link WBS nodes, and the export says so',
-  peerText: 'the peer leaves out XER and MPX text in a non-Western code page',
-  peerSummaryLink: 'the peer does not list links of summary rows',
+const PROJECT_RULES: Rules<Project> = {
+  id: COMPARED_ELSEWHERE,
+  name: (source, copy, check) => check.text(source.name, copy.name),
+  externalLinks: (source, copy, check) => leftOut(source.externalLinks, copy.externalLinks, check, 'links'),
+  subprojectFiles: (source, copy, check) => leftOut(source.subprojectFiles, copy.subprojectFiles, check, 'subprojects'),
+  // Project has no such setting, so there it shows only in each lag.
+  lagCalendar: (source, copy, check) =>
+    check.trip.format !== 'XER' || check.same(source.lagCalendar ?? 'successor', copy.lagCalendar),
+  startDate: COMPARED_ELSEWHERE,
+  finishDate: COMPARED_ELSEWHERE,
+  percentComplete: COMPARED_ELSEWHERE,
+  wbs: COMPARED_ELSEWHERE,
+  activities: COMPARED_ELSEWHERE,
+  relations: COMPARED_ELSEWHERE,
+  resources: COMPARED_ELSEWHERE,
+  calendars: COMPARED_ELSEWHERE,
 };
 
-export type Allowance = keyof typeof ALLOWANCES;
+const RESOURCE_RULES: Rules<Resource> = {
+  id: COMPARED_ELSEWHERE,
+  name: (source, copy, check) => check.text(source.name, copy.name),
+  trade: (source, copy, check) => {
+    if (source.trade !== null && copy.trade !== null) check.text(source.trade, copy.trade);
+    else check.same(source.trade, copy.trade, 'resourceGroups');
+  },
+};
 
-const LAG_TOLERANCE_DAYS = 0.005;
-const PERCENT_TOLERANCE = 0.01;
-const NAME_LENGTHS = { MSPDI: [255], MPX: [255], XER: [100, 120] };
-
-/** Holds a project against what a reader made of its export. */
-export class Comparison {
-  readonly differences: string[] = [];
-  readonly allowed: Allowance[] = [];
-
-  constructor(
-    private readonly source: Project,
-    read: DumpedProject,
-    private readonly reading: Reading,
-  ) {
-    if (source.name !== '') this.compareName('project name', source.name, read.name);
-    // Every writer numbers the activities in their order.
-    const activities = read.activities.slice().sort((a, b) => Number(a.id) - Number(b.id));
-    if (activities.length !== source.activities.length) {
-      this.differ('activities', source.activities.length, activities.length);
-      return;
-    }
-    activities.forEach((activity, index) => this.compareActivity(index, activity));
-    this.compareLinks(activities, read.relations);
+/** What is wrong with an export: each change that it did not report, and each reported loss that did not happen. */
+export function faultsOfRoundTrip(source: Project, copy: Project, format: ExportFormat, losses: Loss[]): string[] {
+  if (copy.activities.length !== source.activities.length) {
+    return [`expected ${source.activities.length} activities, read ${copy.activities.length}`];
   }
+  const trip = new RoundTrip(source, copy, format);
+  const pairs = inWrittenOrder(copy.activities, format).map((read, index) => [source.activities[index], read]);
+  pairs.forEach(([own, read]) => trip.copyIds.set(own.id, read.id));
+  const originals = originalsOf([
+    { source: source.calendars[0], copy: copy.calendars[0] },
+    ...pairs.map(([own, read]) => ({ source: own.calendar, copy: read.calendar })),
+  ]);
 
-  private compareActivity(index: number, read: DumpedProject['activities'][number]): void {
-    const { code, name, wbsId, start, finish, percentComplete } = this.source.activities[index];
-    this.compareName(`${code} name`, name, read.name);
-    const path = wbsPath(this.source, wbsId).map((node) => node.name);
-    if (!read.wbs) this.compareName(`${code} WBS`, path.join(), undefined);
-    else if (read.wbs.length !== path.length) this.differ(`${code} WBS`, path, read.wbs);
-    else read.wbs.forEach((level, depth) => this.compareName(`${code} WBS`, path[depth], level));
-    this.compareTime(`${code} start`, start, read.start);
-    this.compareTime(`${code} finish`, finish, read.finish);
-
-    if (Math.abs(read.percentComplete - percentComplete) <= PERCENT_TOLERANCE) return;
-    const whole = Math.min(Math.round(percentComplete), percentComplete < 100 ? 99 : 100);
-    if (this.reading.format !== 'XER' && read.percentComplete === whole) this.allowed.push('wholePercent');
-    else this.differ(`${code} percent`, percentComplete, read.percentComplete);
+  trip.compare('project', source, copy, PROJECT_RULES);
+  if (format !== 'MPX' && originals.get(copy.calendars[0]) !== source.calendars[0]) {
+    trip.ledger.differ('project', 'calendar', source.calendars[0].name, copy.calendars[0].name);
   }
+  originals.forEach((own, read) => trip.compare(`calendar ${own.name}`, own, read, CALENDAR_RULES));
+  const rules = activityRules(originals);
+  pairs.forEach(([own, read]) => trip.compare(`activity ${own.id}`, own, read, rules));
+  compareOutline(trip);
+  compareLinks(trip, originals);
+  compareResources(trip, pairs);
+  compareOverview(trip);
+  return trip.ledger.faults(losses);
+}
 
-  private compareTime(what: string, expected: WallTime | null, read: Time | undefined): void {
-    const text = expected === null ? null : isoWallTime(expected);
-    // The peer prints an MPX midnight as the date alone.
-    if (text !== (read?.length === 10 ? `${read}T00:00` : (read ?? null))) this.differ(what, text, read);
+function leftOut(source: readonly unknown[], copy: readonly unknown[], { trip }: Check, cause: LossKind): void {
+  if (copy.length > 0) trip.ledger.differ('project', cause, source, copy);
+  else source.forEach((item, index) => trip.ledger.differ(`${cause} ${index + 1}`, 'itself', item, null, [cause]));
+}
+
+/** Every format numbers resources in their order. */
+function compareResources(trip: RoundTrip, pairs: Activity[][]): void {
+  const copyIds = new Map(trip.source.resources.map(({ id }, index) => [id, String(index + 1)]));
+  const copies = new Map(trip.copy.resources.map((resource) => [resource.id, resource]));
+  for (const own of trip.source.resources) {
+    // The P6 readers list only the resources that have work, which the assignments below check.
+    const read = copies.get(copyIds.get(own.id)!) ?? (trip.format === 'XER' ? { ...own, trade: null } : null);
+    if (read) trip.compare(`resource ${own.id}`, own, read, RESOURCE_RULES);
+    else trip.ledger.differ(`resource ${own.id}`, 'itself', own.name, null);
   }
-
-  private compareName(what: string, expected: string, read: string | undefined): void {
-    if (expected === read) return;
-    const allowance = this.allowanceForName(expected, read);
-    if (allowance) this.allowed.push(allowance);
-    else this.differ(what, expected, read);
+  for (const [own, read] of pairs) {
+    const expected = own.resourceIds.map((id) => copyIds.get(id));
+    const isCut = read.resourceIds.every((id, index) => id === expected[index]);
+    const check = new Check(trip, `activity ${own.id}`, 'resourceIds');
+    check.same(expected, read.resourceIds, ...(isCut ? ['assignments' as const] : []));
   }
+}
 
-  private allowanceForName(expected: string, read: string | undefined): Allowance | null {
-    const { format, isPeer } = this.reading;
-    if (read === undefined) return isPeer && format !== 'MSPDI' && /[^\0-\x7F]/.test(expected) ? 'peerText' : null;
-    const line = expected.replace(/[\0-\x1F\x7F]+/g, ' ');
-    const text = read.trim();
-    if (line.trim() === text) return 'oneLine';
-    const cuts = this.lost('shortenedTexts') > 0 ? NAME_LENGTHS[format].map((end) => line.slice(0, end).trim()) : [];
-    if (cuts.includes(text)) return 'shortened';
-    const readCharacters = Array.from(text);
-    const fits = (candidate: string): boolean =>
-      Array.from(candidate, (own, at) => (own > '\x7F' && readCharacters[at] === '?' ? '?' : own)).join('') === text;
-    return this.lost('characters') > 0 && [line.trim(), ...cuts].some(fits) ? 'codePage' : null;
-  }
+/** Overall progress weighs each duration, capped at the working time that its dates span. */
+const PROGRESS_CAUSES: LossKind[] = [
+  'percentages',
+  'dates',
+  'dayLength',
+  'activityCalendars',
+  'calendarDays',
+  'workingHours',
+];
+const COUNT_CAUSES: LossKind[] = ['dates', 'percentages', 'milestones', 'activityKinds'];
 
-  private compareLinks(activities: DumpedProject['activities'], relations: DumpedProject['relations']): void {
-    const keysOf = (list: readonly { id: string }[]): ((link: DumpedProject['relations'][number]) => string) => {
-      const codes = new Map(list.map(({ id }, index) => [id, `#${index + 1}`]));
-      const end = (id: string): string => codes.get(id) ?? 'summary';
-      return (link) => `${end(link.predecessorId)} ${link.type} ${end(link.successorId)}`;
-    };
-    const unmatched = new Map<string, (number | undefined)[]>();
-    const readKey = keysOf(activities);
-    relations.forEach((link) => unmatched.set(readKey(link), [...(unmatched.get(readKey(link)) ?? []), link.lagDays]));
-
-    const sourceKey = keysOf(this.source.activities);
-    for (const link of this.source.relations) {
-      const key = sourceKey(link);
-      const lags = unmatched.get(key) ?? [];
-      const match = lags.findIndex((lag) => lag !== undefined && Math.abs(lag - link.lagDays) <= LAG_TOLERANCE_DAYS);
-      const isOfSummary = key.includes('summary');
-      if (match >= 0) lags.splice(match, 1);
-      else if (isOfSummary && this.reading.format === 'XER' && this.lost('links') > 0) this.allowed.push('summaryLink');
-      else if (isOfSummary && this.reading.isPeer) this.allowed.push('peerSummaryLink');
-      else this.differ(`lag of link ${key}`, link.lagDays, lags.splice(0, 1)[0]);
-    }
-    unmatched.forEach((lags, key) => lags.forEach((lag) => this.differ(`lag of link ${key}`, undefined, lag)));
-  }
-
-  private lost(kind: Loss['kind']): number {
-    return this.reading.losses.find((loss) => loss.kind === kind)?.count ?? 0;
-  }
-
-  private differ(what: string, expected: unknown, read: unknown): void {
-    this.differences.push(`${what}: expected ${JSON.stringify(expected)}, read ${JSON.stringify(read)}`);
-  }
+/** On the data date, or else halfway through the work. */
+function compareOverview(trip: RoundTrip): void {
+  const { source, copy } = trip;
+  const check = (field: string): Check => new Check(trip, 'Overview', field);
+  check('startDate').same(source.startDate, copy.startDate, 'dates');
+  check('finishDate').same(source.finishDate, copy.finishDate, 'dates');
+  check('percentComplete').near(source.percentComplete, copy.percentComplete, 0.01, ...PROGRESS_CAUSES);
+  const halfway = ((source.startDate ?? 0) + (source.finishDate ?? 0)) / 2;
+  const [own, read] = [source, copy].map((project) => countStatuses(project, dayOf(project.dataDate ?? halfway)));
+  check('counts').same(own, read, ...COUNT_CAUSES);
 }

@@ -10,6 +10,7 @@ import {
   type WallTime,
 } from '../../model/wall-time';
 import { atMostPeriods } from '../../msproject/export-calendars';
+import type { LossReport } from '../../writing/losses';
 
 const MONTHS = 'January February March April May June July August September October November December'.split(' ');
 const MAX_PERIODS = 3;
@@ -51,8 +52,8 @@ export function flagText(flag: boolean): string {
   return flag ? 'Yes' : 'No';
 }
 
-export function hoursFields(shifts: Shifts): string[] {
-  return atMostPeriods(shifts, MAX_PERIODS).flatMap(({ from, to }) => [
+export function hoursFields(shifts: Shifts, losses: LossReport): string[] {
+  return atMostPeriods(shifts, MAX_PERIODS, losses).flatMap(({ from, to }) => [
     clockText(from),
     clockText(to % MINUTES_PER_DAY),
   ]);

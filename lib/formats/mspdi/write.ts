@@ -1,22 +1,27 @@
 import { xmlText } from '../../io/xml/xml-text';
-import type { TextField } from '../../msproject/export-fields';
-import { planExport } from '../../msproject/export-plan';
-import { FIELD_NAMES, TASK_FIELD_BASE, TEXT_FIELDS } from '../../msproject/vocabulary';
-import type { Loss, Writer } from '../writer';
+import { planExport, type FormatRoom } from '../../msproject/export-plan';
+import { FIELD_NAMES } from '../../msproject/vocabulary';
+import { LossReport } from '../../writing/losses';
+import type { Writer } from '../writer';
+import { AssignmentElements } from './write-assignments';
 import { writeCalendars } from './write-calendars';
-import { XmlStream, type Content } from './write-stream';
-import { TaskElements, timeText } from './write-tasks';
+import { writeCustomFields } from './write-fields';
+import { XmlStream } from './write-stream';
+import { TaskElements } from './write-tasks';
+import { timeText } from './write-values';
 
 /** The first version with manually scheduled tasks. */
 const PROJECT_2010 = 14;
 const WORK_RESOURCE = 1;
+const ROOM: FormatRoom = { fields: Array.from(FIELD_NAMES.keys()), maxRowNumber: Infinity, hasTaskCalendars: true };
 
 export const writeMspdi: Writer = async (project, { pacer }) => {
+  const losses = new LossReport(project);
   pacer.stage(0, 0.1);
-  const plan = await planExport(project, TEXT_FIELDS.length, pacer);
+  const plan = await planExport(project, ROOM, losses, pacer);
   const calendarUids = new Map(project.calendars.map((calendar, index) => [calendar, index + 1]));
-  const elements = new TaskElements(plan, calendarUids);
-  const { fields } = plan.textFields;
+  const tasks = new TaskElements(plan, calendarUids);
+  const assignments = new AssignmentElements(plan.resources);
   const xml = new XmlStream();
   xml.write({
     SaveVersion: PROJECT_2010,
@@ -30,12 +35,12 @@ export const writeMspdi: Writer = async (project, { pacer }) => {
     MinutesPerWeek: plan.minutesPerWeek,
     DaysPerMonth: 20,
     StatusDate: timeText(project.dataDate),
-    ExtendedAttributes: { ExtendedAttribute: fields.map(fieldDefinition) },
   });
-  await xml.within('Calendars', () => writeCalendars(xml, calendarUids, plan.texts, pacer));
+  await writeCustomFields(xml, plan.customFields.fields, pacer);
+  await xml.within('Calendars', () => writeCalendars(xml, project, plan, pacer));
 
   pacer.stage(0.1, 0.75);
-  await xml.within('Tasks', () => pacer.track(plan.rows, (row) => xml.write({ Task: elements.task(row) })));
+  await xml.within('Tasks', () => pacer.track(plan.rows, (row) => xml.write({ Task: tasks.of(row) })));
   await xml.within('Resources', () =>
     pacer.each(Array.from(plan.resources.values()), ({ id, name, group }) => {
       const Group = group ? xmlText(group) : undefined;
@@ -44,19 +49,7 @@ export const writeMspdi: Writer = async (project, { pacer }) => {
   );
   pacer.stage(0.75, 1);
   await xml.within('Assignments', () =>
-    pacer.track(plan.rows, (row) => elements.assignments(row).forEach((Assignment) => xml.write({ Assignment }))),
+    pacer.track(plan.rows, (row) => assignments.of(row).forEach((Assignment) => xml.write({ Assignment }))),
   );
-
-  const losses: Loss[] = [
-    { kind: 'shortenedTexts', count: plan.texts.shortened },
-    { kind: 'links', count: plan.lostLinks },
-    { kind: 'codeTypes', count: plan.textFields.lostTypes },
-  ];
-  return { chunks: xml.end(), losses: losses.filter(({ count }) => count > 0) };
+  return { chunks: xml.end(), losses: losses.list() };
 };
-
-/** P6 rejects a field without an alias. */
-function fieldDefinition({ slot, alias }: TextField): Content {
-  const FieldName = FIELD_NAMES.get(TEXT_FIELDS[slot])!;
-  return { FieldID: TASK_FIELD_BASE + TEXT_FIELDS[slot], FieldName, Alias: xmlText(alias ?? FieldName) };
-}

@@ -1,9 +1,9 @@
 import type { Pacer } from '../../io/pacer';
-import type { CodePageWriter } from '../../io/text/encode';
 import { isoWallTime, type WallTime } from '../../model/wall-time';
+import type { CodePageWriter } from '../../writing/code-page-writer';
 
 type Cell = string | number;
-/** By column, in order: a constant, or how to get the cell from a row. Text must have been through `TextFitter`. */
+/** By column, in order: a constant, or how to get the cell from a row. Text must be fitted and `quoted`. */
 export type Layout<Row> = Record<string, Cell | ((row: Row, index: number) => Cell)>;
 
 /** The file holds one project, and one row in each table that P6 needs only to refer to. */
@@ -55,6 +55,10 @@ export class TableWriter {
 /** P6 numbers rows from 1. */
 export function rowId(_row: unknown, index: number): number {
   return index + 1;
+}
+
+export function quoted(text: string): string {
+  return text.includes('"') ? text.replace(/"/g, '""') : text;
 }
 
 export function decimal(value: number | null): Cell {

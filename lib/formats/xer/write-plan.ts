@@ -1,105 +1,95 @@
 import type { Pacer } from '../../io/pacer';
-import type { WorkCalendar } from '../../model/calendar';
-import type { Activity, ActivityCode, Project, Relation } from '../../model/schedule';
-import { MINUTES_PER_DAY, startOfDay, type Day, type WallTime } from '../../model/wall-time';
-import type { ActivityKind, ActivityStatus } from '../../p6/records';
+import { workingMinutesBetween, type WorkCalendar } from '../../model/calendar';
+import type { Activity, Project, Relation, RelationType } from '../../model/schedule';
+import { startOfDay, type Day, type WallTime } from '../../model/wall-time';
+import { comparePlanned } from '../../p6/planner-order';
+import { lagOf } from '../../writing/lags';
+import type { LossReport } from '../../writing/losses';
+import { TextFitter, UniqueNames } from '../../writing/text-fitter';
+import { p6WorkOf, type P6Work } from './write-activity';
+import { CodeTables } from './write-codes';
 
 /** A project renumbered and restated as P6 needs it. Every id is a row's place, from 1. */
 export interface WritePlan {
   project: Project;
-  start: WallTime;
-  dataDate: WallTime;
+  writtenAt: WallTime;
+  texts: TextFitter;
   /** Set when float alone would not give the file's own critical activities. */
   usesLongestPath: boolean;
   calendars: WorkCalendar[];
+  resourceNames: string[];
   tasks: TaskRow[];
   links: LinkRow[];
-  lostLinks: number;
-  assignments: { task: TaskRow; resourceId: number }[];
-  codeTypes: string[];
-  codeValues: CodeValueRow[];
-  taskCodes: { task: TaskRow; value: CodeValueRow }[];
+  assignments: AssignmentRow[];
+  codes: CodeTables;
   /** The project's own node is the first. */
   wbsIds: Map<string | null, number>;
 }
 
 export interface TaskRow {
   id: number;
+  code: string;
   activity: Activity;
-  kind: ActivityKind;
-  status: ActivityStatus;
+  work: P6Work;
   calendarId: number;
-  hoursPerDay: number;
   hasPredecessor: boolean;
 }
 
+export interface AssignmentRow extends Pick<TaskRow, 'activity' | 'work'> {
+  taskId: number;
+  resourceId: number;
+}
+
 interface LinkRow {
-  relation: Relation;
-  predecessor: TaskRow;
-  successor: TaskRow;
+  predecessorId: number;
+  successorId: number;
+  type: RelationType;
+  lagMinutes: number;
 }
 
-interface CodeValueRow {
-  id: number;
-  typeId: number;
-  value: string;
-}
+const ACTIVITY_ID_LENGTH = 40;
+const RESOURCE_NAME_LENGTH = 100;
 
-/** P6 has no elapsed durations. It puts such work on a calendar that never stops. */
-const ROUND_THE_CLOCK: WorkCalendar = {
-  id: 'elapsed',
-  name: 'Elapsed time',
-  hoursPerDay: 24,
-  week: Array.from({ length: 7 }, () => [{ from: 0, to: MINUTES_PER_DAY }]),
-  exceptions: new Map(),
-};
-
-export async function planOf(project: Project, today: Day, pacer: Pacer): Promise<WritePlan> {
-  const start = project.startDate ?? project.dataDate ?? startOfDay(today);
+export async function planOf(project: Project, today: Day, losses: LossReport, pacer: Pacer): Promise<WritePlan> {
+  const texts = new TextFitter(losses);
   const plan: WritePlan = {
     project,
-    start,
-    dataDate: project.dataDate ?? start,
+    writtenAt: startOfDay(today),
+    texts,
     usesLongestPath: false,
-    calendars: [],
+    calendars: [project.calendars[0]],
+    resourceNames: [],
     tasks: [],
     links: [],
-    lostLinks: 0,
     assignments: [],
-    codeTypes: [],
-    codeValues: [],
-    taskCodes: [],
+    codes: new CodeTables(texts),
     wbsIds: new Map([[null, 1]]),
   };
   await pacer.each(project.wbs, (node, index) => plan.wbsIds.set(node.id, index + 2));
   const resourceIds = new Map<string, number>();
-  await pacer.each(project.resources, (resource, index) => resourceIds.set(resource.id, index + 1));
-  const calendarId = numbering(plan.calendars);
-  calendarId(project.calendars[0]);
-  const codeValue = codeValueRows(plan);
+  await pacer.each(project.resources, ({ id, name, trade }, index) => {
+    resourceIds.set(id, plan.resourceNames.push(texts.fitFilled(name, RESOURCE_NAME_LENGTH, String(index + 1))));
+    if (trade !== null) losses.add('resourceGroups');
+  });
 
+  const calendarIds = new Map([[project.calendars[0], 1]]);
+  const activityIds = new UniqueNames(ACTIVITY_ID_LENGTH);
   const tasksById = new Map<string, TaskRow>();
   await pacer.each(project.activities, (activity, index) => {
-    const calendar = activity.isElapsed ? ROUND_THE_CLOCK : activity.calendar;
-    const status = statusOf(activity);
-    const task: TaskRow = {
-      id: index + 1,
-      activity,
-      kind: kindOf(activity, status),
-      status,
-      calendarId: calendarId(calendar),
-      hoursPerDay: calendar.hoursPerDay,
-      hasPredecessor: false,
-    };
+    const id = index + 1;
+    const work = p6WorkOf(activity, project.dataDate, losses);
+    let calendarId = calendarIds.get(work.calendar);
+    if (calendarId === undefined) calendarIds.set(work.calendar, (calendarId = plan.calendars.push(work.calendar)));
+    const code = texts.fitUnique(activity.code, activityIds, String(id));
+    const task: TaskRow = { id, code, activity, work, calendarId, hasPredecessor: false };
     plan.tasks.push(task);
     tasksById.set(activity.id, task);
-    activity.resourceIds.forEach((id) => plan.assignments.push({ task, resourceId: resourceIds.get(id)! }));
-    activity.codes.forEach((code) => plan.taskCodes.push({ task, value: codeValue(code) }));
+    activity.resourceIds.forEach((resourceId) =>
+      plan.assignments.push({ taskId: id, resourceId: resourceIds.get(resourceId)!, activity, work }),
+    );
+    plan.codes.add(id, activity);
     if (!activity.isComplete && activity.isCritical !== (activity.totalFloatDays ?? 1) <= 0)
       plan.usesLongestPath = true;
-    // P6 needs a data date. Without one, the status is as of the last thing that happened.
-    const latestActual = activity.actualFinish ?? activity.actualStart;
-    if (project.dataDate === null && latestActual !== null) plan.dataDate = Math.max(plan.dataDate, latestActual);
   });
 
   const written = new Set<string>();
@@ -108,45 +98,49 @@ export async function planOf(project: Project, today: Day, pacer: Pacer): Promis
     const successor = tasksById.get(relation.successorId);
     const key = `${relation.predecessorId}\0${relation.type}${relation.successorId}`;
     // P6 links neither WBS nodes nor an activity to itself, and a pair only once in each way.
-    if (!predecessor || !successor || predecessor === successor || written.has(key)) return void plan.lostLinks++;
+    if (!predecessor || !successor || predecessor === successor || written.has(key)) return losses.add('links');
     written.add(key);
     successor.hasPredecessor = true;
-    plan.links.push({ relation, predecessor, successor });
+    const lagMinutes = relation.lagDays === 0 ? 0 : lagMinutesOf(relation, predecessor, successor, project, losses);
+    plan.links.push({ predecessorId: predecessor.id, successorId: successor.id, type: relation.type, lagMinutes });
   });
+  losses.add('rowOrder', await reorderedBranchCount(plan, pacer));
   return plan;
 }
 
-function statusOf({ isComplete, actualStart, percentComplete }: Activity): ActivityStatus {
-  if (isComplete) return 'complete';
-  return actualStart !== null || percentComplete > 0 ? 'inProgress' : 'notStarted';
+/** All lags of a P6 project count on one kind of calendar, so an elapsed lag becomes the working time that it spans. */
+function lagMinutesOf(
+  link: Relation,
+  predecessor: TaskRow,
+  successor: TaskRow,
+  project: Project,
+  losses: LossReport,
+): number {
+  const { minutes, calendar } = lagOf(project, link, predecessor.activity.calendar, successor.activity.calendar);
+  const asWritten = { ...link, isElapsed: false };
+  const countedOn = lagOf(project, asWritten, predecessor.work.calendar, successor.work.calendar).calendar;
+  if (countedOn === calendar) return minutes;
+  losses.add(link.isElapsed ? 'elapsedLags' : 'lags');
+  const from = link.type[0] === 'F' ? predecessor.work.finish : predecessor.work.start;
+  if (!link.isElapsed || countedOn === null) return minutes;
+  if (from === null) return link.lagDays * countedOn.hoursPerDay * 60;
+  return workingMinutesBetween(countedOn, from, from + Math.round(minutes));
 }
 
-/** A P6 milestone has one date and is never half done. Any other stays a task, which keeps its dates and progress. */
-function kindOf({ isMilestone, start, finish }: Activity, status: ActivityStatus): ActivityKind {
-  if (!isMilestone || start !== finish || status === 'inProgress') return 'task';
-  return (start ?? 0) % MINUTES_PER_DAY < MINUTES_PER_DAY / 2 ? 'startMilestone' : 'finishMilestone';
-}
-
-/** Gives each new item the next number, and adds it to the list. */
-function numbering<Item>(list: Item[]): (item: Item) => number {
-  const numbers = new Map<Item, number>();
-  return (item) => {
-    let number = numbers.get(item);
-    if (number === undefined) numbers.set(item, (number = list.push(item)));
-    return number;
-  };
-}
-
-function codeValueRows({ codeTypes, codeValues }: WritePlan): (code: ActivityCode) => CodeValueRow {
-  const typeId = numbering(codeTypes);
-  const rows = new Map<ActivityCode, CodeValueRow>();
-  return (code) => {
-    let row = rows.get(code);
-    if (!row) {
-      row = { id: codeValues.length + 1, typeId: typeId(code.type), value: code.value };
-      rows.set(code, row);
-      codeValues.push(row);
-    }
-    return row;
-  };
+/** An XER has no order of rows. P6 lists a branch's activities by date, above the branches within it. */
+async function reorderedBranchCount({ project, tasks }: WritePlan, pacer: Pacer): Promise<number> {
+  const firstBranchUnder = new Map<string | null, number>();
+  await pacer.each(project.wbs, ({ parentId, sortOrder }) => {
+    if (!firstBranchUnder.has(parentId)) firstBranchUnder.set(parentId, sortOrder);
+  });
+  const latest = new Map<string | null, Pick<Activity, 'start' | 'code'>>();
+  const reordered = new Set<string | null>();
+  await pacer.each(tasks, ({ code, work, activity: { wbsId, sortOrder } }) => {
+    const previous = latest.get(wbsId);
+    const row = { code, start: work.start };
+    const isBelowBranch = sortOrder > (firstBranchUnder.get(wbsId) ?? Infinity);
+    if (isBelowBranch || (previous && comparePlanned(previous, row) > 0)) reordered.add(wbsId);
+    latest.set(wbsId, row);
+  });
+  return reordered.size;
 }

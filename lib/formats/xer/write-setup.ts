@@ -1,35 +1,27 @@
+import type { Pacer } from '../../io/pacer';
 import { minutesIn, type WorkCalendar } from '../../model/calendar';
-import { CRITICAL_PATH_TYPES } from '../../p6/vocabulary';
+import { CRITICAL_PATH_TYPES, LAG_CALENDARS, PLAIN_NOTES_TOPIC } from '../../p6/vocabulary';
+import { headOf, UniqueNames } from '../../writing/text-fitter';
 import { calendarDataOf } from './calendar-data';
-import { all, decimal, flag, ONLY_ID, rowId, type TableWriter } from './table-writer';
-import type { TextFitter } from './text-fitter';
+import { all, decimal, flag, ONLY_ID, quoted, rowId, type TableWriter } from './table-writer';
 import type { WritePlan } from './write-plan';
 
 export const CURRENCY = 'USD';
-export const CODE_VALUE_LENGTH = 60;
 const ONE_ROW = [null];
+const NAME_LENGTH = 100;
+const WBS_CODE_LENGTH = 40;
 
 /** The tables that come before TASK, in P6's order. */
-export async function writeSetup(plan: WritePlan, out: TableWriter, text: TextFitter): Promise<void> {
+export async function writeSetup(plan: WritePlan, out: TableWriter, pacer: Pacer): Promise<void> {
   await writeEnterprise(out);
-  const shortName =
-    plan.project.name
-      .replace(/[^\w -]+/g, '')
-      .slice(0, 20)
-      .trim() || 'PROJECT';
+  await plan.codes.writeUserFields(out);
+  const shortName = headOf(plan.project.name.replace(/[^\w -]+/g, '').trim(), 20) || 'PROJECT';
   await writeProject(plan, shortName, out);
-  await writeCalendars(plan, out, text);
-  await writeWbs(plan, shortName, out, text);
-  await writeResources(plan, out, text);
-  const typeNames = new Set<string>();
-  await out.table('ACTVTYPE', plan.codeTypes, {
-    actv_code_type_id: rowId,
-    actv_short_len: CODE_VALUE_LENGTH,
-    seq_num: rowId,
-    actv_code_type: (type, index) => text.key(type, 40, typeNames, index + 1),
-    proj_id: ONLY_ID,
-    actv_code_type_scope: 'AS_Project',
-  });
+  await writeCalendars(plan, out, pacer);
+  await writeOptions(plan, out);
+  await writeWbs(plan, shortName, out);
+  await writeResources(plan, out);
+  await plan.codes.writeTypes(out);
 }
 
 async function writeEnterprise(out: TableWriter): Promise<void> {
@@ -51,7 +43,7 @@ async function writeEnterprise(out: TableWriter): Promise<void> {
     seq_num: 0,
     ...all('N', 'eps_flag proj_flag wbs_flag'),
     task_flag: 'Y',
-    memo_type: 'Notes',
+    memo_type: PLAIN_NOTES_TOPIC,
   });
   await out.table('OBS', ONE_ROW, { obs_id: ONLY_ID, parent_obs_id: '', seq_num: 0, obs_name: 'Enterprise' });
 }
@@ -61,10 +53,10 @@ function writeProject(plan: WritePlan, shortName: string, out: TableWriter): Pro
     proj_id: ONLY_ID,
     proj_short_name: shortName,
     clndr_id: 1,
-    last_recalc_date: out.date(plan.dataDate),
-    plan_start_date: out.date(plan.start),
+    last_recalc_date: out.date(plan.project.dataDate),
+    plan_start_date: out.date(plan.project.startDate ?? plan.project.dataDate ?? plan.writtenAt),
     scd_end_date: out.date(plan.project.finishDate),
-    add_date: out.date(plan.start),
+    add_date: out.date(plan.writtenAt),
     critical_path_type: CRITICAL_PATH_TYPES.xerWord(plan.usesLongestPath ? 'longestPath' : 'float'),
     critical_drtn_hr_cnt: 0,
     fy_start_month_num: 1,
@@ -92,37 +84,67 @@ function writeProject(plan: WritePlan, shortName: string, out: TableWriter): Pro
   });
 }
 
-function writeCalendars(plan: WritePlan, out: TableWriter, text: TextFitter): Promise<void> {
-  const names = new Set<string>();
+/** Calendars that have their holidays from one source still do, since each copy can be thousands of days. */
+async function writeCalendars(plan: WritePlan, out: TableWriter, pacer: Pacer): Promise<void> {
+  const firstHolders = new Map<WorkCalendar['exceptions'], number>();
+  // P6 lets a resource use only a global calendar, and the resources here use the first. A base is global too.
+  const globalIds = new Set([1]);
+  const rows: (WorkCalendar & { baseId: number | undefined; data: string })[] = [];
+  for (const calendar of plan.calendars) {
+    const baseId = calendar.exceptions.size > 0 ? firstHolders.get(calendar.exceptions) : undefined;
+    if (baseId === undefined) firstHolders.set(calendar.exceptions, rows.length + 1);
+    else globalIds.add(baseId);
+    const data = calendarDataOf(baseId === undefined ? calendar : { ...calendar, exceptions: new Map() });
+    rows.push({ ...calendar, baseId, data });
+    await pacer.step();
+  }
+
+  const names = new UniqueNames(255);
   const weekHours = ({ week }: WorkCalendar): number => week.reduce((sum, shifts) => sum + minutesIn(shifts), 0) / 60;
-  return out.table('CALENDAR', plan.calendars, {
+  await out.table('CALENDAR', rows, {
     clndr_id: rowId,
     default_flag: 'N',
-    clndr_name: ({ name }, index) => text.key(name, 255, names, index + 1),
-    // P6 lets a resource use only a global calendar, and the resources here use the first.
-    proj_id: (_, index) => (index === 0 ? '' : ONLY_ID),
-    base_clndr_id: '',
-    last_chng_date: out.date(plan.dataDate),
-    clndr_type: (_, index) => (index === 0 ? 'CA_Base' : 'CA_Project'),
+    clndr_name: ({ name }) => quoted(plan.texts.fitUnique(name, names, 'Standard')),
+    proj_id: (_, index) => (globalIds.has(index + 1) ? '' : ONLY_ID),
+    base_clndr_id: ({ baseId }) => baseId ?? '',
+    last_chng_date: out.date(plan.writtenAt),
+    clndr_type: (_, index) => (globalIds.has(index + 1) ? 'CA_Base' : 'CA_Project'),
     day_hr_cnt: ({ hoursPerDay }) => decimal(hoursPerDay),
     week_hr_cnt: (calendar) => decimal(weekHours(calendar)),
     month_hr_cnt: (calendar) => Math.round(weekHours(calendar) * 4.3),
     year_hr_cnt: (calendar) => Math.round(weekHours(calendar) * 50),
     rsrc_private: 'N',
-    clndr_data: calendarDataOf,
+    clndr_data: ({ data }) => data,
   });
 }
 
-function writeWbs(
-  { project, wbsIds }: WritePlan,
-  shortName: string,
-  out: TableWriter,
-  text: TextFitter,
-): Promise<void> {
-  const root = { id: null, parentId: null, code: shortName, name: project.name || shortName };
-  const codesUnder = new Map<string | null, Set<string>>();
-  const siblingCodes = (parentId: string | null): Set<string> =>
-    codesUnder.get(parentId) ?? codesUnder.set(parentId, new Set()).get(parentId)!;
+/** P6's defaults, but for the calendar that lags count on. */
+function writeOptions({ project }: WritePlan, out: TableWriter): Promise<void> {
+  return out.table('SCHEDOPTIONS', ONE_ROW, {
+    ...all(ONLY_ID, 'schedoptions_id proj_id'),
+    sched_calendar_on_relationship_lag: LAG_CALENDARS.xerWord(project.lagCalendar ?? 'successor'),
+    sched_outer_depend_type: 'SD_Both',
+    sched_float_type: 'FT_FF',
+    ...all('Y', 'sched_lag_early_start_flag sched_retained_logic sched_use_expect_end_flag'),
+    ...all('Y', 'sched_use_project_end_date_for_float level_keep_sched_date_flag level_all_rsrc_flag'),
+    ...all('Y', 'limit_multiple_longest_path_calc use_total_float_multiple_longest_paths'),
+    ...all('N', 'sched_open_critical_flag sched_setplantoforecast sched_progress_override'),
+    ...all('N', 'level_outer_assign_flag level_within_float_flag enable_multiple_longest_path_calc'),
+    level_float_thrs_cnt: 0,
+    level_outer_assign_priority: 5,
+    level_over_alloc_pct: 25,
+    max_multiple_longest_path: 10,
+    key_activity_for_multiple_longest_paths: '',
+    LevelPriorityList: 'priority_type,ASC',
+  });
+}
+
+function writeWbs({ project, wbsIds, texts }: WritePlan, shortName: string, out: TableWriter): Promise<void> {
+  const name = texts.fitFilled(project.name, NAME_LENGTH, shortName);
+  const root = { id: null, parentId: null, code: shortName, name };
+  const codesUnder = new Map<string | null, UniqueNames>();
+  const siblingCodes = (parentId: string | null): UniqueNames =>
+    codesUnder.get(parentId) ?? codesUnder.set(parentId, new UniqueNames(WBS_CODE_LENGTH)).get(parentId)!;
   const nodes: readonly (typeof root | (typeof project.wbs)[number])[] = [root];
   return out.table('PROJWBS', nodes.concat(project.wbs), {
     wbs_id: rowId,
@@ -133,8 +155,8 @@ function writeWbs(
     sum_data_flag: 'N',
     status_code: 'WS_Open',
     wbs_short_name: ({ id, code, parentId }, index) =>
-      id === null ? code : text.key(code, 40, siblingCodes(parentId), index),
-    wbs_name: ({ name }) => text.cell(name, 100),
+      id === null ? code : quoted(texts.fitUnique(code, siblingCodes(parentId), String(index))),
+    wbs_name: (node) => quoted(texts.fit(node.name, NAME_LENGTH)),
     parent_wbs_id: (node) => (node === root ? '' : wbsIds.get(node.parentId)!),
     ev_user_pct: 6,
     ev_etc_user_value: 0.88,
@@ -144,16 +166,16 @@ function writeWbs(
   });
 }
 
-function writeResources({ project }: WritePlan, out: TableWriter, text: TextFitter): Promise<void> {
-  const shortNames = new Set<string>();
-  return out.table('RSRC', project.resources, {
+function writeResources({ resourceNames }: WritePlan, out: TableWriter): Promise<void> {
+  const shortNames = new UniqueNames(20);
+  return out.table('RSRC', resourceNames, {
     rsrc_id: rowId,
     parent_rsrc_id: '',
     clndr_id: 1,
     rsrc_seq_num: rowId,
-    rsrc_name: ({ name }) => text.cell(name, 100),
+    rsrc_name: quoted,
     // P6 matches resources by this on import, so a bare number would take over someone else's.
-    rsrc_short_name: ({ name }, index) => text.key(Array.from(name).slice(0, 10).join(''), 20, shortNames, index + 1),
+    rsrc_short_name: (name) => quoted(shortNames.claim(headOf(name, 10))),
     rsrc_type: 'RT_Labor',
     def_qty_per_hr: 1,
     cost_qty_type: 'QT_Hour',

@@ -1,8 +1,8 @@
-import { CodePageWriter } from '../../io/text/encode';
 import { isoDay } from '../../model/wall-time';
-import type { Loss, Writer } from '../writer';
+import { CodePageWriter } from '../../writing/code-page-writer';
+import { LossReport } from '../../writing/losses';
+import type { Writer } from '../writer';
 import { TableWriter } from './table-writer';
-import { TextFitter } from './text-fitter';
 import { planOf } from './write-plan';
 import { CURRENCY, writeSetup } from './write-setup';
 import { writeAssignments, writeCodesAndNotes, writeLinks, writeTaskCodes, writeTasks } from './write-tasks';
@@ -14,25 +14,23 @@ const PARTS = [writeSetup, writeTasks, writeCodesAndNotes, writeLinks, writeAssi
 const TABLES_SHARE = 0.75;
 
 export const writeXer: Writer = async (project, { pacer, today }) => {
+  const losses = new LossReport(project);
   pacer.stage(0, TABLES_SHARE);
-  const plan = await planOf(project, today, pacer);
+  const plan = await planOf(project, today, losses, pacer);
   const lines = new CodePageWriter();
-  const header = ['ERMHDR', VERSION, isoDay(today), 'Project', 'admin', 'admin', 'dbxDatabaseNoName'];
-  lines.line([...header, 'Project Management', CURRENCY].join('\t'));
   const tables = new TableWriter(lines, pacer);
-  const text = new TextFitter();
   for (const [index, writePart] of PARTS.entries()) {
-    await writePart(plan, tables, text);
+    await writePart(plan, tables, pacer);
     await pacer.step((index + 1) / PARTS.length);
   }
   lines.line('%E');
 
   pacer.stage(TABLES_SHARE, 1);
-  const { chunks, encoding, lostCharacters } = await lines.encode(pacer);
-  const losses: Loss[] = [
-    { kind: 'characters', count: lostCharacters, encoding },
-    { kind: 'shortenedTexts', count: text.shortenedCount },
-    { kind: 'links', count: plan.lostLinks },
-  ];
-  return { chunks, losses: losses.filter(({ count }) => count > 0) };
+  // The code page goes where P6 names the database that the file came from.
+  const headerOf = (label: string): string[] => {
+    const origin = ['admin', 'admin', `charset=${label}`, 'Project Management'];
+    return [['ERMHDR', VERSION, isoDay(today), 'Project', ...origin, CURRENCY].join('\t')];
+  };
+  const chunks = await lines.encode(headerOf, losses, pacer);
+  return { chunks, losses: losses.list() };
 };

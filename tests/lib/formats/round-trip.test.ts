@@ -25,6 +25,7 @@ const TRADE = { type: 'Trade', value: 'Concrete & <steel>' };
 const depot = () =>
   project({
     name: `Depot ${HOSTILE}`,
+    dataDate: '2026-03-04 07:30',
     wbs: [node('shell', 'Shell', null, 0), node('empty', 'Empty', 'shell', 1), node('slab', HOSTILE, 'shell', 2)],
     activities: [
       activity('A10', {
@@ -75,9 +76,9 @@ const depot = () =>
   });
 
 describe.each([
-  ['Project XML', writeMspdi, ['Activity ID', 'Trade']],
-  ['MPX', writeMpx, ['Text1', 'Text2']],
-])('a project exported as %s', (_, write, [idField, tradeField]) => {
+  ['Project XML', writeMspdi],
+  ['MPX', writeMpx],
+])('a project exported as %s', (_, write) => {
   async function roundTrip(source) {
     const { chunks, losses } = await write(await source, { pacer: new Pacer(), today: day('2026-03-02') });
     const { projects, warnings } = await read(Buffer.concat(chunks));
@@ -86,9 +87,9 @@ describe.each([
   }
 
   it('keeps every value of its activities, and leaves missing ones blank', async () => {
-    const kept = ({ id, code, wbsId, sortOrder, resourceIds, codes, calendar, ...values }) => values;
+    const kept = ({ id, wbsId, sortOrder, resourceIds, calendar, remainingDays, ...values }) => values;
     const [source, back] = [await depot(), await roundTrip(depot())];
-    expect(back.name).toBe(source.name);
+    expect(back).toMatchObject({ name: source.name, dataDate: source.dataDate });
     expect(back.activities.map(kept)).toEqual(source.activities.map(kept));
   });
 
@@ -96,7 +97,11 @@ describe.each([
     const back = await roundTrip(depot());
     expect(back.wbs).toMatchObject([{ code: 'shell' }, { code: 'slab' }]);
     expect(wbsPath(back, back.activities[0].wbsId).map(({ name }) => name)).toEqual(['Shell', HOSTILE]);
-    expect(back.losses).toEqual([{ kind: 'links', count: 1 }]);
+    expect(back.losses).toEqual([
+      { kind: 'links', count: 1 },
+      { kind: 'changedTexts', count: 1 },
+      { kind: 'emptyBranches', count: 1 },
+    ]);
   });
 
   it('keeps links, with their type and lag', async () => {
@@ -110,10 +115,7 @@ describe.each([
 
   it('keeps activity IDs, codes and resources', async () => {
     const { activities, resources } = await roundTrip(depot());
-    expect(activities[0].codes).toEqual([
-      { type: idField, value: 'A10' },
-      { type: tradeField, value: TRADE.value },
-    ]);
+    expect(activities[0]).toMatchObject({ code: 'A10', key: 'A10', codes: [TRADE] });
     expect(activities[0].resourceIds.map((id) => resources.find((resource) => resource.id === id))).toMatchObject([
       { name: 'Crane', trade: null },
       { name: 'Crew night (B)', trade: 'Concrete' },
@@ -132,6 +134,35 @@ describe.each([
     expect((await roundTrip(project({ activities: [activity('1', { codes })] }))).activities[0].codes).toEqual(codes);
   });
 
+  it("keeps Project's own row numbers and unique IDs, around blank rows", async () => {
+    const rows = [activity('2', { key: '70', wbsId: '9' }), activity('5', { key: '1', sortOrder: 1 })];
+    const back = await roundTrip(project({ wbs: [node('9', 'Shell')], activities: rows, relations: [link('2', '5')] }));
+    expect(back).toMatchObject({
+      wbs: [{ id: '9' }],
+      activities: [
+        { code: '2', key: '70', codes: [] },
+        { code: '5', key: '1', codes: [] },
+      ],
+      relations: [link('70', '1')],
+      losses: [],
+    });
+  });
+
+  it('keeps a negative duration, a remaining duration and a pause', async () => {
+    const pauses = [{ from: at('2026-03-03 16:00'), to: at('2026-03-16 08:00') }];
+    const dates = { start: '2026-03-02 08:00', actualStart: '2026-03-02 08:00', finish: '2026-03-19 16:00' };
+    const started = { durationDays: 6, remainingDays: 4, percentComplete: 33, pauses };
+    const activities = [activity('A', { ...dates, ...started }), activity('B', { durationDays: -1.3125 })];
+    const back = await roundTrip(project({ activities }));
+    expect(back).toMatchObject({ activities: [started, { durationDays: -1.3125 }], losses: [] });
+  });
+
+  it("keeps a lag on P6's 24-hour calendar as an elapsed one", async () => {
+    const fields = { lagCalendar: '24hour', activities: [activity('A'), activity('B')] };
+    const back = await roundTrip(project({ ...fields, relations: [link('A', 'B', 'FS', 21)] }));
+    expect(back).toMatchObject({ relations: [{ lagDays: 7, isElapsed: true }], losses: [] });
+  });
+
   it('never rounds unfinished work up to finished', async () => {
     const activities = [99.7, 33.4, 100].map((percentComplete, index) => activity(`A${index}`, { percentComplete }));
     const back = await roundTrip(project({ activities }));
@@ -143,8 +174,8 @@ describe.each([
     const back = await roundTrip(project({ activities: [activity('A', { name: 'n'.repeat(300), codes })] }));
     expect(back.activities[0].name).toHaveLength(255);
     expect(back.losses).toEqual([
+      { kind: 'codeTypes', count: 40 - back.activities[0].codes.length },
       { kind: 'shortenedTexts', count: 1 },
-      { kind: 'codeTypes', count: 41 - back.activities[0].codes.length },
     ]);
   });
 

@@ -18,10 +18,10 @@ describe('the MPX export', () => {
     const dig = activity('A1', { start: '2026-03-02 08:00', name: 'Dig\r\ndeep', notes: 'a\r\nb', resourceIds: ['r'] });
     const { lines } = await written({ activities: [dig], resources: [{ id: 'r', name: 'Crew', trade: null }] });
     expect(lines.map((line) => line.split(',')[0]).join(' ')).toBe(
-      'MPX 10 11 12 20 25 25 25 25 25 25 25 30 40 41 50 60 61 70 71 75 ',
+      'MPX 0 0 10 11 12 20 25 25 25 25 25 25 25 30 40 41 50 60 61 70 71 75 ',
     );
     expect(lines.slice(-4, -1)).toEqual([
-      '70,1,1,Dig deep,1,1,1d,02 March 2026 08:00,,,0%,,,,,No,No,Start No Earlier Than,02 March 2026 08:00,Yes,No,A1',
+      '70,1,1,Dig deep,1,1,1d,02 March 2026 08:00,,,0%,1d,,,,,,,No,No,Start No Earlier Than,02 March 2026 08:00,Yes,No,A1',
       '71,a\x7Fb',
       '75,1,1,8h,,0h,,,,,,,,1',
     ]);
@@ -37,7 +37,7 @@ describe('the MPX export', () => {
     const { bytes, losses } = await written({ activities: [activity('A', { name: 'Бетонные работы' })] });
     expect([(await read(bytes)).projects[0].activities[0].name, losses]).toEqual(['Бетонные работы', []]);
     expect((await written({ activities: [activity('A', { name: 'Façade 🏗' })] })).losses).toEqual([
-      { kind: 'characters', count: 1, encoding: 'windows-1252' },
+      { kind: 'characters', count: 1, details: { encoding: 'windows-1252', examples: '🏗' } },
     ]);
   });
 
@@ -57,9 +57,9 @@ describe('the MPX export', () => {
     const exceptions = lines.filter((line) => line.startsWith('26,'));
     expect([exceptions.length, exceptions[0]]).toEqual([250, '26,06/12/2021,06/12/2021,0']);
     expect(losses).toEqual([
-      { kind: 'assignments', count: 1 },
-      { kind: 'calendarDays', count: 10 },
       { kind: 'activityCalendars', count: 1 },
+      { kind: 'calendarDays', count: 150 },
+      { kind: 'assignments', count: 1 },
     ]);
   });
 });

@@ -8,11 +8,11 @@ import { activity, day, node, project } from '@/tests/builders/model';
 const LISTS = ['Task', 'Assignment', 'Calendar', 'Exception', 'ExtendedAttribute'];
 
 async function written(fields) {
-  const { chunks } = await writeMspdi(await project(fields), { pacer: new Pacer(), today: 0 });
+  const { chunks, losses } = await writeMspdi(await project(fields), { pacer: new Pacer(), today: 0 });
   const xml = Buffer.concat(chunks).toString();
   expect(XMLValidator.validate(xml)).toBe(true);
   const parser = new XMLParser({ parseTagValue: false, isArray: (name) => LISTS.includes(name) });
-  return { xml, ...parser.parse(xml).Project };
+  return { xml, losses, ...parser.parse(xml).Project };
 }
 
 describe('the Project XML export', () => {
@@ -32,7 +32,7 @@ describe('the Project XML export', () => {
   it('puts activity IDs in Text1 under an alias', async () => {
     const { ExtendedAttributes } = await written({ activities: [activity('A1')] });
     expect(ExtendedAttributes.ExtendedAttribute).toEqual([
-      { FieldID: '188743731', FieldName: 'Text1', Alias: 'Activity ID' },
+      { FieldID: '188743731', FieldName: 'Text1', Alias: 'P6 Activity ID' },
     ]);
   });
 
@@ -69,13 +69,25 @@ describe('the Project XML export', () => {
     expect(Tasks.Task[0]).toMatchObject({ Summary: '1', Finish: '2026-03-09T16:00:00', Duration: 'PT48H0M0S' });
   });
 
-  it('pins a milestone that finishes before it starts to its finish, and keeps the stored dates', async () => {
+  it('puts a milestone that finishes before it starts on its finish', async () => {
     const odd = activity('M', { isMilestone: true, start: '2026-03-02 17:00', finish: '2026-03-02 08:00' });
-    expect((await written({ activities: [odd] })).Tasks.Task[0]).toMatchObject({
-      Start: '2026-03-02T17:00:00',
-      ManualStart: '2026-03-02T08:00:00',
-    });
+    const { Tasks, losses } = await written({ activities: [odd] });
+    expect(Tasks.Task[0]).toMatchObject({ Start: '2026-03-02T08:00:00', Finish: '2026-03-02T08:00:00' });
+    expect(losses).toEqual([{ kind: 'dates', count: 1 }]);
   });
+
+  it('stays small when many calendars share years of holidays, and keeps those within the work', async () => {
+    const exceptions = new Map(Array.from({ length: 1000 }, (_, week) => [day('2015-01-05') + 7 * week, []]));
+    const activities = Array.from({ length: 200 }, (_, index) => {
+      const calendar = { ...STANDARD_CALENDAR, name: `Calendar ${index}`, exceptions };
+      return activity(`A${index}`, { calendar, start: '2026-03-02 08:00', finish: '2027-09-27 16:00' });
+    });
+    const { xml, Calendars, losses } = await written({ activities });
+    const days = Calendars.Calendar[200].Exceptions.Exception.map(({ TimePeriod }) => TimePeriod.FromDate.slice(0, 10));
+    expect([days[0], days.at(-1)]).toEqual(['2026-03-02', '2027-09-27']);
+    expect(losses).toEqual([{ kind: 'calendarDays', count: 200 * (1000 - days.length) }]);
+    expect(xml.length).toBeLessThan(5e6);
+  }, 30_000);
 
   it('drops characters that XML forbids, and keeps every script', async () => {
     const { Tasks } = await written({ activities: [activity('A', { name: 'صب 基础 🏗', notes: 'a\0b\x1Bc\uFFFF' })] });

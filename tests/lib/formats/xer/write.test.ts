@@ -1,5 +1,6 @@
 import { writeXer } from '@/lib/formats/xer/write';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
+import { STANDARD_CALENDAR } from '@/lib/model/calendar';
 import { activity, at, day, link, node, project } from '@/tests/builders/model';
 import { read } from '@/tests/builders/read';
 import { DEPOT, readProject } from '@/tests/builders/xer';
@@ -10,8 +11,8 @@ async function exported(source, pacer = new Pacer()) {
   const { chunks, losses } = await writeXer(await source, { pacer, today: day('2026-03-10') });
   const bytes = Buffer.concat(chunks);
   const { projects, warnings } = await read(bytes);
-  expect(warnings).toMatchObject({ unreadableValues: 0, mayBeIncomplete: false });
-  return { ...projects[0], losses, text: bytes.toString('latin1'), encoding: warnings.assumedEncoding };
+  expect(warnings).toMatchObject({ unreadableValues: 0, mayBeIncomplete: false, assumedEncoding: null });
+  return { ...projects[0], losses, text: bytes.toString('latin1'), encoding: /charset=(\S+)/.exec(bytes)[1] };
 }
 
 const exportedWith = (...activities) => exported(project({ activities }));
@@ -24,7 +25,7 @@ test('an XER reads back as it was', async () => {
   expect(copy.resources).toEqual(source.resources);
   expect(copy.activities[0]).toEqual({
     ...source.activities[0],
-    notes: `Notes\n${source.activities[0].notes}`,
+    remainingDays: source.activities[0].durationDays,
     calendar: { ...source.activities[0].calendar, id: '2' },
   });
 });
@@ -32,7 +33,7 @@ test('an XER reads back as it was', async () => {
 test('has the tables in the order of P6, with CRLF and rows as wide as their columns', async () => {
   const { text } = await exported(readProject(DEPOT));
   expect(text.match(/(?<=^%T\t)\w+/gm).join(' ')).toBe(
-    'CURRTYPE MEMOTYPE OBS PROJECT CALENDAR PROJWBS RSRC ACTVTYPE TASK ACTVCODE TASKMEMO TASKPRED TASKRSRC TASKACTV',
+    'CURRTYPE MEMOTYPE OBS PROJECT CALENDAR SCHEDOPTIONS PROJWBS RSRC ACTVTYPE TASK ACTVCODE TASKMEMO TASKPRED TASKRSRC TASKACTV',
   );
   expect(text).toMatch(/^ERMHDR\t8\.2\t2026-03-10\t[^]*\r\n%E\r\n$/);
   for (const table of text.split('%T').slice(1)) {
@@ -41,21 +42,54 @@ test('has the tables in the order of P6, with CRLF and rows as wide as their col
   }
 });
 
-test('keeps progress, and makes the status agree with it', async () => {
-  const { activities, dataDate } = await exportedWith(
-    activity('A', { ...WEEK, percentComplete: 100, actualFinish: WEEK.finish }),
+test('keeps progress, and invents neither a data date nor actual dates for it', async () => {
+  const { activities, dataDate, losses } = await exportedWith(
+    activity('A', { ...WEEK, percentComplete: 100, actualStart: WEEK.start, actualFinish: WEEK.finish }),
     activity('B', { ...WEEK, percentComplete: 37.5 }),
-    activity('C', { ...WEEK, actualStart: WEEK.start, resume: '2026-03-05 08:00' }),
-    activity('D'),
+    activity('C', { durationDays: null }),
   );
   const dates = { start: at(WEEK.start), finish: at(WEEK.finish) };
   expect(activities).toMatchObject([
     { ...dates, isComplete: true, actualStart: dates.start, actualFinish: dates.finish },
-    { ...dates, percentComplete: 37.5, actualStart: dates.start, actualFinish: null },
-    { ...dates, percentComplete: 0, resume: at('2026-03-05 08:00') },
-    { start: null, finish: null },
+    { ...dates, percentComplete: 37.5, actualStart: null, actualFinish: null },
+    { start: null, finish: null, durationDays: null },
   ]);
-  expect(dataDate).toBe(dates.finish);
+  expect([dataDate, losses]).toEqual([null, [{ kind: 'undatedProgress', count: 1 }]]);
+});
+
+test('keeps the remaining duration, the kind of activity, the side of a milestone and the lag calendar', async () => {
+  const evening = { start: WEEK.finish, finish: WEEK.finish, durationDays: 0 };
+  const copy = await exported(
+    project({
+      lagCalendar: '24hour',
+      activities: [
+        activity('A', { ...WEEK, actualStart: WEEK.start, percentComplete: 50, remainingDays: 10 }),
+        activity('B', { ...WEEK, kind: 'levelOfEffort' }),
+        activity('C', { ...evening, isMilestone: true, milestoneSide: 'start' }),
+      ],
+      relations: [link('A', 'C', 'FS', 21)],
+    }),
+  );
+  expect(copy).toMatchObject({
+    lagCalendar: '24hour',
+    activities: [{ remainingDays: 10 }, { kind: 'levelOfEffort' }, { milestoneSide: 'start' }],
+    relations: [{ lagDays: 21 }],
+    losses: [],
+  });
+});
+
+test('turns an elapsed lag into the working days that it spans', async () => {
+  const relations = [{ ...link('A', 'B', 'FS', 28), isElapsed: true }];
+  const copy = await exported(project({ activities: [activity('A', WEEK), activity('B', WEEK)], relations }));
+  expect(copy).toMatchObject({ relations: [{ lagDays: 20 }], losses: [{ kind: 'elapsedLags', count: 1 }] });
+});
+
+test('writes holidays that calendars share once', async () => {
+  const exceptions = new Map([[day('2026-12-25'), []]]);
+  const onOwnCalendar = (name) => activity(name, { calendar: { ...STANDARD_CALENDAR, name, exceptions } });
+  const { text, activities } = await exportedWith(onOwnCalendar('A'), onOwnCalendar('B'));
+  expect(text.match(/d\|\d+/g)).toHaveLength(1);
+  expect(activities.map(({ calendar }) => calendar.exceptions)).toEqual([exceptions, exceptions]);
 });
 
 test('a milestone with two dates keeps them, as a task', async () => {
@@ -82,12 +116,12 @@ test('puts elapsed work on a calendar that never stops', async () => {
 test('text stays text', async () => {
   const notes = '<script>x</script> & "más"\n%E\n基礎';
   const { activities } = await exportedWith(activity('A', { name: '"Pour"\tslab\r\n%E', notes }), activity('B'));
-  expect(activities).toMatchObject([{ name: '"Pour" slab %E', notes: `Notes\n${notes}` }, { code: 'B' }]);
+  expect(activities).toMatchObject([{ name: '"Pour" slab %E', notes }, { code: 'B' }]);
 });
 
 test('makes IDs unique and never blank', async () => {
   const { activities } = await exportedWith(activity('A'), activity('a'), activity('x', { code: '' }));
-  expect(activities.map(({ code }) => code)).toEqual(['3', 'A', 'a-2']);
+  expect(activities.map(({ code }) => code)).toEqual(['3', 'A', 'a (2)']);
 });
 
 test.each([
@@ -111,9 +145,9 @@ test('reports what it could not hold', async () => {
   expect(copy.activities.map(({ name }) => name)).toEqual(['x'.repeat(120), 'Lift ?']);
   expect(copy.relations.map(({ type }) => type)).toEqual(['FS', 'SS']);
   expect(copy.losses).toEqual([
-    { kind: 'characters', count: 1, encoding: 'windows-1252' },
-    { kind: 'shortenedTexts', count: 1 },
     { kind: 'links', count: 2 },
+    { kind: 'characters', count: 1, details: { encoding: 'windows-1252', examples: '🏗' } },
+    { kind: 'shortenedTexts', count: 1 },
   ]);
 });
 
