@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { tapLightly } from '@/device/haptics';
+import { useFilter } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { isFiltering } from '@/lib/queries/filter';
-import { allBranchesSet, filterCleared } from '@/store/filter-slice';
+import { allBranchesSet } from '@/store/filter-slice';
 
-import { Button } from './ui/button';
+import { ClearFilterButtons } from './filter-bar';
 import { EmptyState } from './ui/empty-state';
 import { IconButton } from './ui/icon-button';
 
@@ -31,22 +32,15 @@ export function FoldButtons(): ReactElement {
   );
 }
 
-export function ClearFilterButton(): ReactElement | null {
-  const { t } = useWording();
-  const dispatch = useAppDispatch();
-  if (!useAppSelector((state) => isFiltering(state.filter.activities))) return null;
-  return <Button variant="plain" title={t('filter.clear')} onPress={() => dispatch(filterCleared())} />;
-}
-
 /** Why the list or the Gantt has no rows. */
 export function NoRows(): ReactElement {
   const { t } = useWording();
   const { project } = useOpenProject();
-  const isFiltered = useAppSelector((state) => isFiltering(state.filter.activities));
+  const isFiltered = isFiltering(useFilter());
   const withActivities = isFiltered ? 'filter.noMatch' : 'gantt.noDates';
   return (
     <EmptyState message={t(project.activities.length === 0 ? 'project.empty' : withActivities)}>
-      <ClearFilterButton />
+      <ClearFilterButtons />
     </EmptyState>
   );
 }

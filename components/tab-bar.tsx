@@ -25,7 +25,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { palette, target, hasLargeText } = useLook();
   const { t } = useWording();
   const side = Math.max(insets.left, insets.right);
-  const placing = useIsShortWindow()
+  const isRail = useIsShortWindow();
+  const placing = isRail
     ? [styles.rail, { paddingTop: insets.top, paddingStart: side }]
     : [styles.bar, { paddingHorizontal: side }];
   return (
@@ -52,6 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={({ pressed }) => [
               styles.tab,
               { minHeight: target + SPACE.sm, minWidth: target },
+              isRail && styles.railTab,
               isOpen && { backgroundColor: palette.button },
               pressed && DIMMED,
             ]}
@@ -79,6 +81,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: BORDER.frame },
   rail: { borderEndWidth: BORDER.frame },
+  railTab: { paddingHorizontal: SPACE.xs },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', padding: 2 },
   title: { letterSpacing: 0 },
 });

@@ -29,12 +29,12 @@ interface PlaceOptions {
 }
 
 interface PlaceKeeper {
-  /** A list that changes while its tab is hidden misses its own scroll events and draws nothing, so each move makes a new one. */
+  /** New rows get a new list, which starts at their place. One that changed while hidden would come back blank. */
   listKey: number;
   listEvents: Pick<FlatListProps<unknown>, 'onScroll' | 'onContentSizeChange'>;
   /** Call before a tapped branch folds, so that it stays under the finger. */
   holdRows(): void;
-  /** Goes to a day's work. If there is none to see from that day, goes to the nearest, and tells its day. */
+  /** Goes to a day's work. If there is none to see from that day, goes home, and tells which day that is. */
   goTo(day: Day): Day | null;
 }
 
@@ -109,9 +109,10 @@ export function useGanttPlace(options: PlaceOptions): PlaceKeeper {
       areRowsHeld.current = true;
     },
     goTo: (day) => {
-      const place = placeOfWork(gantt, day, rowCount);
-      const isInSight = isWithin(place.day, timeline.daysAround(day));
-      timeline.jumpTo(isInSight ? day : place.day);
+      const nearest = placeOfWork(gantt, day, rowCount);
+      const isInSight = isWithin(nearest.day, timeline.daysAround(day));
+      const place = isInSight ? { ...nearest, day } : home();
+      timeline.jumpTo(place.day);
       scrollTo(place.topRow);
       return isInSight ? null : place.day;
     },

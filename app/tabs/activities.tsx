@@ -49,7 +49,7 @@ export function ActivitiesScreen(): ReactElement {
         <FoldButtons />
       </FilterBar>
       <Label size="small" weight="medium" ink="muted" aria-live="polite" style={styles.count}>
-        {t('unit.activities', { count: outline.matchCount })}
+        {t('unit.activities', { count: outline.matches.length })}
       </Label>
       <FlatList
         key={listKey}

@@ -86,7 +86,7 @@ export function GanttChart({ gantt, filter, size }: GanttChartProps): ReactEleme
           />
           {dayInPlaceOfToday !== null && (
             <Notice onGone={() => setDayInPlaceOfToday(null)}>
-              {t('gantt.nearestWork', { date: date(dayInPlaceOfToday, 'full') })}
+              {t('gantt.noWorkToday', { date: date(dayInPlaceOfToday, 'full') })}
             </Notice>
           )}
         </View>

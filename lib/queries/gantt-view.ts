@@ -10,12 +10,12 @@ export function ganttRange({ startDate, finishDate }: Project, today: Day): DayS
   return { first: Math.min(dayOf(startDate), today), last: Math.max(dayOf(finishDate), today) };
 }
 
-/** Today while the job runs. A job far from today opens on its data date, or else on its start. */
+/** Today while the job runs. A job far from today opens as near to its data date as it goes, or else on its start. */
 export function ganttOpeningDay({ startDate, finishDate, dataDate }: Project, today: Day): Day {
   if (startDate === null || finishDate === null) return today;
-  const isInside = (day: Day): boolean => day >= dayOf(startDate) && day <= dayOf(finishDate);
-  if (isInside(today)) return today;
-  return dataDate !== null && isInside(dayOf(dataDate)) ? dayOf(dataDate) : dayOf(startDate);
+  const [first, last] = [dayOf(startDate), dayOf(finishDate)];
+  if (today >= first && today <= last) return today;
+  return dataDate === null ? first : Math.min(Math.max(dayOf(dataDate), first), last);
 }
 
 export interface GanttRows {

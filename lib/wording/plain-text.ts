@@ -27,11 +27,16 @@ export function directionMark(text: string, isRightToLeft: boolean): string {
   return hasRightToLeft(text) ? '\u200e' : '';
 }
 
+/** In a right-to-left line, an ID such as "001.PROJ." would lose its digits and last dot to the other end. */
+function inOwnOrder(part: string): string {
+  return /[a-z]/i.test(part) && !hasRightToLeft(part) ? `\u200e${part}\u200e` : part;
+}
+
 /** Leaves out empty parts, and keeps the others in reading order whatever their scripts. */
 export function joinParts(parts: readonly string[], isRightToLeft: boolean, separator = ' · '): string {
   const mark = directionMark(parts.join(''), isRightToLeft);
   return parts
     .filter((part) => part !== '')
-    .map((part) => mark + part + mark)
+    .map((part) => mark + (isRightToLeft ? inOwnOrder(part) : part) + mark)
     .join(separator);
 }

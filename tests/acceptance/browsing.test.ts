@@ -39,7 +39,8 @@ test('Expand all opens every branch, also those folded one by one', async () => 
 test('a search shows matches inside folded branches, and gives the folds back when it ends', async () => {
   const app = await install.open('Activities');
   await app.button('Collapse all').tap();
-  await app.control('searchbox', 'Search name or ID').fill('WÁLLS');
+  await app.button('Search').tap();
+  await app.page.getByRole('searchbox').fill('WÁLLS');
   await expectRows(app, 'activity-list', ['Level 1', 'Structure', 'Form walls']);
   await app.button('Clear').tap();
   await expectRows(app, 'activity-list', ['Level 1', 'Level 2']);
@@ -48,7 +49,8 @@ test('a search shows matches inside folded branches, and gives the folds back wh
 test('each card of Overview opens exactly its activities, under a filter that can be cleared', async () => {
   const app = await install.open('Activities');
   await app.button('Collapse all').tap();
-  await app.control('searchbox', 'Search name or ID').fill('cable');
+  await app.button('Search').tap();
+  await app.page.getByRole('searchbox').fill('cable');
   const cards = {
     Late: ['Level 1', 'Temporary power'],
     'Due this week': ['Level 1', 'Lay conduit'],

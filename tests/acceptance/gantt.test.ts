@@ -123,16 +123,16 @@ test("Jump to today brings back today's rows as well as its dates", async () => 
   expect(await app.text(/^No work near today/).count()).toBe(0);
 });
 
-test('on a finished job, Jump to today goes to the last work and says so', async () => {
+test('on a finished job, Jump to today goes back to the data date and says so', async () => {
   const app = await openLongJob({ now: '2031-01-01T10:00Z' });
+  await scrollTo(app, 'Work 1', 0);
   await app.button('Jump to today').tap();
-  await expectBar(app, 'Work 200');
-  await expectShown(app.text('No work near today. The nearest is on 28 Jan 2028.'));
+  await expectBar(app, 'Work 100');
+  await expectShown(app.text('No work near today. Showing 23 Feb 2026.'));
 });
 
 test('folding leaves bars in sight', async () => {
   const app = await openLongJob();
-  await app.button('Show filters').tap();
   await app.button('Collapse all').tap();
   await expectBar(app, 'Area 11');
   await app.button('Expand all').tap();
@@ -156,7 +156,6 @@ test('a detail, a change of theme and the trade picker leave the chart where it 
   await app.tab('Gantt');
   await expectBar(app, 'Work 101');
 
-  await app.button('Show filters').tap();
   await app.button('Trade').tap();
   await app.control('checkbox', /^Area 3\b/).tap();
   await app.button('Done').tap();
@@ -177,14 +176,13 @@ test('a filter changed on another tab leaves the chart drawn', async () => {
   await expectBar(app, 'Work 101');
 });
 
-test('a list folded from the Gantt while it was scrolled comes back drawn', async () => {
+test('a list filtered from the Gantt while it was scrolled comes back drawn', async () => {
   const app = await install.open('Activities', { content: longJob() });
   await eventually(async () => {
     await app.page.getByTestId('activity-list').evaluate((list) => list.scrollBy(0, 1500));
     expect(await app.button(/^Work 150,/).count()).toBe(1);
   });
   await app.tab('Gantt');
-  await app.button('Show filters').tap();
   await app.control('checkbox', 'Late').tap();
   await app.tab('Activities');
   await eventually(async () => {
@@ -203,7 +201,7 @@ test('the data date has a line of its own', async () => {
 
 test.each([
   [360, 640, 4],
-  [640, 360, 2],
+  [640, 360, 3],
 ])(
   'at %d by %d in Site and German, with a filter on, %d rows show under dates of 16 dp',
   async (width, height, count) => {
@@ -214,7 +212,6 @@ test.each([
     await app.button(words.action.back).tap();
     await app.pick('long.xer', longJob(), app.button(words.home.openFile));
     await app.tab(words.tab.gantt);
-    await app.button(words.filter.show).tap();
     await app.control('checkbox', words.flag.lateOnly).tap();
     await expectBar(app, 'Work 100');
     expect((await inSight(app)).rows.length).toBeGreaterThanOrEqual(count);

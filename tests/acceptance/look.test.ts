@@ -2,6 +2,7 @@ import { messagesOf } from '@/data/locales';
 import { LANGUAGES } from '@/lib/wording/languages';
 
 import { siteJob } from '../builders/site-job';
+import { task, xer } from '../builders/xer';
 import { eachFreshInstall, eventually, expectShown } from '../support/each-fresh-install';
 
 const install = eachFreshInstall();
@@ -11,9 +12,16 @@ const leftOf = async (locator) => (await locator.boundingBox()).x;
 function faultsOn(page) {
   return page.evaluate(() => {
     const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+    const scrollsSideways = (element) =>
+      element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
     const faults = [];
     for (const control of [...document.querySelectorAll('[tabindex="0"], button, input')].filter(isShown)) {
       const label = control.getAttribute('aria-label');
+      // The search box's magnifier is part of the box.
+      if (control.dataset.testid === 'search-bar-icon') continue;
+      const isChip = control.querySelector('[data-testid=chip]') !== null;
+      const isCut = (part) => part.clientWidth > 0 && part.scrollWidth > part.clientWidth + 1;
+      if (isChip && [...control.querySelectorAll('[dir]')].some(isCut)) faults.push(`cut: ${label}`);
       const { width, height } = (control.matches('input') ? control.parentElement : control).getBoundingClientRect();
       if (!label || !control.getAttribute('role')) faults.push(`unnamed: ${control.textContent}`);
       if (Math.min(width, height) < 48) faults.push(`small: ${label}`);
@@ -28,6 +36,7 @@ function faultsOn(page) {
         range.setEnd(node, word.index + word[0].length);
         const boxes = [...range.getClientRects()];
         if (boxes.some(({ top }) => top > boxes[0].top + 8)) faults.push(`broken: ${word[0]}`);
+        if (scrollsSideways(node.parentElement)) continue;
         if (boxes.some(({ left, right }) => left < 0 || right > innerWidth)) faults.push(`outside: ${word[0]}`);
       }
     }
@@ -73,6 +82,32 @@ test('Arabic mirrors the layout, while time still runs left to right', async () 
   expect(await leftOf(app.control('tab', words.tab.overview))).toBeGreaterThan(195);
   expect(await leftOf(chart('Pour slab'))).toBeGreaterThan(195);
   await eventually(async () => expect((await leftOf(chart('5'))) - (await leftOf(chart('4')))).toBeCloseTo(24, 0));
+});
+
+test('in Arabic, a minus stays on the left of its number, and an ID keeps its order', async () => {
+  const words = messagesOf('ar');
+  const app = await install.start({ locale: 'ar-EG' });
+  const content = xer({
+    TASK: [task(1, { task_code: '001.PROJ.' }), task(2)],
+    TASKPRED: [{ task_id: 2, pred_task_id: 1, pred_type: 'PR_FS', lag_hr_cnt: -40 }],
+  });
+  await app.pick('lag.xer', content, app.button(words.home.openFile));
+  await app.tab(words.tab.activities);
+  await app.button(/^Work 2,/).tap();
+  const line = app.text(/-5/).first();
+  for (const text of ['-5', '001.PROJ.']) {
+    const lefts = await line.evaluate(
+      ({ firstChild }, wanted) =>
+        Array.from(wanted, (_, index) => {
+          const range = new Range();
+          range.setStart(firstChild, firstChild.data.indexOf(wanted) + index);
+          range.setEnd(firstChild, range.startOffset + 1);
+          return range.getBoundingClientRect().left;
+        }),
+      text,
+    );
+    expect(lefts).toEqual([...lefts].sort((a, b) => a - b));
+  }
 });
 
 test('the theme and the language survive a reload, and exports follow the language', async () => {
