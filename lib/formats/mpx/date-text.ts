@@ -15,6 +15,7 @@ export interface DateText {
   /** The first word that is not the month. */
   weekday: string;
   minuteOfDay: number;
+  hasTime: boolean;
 }
 
 const LONGEST_DATE = 80;
@@ -48,7 +49,7 @@ export function parseDateText(text: string, style: ClockStyle): DateText | null 
   }
   // An unknown word between two numbers is a month that we cannot name, not a separator.
   if (month === null && numbers.length < 3 && !isNumeric && !date.includes('月')) return null;
-  return { numbers, month, weekday: words[0] ?? '', minuteOfDay: minutes };
+  return { numbers, month, weekday: words[0] ?? '', minuteOfDay: minutes, hasTime: date !== text };
 }
 
 function splitOffTime(text: string, style: ClockStyle): { date: string; minutes: number | null } {

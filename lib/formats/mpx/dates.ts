@@ -32,12 +32,18 @@ interface Reading {
   unknownYears: number;
 }
 
-/** Reads all dates in one order. Counts the unreadable ones, and refuses the file where it would have to guess. */
+interface DatesRead {
+  unreadableFields: number;
+  /** These stand at midnight, but mean the whole day. */
+  withoutTime: ReadonlySet<Spelling<WallTime>>;
+}
+
+/** Reads all dates in one order, and refuses the file where it would have to guess. */
 export async function interpretDates(
   spellings: readonly Spelling<WallTime>[],
   style: DateStyle,
   pacer: Pacer,
-): Promise<number> {
+): Promise<DatesRead> {
   const dates: (DateText | null)[] = [];
   await pacer.each(spellings, ({ text }) => dates.push(parseDateText(text, style.clock)));
   const declared = style.declaredOrder && (await readIn(style.declaredOrder, dates, style, pacer));
@@ -56,7 +62,10 @@ export async function interpretDates(
   const slips = dates.length > 1 ? SLIPS_ALLOWED : 0;
   if (!chosen || chosen.unknownYears > slips) throw unreadable('ambiguousDates');
   const { times } = chosen;
-  return interpret(spellings, (_, index) => times[index], pacer);
+  return {
+    unreadableFields: await interpret(spellings, (_, index) => times[index], pacer),
+    withoutTime: new Set(spellings.filter((_, index) => dates[index]?.hasTime === false)),
+  };
 }
 
 /** Where some dates exist only month first and others only day first, 02/03 could be either. */

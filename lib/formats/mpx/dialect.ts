@@ -1,5 +1,6 @@
 import type { Pacer } from '../../io/pacer';
 import type { Decode } from '../../io/text/decoder';
+import type { WallTime } from '../../model/wall-time';
 import { minutesPerDayOf } from '../../msproject/assemble';
 import type { ClockStyle } from './date-text';
 import { DATE_ORDERS, interpretDates } from './dates';
@@ -8,12 +9,13 @@ import { RECORD } from './layout';
 import { lagUnitWordOf, parseLinkTerms } from './predecessors';
 import { parseDuration, parseNumber, parsePercent, unitWordOf, type QuantityStyle } from './quantities';
 import type { MpxRows } from './rows';
-import { interpret } from './spellings';
+import { interpret, type Spelling } from './spellings';
 
 /** What the rest of the reader needs to know of how this file writes its values. */
-interface Dialect {
+export interface Dialect {
   minutesPerDay: number;
   clock: ClockStyle;
+  datesWithoutTime: ReadonlySet<Spelling<WallTime>>;
 }
 
 /** Record 11 gives the unit of a bare number as its place here. */
@@ -58,8 +60,9 @@ export async function interpretValues(
   const declaredOrder = choice(DATE_ORDERS, setting(RECORD.dateStyle, 1));
   const projectDates = [setting(RECORD.project, 5), setting(RECORD.project, 6)];
 
+  const datesRead = await interpretDates(dates, { declaredOrder, clock, weekdays, projectDates }, pacer);
   rows.values.unreadableValues +=
-    (await interpretDates(dates, { declaredOrder, clock, weekdays, projectDates }, pacer)) +
+    datesRead.unreadableFields +
     (await interpret(durations, (text) => parseDuration(text, style), pacer)) +
     (await interpret(percents, (text) => parsePercent(text, thousands), pacer)) +
     (await interpret(flags, parseFlag, pacer));
@@ -68,7 +71,7 @@ export async function interpretValues(
     spelling.value = terms;
     if (!isWhole) rows.values.unreadableValues += spelling.uses;
   });
-  return { minutesPerDay, clock };
+  return { minutesPerDay, clock, datesWithoutTime: datesRead.withoutTime };
 }
 
 function parseFlag(text: string): boolean | null {

@@ -6,7 +6,7 @@ import { parseDuration, parsePercent, unitWordOf, type QuantityStyle } from './q
 /** What follows the task's number in `12FS-1d`. */
 export type LinkTerms = Pick<LinkRecord, 'type' | 'lag' | 'isPercent' | 'isElapsed'>;
 
-export const PLAIN_LINK: LinkTerms = { type: 'FS', lag: 0, isPercent: false, isElapsed: false };
+const PLAIN_LINK: LinkTerms = { type: 'FS', lag: 0, isPercent: false, isElapsed: false };
 
 const TERMS = /^([^\s+-]*)\s*([+-].*)?$/;
 const OPEN_LAG = /^[^+-]*[+-] *\d+$/;

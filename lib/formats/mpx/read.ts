@@ -8,10 +8,9 @@ import { assembleProject } from '../../msproject/assemble';
 import { emptyRecords, type ProjectRecords, type TaskRecord } from '../../msproject/records';
 import { TEXT_FIELDS } from '../../msproject/vocabulary';
 import type { Reader } from '../reader';
-import { interpretValues } from './dialect';
+import { interpretValues, type Dialect } from './dialect';
 import { withoutPadding } from './fields';
 import { COMMENT_KEYS, MAX_ASSIGNMENTS, NOTE_BREAK, RECORD, TEXT_COLUMNS } from './layout';
-import { PLAIN_LINK } from './predecessors';
 import { calendarRecords } from './read-calendars';
 import { readRecords } from './record-reader';
 import { MpxRows } from './rows';
@@ -47,7 +46,7 @@ export const readMpx: Reader = async (source, context) => {
     { sample: rows.values.sample, marked: file.marked, declared, activityNames },
     context,
   );
-  const { minutesPerDay, clock } = await interpretValues(rows, file.separator, decode, pacer);
+  const dialect = await interpretValues(rows, file.separator, decode, pacer);
 
   const records = emptyRecords();
   records.title = decode(title);
@@ -56,11 +55,11 @@ export const readMpx: Reader = async (source, context) => {
     const alias = rows.comments.get(label);
     if (alias) records.aliases.set(TEXT_FIELDS[index], decode(alias));
   });
-  records.minutesPerDay = minutesPerDay;
+  records.minutesPerDay = dialect.minutesPerDay;
   records.calendarName = decode(project?.[4] ?? '').trim();
-  records.calendars = await calendarRecords(rows, clock, decode, pacer);
+  records.calendars = await calendarRecords(rows, dialect.clock, decode, pacer);
   await pacer.each(rows.tasks.textValues, (text) => (text.value = decode(String(text.value)).trim()));
-  await pacer.track(rows.tasks.rows, (row) => records.tasks.push(taskRecord(row, minutesPerDay, decode)));
+  await pacer.track(rows.tasks.rows, (row) => records.tasks.push(taskRecord(row, dialect, decode)));
   await addLinks(rows, records, pacer);
   await addResources(rows, records, decode, pacer);
   warnings.unreadableValues += rows.values.unreadableValues;
@@ -70,7 +69,7 @@ export const readMpx: Reader = async (source, context) => {
   return [await assembleProject(records, pacer)];
 };
 
-function taskRecord(row: TaskRow, minutesPerDay: number, decode: Decode): TaskRecord {
+function taskRecord(row: TaskRow, { minutesPerDay, datesWithoutTime }: Dialect, decode: Decode): TaskRecord {
   const { task } = row;
   task.name = decode(task.name).trim();
   task.wbsCode = task.wbsCode && decode(task.wbsCode).trim();
@@ -83,14 +82,17 @@ function taskRecord(row: TaskRow, minutesPerDay: number, decode: Decode): TaskRe
   task.start = row.start.value ?? task.actualStart;
   task.finish = row.finish.value ?? task.actualFinish;
   task.baselineFinish = row.baselineFinish.value;
-  task.stop = row.stop.value;
-  task.resume = row.resume.value ?? row.resumeNoEarlier.value;
+  if (datesWithoutTime.has(row.finish.value === null ? row.actualFinish : row.finish)) task.hasFinishTime = false;
+  if (row.pause) {
+    task.stop = row.pause.stop.value;
+    task.resume = row.pause.resume.value ?? row.pause.resumeNoEarlier.value;
+  }
 
   const duration = row.duration.value;
   task.isElapsed = duration !== null && duration.isElapsed;
   const dayLength = task.isElapsed ? MINUTES_PER_DAY : minutesPerDay;
   task.durationMinutes = duration && duration.days * dayLength;
-  task.remainingMinutes = row.remaining.value && row.remaining.value.days * dayLength;
+  if (row.remaining.value) task.remainingMinutes = row.remaining.value.days * dayLength;
   task.totalSlackMinutes = row.slack.value && row.slack.value.days * dayLength;
   task.percentComplete = row.percent.value ?? 0;
   task.isCritical = row.critical.value === true;
@@ -101,12 +103,12 @@ function taskRecord(row: TaskRow, minutesPerDay: number, decode: Decode): TaskRe
 async function addLinks(rows: MpxRows, records: ProjectRecords, pacer: Pacer): Promise<void> {
   const uidByRowId = new Map<number, number>();
   await pacer.each(records.tasks, ({ rowId, uid }) => uidByRowId.has(rowId) || uidByRowId.set(rowId, uid));
-  await pacer.each(rows.tasks.links, ({ successorUid, predecessor, isByUid, terms }) => {
-    const predecessorUid = isByUid ? predecessor : uidByRowId.get(predecessor);
-    const link = terms.text === '' ? PLAIN_LINK : terms.value;
-    if (predecessorUid === undefined || !link) return;
-    const { type, lag, isPercent, isElapsed } = link;
-    records.links.push({ predecessorUid, successorUid, type, lag, isPercent, isElapsed });
+  await pacer.each(rows.tasks.links, (link) => {
+    const predecessorUid = link.isByUid ? link.predecessorUid : uidByRowId.get(link.predecessorUid);
+    const terms = link.terms?.text ? link.terms.value : undefined;
+    if (predecessorUid === undefined || terms === null) return;
+    link.predecessorUid = predecessorUid;
+    records.links.push(terms ? Object.assign(link, terms) : link);
   });
 }
 

@@ -1,7 +1,7 @@
 import { tooLarge, unreadable } from '../../io/read-error';
 import type { WallTime } from '../../model/wall-time';
 import { MAX_TASK_ROWS } from '../../msproject/assemble';
-import { newTask, type FieldValueRecord, type TaskRecord } from '../../msproject/records';
+import { newTask, type FieldValueRecord, type LinkRecord, type TaskRecord } from '../../msproject/records';
 import { TEXT_FIELDS } from '../../msproject/vocabulary';
 import { withoutPadding } from './fields';
 import {
@@ -26,9 +26,8 @@ export interface TaskRow {
   actualStart: Spelling<WallTime>;
   actualFinish: Spelling<WallTime>;
   baselineFinish: Spelling<WallTime>;
-  stop: Spelling<WallTime>;
-  resume: Spelling<WallTime>;
-  resumeNoEarlier: Spelling<WallTime>;
+  /** Null in the many files that have no Stop column. */
+  pause: Record<'stop' | 'resume' | 'resumeNoEarlier', Spelling<WallTime>> | null;
   duration: Spelling<Duration>;
   remaining: Spelling<Duration>;
   slack: Spelling<Duration>;
@@ -39,11 +38,10 @@ export interface TaskRow {
   resourceNames: string;
 }
 
-interface LinkRow {
-  successorUid: number;
-  predecessor: number;
+/** It becomes the record itself. Until then it is a plain link, and `predecessorUid` may be a row's number. */
+interface LinkRow extends LinkRecord {
   isByUid: boolean;
-  terms: Spelling<LinkTerms>;
+  terms: Spelling<LinkTerms> | null;
 }
 
 const LINK = /^ *(\d+)(\D[^]*)$/;
@@ -108,9 +106,13 @@ export class TaskRows {
       actualStart: dates.of(fields[at.actualStart]),
       actualFinish: dates.of(fields[at.actualFinish]),
       baselineFinish: dates.of(fields[at.baselineFinish]),
-      stop: dates.of(fields[at.stop]),
-      resume: dates.of(fields[at.resume]),
-      resumeNoEarlier: dates.of(fields[at.resumeNoEarlier]),
+      pause: fields[at.stop]
+        ? {
+            stop: dates.of(fields[at.stop]),
+            resume: dates.of(fields[at.resume]),
+            resumeNoEarlier: dates.of(fields[at.resumeNoEarlier]),
+          }
+        : null,
       duration: durations.of(fields[at.duration]),
       remaining: durations.of(fields[at.remaining]),
       // Some tools leave a slack of zero blank.
@@ -176,7 +178,17 @@ export class TaskRows {
       const match = +items[i] > 0 ? null : LINK.exec(items[i]);
       const predecessor = +(match ? match[1] : items[i]);
       if (predecessor > 0) {
-        this.links.push({ successorUid, predecessor, isByUid, terms: this.values.linkTerms.of(match?.[2]) });
+        const terms = match && this.values.linkTerms.of(match[2]);
+        this.links.push({
+          predecessorUid: predecessor,
+          successorUid,
+          type: 'FS',
+          lag: 0,
+          isPercent: false,
+          isElapsed: false,
+          isByUid,
+          terms,
+        });
       } else if (/[1-9]/.test(items[i]) && !items[i].includes(PATH_MARK)) this.values.unreadableValues++;
     }
   }
