@@ -3,7 +3,8 @@ import { refusalText } from '@/lib/export/refusal';
 import { Pacer } from '@/lib/io/pacer';
 import { isFiltering } from '@/lib/queries/filter';
 import { lookAheadOf } from '@/lib/queries/look-ahead';
-import { nearestWork } from '@/lib/queries/nearest-work';
+import { causeOfNoWork, nearestWork } from '@/lib/queries/nearest-work';
+import { noWorkText } from '@/lib/wording/look-ahead';
 
 import type { Options } from './arguments';
 import { Failure, usageFailure } from './failure';
@@ -69,8 +70,9 @@ export async function writeExport(operands: string[], options: Options, terminal
 /** Says where the nearest work is, as the app does. */
 function warnIfEmpty(request: ExportRequest, terminal: Terminal): void {
   const { project, wording } = request;
-  if (lookAheadOf(project, request).listed.length > 0) return;
-  terminal.warn(wording.t('lookAhead.empty'));
+  const lookAhead = lookAheadOf(project, request);
+  if (lookAhead.listed.length > 0) return;
+  terminal.warn(noWorkText(wording, causeOfNoWork(project, lookAhead, request)));
   for (const { kind, day, shiftWeeks } of nearestWork(project, request)) {
     terminal.warn(
       `${wording.t(`lookAhead.jump.${kind}`, { date: wording.date(day, 'full') })} (--shift ${shiftWeeks})`,
