@@ -24,7 +24,12 @@ import { KindRows } from './kind-rows';
 /** Of the sheet's width. */
 const PREVIEW_SHARE = 0.42;
 
-type Switch = 'withOverdue' | 'withMovedOut' | 'hasTradeSections' | 'hasWriteIn';
+const SWITCH_TITLES = {
+  withOverdue: 'lookAhead.overdue',
+  withMovedOut: 'lookAhead.movedOut',
+  hasTradeSections: 'export.tradeSections',
+  hasWriteIn: 'export.writeIn',
+} as const;
 
 interface LookAheadMenuProps extends CrewRequest {
   onPick(kind: ExportKind, request: ExportRequest): void;
@@ -47,9 +52,9 @@ export function LookAheadMenu({ request, choices, change, onPick }: LookAheadMen
     return <LanguageList chosen={request.wording.language} onPick={pick} />;
   }
 
-  const switchOf = (name: Switch, count?: number): ReactElement => (
+  const switchOf = (name: keyof typeof SWITCH_TITLES, count?: number): ReactElement => (
     <OptionRow
-      title={t(`export.switch.${name}`)}
+      title={t(SWITCH_TITLES[name])}
       trailing={count === undefined ? undefined : wording.number(count)}
       mark={{ role: 'switch', isOn: choices[name] }}
       onPress={() => change({ [name]: !choices[name] })}

@@ -1,4 +1,3 @@
-import type { Pacer } from '../io/pacer';
 import type { Activity, Project } from '../model/schedule';
 import { hasSharedName, placeOfActivity } from '../queries/place';
 import { oneLine } from '../wording/plain-text';
@@ -7,9 +6,4 @@ import { oneLine } from '../wording/plain-text';
 export function titleOf(project: Project, activity: Activity): string {
   const place = hasSharedName(project, activity) ? placeOfActivity(project, activity) : '';
   return oneLine(`${activity.code} ${activity.name}${place && ` [${place}]`}${activity.isComplete ? ' ✓' : ''}`);
-}
-
-/** @deprecated Use `titleOf`. */
-export async function createTitleWriter(project: Project, _: Pacer): Promise<(activity: Activity) => string> {
-  return (activity) => titleOf(project, activity);
 }

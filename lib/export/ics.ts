@@ -12,6 +12,7 @@ import { oneLine } from '../wording/plain-text';
 import { titleOf } from './activity-title';
 import { calendarEventsOf, type CalendarEvent } from './calendar-events';
 import type { Exporter, ExportRequest } from './exporter';
+import { handoutOf } from './handout';
 import { jobNameOf } from './scope';
 import { splitByBytes } from './split-bytes';
 
@@ -31,6 +32,8 @@ export const exportIcs: Exporter = async (request, pacer) => ({
       lines.forEach((line) => file.write(`${splitByBytes(line, LINE_BYTES).join('\r\n ')}\r\n`));
 
     write(['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Schedule Viewer//Look-ahead//EN', 'CALSCALE:GREGORIAN']);
+    const { leftOut } = handoutOf(lookAhead, wording);
+    if (leftOut.length > 0) write([`X-WR-CALDESC:${leftOut.map(textValue).join('\\n')}`]);
     await pacer.part(0.5, 1).track(events, (event) => {
       const facts = factsOf(event.activity);
       const title = titleOf(facts.project, event.activity);

@@ -27,13 +27,17 @@ export const exportText: Exporter = async (request, pacer) => ({
       };
     };
 
+    const movedOutLine = (one: Activity): string => {
+      const { activity, dates } = valuesOf(one, null);
+      return t('page.labelled', { label: t('lookAhead.movedOut'), value: `${activity} ${dates}` });
+    };
     const blocks = [
       { activities: overdue, lineOf: (one: Activity) => t('page.overdueLine', valuesOf(one, null)) },
       ...weeks.map(({ firstDay, activities }) => {
         const date = wording.date(firstDay, 'full');
         return { activities, lineOf: (one: Activity) => t('page.weekLine', { date, ...valuesOf(one, firstDay) }) };
       }),
-      { activities: movedOut, lineOf: (one: Activity) => t('page.movedOutLine', valuesOf(one, null)) },
+      { activities: movedOut, lineOf: movedOutLine },
     ];
     const lines: string[] = [];
     for (const [index, { activities, lineOf }] of blocks.entries()) {

@@ -78,7 +78,7 @@ export async function lookAheadTable(
   });
 
   const tail: Row[] = [];
-  const movedOutHeading = headingOf('page.movedOutHeading');
+  const movedOutHeading = headingOf('lookAhead.movedOut');
   if (movedOut.length > 0) tail.push(bandRow('section', movedOutHeading));
   await pacer.each(movedOut, (entry) =>
     tail.push({
