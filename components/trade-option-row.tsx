@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { BORDER, SPACE } from '@/constants/metrics';
+import { RADIUS, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -13,48 +13,43 @@ import { toggleChoice } from '@/store/trades';
 import { DIMMED } from './ui/frame';
 import { Icon, type IconName } from './ui/icon';
 import { Label } from './ui/label';
-import { Fill } from './ui/line';
 import { OptionRow } from './ui/option-row';
 
-const ACTION_WIDTH = 88;
+const ACTION_WIDTH = 72;
 
 /** A row of the picker. A trade by name can also be corrected, and a branch left out. */
 export function TradeOptionRow({ option }: { option: TradeOption }): ReactElement {
   const { choice, isOn, leftOutBy, label, hint, count } = option;
   const { t, number } = useWording();
-  const { palette } = useLook();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
+  let action: ReactElement | undefined;
+  if (isByName(choice)) {
+    const edit = (): void => routes.navigate('Trade', { trade: choice.trade });
+    action = <SideAction icon="pencil" title={t('trades.edit')} subject={label} onPress={edit} />;
+  } else if (choice.kind === 'branch') {
+    action = (
+      <SideAction
+        icon="minus-circle-outline"
+        title={t(leftOutBy ? 'trades.leftOut' : 'trades.leaveOut')}
+        subject={[label, hint].filter(Boolean).join(', ')}
+        isOn={leftOutBy !== null}
+        onPress={() => dispatch(toggleChoice(leftOutBy ?? oppositeOf(choice)))}
+      />
+    );
+  } else if (option.choice.kind === 'trade') {
+    // Other work has no words. The gap keeps its count in line with the others.
+    action = <View style={styles.action} />;
+  }
   return (
-    <View style={styles.row}>
-      <Fill>
-        <OptionRow
-          title={label}
-          hint={hint}
-          trailing={number(count)}
-          mark={{ role: 'checkbox', isOn }}
-          onPress={() => dispatch(toggleChoice(choice))}
-        />
-      </Fill>
-      {choice.kind === 'trade' && !isByName(choice) && <View style={[styles.action, { borderColor: palette.band }]} />}
-      {isByName(choice) && (
-        <SideAction
-          icon="pencil"
-          title={t('trades.edit')}
-          subject={label}
-          onPress={() => routes.navigate('Trade', { trade: choice.trade })}
-        />
-      )}
-      {choice.kind === 'branch' && (
-        <SideAction
-          icon="minus-circle-outline"
-          title={t(leftOutBy ? 'trades.leftOut' : 'trades.leaveOut')}
-          subject={[label, hint].filter(Boolean).join(', ')}
-          isOn={leftOutBy !== null}
-          onPress={() => dispatch(toggleChoice(leftOutBy ?? oppositeOf(choice)))}
-        />
-      )}
-    </View>
+    <OptionRow
+      title={label}
+      hint={hint}
+      trailing={number(count)}
+      mark={{ role: 'checkbox', isOn }}
+      action={action}
+      onPress={() => dispatch(toggleChoice(choice))}
+    />
   );
 }
 
@@ -77,12 +72,7 @@ function SideAction({ icon, title, subject, isOn, onPress }: SideActionProps): R
       aria-checked={isOn}
       aria-label={`${title}: ${subject}`}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.action,
-        { borderColor: palette.band },
-        isOn && { backgroundColor: palette.button },
-        pressed && DIMMED,
-      ]}
+      style={({ pressed }) => [styles.action, isOn && { backgroundColor: palette.button }, pressed && DIMMED]}
     >
       <Icon name={icon} ink={ink} size={20} />
       <Label centred size="caption" weight="bold" ink={ink} maxFontSizeMultiplier={1.3}>
@@ -93,13 +83,12 @@ function SideAction({ icon, title, subject, isOn, onPress }: SideActionProps): R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
   action: {
+    flexGrow: 1,
     minWidth: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
-    borderStartWidth: BORDER.rule,
-    borderBottomWidth: BORDER.rule,
+    borderRadius: RADIUS.button,
   },
 });

@@ -11,6 +11,7 @@ import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { LIST_SETTINGS } from '@/components/ui/list-settings';
 import { Screen } from '@/components/ui/screen';
+import { useListKey } from '@/hooks/use-list-key';
 import { useLookAhead } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
@@ -41,6 +42,7 @@ export function LookAheadScreen(): ReactElement {
   const showsWho = useMemo(() => !isOneDoerPicked(project, filter), [project, filter]);
   const onPress = useRowPress();
   const list = useRef<SectionList<Activity, Block>>(null);
+  const listKey = useListKey(lookAhead);
   useScrollToTop(list);
   useEffect(() => list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false }), [filter.query, onlyDay]);
   const count = listed.length + (isMovedOutOpen ? movedOut.length : 0);
@@ -75,6 +77,7 @@ export function LookAheadScreen(): ReactElement {
         />
       </ProjectBar>
       <SectionList
+        key={listKey}
         ref={list}
         {...LIST_SETTINGS}
         initialNumToRender={FIRST_ITEMS}

@@ -4,6 +4,7 @@ import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { TabBar } from '@/components/tab-bar';
 import { useOpenProject } from '@/hooks/use-open-project';
 import type { TabRoutes } from '@/hooks/use-routes';
+import { useIsShortWindow } from '@/hooks/use-short-window';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
@@ -20,13 +21,14 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function ScheduleTabs(): ReactElement {
   const dispatch = useAppDispatch();
   const { project, recentId } = useOpenProject();
+  const tabBarPosition = useIsShortWindow() ? 'left' : 'bottom';
   usePreparedQueries();
   return (
     // The key gives another project fresh tabs, without the last one's zoom and scroll positions.
     <Tabs.Navigator
       key={`${recentId} ${project.id}`}
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition }}
       screenListeners={({ route }) => ({ focus: () => route.name !== 'Activities' && dispatch(cardClosed()) })}
       screenLayout={({ children }) => <MountedInSlices>{children}</MountedInSlices>}
     >

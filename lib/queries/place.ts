@@ -5,11 +5,6 @@ import { activitiesByName, searchNamesOf } from '../trades/row-names';
 
 export const PATH_SEPARATOR = ' › ';
 
-/** The last two WBS levels. */
-export function placeOf(project: Project, wbsId: string | null): string {
-  return pathText(project, wbsId, 2);
-}
-
 /** The WBS names from the top down, or only the last few. */
 export function pathText(project: Project, wbsId: string | null, levels = Infinity): string {
   return wbsPath(project, wbsId)

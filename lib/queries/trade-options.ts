@@ -4,7 +4,7 @@ import { searchForm } from '../model/search-form';
 import { OTHER_WORK } from '../trades/word-lists';
 import { allOf, familyTests, offersFor, type Picks } from './choice-tests';
 import { choiceName, familyOf, type TradeChoice } from './choices';
-import { filterActivities, NO_FILTER, type ActivityFilter } from './filter';
+import { filterActivities, NO_FILTER } from './filter';
 import { sortedByLabel } from './label-order';
 import { lookAheadOf, type LookAheadOptions } from './look-ahead';
 import { fieldOf, type Field, type Offer } from './offers';
@@ -131,8 +131,4 @@ function inPickingOrder({ kind, options }: TradeSection): TradeOption[] {
     ...options.filter(isOtherWork),
     ...sorted.filter(({ count }) => count === 0),
   ];
-}
-
-export function chosenNames(_: Project, { choices, language }: ActivityFilter): string[] {
-  return choices.map((choice) => choiceName(choice, language));
 }
