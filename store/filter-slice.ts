@@ -1,14 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Day } from '@/lib/model/wall-time';
-import {
-  NO_CHIPS,
-  NO_FILTER,
-  type ActivityFilter,
-  type Chips,
-  type FilterFlag,
-  type StatusFlag,
-} from '@/lib/queries/filter';
+import { NO_CHIPS, type Chips, type FilterFlag, type StatusFlag } from '@/lib/queries/filter';
 import { DEFAULT_VIEW, LOOK_AHEAD_WEEKS, type LookAheadOptions } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED, type Folds } from '@/lib/queries/outline';
 
@@ -19,8 +12,6 @@ export interface FilterState extends Pick<
   LookAheadOptions,
   'shiftWeeks' | 'onlyDay' | 'isOverdueOpen' | 'isMovedOutOpen'
 > {
-  /** @deprecated Use `useFilter()`. */
-  activities: ActivityFilter;
   chips: Chips;
   /** While the list is open from a card of Overview, it has chips of its own, and at first no trade. */
   card: { flag: StatusFlag | null; chips: Chips; showsAllTrades: boolean } | null;
@@ -34,7 +25,6 @@ export interface FilterState extends Pick<
 const everyWeek = (isFolded: boolean): boolean[] => new Array<boolean>(LOOK_AHEAD_WEEKS).fill(isFolded);
 
 const initialState: FilterState = {
-  activities: NO_FILTER,
   chips: NO_CHIPS,
   card: null,
   shiftWeeks: DEFAULT_VIEW.shiftWeeks,

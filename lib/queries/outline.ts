@@ -23,7 +23,6 @@ export interface Outline {
   activities: Activity[];
   /** Those that pass the filter, folded away or not. */
   matches: readonly Activity[];
-  matchCount: number;
   /** By `sortOrder`, how many matches lie under each node. */
   matchesPerRow: Int32Array;
 }
@@ -56,5 +55,5 @@ export function outlineOf(project: Project, options: OutlineOptions): Outline {
     if (!isNode(row)) activities.push(row);
     else if (isExpanded(folds, row.id)) isOpen[i] = 1;
   }
-  return { rows, activities, matches, matchCount: matches.length, matchesPerRow };
+  return { rows, activities, matches, matchesPerRow };
 }

@@ -56,3 +56,11 @@ test('links to summary rows are listed', async () => {
   const { predecessors, successors } = linksOf(await site(), 'pour');
   expect([...predecessors, ...successors].map(({ row }) => row.name)).toEqual(['Work fence', 'Block B']);
 });
+
+test('periods cover a stretch without gaps', () => {
+  const firsts = (unit) =>
+    periodsBetween(unit, day('2023-12-31'), day('2024-03-01')).map((p) => `${isoDay(p.first)} ${p.days}`);
+  expect(firsts('month')).toEqual(['2023-12-01 31', '2024-01-01 31', '2024-02-01 29', '2024-03-01 31']);
+  expect(firsts('quarter')).toEqual(['2023-10-01 92', '2024-01-01 91']);
+  expect(firsts('week')[0]).toBe('2023-12-25 7');
+});
