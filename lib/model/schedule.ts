@@ -78,8 +78,6 @@ export interface Activity {
   actualStart: WallTime | null;
   actualFinish: WallTime | null;
   baselineFinish: WallTime | null;
-  /** @deprecated It is among the pauses. */
-  resume?: WallTime | null;
   /** Where the work stands still, in order. Each takes some working time, and some lies between any two. */
   pauses: readonly Pause[];
   durationDays: number | null;

@@ -75,7 +75,7 @@ class Assembly {
     const codeBook = new CodeBook(records, this.codes);
     await pacer.step(0.25);
 
-    const pauses = new PauseFinder();
+    const pauses = new PauseFinder(records.readWork);
     const holders: TaskRow[] = [];
     await pacer.each(tree.rows, (row, sortOrder) => {
       const { task, id } = row;
@@ -98,7 +98,7 @@ class Assembly {
       pauses.add(task, activity);
       this.activities.push(activity);
     });
-    await pauses.addSplits(records, pacer);
+    await pauses.addSplits(pacer);
 
     for (const row of holders) {
       const { subproject } = row.task;

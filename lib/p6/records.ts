@@ -1,5 +1,5 @@
 import type { Shifts } from '../model/calendar';
-import type { Activity, LagCalendar, RelationType } from '../model/schedule';
+import type { ActivityKind, LagCalendar, RelationType } from '../model/schedule';
 import type { Day, WallTime } from '../model/wall-time';
 
 /** What an XER or a P6 XML file states, before anything is derived. Null is absent, and references may dangle. */
@@ -48,9 +48,7 @@ export interface P6WbsNode {
   sequence: number | null;
 }
 
-export type ActivityType = Activity['kind'] | 'startMilestone' | 'finishMilestone';
-/** @deprecated Use `ActivityType`. */
-export type ActivityKind = ActivityType;
+export type ActivityType = ActivityKind | 'startMilestone' | 'finishMilestone';
 export type ActivityStatus = 'notStarted' | 'inProgress' | 'complete';
 export type PercentType = 'physical' | 'duration' | 'units';
 

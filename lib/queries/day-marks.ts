@@ -1,7 +1,7 @@
 import { isWorkingDay, usualHoursOf, workingMinutesBetween } from '../model/calendar';
 import type { Activity, Pause } from '../model/schedule';
 import { firstDayOf, lastDayOf, lastShownDayOf } from '../model/span';
-import { dayOf, startOfDay, type Day, type WallTime } from '../model/wall-time';
+import { dayOf, startOfDay, type Day } from '../model/wall-time';
 
 /** `idle` is a day inside the activity without work: a day off on its calendar, or one of a pause. */
 export type DayMark = 'none' | 'work' | 'idle' | 'milestone';
@@ -19,11 +19,7 @@ const LONGEST_SHUTDOWN_DAYS = 366;
 const NONE: readonly PausedDays[] = [];
 
 /** The one place that decides what a day of an activity shows, on screen and in every export. */
-export function dayMarksOf(activity: Activity, from: Day, count: number): DayMark[];
-/** @deprecated Leave out the data date. */
-export function dayMarksOf(activity: Activity, dataDate: WallTime | null, from: Day, count: number): DayMark[];
-export function dayMarksOf(activity: Activity, ...rest: (number | null)[]): DayMark[] {
-  const [from, count] = rest.slice(-2) as number[];
+export function dayMarksOf(activity: Activity, from: Day, count: number): DayMark[] {
   const marks = new Array<DayMark>(count).fill('none');
   const first = firstDayOf(activity);
   if (first === null) return marks;
@@ -48,12 +44,6 @@ export function pausedDaysOf(activity: Activity, first: Day = -Infinity, last: D
     const days = daysOfPause(activity, pause);
     return days && days.first <= last && (days.resumes === null || days.resumes > first) ? [days] : [];
   });
-}
-
-/** @deprecated Use `pausedDaysOf` or `pauseText`. */
-export function pauseOf(activity: Activity, dataDate: WallTime | null): { from: Day; resumes: Day } | null {
-  const [pause] = pausedDaysOf(activity, dataDate === null ? undefined : dayOf(dataDate));
-  return pause && pause.resumes !== null ? { from: pause.first, resumes: pause.resumes } : null;
 }
 
 /** A working day is idle when all of the activity's working time on it lies in the pause. */
