@@ -57,7 +57,7 @@ type NameOption = keyof typeof CANDIDATES;
 export function tradeChoicesOf(
   project: Project,
   options: Partial<Record<NameOption | 'word', string[]>>,
-  language = 'en',
+  language: string,
 ): TradeChoices & { language: string } {
   const chosen = (Object.keys(CANDIDATES) as NameOption[]).flatMap((option) => {
     const wanted = options[option] ?? [];

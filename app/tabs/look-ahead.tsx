@@ -44,7 +44,9 @@ export function LookAheadScreen(): ReactElement {
   const list = useRef<SectionList<Activity, Block>>(null);
   const listKey = useListKey(lookAhead);
   useScrollToTop(list);
-  useEffect(() => list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false }), [filter.query, onlyDay]);
+  useEffect(() => {
+    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [filter.query, filter.choices, onlyDay]);
   const count = listed.length + (isMovedOutOpen ? movedOut.length : 0);
 
   // The controls scroll away with the list, which needs the room more on a small phone.

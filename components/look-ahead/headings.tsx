@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { BORDER, SPACE } from '@/constants/metrics';
+import { BORDER, RADIUS, SPACE } from '@/constants/metrics';
 import type { Ink } from '@/constants/palettes';
 import { tapLightly } from '@/device/haptics';
 import { useLook } from '@/hooks/use-look';
@@ -79,6 +79,7 @@ interface WeekHeadingProps {
 export function WeekHeading({ week, monday, onlyDay, count, isOpen }: WeekHeadingProps): ReactElement {
   const wording = useWording();
   const { t, date } = wording;
+  const { palette } = useLook();
   const { today } = useOpenProject();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
@@ -99,15 +100,19 @@ export function WeekHeading({ week, monday, onlyDay, count, isOpen }: WeekHeadin
         onPress={() => routes.navigate('Day', { monday })}
         style={({ pressed }) => [styles.button, pressed && DIMMED]}
       >
-        <Icon name="menu-down" size={20} />
-        <WeekStripHeader monday={monday} marked={onlyDay ?? today} />
+        <View style={[styles.button, styles.days, { backgroundColor: palette.page, borderColor: palette.frame }]}>
+          <Icon name="menu-down" size={18} />
+          <WeekStripHeader monday={monday} marked={onlyDay ?? today} />
+        </View>
       </Pressable>
     </Band>
   );
 }
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', borderTopWidth: BORDER.frame, paddingEnd: SPACE.sm },
+  band: { flexDirection: 'row', borderTopWidth: BORDER.frame, paddingEnd: SPACE.xs },
+  // Its frame and padding bring the days into line with the rows' strips.
+  days: { padding: 2, borderWidth: BORDER.rule, borderRadius: RADIUS.button },
   button: { flexDirection: 'row', alignItems: 'center' },
   wide: { flex: 1, paddingStart: SPACE.xs, gap: 2 },
 });

@@ -16,10 +16,10 @@ import { BarLayers } from '../bar-layers';
 import { Directed } from '../ui/direction';
 import { Label } from '../ui/label';
 
-const CELL = 17;
+const CELL = 18;
 const WIDTH = 7 * CELL;
-const HEIGHT = 20;
-const BAR_HEIGHT = 15;
+const HEIGHT = 16;
+const BAR_HEIGHT = 14;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const CELLS = WEEKDAYS.map((day) => `M${day * CELL + 1} 0h${CELL - 2}v${HEIGHT}h${2 - CELL}z`).join('');
 

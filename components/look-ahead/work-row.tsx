@@ -69,11 +69,12 @@ export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement 
         <StatusTags tags={tags} />
         <ChangeTag change={change} />
       </Line>
+      <Label size="small" ink="muted">
+        {joinParts([activity.code, ...where], isRightToLeft)}
+      </Label>
       <Line style={styles.facts}>
         <Fill>
-          <Label size="small" ink="muted">
-            {joinParts([...when, activity.code, ...where], isRightToLeft)}
-          </Label>
+          <Label size="small">{joinParts(when, isRightToLeft)}</Label>
         </Fill>
         {monday !== undefined && <WeekStrip activity={activity} monday={monday} />}
       </Line>

@@ -56,20 +56,6 @@ function anyOf(project: Project, choices: TradeChoice[], rules: TradeRules): Tes
   return (activity) => field.some(activity, isTaken);
 }
 
-/** One test per family of choices. An activity is listed when it passes them all. */
-export function familyTests(project: Project, picks: Picks): Map<string, Test> {
-  const tests = new Map<string, Test>();
-  for (const family of new Set(picks.choices.map(familyOf))) {
-    const isInside = anyOf(
-      project,
-      picks.choices.filter((choice) => familyOf(choice) === family),
-      picks,
-    );
-    tests.set(family, family === 'leftOut' ? (activity) => !isInside(activity) : isInside);
-  }
-  return tests;
-}
-
 export function allOf(tests: readonly Test[]): Test {
   return (activity) => {
     for (let i = 0; i < tests.length; i++) if (!tests[i](activity)) return false;
@@ -79,7 +65,13 @@ export function allOf(tests: readonly Test[]): Test {
 
 /** Whether an activity lies within what the picker holds. */
 export function choiceTest(project: Project, picks: Picks): Test {
-  return allOf(Array.from(familyTests(project, picks).values()));
+  return allOf(
+    Array.from(new Set(picks.choices.map(familyOf)), (family): Test => {
+      const choices = picks.choices.filter((choice) => familyOf(choice) === family);
+      const isInside = anyOf(project, choices, picks);
+      return family === 'leftOut' ? (activity) => !isInside(activity) : isInside;
+    }),
+  );
 }
 
 export interface Missing {

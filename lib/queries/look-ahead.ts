@@ -1,5 +1,5 @@
 import type { Activity, Project } from '../model/schedule';
-import { firstDayOf, lastShownDayOf } from '../model/span';
+import { firstDayOf, lastShownDayOf, overlapsDays } from '../model/span';
 import { oncePer } from '../model/once-per';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
 import { tradesByName } from '../trades/by-name';
@@ -97,7 +97,8 @@ function movedOutOf(
   const [wasChosen, isChosen] = [earlier, project].map((version) => choiceTest(version, filter));
   const [removedPasses, passes] = [earlier, project].map((version) => chipTest(version, options));
   const left = workInWeeks(earlier, firstMondayOf(referenceDay, shiftWeeks)).filter((before) => {
-    if (before.isComplete || !isWorkedOn(before, onlyDay)) return false;
+    // The earlier version has no calendars, so any day inside its dates counts.
+    if (before.isComplete || (onlyDay !== null && !overlapsDays(before, onlyDay, onlyDay))) return false;
     const now = comparison.laterOf(before);
     if (!now) return wasChosen(before) && removedPasses(before);
     // Both the trade that was booked and the trade that has it now must hear of it.

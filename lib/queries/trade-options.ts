@@ -2,8 +2,8 @@ import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
 import { searchForm } from '../model/search-form';
 import { OTHER_WORK } from '../trades/word-lists';
-import { allOf, familyTests, offersFor, type Picks } from './choice-tests';
-import { choiceName, familyOf, type TradeChoice } from './choices';
+import { choiceTest, offersFor, type Picks } from './choice-tests';
+import { choiceName, familyOf, keyOfChoice, type TradeChoice } from './choices';
 import { filterActivities, NO_FILTER } from './filter';
 import { sortedByLabel } from './label-order';
 import { lookAheadOf, type LookAheadOptions } from './look-ahead';
@@ -47,38 +47,48 @@ export function searchedOptions(options: TradeOption[], query: string): TradeOpt
 
 /** Everything that the project's work can be picked by. `rows` are those that would be listed with nothing picked. */
 export function tradeSectionsOf(project: Project, rows: readonly Activity[], picks: Picks = NO_FILTER): TradeSection[] {
-  const tests = familyTests(project, picks);
-  const rowsBeside = (family: string): readonly Activity[] => {
-    const others = Array.from(tests).flatMap(([name, test]) => (name === family ? [] : [test]));
-    return others.length === 0 ? rows : rows.filter(allOf(others));
-  };
-
   const sectionsOf = (kind: TradeChoice['kind']): TradeSection[] => {
     const field = fieldOf(project, kind, picks);
     const held = heldByOffer(field, picks.choices);
-    const used = kind === 'trade' ? null : usesOf(project)(field);
-    const tallies = new Map<string, Int32Array>();
+    const countOf = counterOf(project, field, rows, picks);
+    const uses = kind === 'trade' ? null : usesOf(project)(field);
+    const offers = field.offers.filter(({ index }) => uses?.[index] !== 0);
     const sections = new Map<string, TradeSection>();
-    for (const offer of field.offers) {
-      if (used?.[offer.index] === 0) continue;
+    for (const offer of offers) {
       const { choice } = offer;
-      // All the families in which nothing is picked count the same rows.
-      const family = tests.has(familyOf(choice)) ? familyOf(choice) : '';
-      if (!tallies.has(family)) {
-        const counted = rowsBeside(family);
-        tallies.set(family, used && counted === project.activities ? used : tally(field, counted));
-      }
       const codeType = choice.kind === 'code' ? choice.type : '';
       const key = `${choice.kind} ${codeType}`;
       if (!sections.has(key)) sections.set(key, { kind: choice.kind as TradeSection['kind'], codeType, options: [] });
-      const count = tallies.get(family)![offer.index];
-      sections.get(key)!.options.push(optionOf(offer, held.get(offer) ?? null, count, picks.language));
+      const own = held.get(offer) ?? null;
+      sections.get(key)!.options.push(optionOf(offer, own, countOf(offer, own), picks.language));
     }
     return Array.from(sections.values(), (section) => ({ ...section, options: inPickingOrder(section) }));
   };
 
   const staff = sectionsOf('resource').sort((a, b) => Number(b.kind === 'group') - Number(a.kind === 'group'));
   return [...sectionsOf('trade'), ...staff, ...sectionsOf('code'), ...sectionsOf('branch')];
+}
+
+/** Counts an offer's rows under the choices that would still narrow them once it is ticked. */
+function counterOf(
+  project: Project,
+  field: Field,
+  rows: readonly Activity[],
+  picks: Picks,
+): (offer: Offer, held: TradeChoice | null) => number {
+  const families = picks.choices.map(familyOf);
+  const tallies = new Map<string, Int32Array>();
+  return (offer, held) => {
+    const family = familyOf(offer.choice);
+    // Most offers count the same rows, and so share a tally. Ticking a branch that is left out brings it back.
+    const key = held?.kind === 'leftOut' ? keyOfChoice(held) : families.includes(family) ? family : '';
+    if (!tallies.has(key)) {
+      const choices = picks.choices.filter((choice, index) => choice !== held && families[index] !== family);
+      const counted = choices.length === 0 ? rows : rows.filter(choiceTest(project, { ...picks, choices }));
+      tallies.set(key, counted === project.activities ? usesOf(project)(field) : tally(field, counted));
+    }
+    return tallies.get(key)![offer.index];
+  };
 }
 
 /** A choice from an earlier update may be spelled otherwise than the offer that it stands for. */
