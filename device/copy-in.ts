@@ -1,4 +1,13 @@
-import { CachesDirectoryPath, copyFile, exists, mkdir, moveFile, readDir, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  copyFile,
+  exists,
+  mkdir,
+  moveFile,
+  readDir,
+  stat,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -23,7 +32,7 @@ export async function copyIn({ uri, name, content }: IncomingFile, pathFor: Path
   }
   if (Platform.OS === 'ios' && uri?.startsWith('file://')) return copyLocalFile(uri, name ?? nameInUri(uri), pathFor);
   if (Platform.OS === 'android' && uri?.startsWith('content://')) {
-    return name === null ? copyToLearnName(uri, pathFor) : copyStream(uri, name, pathFor);
+    return name === null ? copyToLearnName(uri, pathFor) : copyPicked(uri, name, pathFor);
   }
   throw new ReadError('NOT_DOWNLOADED');
 }
@@ -44,6 +53,13 @@ async function copyLocalFile(uri: string, name: string, pathFor: PathFor): Promi
   }
 }
 
+async function copyPicked(uri: string, name: string, pathFor: PathFor): Promise<string> {
+  const path = absolutePath(pathFor(name));
+  const isWhole = await copyQuickly(uri, new File(uriOfPath(path)));
+  return isWhole && (await stat(path)).size > 0 ? name : copyStream(uri, name, pathFor);
+}
+
+/** The last resort: it goes a kilobyte at a time, on one thread that a stalled copy keeps from all later ones. */
 async function copyStream(uri: string, name: string, pathFor: PathFor): Promise<string> {
   try {
     await copyFile(uri, absolutePath(pathFor(name)));
@@ -59,10 +75,9 @@ async function copyToLearnName(uri: string, pathFor: PathFor): Promise<string> {
   const folder = `${LANDING}/${uniqueName()}`;
   await mkdir(folder);
   try {
-    const isWhole = await copyIntoFolder(uri, folder);
+    const isWhole = await copyQuickly(uri, new Directory(uriOfPath(folder)));
     const [landed] = await readDir(folder);
     const name = landed?.name ?? nameInUri(uri);
-    // That copy trusts the descriptor's size, which is 0 for a provider that streams.
     if (!isWhole || !landed?.size) return await copyStream(uri, name, pathFor);
     await moveFile(landed.path, absolutePath(pathFor(name)));
     return name;
@@ -71,9 +86,10 @@ async function copyToLearnName(uri: string, pathFor: PathFor): Promise<string> {
   }
 }
 
-async function copyIntoFolder(uri: string, folder: string): Promise<boolean> {
+/** It trusts the descriptor's size, so from a provider that streams it copies nothing and reports success. */
+async function copyQuickly(uri: string, target: File | Directory): Promise<boolean> {
   try {
-    await new File(uri).copy(new Directory(uriOfPath(folder)));
+    await new File(uri).copy(target);
     return true;
   } catch {
     return false;

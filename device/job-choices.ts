@@ -27,8 +27,9 @@ export const DEFAULT_JOB_CHOICES: JobChoices = {
 /** Stored choices over the defaults, so that a new field needs no migration. */
 export function choicesOf(stored: unknown): JobChoices {
   const { trades, start, exportChoices } = fieldsOf(stored);
+  const held = { ...NO_TRADES, ...fieldsOf(trades) };
   return {
-    trades: { ...NO_TRADES, ...fieldsOf(trades) },
+    trades: [held.choices, held.edits].every(Array.isArray) ? held : NO_TRADES,
     start: (start ?? null) as StartChoice | null,
     exportChoices: { ...DEFAULT_EXPORT_CHOICES, ...fieldsOf(exportChoices) },
   };

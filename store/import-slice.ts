@@ -47,5 +47,3 @@ export function failureOf(fileName: string, error: unknown): ImportState {
   console.error(error);
   return failed('BUG', String(error));
 }
-
-export { reopenWithEncoding } from '@/store/open-recent';

@@ -33,9 +33,6 @@ export const projectClosed = createAction('open/projectClosed');
 export const choicesChanged = createAction<Partial<JobChoices>>('open/choicesChanged');
 export const startModeChosen = createAction<StartChoice>('open/startModeChosen');
 
-export const scheduleOpened = projectOpened;
-export const projectChosen = projectOpened;
-
 /** Not made by `createSlice`, whose Immer would walk and freeze every activity. */
 export default function openReducer(state: OpenState | null = null, action: UnknownAction): OpenState | null {
   if (projectOpened.match(action)) return action.payload;

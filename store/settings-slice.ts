@@ -28,5 +28,3 @@ const slice = createSlice({
 
 export const { settingsLoaded, settingsChanged } = slice.actions;
 export default slice.reducer;
-
-export { changeSettings } from '@/store/settings';

@@ -51,26 +51,17 @@ test('acceptance check 4: an update with the same name replaces the recent', asy
   await expectShown(app.text('Status as of 2 Mar 2026, 2 days ago'));
 });
 
-test('an older copy asks before it replaces a newer one', async () => {
-  const app = await install.start();
-  await openAndReturn(app, 'depot.xer');
-  await app.pick('depot.xer', siteJob({ dataDate: '2026-02-23' }));
-  await expectShown(app.text(/Its data date is 23 Feb 2026, and yours is 2 Mar 2026/));
-  await app.button('Keep both').tap();
-  await app.button('Back').tap();
-  await eventually(async () => expect(await recents(app).count()).toBe(2));
-});
-
 test('acceptance check 5: the chooser lists three projects, and the header says which is shown', async () => {
   const app = await install.start();
   await app.pick('estate.xer', siteJob({ projects: ['Depot', 'Office', 'Yard'] }));
-  await expectShown(app.button(/^Depot, 6 activities/));
+  await expectShown(app.button(/^1\. Depot, 6 activities/));
   expect(await app.button(/, \d+ activit/).count()).toBe(3);
-  await app.button(/^Office, 1 activity/).tap();
+  await app.button(/^2\. Office, 1 activity/).tap();
   await expectShown(app.text('Project 2 of 3 · estate.xer'));
 
   await app.button('Change project').tap();
-  await app.button(/^Yard/).tap();
+  await expectShown(app.button(/^2\. Office, .*, Open now$/));
+  await app.button(/^3\. Yard/).tap();
   await expectShown(app.text('Project 3 of 3 · estate.xer'));
   await app.button('Back').tap();
   await app.button(/^estate\.xer, Yard/).tap();

@@ -13,7 +13,7 @@ import { pickAndImport } from '@/store/import-file';
 import { openRecent } from '@/store/open-recent';
 import { removeRecent } from '@/store/library';
 import { disk } from '../fakes/disk';
-import { expoDocumentPicker } from '../fakes/phone';
+import { expoDocumentPicker } from '../fakes/incoming';
 import { launch, openProject, recentNames, relaunch, until, xer } from '../store/harness';
 
 jest.mock('@/device/private-files', () => jest.requireActual('@/device/private-files.web'));
@@ -55,8 +55,8 @@ test('recents live in IndexedDB, survive a reload and a lost index, and leave no
   const store = await relaunch();
   await store.dispatch(openRecent(store.getState().library.recents[0].id));
   expect(openProject(store).name).toBe('Depot');
-  await store.dispatch(removeRecent(store.getState().library.recents[0].id));
-  expect(await listFolder('copies')).toEqual([]);
+  await store.dispatch(removeRecent(store.getState().library.recents[0]));
+  expect([...(await listFolder('copies')), ...(await listFolder('versions'))]).toEqual([]);
 });
 
 test('a picked file is read through once, since its original may be moved or changed later', async () => {

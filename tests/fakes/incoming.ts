@@ -24,11 +24,11 @@ export const incomingLifeCycle = {
 };
 
 /** Null content is a cloud file that has not been downloaded. */
-function offer(name, content, iosFolder, { uri, isStreaming = false } = {}) {
+function offer(name, content, iosFolder, { uri, ...provider } = {}) {
   const bytes = content === null ? null : Buffer.from(content);
   if (isAndroid) {
     const contentUri = uri ?? `content://com.chat.files/item/${provided.size + 1}`;
-    provided.set(contentUri, { name, bytes, isStreaming });
+    provided.set(contentUri, { name, bytes, ...provider });
     return contentUri;
   }
   // iOS copies the file into the app, with accents decomposed, and numbers a name that is taken.

@@ -14,13 +14,26 @@ export const FOLDERS = {
   temporary: `${CONTAINER}/${isAndroid ? 'cache' : 'tmp'}`,
 };
 
-/** Android's content providers, by URI: `{ name, bytes, isStreaming }`. A file that is not downloaded has no bytes. */
+/** Android's content providers, by URI: `{ name, bytes, isStreaming, isStalled }`. A file that is not downloaded has no bytes. */
 export const provided = new Map();
 
 function openStream(uri) {
   const bytes = provided.get(uri)?.bytes;
   if (!isAndroid || !bytes) throw nativeError('ENOENT', `ENOENT: could not open an input stream for '${uri}'`);
   return bytes;
+}
+
+/** A provider whose download has stalled never gives a byte. */
+const waitForProvider = (uri) => (provided.get(uri)?.isStalled ? new Promise(() => {}) : null);
+
+let copyQueue = { run: 0, last: Promise.resolve() };
+
+/** On Android `copyFile` is an AsyncTask, and all of those share one thread for as long as the process lives. */
+function inCopyQueue(copy) {
+  if (!isAndroid) return copy();
+  const result = (copyQueue.run === disk.run ? copyQueue.last : Promise.resolve()).then(copy);
+  copyQueue = { run: disk.run, last: result.catch(() => {}) };
+  return result;
 }
 
 function writeStep(description, path, getBytes, before = () => Buffer.alloc(0)) {
@@ -87,9 +100,12 @@ export const reactNativeFs = {
       () => disk.files.get(path) ?? Buffer.alloc(0),
     ),
   copyFile: (from, into) =>
-    writeStep('copyFile', into, () => {
-      checkTarget(into);
-      return from.startsWith('content://') ? openStream(from) : disk.get(from);
+    inCopyQueue(async () => {
+      await waitForProvider(from);
+      await writeStep('copyFile', into, () => {
+        checkTarget(into);
+        return from.startsWith('content://') ? openStream(from) : disk.get(from);
+      });
     }),
   moveFile: (from, into) =>
     disk.step(`moveFile ${into}`, () => {
@@ -111,15 +127,18 @@ class Location {
   }
 }
 
-/** expo-file-system's copy into a folder, after CopyMoveStrategy.kt, ContentProviderFile.kt and Utilities.kt. */
+class Directory extends Location {}
+
+/** expo-file-system's copy, after CopyMoveStrategy.kt, ContentProviderFile.kt and Utilities.kt. Each has its own thread. */
 export const expoFileSystem = {
-  Directory: Location,
+  Directory,
   File: class extends Location {
-    async copy(directory) {
+    async copy(target) {
       const bytes = openStream(this.uri);
       const { name, isStreaming } = provided.get(this.uri);
-      const path = `${decodeURIComponent(new URL(directory.uri).pathname)}/${name}`;
+      const path = decodeURIComponent(new URL(target.uri).pathname) + (target instanceof Directory ? `/${name}` : '');
       if (disk.has(posix.normalize(path))) throw nativeError('ERR_DESTINATION_ALREADY_EXISTS', 'Destination exists');
+      await waitForProvider(this.uri);
       await writeStep('copy', path, () => (isStreaming ? Buffer.alloc(0) : bytes));
     }
   },

@@ -1,8 +1,16 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+
 import { createAppStore } from '@/store';
+import { answerQuestion } from '@/store/import-steps';
+import { openRecent } from '@/store/open-recent';
 import { startUp } from '@/store/start-up';
 import { disk } from '../fakes/disk';
 import { FOLDERS } from '../fakes/native-files';
 import { phone } from '../fakes/phone';
+import FORMAT_1 from './format-1-on-phone.json';
+
+// The app's Metro transformer gives jschardet this decoder. Under Jest it takes the global one.
+globalThis.TextDecoder = TextDecoder;
 
 export const COPIES = `${FOLDERS.documents}/recents/copies`;
 
@@ -42,13 +50,13 @@ export async function until(isTrue) {
   while (!isTrue()) await nextTurn();
 }
 
-/** Waits until the import has come to rest and the disk is quiet, or the process has crashed. */
+/** Waits until the import and what follows it have come to rest, or the process has crashed. */
 export async function settle(store) {
+  const isBusy = ({ import: { phase }, open }) => phase === 'reading' || open?.eventKeys === null;
   for (let steps = -1; steps !== disk.steps.length;) {
-    await until(() => disk.hasCrashed || store.getState().import.phase !== 'reading');
+    await until(() => disk.hasCrashed || !isBusy(store.getState()));
     steps = disk.steps.length;
-    await nextTurn();
-    await nextTurn();
+    for (let turn = 0; turn < 5; turn++) await nextTurn();
   }
 }
 
@@ -70,12 +78,36 @@ export async function receive(store, name, content = xer(), options) {
   return uri;
 }
 
+export async function answer(store, given) {
+  store.dispatch(answerQuestion(given));
+  await settle(store);
+}
+
+export async function reopen(store, name) {
+  void store.dispatch(openRecent(recentsOf(store).find((row) => row.displayName === name).id));
+  await settle(store);
+}
+
+/** Puts on the phone what commit ef0ecb9 stored there: two updates, a chosen project, a code page and a theme. */
+export function installFormat1() {
+  disk.makeFolder(COPIES);
+  for (const [key, text] of Object.entries(FORMAT_1.items)) disk.items.set(key, text);
+  for (const [path, bytes] of Object.entries(FORMAT_1.files)) {
+    disk.put(`${FOLDERS.documents}/recents/${path}`, Buffer.from(bytes, 'latin1'));
+  }
+}
+
 export const openProject = (store) => store.getState().open?.project;
+export const questionOf = (store) => store.getState().import.question ?? null;
+export const recentsOf = (store) => store.getState().library.recents;
+export const jobsOf = (store) => store.getState().library.jobs;
+export const recentNames = (store) => recentsOf(store).map((row) => row.displayName);
 
-export const recentNames = (store) => store.getState().library.recents.map((row) => row.displayName);
-
-/** Every file on the phone that is not a listed recent's copy or label. */
+/** Every file on the phone that belongs to no recent and to no version of a job. */
 export function strayFiles(store) {
-  const copies = store.getState().library.recents.map((row) => `${FOLDERS.documents}/recents/${row.localPath}`);
-  return [...disk.files.keys()].filter((path) => !copies.includes(path.replace(/\.label$/, '')));
+  const owned = [
+    ...recentsOf(store).map((row) => row.localPath),
+    ...jobsOf(store).flatMap((job) => job.versions.map(({ id }) => `versions/${id}`)),
+  ].map((path) => `${FOLDERS.documents}/recents/${path}`);
+  return [...disk.files.keys()].filter((path) => !owned.includes(path.replace(/\.(label|list|fingerprint)$/, '')));
 }

@@ -2,12 +2,13 @@ import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 
 import { pickAndImport } from '@/store/import-file';
+import { cancelImport } from '@/store/import-steps';
 import { openRecent } from '@/store/open-recent';
 import { at } from '../builders/model';
 import { disk } from '../fakes/disk';
 import { FOLDERS } from '../fakes/native-files';
 import { phone } from '../fakes/phone';
-import { COPIES, launch, openProject, receive, recentNames, relaunch, settle, strayFiles, xer } from './harness';
+import { COPIES, launch, openProject, receive, recentNames, relaunch, settle, strayFiles, until, xer } from './harness';
 
 const onAndroid = Platform.OS === 'android' ? describe : () => {};
 const onIos = Platform.OS === 'ios' ? describe : () => {};
@@ -46,6 +47,12 @@ test('acceptance check 2: a picked file is listed under recents with its format'
       projectName: 'Depot',
       dataDate: at('2026-03-02 08:00'),
       encoding: null,
+      projectCount: 1,
+      activityCount: 2,
+      versions: [{ projectId: openProject(store).id, versionId: store.getState().open.versionId }],
+      inheritedVersionIds: [],
+      isSample: false,
+      isMigrated: false,
     },
   ]);
   expect(store.getState().library.recents[0].lastOpenedAt).toBeGreaterThanOrEqual(before);
@@ -96,9 +103,9 @@ test.each(['openWith', 'shareTo'])('%s works cold and warm, and a reload does no
 test('the same file opens again when it is sent again, and stays one recent', async () => {
   const store = await launch();
   const uri = await receive(store, 'depot.xer');
-  const { revision } = store.getState().open;
+  const { openingId } = store.getState().open;
   expect(await receive(store, 'depot.xer', xer(), { uri })).toBe(uri);
-  expect(store.getState().open.revision).toBe(revision + 1);
+  expect(store.getState().open.openingId).not.toBe(openingId);
   expect(recentNames(store)).toEqual(['depot.xer']);
 });
 
@@ -125,6 +132,7 @@ test('a name with slashes is no path', async () => {
   const store = await launch();
   phone.willPick('../../depot.xer', xer());
   await store.dispatch(pickAndImport());
+  await settle(store);
   expect(recentNames(store)).toEqual(['../../depot.xer']);
   expect(strayFiles(store)).toEqual([]);
   expect(disk.filesUnder(COPIES)).toHaveLength(2);
@@ -137,6 +145,14 @@ test.each([
   const store = await launch();
   await receive(store, 'depot.xer', content);
   expect(store.getState().import).toMatchObject({ phase: 'failed', code: 'NOT_DOWNLOADED' });
+  expect(strayFiles(store)).toEqual([]);
+});
+
+test('an empty file that was picked by hand is called empty', async () => {
+  const store = await launch();
+  phone.willPick('depot.xer', '');
+  await store.dispatch(pickAndImport());
+  expect(store.getState().import).toMatchObject({ code: 'UNREADABLE', reason: 'empty', fileName: 'depot.xer' });
   expect(strayFiles(store)).toEqual([]);
 });
 
@@ -153,7 +169,7 @@ test('a cancelled picker, a double tap on it and a plain link to the app are no 
   await Promise.all([store.dispatch(pickAndImport()), store.dispatch(pickAndImport())]);
   phone.sendUrl('scheduleviewer://home');
   await settle(store);
-  expect(store.getState()).toMatchObject({ import: { phase: 'idle' }, recents: [] });
+  expect(store.getState()).toMatchObject({ import: { phase: 'idle' }, library: { recents: [] } });
 });
 
 test('only the latest mount of the app receives a file', async () => {
@@ -168,6 +184,24 @@ onAndroid('on Android', () => {
     await receive(store, 'depot.xer', xer(), { isStreaming: true });
     expect(store.getState().library.recents).toMatchObject([{ displayName: 'depot.xer', sizeBytes: xer().length }]);
     expect(strayFiles(store)).toEqual([]);
+  });
+
+  test('a picked file from a provider that streams is read to its end', async () => {
+    const store = await launch();
+    phone.willPick('depot.xer', xer(), { isStreaming: true });
+    await store.dispatch(pickAndImport());
+    expect(store.getState().library.recents).toMatchObject([{ sizeBytes: xer().length }]);
+  });
+
+  test('a picked cloud file that stalls does not hold up the next pick', async () => {
+    const store = await launch();
+    phone.willPick('cloud.xer', xer(), { isStalled: true });
+    void store.dispatch(pickAndImport());
+    await until(() => disk.steps.length > 0 && store.getState().import.phase === 'reading');
+    store.dispatch(cancelImport());
+    phone.willPick('depot.xer', xer());
+    await store.dispatch(pickAndImport());
+    expect(recentNames(store)).toEqual(['depot.xer']);
   });
 
   test('a URI with a double slash inside is read as it was given', async () => {
