@@ -60,7 +60,7 @@ export async function exportRows(
       name: texts.fit(source.name, TEXT_LENGTH),
       work,
       start: work && work.start,
-      finish: work && work.activity.finish,
+      finish: work && work.finish,
       predecessors: [],
       childCount: 0,
     };

@@ -1,6 +1,7 @@
 import type { Activity } from '../model/schedule';
 import type { WallTime } from '../model/wall-time';
 import { dayMinutesOf, remainingDaysOf } from '../writing/durations';
+import { timedFinishOf } from '../writing/finish';
 import type { LossReport } from '../writing/losses';
 import { mainPauseOf } from '../writing/pauses';
 
@@ -13,6 +14,7 @@ export interface Gap {
 export interface ProjectWork {
   activity: Activity;
   start: WallTime | null;
+  finish: WallTime | null;
   actualFinish: WallTime | null;
   percent: number;
   remainingDays: number | null;
@@ -26,12 +28,13 @@ const NO_GAPS: readonly Gap[] = [];
 const PERCENT_NOISE = 0.005;
 
 export function projectWorkOf(activity: Activity, dataDate: WallTime | null, losses: LossReport): ProjectWork {
-  const { isComplete, finish, percentComplete } = activity;
+  const { isComplete, percentComplete } = activity;
+  const finish = timedFinishOf(activity);
   // Project cannot schedule a milestone that finishes before it starts, and takes an actual finish to mean finished.
   const isBackwards = activity.isMilestone && activity.start !== null && finish !== null && finish < activity.start;
   const start = isBackwards ? finish : activity.start;
   const actualFinish = isComplete ? activity.actualFinish : null;
-  if (isBackwards || actualFinish !== activity.actualFinish) losses.add('dates');
+  if (isBackwards || finish !== activity.finish || actualFinish !== activity.actualFinish) losses.add('dates');
   // It holds whole percentages, and takes 100 to mean finished too.
   const percent = Math.min(Math.round(percentComplete), isComplete ? 100 : 99);
   if (Math.abs(percent - percentComplete) > PERCENT_NOISE) losses.add('percentages');
@@ -39,7 +42,16 @@ export function projectWorkOf(activity: Activity, dataDate: WallTime | null, los
 
   const gaps = gapsOf(activity);
   const stop = gaps.length > 0 && (activity.actualStart !== null || percent > 0) ? mainPauseOf(gaps, dataDate) : null;
-  return { activity, start, actualFinish, percent, remainingDays: remainingOf(activity, percent, losses), gaps, stop };
+  return {
+    activity,
+    start,
+    finish,
+    actualFinish,
+    percent,
+    remainingDays: remainingOf(activity, percent, losses),
+    gaps,
+    stop,
+  };
 }
 
 /** Project's percentage is the share of the duration that is done, so it has no place for a remainder that disagrees. */

@@ -1,5 +1,6 @@
 import { workingMinutesBetween, type WorkCalendar } from '@/lib/model/calendar';
 import type { Activity, ActivityCode, Pause } from '@/lib/model/schedule';
+import { lastDayOf } from '@/lib/model/span';
 import { isoWallTime } from '@/lib/model/wall-time';
 import { dayMinutesOf, remainingDaysOf } from '@/lib/writing/durations';
 import type { LossKind } from '@/lib/writing/losses';
@@ -28,6 +29,10 @@ export function activityRules(originals: ReadonlyMap<WorkCalendar, WorkCalendar>
     kind: (source, copy, check) => check.same(source.kind, copy.kind, 'activityKinds'),
     start: (source, copy, check) => check.same(source.start, copy.start, 'dates'),
     finish: (source, copy, check) => check.same(source.finish, copy.finish, 'dates'),
+    // It only decides whether a finish at 00:00 takes in its day.
+    hasFinishTime: (source, copy, check) => {
+      if (source.hasFinishTime === false && !source.isMilestone) check.same(lastDayOf(source), lastDayOf(copy));
+    },
     actualFinish: (source, copy, check) => leftOutOrSame(source.actualFinish, copy.actualFinish, check, 'dates'),
     // Our reader goes by the status of an XER's activity, where P6 and the peer go by its actual dates.
     isComplete: (source, copy, check) => {

@@ -54,7 +54,7 @@ export class AssignmentElements {
       ActualFinish: timeText(work.actualFinish),
       ActualStart: timeText(activity.actualStart),
       ActualWork: done,
-      Finish: timeText(activity.finish),
+      Finish: timeText(work.finish),
       RemainingWork: remaining,
       Start: timeText(work.start),
       Units: 1,
@@ -65,7 +65,7 @@ export class AssignmentElements {
 }
 
 /** Worked stretches, and between them the gaps as stretches without work. What lies before Stop is done. */
-function stretchesOf({ activity, start, gaps, stop }: ProjectWork, assignmentUid: number): Content[] {
+function stretchesOf({ activity, start, finish, gaps, stop }: ProjectWork, assignmentUid: number): Content[] {
   const stretches: Content[] = [];
   const add = (from: WallTime, to: WallTime, minutes: number): void => {
     if (to <= from) return;
@@ -81,6 +81,6 @@ function stretchesOf({ activity, start, gaps, stop }: ProjectWork, assignmentUid
     add(from, to, 0);
     reached = to;
   }
-  addWorked(reached, activity.finish ?? reached);
+  addWorked(reached, finish ?? reached);
   return stretches;
 }

@@ -49,7 +49,7 @@ export class TaskElements {
     const { activity, stop } = work;
     if (work.gaps.length < activity.pauses.length) this.plan.losses.add('pauses');
     const start = timeText(work.start);
-    const finish = timeText(activity.finish);
+    const finish = timeText(work.finish);
     const { total, done, remaining } = durationsOf(work);
     const { totalFloatDays, calendar, notes, baselineFinish } = activity;
     const { texts, outlineCodes } = fieldElements(this.plan.customFields.valuesOf(activity));

@@ -3,6 +3,7 @@ import type { Activity, Pause } from '../../model/schedule';
 import { isMoment } from '../../model/span';
 import { MINUTES_PER_DAY, type WallTime } from '../../model/wall-time';
 import type { ActivityStatus, ActivityType } from '../../p6/records';
+import { timedFinishOf } from '../../writing/finish';
 import type { LossReport } from '../../writing/losses';
 import { mainPauseOf } from '../../writing/pauses';
 
@@ -33,7 +34,7 @@ export function p6WorkOf(activity: Activity, dataDate: WallTime | null, losses: 
   const type = typeOf(activity);
   // P6 shows an actual date where there is one, and a milestone has one date.
   let start = activity.actualStart ?? activity.start;
-  let finish = activity.actualFinish ?? activity.finish;
+  let finish = activity.actualFinish ?? timedFinishOf(activity);
   if (type === 'startMilestone') start = finish = start ?? finish;
   else if (type === 'finishMilestone') start = finish = finish ?? start;
   else if (activity.isMilestone) losses.add('milestones');

@@ -46,6 +46,7 @@ test.each([
   ['level of effort', one({ kind: 'levelOfEffort' }), 'activityKinds', '', 'activityKinds'],
   ['a milestone with a duration', one({ isMilestone: true }), '', 'milestones', 'milestones'],
   ['a milestone with two times', one({ isMilestone: true, durationDays: 0 }), '', 'dates', ''],
+  ['a finish without a time', one({ finish: '2026-03-27', hasFinishTime: false }), 'dates', 'dates', 'dates'],
   ['an actual start that is not the start', one({ ...STARTED, actualStart: '2026-03-03' }), '', 'dates', ''],
   ['progress without an actual start', one({ percentComplete: 20 }), '', 'undatedProgress', ''],
   ['a fraction of a percent', one({ ...STARTED, percentComplete: 20.4 }), 'percentages', '', 'percentages'],
@@ -96,7 +97,9 @@ test.each(Object.keys(WRITERS))(
   '%s reports exactly what it loses of any mix of values',
   async (format) => {
     const oneOf = (...values) => fc.constantFrom(...values);
-    const text = fc.oneof(fc.string({ maxLength: 6 }), oneOf('Бетон', 'Façade ≥ 2', 'a\tb', 'x'.repeat(300)));
+    // A cell of nothing but quotes reads as one that a spreadsheet quoted.
+    const ascii = fc.string({ maxLength: 6 }).filter((name) => !/^"+$/.test(name.trim()));
+    const text = fc.oneof(ascii, oneOf('Бетон', 'Façade ≥ 2', 'a\tb', 'x'.repeat(300)));
     const progress = oneOf(
       {},
       { percentComplete: 40 },

@@ -87,7 +87,7 @@ describe.each([
   }
 
   it('keeps every value of its activities, and leaves missing ones blank', async () => {
-    const kept = ({ id, wbsId, sortOrder, resourceIds, calendar, remainingDays, ...values }) => values;
+    const kept = ({ id, wbsId, sortOrder, resourceIds, calendar, remainingDays, hasFinishTime, ...values }) => values;
     const [source, back] = [await depot(), await roundTrip(depot())];
     expect(back).toMatchObject({ name: source.name, dataDate: source.dataDate });
     expect(back.activities.map(kept)).toEqual(source.activities.map(kept));
