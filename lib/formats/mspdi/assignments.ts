@@ -6,7 +6,7 @@ import type { MspdiValues } from './values';
 
 /** Remaining and actual work. The other types are baselines and costs. */
 const WORK_TYPES = ['1', '2'];
-const NO_WORK = /^PT(?:0+(?:\.0+)?[HMS])+$/;
+const NO_WORK = /PT(?:0+(?:\.0+)?[HMS])+/;
 
 const ENTRY = element(['Type', 'Start', 'Finish', 'Value']);
 const ASSIGNMENT_TEXTS = ['TaskUID', 'ResourceUID', 'Start', 'Finish', 'Work'] as const;
@@ -25,9 +25,10 @@ export interface TimedAssignment extends AssignmentRecord {
 /** `TimephasedData` can be most of a file. Only an entry of zero work, which is how a split is written, is kept. */
 export function assignmentShape(assignments: TimedAssignment[], read: MspdiValues): Shape {
   const breaks: Entry[] = [];
-  const TimephasedData = record(onlyWhere(ENTRY, 'Value', /[^1-9<]+/), (entry) => {
-    if (WORK_TYPES.includes(entry.Type ?? '') && NO_WORK.test(entry.Value ?? '')) breaks.push(entry);
+  const idleEntry = record(ENTRY, (entry) => {
+    if (WORK_TYPES.includes(entry.Type ?? '')) breaks.push(entry);
   });
+  const TimephasedData = onlyWhere(idleEntry, 'Value', NO_WORK);
   return record(element(ASSIGNMENT_TEXTS, { TimephasedData }), (values) => {
     const own = breaks.length > 0 ? breaks.splice(0) : null;
     const taskUid = read.number(values.TaskUID);

@@ -74,15 +74,13 @@ export class Projects {
   private taskShape({ tasks, links }: ProjectRecords, customFields: CustomFields): Shape {
     const { read } = this;
     let inserted: ProjectRecords | undefined;
-    const innerShape = (): Shape => this.projectShape((records) => (inserted = records));
     let inner: Shape | undefined;
-    // Projects nest to any depth, so the next one's shape is made only when a file has it.
-    const children = {
-      ...TASK.children,
-      get Project(): Shape {
-        return (inner ??= innerShape());
-      },
-    };
+    // Projects nest to any depth, so the next one's shape is made only when a file has it. A getter written beside the
+    // spread would be called at once where Babel compiles that to `Object.assign`.
+    const children = Object.defineProperty({ ...TASK.children }, 'Project', {
+      enumerable: true,
+      get: () => (inner ??= this.projectShape((records) => (inserted = records))),
+    });
     return record({ ...TASK, children }, (values) => {
       const subproject = inserted;
       inserted = undefined;

@@ -38,10 +38,11 @@ export class XmlEncoding {
     return markups.map((this.decoder ??= await this.loadDecoder()));
   }
 
-  /** Counts a value whose bytes were not text, and lets the user pick another code page unless a mark rules that out. */
-  reportGarbled(): void {
+  /** Counts values whose bytes were not text, and lets the user pick another code page unless a mark rules that out. */
+  reportGarbled(count: number): void {
+    if (count === 0) return;
     const { warnings } = this.context;
-    warnings.unreadableValues++;
+    warnings.unreadableValues += count;
     if (this.marked === null) warnings.assumedEncoding ??= this.declared.toLowerCase();
   }
 

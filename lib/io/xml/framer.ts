@@ -1,35 +1,31 @@
 import { MAX_NESTING, MAX_RECORD_BYTES } from '../limits';
 import { tooLarge, unreadable } from '../read-error';
 import { LongText } from '../text/long-text';
-import { Layout, localNameOf, type Step } from './layout';
+import { Layout, localNameOf } from './layout';
 import { documentStartIn, markupAt } from './markup';
-import type { Field, Shape } from './shape';
-import type { PooledText, TextPool } from './text-pool';
+import type { Shape } from './shape';
+import type { Step } from './step';
+import type { ValueBuilder, Values } from './values';
 
-/** What each kept value costs beside its text, as bytes toward the record's limit. */
-const VALUE_BYTES = 100;
 const START_TAG = /<([\w:.-]+)/y;
 const LAST_TAG = /<\/?([\w:.-]+)[^<]*$/;
-const ATTRIBUTES: Field = { name: '@', shape: null, defaultText: undefined };
-
-/** The wanted children of an element: each one's field, and then its content. A string is a plain number. */
-export type Kept = (Field | string | PooledText | Kept)[];
 
 export interface FramedRecord {
   shape: Shape;
-  kept: Kept;
+  values: Values | null;
+  groupCount: number;
 }
 
 interface OpenElement {
   layout: Layout;
-  kept: Kept;
+  values: Values | null;
   /** Gathers the markup of an element that holds text. */
   text: LongText | null;
-  /** What the record around it had kept before it started. */
-  bytesBefore: number;
+  /** How many groups the record around it held before it started. */
+  groupsBefore: number;
 }
 
-/** Splits a stream of XML into records and cuts out unneeded elements. Their texts go to the pool, unread. */
+/** Splits a stream of XML into records and cuts out unneeded elements. It reads no text. */
 export class Framer {
   private text = '';
   private at = 0;
@@ -38,7 +34,6 @@ export class Framer {
   /** The markup that was taken last, to learn what a new name follows. */
   private passed = '';
   private readonly open: OpenElement[] = [];
-  private recordBytes = 0;
   private readonly records: FramedRecord[] = [];
   private isInTitle = true;
   private isRootClosed = false;
@@ -46,7 +41,7 @@ export class Framer {
   constructor(
     private readonly rootName: string,
     private readonly root: Shape,
-    private readonly pool: TextPool,
+    private readonly builder: ValueBuilder,
   ) {}
 
   push(piece: string): void {
@@ -113,32 +108,24 @@ export class Framer {
     while (name !== undefined && open.length > 0) {
       const child = open[open.length - 1].layout.children.get(name);
       if (!child) break;
-      const match = this.take(child.skip, child) ?? this.take(child.step, child);
+      if (child.step !== null && this.at > from) child.noteStop();
+      const match = (child.step && this.take(child.step, child)) ?? (child.entry && this.take(child.entry, child));
       name = match?.[match.length - 1];
     }
     return this.at > from;
   }
 
-  private take(step: Step | null, child: Layout): RegExpExecArray | null {
-    if (step === null) return null;
-    const { pattern } = step;
-    pattern.lastIndex = this.at;
-    const match = pattern.exec(this.text);
-    if (match === null || pattern.lastIndex === this.at) return null;
-    this.at = pattern.lastIndex;
+  private take(step: Step, child: Layout): RegExpExecArray | null {
+    const { regExp, slots } = step.compiled();
+    regExp.lastIndex = this.at;
+    const match = regExp.exec(this.text);
+    if (match === null || regExp.lastIndex === this.at) return null;
+    this.at = regExp.lastIndex;
     this.passed = match[0];
-    const { kept } = step.opens ? this.enter(child) : this.open[this.open.length - 1];
-    this.keepTexts(kept, step.fields, match);
+    const element = step.opens ? this.enter(child) : this.open[this.open.length - 1];
+    element.values = this.builder.withMatch(element.values, slots, match);
     if (match[match.length - 2] !== undefined) this.leave();
     return match;
-  }
-
-  private keepTexts(kept: Kept, fields: Field[], match: RegExpExecArray): void {
-    for (let i = 0; i < fields.length; i++) {
-      const number = match[2 * i + 1];
-      if (number === undefined) this.keepText(kept, fields[i], match[2 * i + 2]);
-      else if (number !== fields[i].defaultText) this.keep(kept, fields[i], number, number.length);
-    }
   }
 
   private start(name: string, attributes: string): void {
@@ -154,7 +141,7 @@ export class Framer {
     const shape = layout.field?.shape;
     if (shape === null) element.text = new LongText();
     else if (attributes && shape?.texts.some((text) => text.startsWith('@')))
-      this.keep(element.kept, ATTRIBUTES, this.pool.attributes(attributes), attributes.length);
+      element.values = this.builder.ofAttributes(attributes);
   }
 
   private readonly lastTagName = (): string => LAST_TAG.exec(this.passed)?.[1] ?? '';
@@ -171,32 +158,26 @@ export class Framer {
   }
 
   private enter(layout: Layout): OpenElement {
-    const element: OpenElement = { layout, kept: [], text: null, bytesBefore: this.recordBytes };
-    if (layout.field?.shape?.visit) this.recordBytes = 0;
+    const element: OpenElement = { layout, values: null, text: null, groupsBefore: this.builder.groupCount };
+    if (layout.field?.shape?.visit) this.builder.groupCount = 0;
     this.open.push(element);
     return element;
   }
 
   private leave(): void {
-    const { layout, kept, text, bytesBefore } = this.open.pop()!;
+    const { builder, open } = this;
+    const { layout, values, text, groupsBefore } = open.pop()!;
     const { field } = layout;
-    const parent: OpenElement | undefined = this.open[this.open.length - 1];
+    const parent: OpenElement | undefined = open[open.length - 1];
     this.isRootClosed = parent === undefined;
     if (field === null) return;
     if (field.shape?.visit) {
-      this.records.push({ shape: field.shape, kept });
-      this.recordBytes = bytesBefore;
-    } else if (text) this.keepText(parent.kept, field, text.whole());
-    else if (parent && kept.length > 0) this.keep(parent.kept, field, kept, 0);
-  }
-
-  private keepText(kept: Kept, field: Field, markup: string | undefined): void {
-    if (markup && markup !== field.defaultText) this.keep(kept, field, this.pool.text(markup), markup.length);
-  }
-
-  private keep(kept: Kept, field: Field, content: Kept[number], bytes: number): void {
-    this.recordBytes += bytes + VALUE_BYTES;
-    if (this.recordBytes > MAX_RECORD_BYTES) throw tooLarge();
-    kept.push(field, content);
+      this.records.push({ shape: field.shape, values, groupCount: builder.groupCount });
+      builder.groupCount = groupsBefore;
+    } else if (text) {
+      const content = text.whole();
+      layout.noteText(content);
+      if (content) parent.values = builder.withText(parent.values, field, content);
+    } else if (parent) parent.values = builder.withGroup(parent.values, field, values);
   }
 }

@@ -1,36 +1,33 @@
-import { runPattern, skipPattern } from './patterns';
 import { fieldOf, type Field } from './shape';
-
-/** One match of `pattern` takes many elements. See `patterns.ts` for its groups. */
-export interface Step {
-  pattern: RegExp;
-  /** The wanted texts among them. */
-  fields: Field[];
-  /** The step starts with the start tag of an element that has children, and goes on inside it. */
-  opens: boolean;
-}
+import { PLAIN_NUMBER, Step, type Group, type Leaf } from './step';
 
 const PLAIN_NAME = /^[\w:.-]{1,100}$/;
 /** Past these, names are no longer learned, and their elements are read tag by tag. */
 const NAMES_PER_FILE = 5000;
 const NAMES_PER_ELEMENT = 500;
-/** Compiling costs about as much as reading this many children tag by tag, so a small file compiles next to nothing. */
-const TAGS_BEFORE_COMPILING = 100;
-/** A skip that fails takes time by the square of this. */
-const LEAVES_PER_SKIP = 16;
+/** Compiling costs about as much as this many children that no step took, so a small file compiles next to nothing. */
+const MISSES_BEFORE_PLANNING = 100;
+/** These bound a pattern's size, and the time that it takes to fail. */
+const LEAVES_PER_GROUP = 12;
+const GROUPS_PER_RUN = 8;
+const MAX_REPEATS = 8;
 
 /**
  * The children that a file has put in one kind of element, in the order that it writes them. A program writes every
- * record alike, so a pattern made from the first few takes each later one in native code.
+ * record alike, so a step planned from the first few takes each later one whole. A step that is out of date only stops
+ * sooner.
  */
 export class Layout {
   readonly children = new Map<string, Layout>();
-  /** Takes this element, where it comes next. Null until it has been seen often enough. */
+  /** Takes this element and the siblings after it. */
   step: Step | null = null;
-  /** Passes over a series of these elements that are to be cut out. */
-  skip: Step | null = null;
+  /** Opens this element and takes its first children. */
+  entry: Step | null = null;
   private readonly order: Layout[] = [];
-  private slowChildren = 0;
+  private isNumber = true;
+  private repeats = 1;
+  private overflows = 0;
+  private misses = 0;
   private hasChanged = false;
 
   constructor(
@@ -45,8 +42,24 @@ export class Layout {
   /** The layout of a child that no step took. `previous` names the tag before it. */
   meet(name: string, previous: () => string): Layout {
     const child = this.children.get(name) ?? this.learn(name, previous);
-    if (this.hasChanged && ++this.slowChildren >= TAGS_BEFORE_COMPILING) this.compile();
+    if (this.hasChanged && ++this.misses >= MISSES_BEFORE_PLANNING) this.plan();
     return child;
+  }
+
+  /** This element held that text, and no step took it. */
+  noteText(text: string): void {
+    if (!this.isNumber || PLAIN_NUMBER.test(text)) return;
+    this.isNumber = false;
+    this.parent?.noteChange();
+  }
+
+  /** The step before stopped at this element. If that keeps happening to a group, a step needs room for more of them. */
+  noteStop(): void {
+    if (!this.field?.shape || this.repeats >= MAX_REPEATS) return;
+    if (++this.overflows < MISSES_BEFORE_PLANNING * this.repeats) return;
+    this.overflows = 0;
+    this.repeats++;
+    this.parent?.plan();
   }
 
   private learn(name: string, previous: () => string): Layout {
@@ -58,45 +71,52 @@ export class Layout {
     this.order.splice(this.order.indexOf(this.children.get(previous())!) + 1, 0, child);
     this.children.set(name, child);
     this.file.names++;
-    this.hasChanged = true;
+    this.noteChange();
     return child;
   }
 
-  private get isLeaf(): boolean {
-    return this.order.length === 0 && !this.field?.shape;
+  /** The parent's steps may hold this element as a group. */
+  private noteChange(): void {
+    this.hasChanged = true;
+    if (this.parent) this.parent.hasChanged = true;
   }
 
-  /** Each run of leaves gets a step, and the start tag is joined to the first. Until then, older steps stay true. */
-  private compile(): void {
+  /** A run ends at a child that needs steps of its own. Reading can resume at each group in it, and just after one. */
+  private plan(): void {
     this.hasChanged = false;
-    this.slowChildren = 0;
-    const runs: Layout[][] = [[]];
-    for (const child of this.order) {
-      if (child.isLeaf) runs[runs.length - 1].push(child);
-      else runs.push([]);
+    this.misses = 0;
+    let run: (Leaf | Group)[] = [];
+    let groupCount = 0;
+    const parts = this.order.map((child) => child.asLeaf() ?? child.asGroup());
+    const waiting: Layout[] = [];
+    // Backwards, so that the rest of its run is known when a child gets its step.
+    for (let i = parts.length - 1; i >= 0; i--) {
+      const part = parts[i];
+      if (part === null || groupCount === GROUPS_PER_RUN) [run, groupCount] = [[], 0];
+      this.order[i].step = null;
+      if (part === null) continue;
+      run.unshift(part);
+      waiting.push(this.order[i]);
+      const before = parts[i - 1];
+      if ('leaves' in part) groupCount++;
+      else if (before && !('leaves' in before)) continue;
+      const step = new Step(this.name, run.slice(), false);
+      for (const child of waiting.splice(0)) child.step = step;
     }
-    for (const run of runs.filter(({ length }) => length > 0)) {
-      const step = this.stepOver(run, false);
-      for (const leaf of run) leaf.step = step;
-    }
-    if (!this.parent) return;
-    this.step = this.stepOver(runs[0], true);
-    if (runs.length === 1 && runs[0].length <= LEAVES_PER_SKIP) this.skip = this.skipOver(this.parent.name, runs[0]);
+    this.entry = new Step(this.name, run, true);
   }
 
-  private stepOver(run: Layout[], opens: boolean): Step {
-    const leaves = run.map(({ name, field }) => ({ name, isWanted: field !== null }));
-    return { pattern: runPattern(this.name, leaves, opens), fields: run.flatMap(({ field }) => field ?? []), opens };
+  private asLeaf(): Leaf | null {
+    const { name, field, isNumber } = this;
+    return this.order.length === 0 && !field?.shape ? { name, field, isNumber } : null;
   }
 
-  private skipOver(parent: string, run: Layout[]): Step | null {
-    const condition = this.field?.shape?.condition;
-    if (this.field && !condition) return null;
-    const leaves = run.map(({ name }) => ({
-      name,
-      unless: localNameOf(name) === condition?.name ? condition.source : null,
-    }));
-    return { pattern: skipPattern(parent, this.name, leaves), fields: [], opens: false };
+  private asGroup(): Group | null {
+    const { name, field, order, repeats } = this;
+    const isRecord = field?.shape?.visit !== undefined && !field.shape.condition;
+    if (isRecord || order.length > LEAVES_PER_GROUP) return null;
+    const leaves = order.flatMap((child) => child.asLeaf() ?? []);
+    return leaves.length === order.length ? { name, field, leaves, repeats } : null;
   }
 }
 

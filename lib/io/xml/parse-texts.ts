@@ -5,9 +5,10 @@ import { FORBIDDEN } from './xml-text';
 /** An element's text, or its attributes by `@name`. */
 export type ParsedText = string | Record<string, string>;
 
-/** An element in the library's ordered form. */
+/** The library's ordered form of a text, or of an element. */
 interface LibraryNode {
-  t: { '#text': string }[];
+  '#text'?: string;
+  t?: LibraryNode[];
   ':@'?: Record<string, string>;
 }
 
@@ -25,18 +26,22 @@ const library = new XMLParser({
   attributeNamePrefix: '@',
 });
 
+const HAS_MARKUP = /[<&]|\]\]>/;
 const LONG_MARKUP = 4096;
 /** A run of text ends neither inside a reference nor inside a CRLF. */
 const TAG_OR_RUN = /<!\[CDATA\[[^]*?\]\]>|<[^>]*>|([^<]{1,4096}(?:#?\w{0,31};|\n)?)/g;
 
-/** The library's cost grows with the length of a tag, so every element gets the same short one. */
-export const textMarkup = (content: string): string => `<t>${content}</t>`;
+/** The library spends far less on a section than on an element, so a text without markup goes to it as a section. */
+export function textMarkup(content: string): string {
+  return HAS_MARKUP.test(content) ? `<t>${inShortRuns(content)}</t>` : `<![CDATA[${content}]]>`;
+}
+
 export const attributesMarkup = (attributes: string): string => `<t${attributes} />`;
 
-/** Has the library parse many elements in one call. The results are in the same order. */
+/** Has the library parse many texts in one call. The results are in the same order. */
 export function parseTexts(markups: readonly string[]): ParsedText[] {
-  const nodes: LibraryNode[] = library.parse(markups.map(inShortRuns).join(''));
-  return nodes.map((node) => node[':@'] ?? textOf(node));
+  const [root]: LibraryNode[] = library.parse(`<t>${markups.join('')}</t>`);
+  return root.t!.map((node) => node[':@'] ?? textOf(node).replace(FORBIDDEN, '').trim());
 }
 
 /** The library gathers text a character at a time, at some 30 bytes each, until it meets CDATA, which it takes whole. */
@@ -44,12 +49,10 @@ function inShortRuns(markup: string): string {
   if (markup.length < LONG_MARKUP) return markup;
   return markup.replace(TAG_OR_RUN, (match, run?: string) => {
     if (run === undefined) return match;
-    return /&|\]\]>/.test(run) ? `${run}<![CDATA[]]>` : `<![CDATA[${run}]]>`;
+    return HAS_MARKUP.test(run) ? `${run}<![CDATA[]]>` : `<![CDATA[${run}]]>`;
   });
 }
 
-function textOf({ t: pieces }: LibraryNode): string {
-  let text = '';
-  for (let i = 0; i < pieces.length; i++) text += pieces[i]['#text'];
-  return text.replace(FORBIDDEN, '').trim();
+function textOf(node: LibraryNode): string {
+  return node['#text'] ?? node.t!.map(textOf).join('');
 }

@@ -9,6 +9,8 @@ export interface Shape<Values = unknown> {
   visit?(values: Values): void;
 }
 
+type RecordShape<Values> = Shape<Values> & Required<Pick<Shape<Values>, 'visit'>>;
+
 interface Condition {
   name: string;
   /** Matches the whole of the text. */
@@ -33,13 +35,13 @@ export function element<const Text extends string, Children extends Record<strin
 }
 
 /** An element that is split off and visited when it closes, and so after the records inside it. */
-export function record<Values>(shape: Shape<Values>, visit: (values: Values) => void): Shape<Values> {
+export function record<Values>(shape: Shape<Values>, visit: (values: Values) => void): RecordShape<Values> {
   return { ...shape, visit };
 }
 
-/** Cuts out each such element whose text `name` is absent, or is not matched whole by `pattern`, which has no groups. */
+/** Cuts out each such record whose text `name` is absent, or is not matched whole by the pattern, which may capture nothing. */
 export function onlyWhere<Values>(
-  shape: Shape<Values>,
+  shape: RecordShape<Values>,
   name: keyof Values & string,
   { source }: RegExp,
 ): Shape<Values> {
@@ -54,7 +56,8 @@ export interface Field {
   defaultText: string | undefined;
 }
 
-export function fieldOf({ texts, children, defaults }: Shape, name: string): Field | null {
-  if (Object.keys(children).includes(name)) return { name, shape: children[name], defaultText: undefined };
-  return texts.includes(name) ? { name, shape: null, defaultText: defaults[name] } : null;
+export function fieldOf({ texts, children, defaults }: Shape, localName: string): Field | null {
+  // The shape's own string, which Hermes need not hash each time that it serves as a key.
+  const name = [...texts, ...Object.keys(children)].find((known) => known === localName);
+  return name === undefined ? null : { name, shape: children[name] ?? null, defaultText: defaults[name] };
 }

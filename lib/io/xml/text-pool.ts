@@ -10,7 +10,8 @@ const REMEMBERED_TEXTS = 20_000;
 const REMEMBERED_LENGTH = 1024;
 
 export interface PooledText {
-  /** Filled in by `parseNew`. */
+  /** Null until `parseNew`, and after it for a text that is blank or garbled. */
+  value: string | null;
   parsed: ParsedText;
   isGarbled: boolean;
 }
@@ -48,14 +49,16 @@ export class TextPool {
       await pacer.step();
       const decoded = await encoding.decode(markups);
       parseTexts(decoded).forEach((parsed, index) => {
-        texts[index].parsed = parsed;
-        texts[index].isGarbled = isGarbled(markups[index], decoded[index]);
+        const text = texts[index];
+        text.parsed = parsed;
+        text.isGarbled = isGarbled(markups[index], decoded[index]);
+        if (typeof parsed === 'string' && parsed !== '' && !text.isGarbled) text.value = parsed;
       });
     }
   }
 
   private add(markup: string): PooledText {
-    const text: PooledText = { parsed: '', isGarbled: false };
+    const text: PooledText = { value: null, parsed: '', isGarbled: false };
     let batch: Batch | undefined = this.batches[this.batches.length - 1];
     if (!batch || batch.length >= BATCH_LENGTH) this.batches.push((batch = { markups: [], texts: [], length: 0 }));
     batch.markups.push(markup);

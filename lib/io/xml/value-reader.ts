@@ -45,6 +45,9 @@ export class ValueReader {
 
 /** Takes a decimal comma too. */
 export function parseNumber(text: string): number | null {
+  // Most are small whole numbers. Those that `Number` takes and XML does not, such as 0x1F, start with a zero.
+  const whole = +text;
+  if (whole === (whole | 0) && (text === '0' || (whole !== 0 && text[0] !== '0'))) return whole;
   const value = DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
   return Math.abs(value) <= Number.MAX_SAFE_INTEGER ? value : null;
 }

@@ -9,7 +9,7 @@ import { chunkedSource } from '@/tests/builders/xml';
 const PART = element(['Id', 'Name']);
 const ROW = element(
   ['Id', 'Name', 'Names', 'Flag'],
-  { Part: PART, Box: element(['Flag'], { Part: PART }), Gap: onlyWhere(element(['Id', 'Name']), 'Id', /0+|a/) },
+  { Part: PART, Box: element(['Flag'], { Part: PART }) },
   { Flag: '0' },
 );
 /** Enough for every kind of element to be read by its pattern long before the end. */
@@ -18,7 +18,16 @@ const ROUNDS = 60;
 async function rowsOf(inner, sizes = [1e6], prefix = '') {
   const rows = [];
   const warnings = { unreadableValues: 0, assumedEncoding: null };
-  const root = element([], { Row: record(ROW, (row) => rows.push(row)) });
+  const gaps = [];
+  const Gap = onlyWhere(
+    record(PART, (gap) => gaps.push(gap)),
+    'Id',
+    /0+|a/,
+  );
+  const Row = record({ ...ROW, children: { ...ROW.children, Gap } }, (row) =>
+    rows.push(gaps.length > 0 ? { ...row, Gap: gaps.splice(0) } : row),
+  );
+  const root = element([], { Row });
   const source = chunkedSource(`<${prefix}Root>${inner}</${prefix}Root>`, sizes);
   await readXml(source, { pacer: new Pacer({ sliceMs: Infinity }), encoding: null, warnings }, 'Root', root);
   return rows;
@@ -61,7 +70,8 @@ function expected({ children = [] }, shape) {
     const { name } = child;
     const text = shape.texts.includes(name) ? child.text[1] : '';
     if (text !== '' && text !== shape.defaults[name]) values[name] = text;
-    const inner = shape.children[name] ? expected(child, shape.children[name]) : {};
+    const innerShape = shape === ROW && name === 'Gap' ? PART : shape.children[name];
+    const inner = innerShape ? expected(child, innerShape) : {};
     const isKept = name === 'Gap' ? ['0', '00', 'a'].includes(inner.Id) : Object.keys(inner).length > 0;
     if (isKept) (values[name] ??= []).push(inner);
   }
@@ -114,8 +124,8 @@ test('once a layout is known, the library gets its texts but not its plain numbe
   const row = (id) => `<Row><Id>${id}</Id><Name>Pour ${id}</Name></Row>`;
   await rowsOf(Array.from({ length: 500 }, (_, id) => row(id)).join(''));
   const parsed = parse.mock.calls.join('');
-  expect(parsed).toContain('>Pour 499<');
-  expect(parsed).not.toContain('>499<');
+  expect(parsed).toContain('[Pour 499]');
+  expect(parsed).not.toContain('[499]');
 });
 
 test('more names than are learned change nothing', async () => {
