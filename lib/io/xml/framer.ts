@@ -10,7 +10,7 @@ import type { ValueBuilder, Values } from './values';
 const START_TAG = /<([\w:.-]+)/y;
 const LAST_TAG = /<\/?([\w:.-]+)[^<]*$/;
 
-export interface FramedRecord {
+interface FramedRecord {
   shape: Shape;
   values: Values | null;
   groupCount: number;
@@ -27,6 +27,8 @@ interface OpenElement {
 
 /** Splits a stream of XML into records and cuts out unneeded elements. It reads no text. */
 export class Framer {
+  /** Those that have closed. Take them out. */
+  readonly records: FramedRecord[] = [];
   private text = '';
   private at = 0;
   private readonly waiting: string[] = [];
@@ -34,7 +36,6 @@ export class Framer {
   /** The markup that was taken last, to learn what a new name follows. */
   private passed = '';
   private readonly open: OpenElement[] = [];
-  private readonly records: FramedRecord[] = [];
   private isInTitle = true;
   private isRootClosed = false;
 
@@ -54,11 +55,6 @@ export class Framer {
   end(): void {
     this.scan();
     if (!this.isRootClosed) throw unreadable('cutShort');
-  }
-
-  /** The records that have closed since the last call. */
-  takeRecords(): FramedRecord[] {
-    return this.records.splice(0);
   }
 
   private scan(): void {

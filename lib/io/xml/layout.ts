@@ -58,7 +58,7 @@ export class Layout {
     if (!this.field?.shape || this.repeats >= MAX_REPEATS) return;
     if (++this.overflows < MISSES_BEFORE_PLANNING * this.repeats) return;
     this.overflows = 0;
-    this.repeats++;
+    this.repeats *= 2;
     this.parent?.plan();
   }
 

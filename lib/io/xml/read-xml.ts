@@ -15,6 +15,8 @@ export interface XmlContext extends EncodingContext {
 
 /** Room for a title and the XML declaration. */
 const HEAD_BYTES = 8192;
+/** Each call of the library has a cost of its own, so this many records and values may wait for one. */
+const BACKLOG = 1000;
 
 /** A rough account of what a reader holds on to, since a file within the size limit can be all rows or all notes. */
 const MAX_HELD_BYTES = 400 * MEGABYTE;
@@ -35,7 +37,7 @@ export async function readXml(source: ByteSource, context: XmlContext, rootName:
     if (recordBytes + pool.length > MAX_HELD_BYTES) throw tooLarge();
     await pool.parseNew(encoding, pacer);
     encoding.reportGarbled(builder.resolve());
-    await pacer.each(framer.takeRecords(), ({ shape, values, groupCount }) => {
+    await pacer.each(framer.records.splice(0), ({ shape, values, groupCount }) => {
       const finished = builder.finished(values, shape);
       if (finished === null) return;
       recordBytes += BYTES_PER_RECORD + groupCount * BYTES_PER_GROUP;
@@ -46,7 +48,8 @@ export async function readXml(source: ByteSource, context: XmlContext, rootName:
   await readPieces(source, pacer, (piece, marked) => {
     encoding ??= new XmlEncoding(head, marked, context);
     framer.push(piece);
-    return visitRecords(encoding);
+    const isDue = pool.hasFullBatch || framer.records.length + builder.pendingCount >= BACKLOG;
+    return isDue ? visitRecords(encoding) : undefined;
   });
   framer.end();
   await visitRecords(encoding!);

@@ -44,6 +44,10 @@ export class TextPool {
     return this.add(attributesMarkup(written));
   }
 
+  get hasFullBatch(): boolean {
+    return this.batches.length > 1;
+  }
+
   async parseNew(encoding: XmlEncoding, pacer: Pacer): Promise<void> {
     for (const { markups, texts } of this.batches.splice(0)) {
       await pacer.step();

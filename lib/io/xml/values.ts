@@ -25,9 +25,13 @@ export class ValueBuilder {
   /** How many elements with children the innermost record holds. The framer keeps it across nested records. */
   groupCount = 0;
   private readonly pending: Pending[] = [];
-  private hasMetBlanks = false;
+  private hasEmptiedGroup = false;
 
   constructor(private readonly pool: TextPool) {}
+
+  get pendingCount(): number {
+    return this.pending.length;
+  }
 
   /** Adds what a step has matched. Null when there is still nothing. */
   withMatch(values: Values | null, slots: Slot[], match: RegExpExecArray): Values | null {
@@ -46,6 +50,7 @@ export class ValueBuilder {
 
   /** `content` is what stands between the child's tags. */
   withText(values: Values | null, field: Field, content: string): Values | null {
+    if (content === field.defaultText) return values;
     const text = this.pool.text(content);
     const { value } = text;
     if (value === field.defaultText) return values;
@@ -81,9 +86,10 @@ export class ValueBuilder {
       if (field === null) Object.assign(values, parsed);
       else if (values[field.name] !== text) continue;
       else if (parsed !== '' && parsed !== field.defaultText) values[field.name] = parsed as string;
+      else if (before !== undefined) values[field.name] = before;
       else {
-        values[field.name] = before;
-        this.hasMetBlanks = true;
+        delete values[field.name];
+        this.hasEmptiedGroup ||= Object.keys(values).length === 0;
       }
     }
     return garbledCount;
@@ -91,19 +97,21 @@ export class ValueBuilder {
 
   /** What a record's visitor gets. Null for one that fails its condition. */
   finished(values: Values | null, { condition }: Shape): Values | null {
-    const whole = (values && this.hasMetBlanks ? withoutBlanks(values) : values) ?? {};
+    const whole = values ?? {};
+    if (this.hasEmptiedGroup) dropEmptyGroups(whole);
     if (!condition) return whole;
     const text = whole[condition.name];
     return typeof text === 'string' && condition.pattern.test(text) ? whole : null;
   }
 }
 
-function withoutBlanks(values: Values): Values | null {
-  let kept: Values | null = null;
-  for (const name in values) {
-    const value = values[name];
-    const rest = Array.isArray(value) ? value.flatMap((group) => withoutBlanks(group) ?? []) : (value as string);
-    if (rest?.length) (kept ??= {})[name] = rest;
+/** Says whether anything is left. */
+function dropEmptyGroups(values: Values): boolean {
+  for (const [name, value] of Object.entries(values)) {
+    if (!Array.isArray(value)) continue;
+    const groups = value.filter(dropEmptyGroups);
+    if (groups.length > 0) values[name] = groups;
+    else delete values[name];
   }
-  return kept;
+  return Object.keys(values).length > 0;
 }
