@@ -20,7 +20,9 @@ export function factsText(...facts: string[]): string {
 export function finishMovedText({ t }: Wording, days: number | null): string {
   if (days === null) return '';
   if (days === 0) return t('changes.finishHeld');
-  return t(days > 0 ? 'changes.finishLater' : 'changes.finishEarlier', { count: Math.abs(days) });
+  return t(days > 0 ? 'changes.finishLater' : 'changes.finishEarlier', {
+    days: t('unit.days', { count: Math.abs(days) }),
+  });
 }
 
 /** Names the earlier version by its data date, or by its file where the date does not tell the two apart. */
