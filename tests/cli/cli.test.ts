@@ -124,7 +124,7 @@ describe('export', () => {
   test('warns of losses, and writes', async () => {
     const { code, err } = await cli('export', 'xer', at('scripts.xml'), '--out', at('lossy.xer'));
     expect([code, fs.existsSync(at('lossy.xer'))]).toEqual([0, true]);
-    expect(err).toMatch(/cannot hold[^]*Project XML/);
+    expect(err).toMatch(/constraints[^]*Characters that will become[^]*Project XML/);
   });
 
   test('never writes to the source, under any of its names', async () => {
@@ -201,7 +201,8 @@ test.each([
 
 describe('as a bundled program', () => {
   const program = at('schedule-viewer.cjs');
-  const printed = (args, env) => execFileSync(process.execPath, [program, ...args], { env, encoding: 'utf8' });
+  const printed = (args, env) =>
+    execFileSync(process.execPath, [program, ...args], { env, encoding: 'utf8', stdio: 'pipe' });
 
   beforeAll(() => {
     buildSync({ entryPoints: ['cli/main.ts'], bundle: true, platform: 'node', outfile: program });
