@@ -101,8 +101,9 @@ export function useGanttPlace(options: PlaceOptions): PlaceKeeper {
         scrollTo(topRow.current);
       },
       onScroll: ({ nativeEvent }) => {
-        if (isFocused && !isListNew.current)
-          topRow.current = Math.max(0, Math.round(nativeEvent.contentOffset.y / rowHeight));
+        // Fewer rows push the list up before they have been given their place.
+        if (!isFocused || isListNew.current || placed.current.gantt !== gantt) return;
+        topRow.current = Math.max(0, Math.round(nativeEvent.contentOffset.y / rowHeight));
       },
     },
     holdRows: () => {

@@ -105,8 +105,3 @@ export function indexNear({ rows }: GanttRows, row: OutlineRow): number {
     rows.findLastIndex(({ sortOrder }) => sortOrder <= row.sortOrder),
   );
 }
-
-export function rowNearest(project: Project, rows: OutlineRow[], day: Day): ReturnType<typeof nearestWork> {
-  const folds = { expanded: true, toggled: {} };
-  return nearestWork({ rows, folds, spanOf: spansUnder(project, project.activities) }, rows, day);
-}

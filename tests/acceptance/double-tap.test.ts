@@ -30,8 +30,8 @@ async function doubleTap(app, point, opened) {
   await app.page.waitForTimeout(1000);
 }
 
-async function homeWithRecent() {
-  const app = await install.start();
+async function homeWithRecent(options) {
+  const app = await install.start(options);
   await app.pick('depot.xer', siteJob());
   await app.control('tab', 'Overview').waitFor();
   await app.button('Back').tap();
@@ -47,7 +47,8 @@ test('a double tap on Export leaves its sheet open, with nothing chosen', async 
 });
 
 test('a double tap on Remove leaves its question open', async () => {
-  const app = await homeWithRecent();
+  // So tall that the second tap would fall beside the question, and dismiss it.
+  const app = await homeWithRecent({ viewport: { width: 390, height: 1400 } });
   const question = app.page.getByRole('alertdialog');
   await doubleTap(app, await centreOf(app.button(/^Remove depot/)), question);
   expect(await question.count()).toBe(1);

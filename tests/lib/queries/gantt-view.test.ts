@@ -8,7 +8,7 @@ const job = (fields = {}) =>
     wbs: [{ id: 'site', name: 'Site', parentId: null, code: '1' }],
     activities: [
       activity('A1', { wbsId: 'site', start: '2026-01-05', finish: '2026-12-18', name: 'Supervision' }),
-      activity('A2', { wbsId: 'site', start: '2026-03-02', finish: '2026-03-06', name: 'Pour slab' }),
+      activity('A2', { wbsId: 'site', start: '2026-03-02', finish: '2026-03-06 16:00', name: 'Pour slab' }),
     ],
     ...fields,
   });
