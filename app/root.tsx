@@ -22,7 +22,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { noteTouch } from '@/hooks/use-tap-guard';
 import { WordingContext } from '@/hooks/use-wording';
 import { createWording } from '@/lib/wording/wording';
-import { createAppStore, type Services } from '@/store';
+import { createAppStore } from '@/store';
 import { shutDown, startUp } from '@/store/start-up';
 
 import { Navigator } from './navigator';
@@ -30,15 +30,15 @@ import { Navigator } from './navigator';
 // The splash stays until the saved theme and language are known, so that the first screen does not flash.
 void preventAutoHideAsync();
 
-export function Root({ services }: { services?: Partial<Services> }): ReactElement {
-  const [store, setStore] = useState(() => createAppStore(services));
+export function Root(): ReactElement {
+  const [store, setStore] = useState(() => createAppStore());
   // On mount, because Android may recreate the activity without restarting JavaScript.
   useEffect(() => {
     void store.dispatch(startUp());
     return () => store.dispatch(shutDown());
   }, [store]);
   // A new store holds nothing of what led to a fault, and has no schedule open.
-  const restart = (): void => setStore(createAppStore(services));
+  const restart = (): void => setStore(createAppStore());
   return (
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider>

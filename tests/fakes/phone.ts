@@ -5,8 +5,6 @@ import { incomingLifeCycle, senders } from './incoming';
 import { subscribe } from './listeners';
 import { connectShare, handedOut, outgoingLifeCycle } from './outgoing';
 
-export { expoDocumentPicker } from './incoming';
-
 const isAndroid = Platform.OS === 'android';
 const LIFE_CYCLES = [incomingLifeCycle, outgoingLifeCycle];
 
