@@ -26,9 +26,11 @@ export interface FileOptions {
 }
 
 /** The schedule's `fileId` is the name of the file that was read, which for a zip is the one inside. */
-export async function readScheduleFile(path: string, given: FileOptions | string | null = null): Promise<Schedule> {
-  const options = typeof given === 'object' && given ? given : { encoding: given, mayGuess: true };
-  const { encoding, locale, mayGuess } = options as FileOptions;
+export async function readScheduleFile(
+  path: string,
+  options: FileOptions = { encoding: null, mayGuess: true },
+): Promise<Schedule> {
+  const { encoding, locale, mayGuess } = options;
   const descriptors: number[] = [];
   try {
     // Readers seek, and a pipe would pass for an empty file.

@@ -2,6 +2,7 @@ import type { Pacer } from '../pacer';
 import { unreadable } from '../read-error';
 import { CODE_PAGES, codePageOfLocale } from './code-pages';
 import { decoderFor, isGarbled, REPLACEMENT, type Decode } from './decoder';
+import { detectCodePage } from './detect-code-page';
 import type { NameSample } from './name-sample';
 import type { Marked } from './pieces';
 import { readingsOf, type Reading } from './readings';
@@ -39,15 +40,6 @@ interface ScannedText {
 const UTF8 = 'utf-8';
 /** On fewer different bytes, jschardet's confidence means little: it is sure that "Mise à jour" is Russian. */
 const FEWEST_BYTES_TO_TRUST = 4;
-/** Where jschardet knows a Windows code page under another name. */
-const LIBRARY_NAMES: Record<string, string> = {
-  'windows-1258': 'cp1258',
-  'windows-874': 'cp874',
-  gbk: 'gb18030',
-  big5: 'big5hkscs',
-  shift_jis: 'cp932',
-  'euc-kr': 'cp949',
-};
 
 /** The decoder counts each field that is not text in its page. The warnings name a page that the file does not. */
 export async function chooseDecoder(text: ScannedText, context: CodePageContext): Promise<Decode> {
@@ -73,36 +65,18 @@ async function chooseCodePage(text: ScannedText, context: CodePageContext): Prom
   // One bad byte rules UTF-8 out for jschardet, which then names a page that garbles every accent.
   const isDamagedUtf8 = await isMostlyUtf8(phrases);
   const remembered = await context.codePageOfJob?.((encoding) => namesIn(text, encoding, pacer));
-  if (remembered && (isDamagedUtf8 ? remembered === UTF8 : await isAllText(phrases, remembered, pacer))) {
+  if (remembered && (isDamagedUtf8 ? remembered === UTF8 : await isAllText(sample.fields, remembered, pacer))) {
     return remembered;
   }
 
   const local = codePageOfLocale(context.locale ?? 'en');
-  const { ranked, isConfident } = await detect(phrases, pacer);
+  const { ranked, isConfident } = await detectCodePage(phrases, pacer);
   const guess = isDamagedUtf8 ? UTF8 : (ranked[0] ?? local);
   if (!askCodePage) return guess;
   const isTrusted = isConfident && sample.distinctBytes >= FEWEST_BYTES_TO_TRUST;
   if (!isDamagedUtf8 && ranked.length > 0 && (isTrusted || (await readAlike(phrases, guess, local)))) return guess;
   const order = new Set([isDamagedUtf8 ? UTF8 : local, guess, local, ...ranked, ...CODE_PAGES]);
   return askCodePage(await readingsOf(phrases, Array.from(order), pacer));
-}
-
-/** jschardet's pages, the likeliest first. */
-async function detect(phrases: string[], pacer: Pacer): Promise<{ ranked: string[]; isConfident: boolean }> {
-  const { chardet, detectAll } = await import('jschardet');
-  await pacer.step();
-  const names = CODE_PAGES.map((label) => LIBRARY_NAMES[label] ?? label);
-  // The last line end rules out a page in which the sample stops halfway through a character.
-  const results = detectAll(`${phrases.join('\n')}\n`, { detectEncodings: names, minimumThreshold: 0 });
-  await pacer.step();
-  const pages = results.map(({ encoding }) => {
-    const name = encoding?.toLowerCase();
-    return CODE_PAGES.find((label) => label === name || LIBRARY_NAMES[label] === name);
-  });
-  return {
-    ranked: pages.filter((page) => page !== undefined),
-    isConfident: pages[0] !== undefined && results[0].confidence >= chardet.MINIMUM_THRESHOLD,
-  };
 }
 
 async function knownDecoder(encoding: string): Promise<Decode> {

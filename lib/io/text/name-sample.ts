@@ -4,7 +4,8 @@ import { NOT_ASCII } from './decoder';
 const SPREAD_PHRASES = 120;
 /** How far a phrase reaches on each side of its first byte outside ASCII, where a space allows the cut. */
 const PHRASE_REACH = 60;
-const LONGEST_REACH = 1024;
+/** East Asian text has no spaces, and any other cut may halve a character. So this is far more than a paragraph. */
+const LONGEST_REACH = 16 * 1024;
 /** Tags and line breaks. None of these, nor a space, is ever the second byte of a double-byte character. */
 const BREAK = /[<>\0-\x1F\x7F]/;
 
@@ -37,13 +38,14 @@ export class NameSample {
     return this.seenBytes.length;
   }
 
-  /** Distinct phrases from the whole length of the file. */
+  /** Distinct short phrases from the whole length of the file, and the first use of every byte. */
   phrases(): string[] {
     const phrases = new Set<string>();
     const stride = Math.max(1, this.fields.length / SPREAD_PHRASES);
     for (let place = 0; place < this.fields.length; place += stride) {
       const field = this.fields[Math.floor(place)];
-      phrases.add(phraseAround(field, field.search(NOT_ASCII)));
+      const phrase = phraseAround(field, field.search(NOT_ASCII));
+      if (phrase.length <= 3 * PHRASE_REACH) phrases.add(phrase);
     }
     this.firstUses.forEach((phrase) => phrases.add(phrase));
     return Array.from(phrases);

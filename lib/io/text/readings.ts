@@ -10,6 +10,7 @@ export interface Reading {
 }
 
 const NAMES_SHOWN = 2;
+const LONGEST_NAME = 160;
 /** Bytes that the page lacks, or reads as controls or private characters. */
 const HOLE = /[\x80-\x9F\uE000-\uF8FF\uFFFD]/;
 
@@ -30,7 +31,10 @@ export async function readingsOf(
   const [first, ...others] = Array.from(distinct.values());
   const readings = [first, ...others.sort((a, b) => holesIn(a) - holesIn(b))];
   const shown = tellingPlaces(readings, phrases.length);
-  return readings.map(({ encoding, names }) => ({ encoding, names: shown.map((place) => names[place].trim()) }));
+  return readings.map(({ encoding, names }) => ({
+    encoding,
+    names: shown.map((place) => names[place].trim().slice(0, LONGEST_NAME)),
+  }));
 }
 
 /** Takes the phrase that tells the most readings apart, and then the next, until all differ. */

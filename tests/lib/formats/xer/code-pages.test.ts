@@ -72,7 +72,7 @@ describe('without a question', () => {
     const notes = '混凝土浇筑'.repeat(1000);
     expect((await read(fileWith('Dig', utf8(notes)))).projects[0].activities[0].notes).toBe(notes);
     const inGbk = '\xBB\xEC\xC4\xFD\xCD\xC1\xBD\xBD\xD6\xFE'.repeat(1000);
-    const { projects } = await read(fileWith('Dig', inGbk), { codePageOfJob: async () => 'gbk' });
+    const { projects } = await read(fileWith('Dig', inGbk));
     expect(projects[0].activities[0].notes).toBe(notes);
   });
 });
