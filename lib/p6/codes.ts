@@ -4,6 +4,9 @@ import { CodePool } from '../model/code-pool';
 import type { ActivityCode } from '../model/schedule';
 import { isUserFieldId, type P6CodeValue, type P6Records } from './records';
 
+/** Searching such a list is far cheaper on Hermes than a `Set` for each activity. */
+const SHORT_LIST = 32;
+
 /** Activity codes and text user fields, by the id of the value. */
 export async function codesById(
   { codeValues, codeTypeNames }: P6Records,
@@ -27,18 +30,14 @@ export async function codesById(
 
 /** A global and a project code type can have one name, and the activity then has a value of each. */
 export function codesOf(valueIds: readonly string[], codes: ReadonlyMap<string, ActivityCode>): ActivityCode[] {
+  const isShort = valueIds.length <= SHORT_LIST;
   const found: ActivityCode[] = [];
   for (let i = 0; i < valueIds.length; i++) {
     const code = codes.get(valueIds[i]);
-    if (code) found[found.length] = code;
+    if (code && !(isShort && found.includes(code))) found[found.length] = code;
   }
-  const hasRepeats = found.length > SHORT_LIST || found.some(isRepeat);
-  return hasRepeats ? Array.from(new Set(found)) : found;
+  return isShort ? found : Array.from(new Set(found));
 }
-
-/** A `Set` for each short list is slow on Hermes. */
-const SHORT_LIST = 32;
-const isRepeat = (code: ActivityCode, index: number, all: ActivityCode[]): boolean => all.indexOf(code) < index;
 
 function labelOf({ description, shortName }: P6CodeValue): string {
   return description || shortName;
