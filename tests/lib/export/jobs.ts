@@ -1,3 +1,5 @@
+import { Pacer } from '@/lib/io/pacer';
+import { compareVersions } from '@/lib/jobs/comparison';
 import { STANDARD_CALENDAR } from '@/lib/model/calendar';
 import { startOfDay } from '@/lib/model/wall-time';
 import { activity, day, link, node, project } from '@/tests/builders/model';
@@ -5,7 +7,11 @@ import { activity, day, link, node, project } from '@/tests/builders/model';
 const [shifts] = STANDARD_CALENDAR.week;
 const SIX_DAYS = { ...STANDARD_CALENDAR, id: 'six', name: 'Six days', week: [...Array(6).fill(shifts), []] };
 
-export const work = (code, name, start, finish, fields = {}) => activity(code, { name, start, finish, ...fields });
+/** A date without a time is that day's first or last working minute. */
+const timed = (date, time) => (typeof date === 'string' && !date.includes('T') ? `${date}T${time}` : date);
+
+export const work = (code, name, start, finish, fields = {}) =>
+  activity(code, { name, start: timed(start, '08:00'), finish: timed(finish, '17:00'), ...fields });
 
 /** One activity for each way that the three weeks from 2 March 2026 can show one. */
 export function smallJob() {
@@ -29,7 +35,7 @@ export function smallJob() {
         totalFloatDays: -2.5,
         notes: 'Pump booked,\n"Gate 2"',
       }),
-      work('A1020', 'Inspection', '2026-03-06', '2026-03-06', { ...concrete, isMilestone: true }),
+      work('A1020', 'Inspection', '2026-03-06', '2026-03-06', { ...concrete, isMilestone: true, durationDays: 0 }),
       work('A1030', 'Pour slab', '2026-03-12', '2026-03-17', { wbsId: 'S3', resourceIds: ['e'] }),
       work('A1040', 'Strip forms', '2026-02-26', '2026-03-03', { wbsId: 'S3' }),
       work('A0900', 'Temporary power', '2025-12-15', '2026-02-20', { wbsId: 'L3', resourceIds: ['e'] }),
@@ -38,6 +44,42 @@ export function smallJob() {
     ],
     relations: [link('A1000', 'A1010'), link('A1010', 'A1030', 'SS', -1.5)],
   });
+}
+
+/** A job's second update, as the fields of a request. From 2 March 2026, each kind of change is in view. */
+export async function updatedJob() {
+  const both = {
+    name: 'Riverside Depot',
+    wbs: [node('L1', 'Level 1')],
+    resources: ['Concrete', 'Electrical', 'Framing'].map((name) => ({ id: name, name, trade: null })),
+  };
+  const by = (resource, fields) => ({ wbsId: 'L1', resourceIds: resource ? [resource] : [], ...fields });
+  const unchanged = [
+    work('F1', 'Frame walls', '2026-03-02', '2026-03-06', by('Framing')),
+    work('E0', 'Temporary power', '2026-02-16', '2026-02-20', by('Electrical')),
+  ];
+  const earlier = await project({
+    ...both,
+    dataDate: '2026-02-23',
+    activities: [
+      ...unchanged,
+      work('E1', 'Rough-in', '2026-03-02', '2026-03-04', by('Electrical')),
+      work('C1', 'Pour ramp', '2026-03-10', '2026-03-11', by('Concrete')),
+      work('C2', 'Pour kerbs', '2026-03-12', '2026-03-13', by('Concrete')),
+    ],
+  });
+  const later = await project({
+    ...both,
+    dataDate: '2026-03-02',
+    activities: [
+      ...unchanged,
+      work('E1', 'Rough-in', '2026-03-09', '2026-03-11', by('Electrical')),
+      work('C1', 'Pour ramp', '2026-04-07', '2026-04-08', by('Concrete')),
+      work('X1', 'Survey', '2026-03-16', '2026-03-16', by(null)),
+    ],
+    relations: [link('F1', 'E1')],
+  });
+  return { project: later, comparison: await compareVersions(earlier, later, new Pacer()) };
 }
 
 export const NAMES = [

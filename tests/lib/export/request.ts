@@ -39,5 +39,15 @@ export const prepared = (kind, project, fields, pacer = new Pacer()) =>
 
 export const exported = async (kind, project, fields) => (await prepared(kind, project, fields)).render();
 
+/** The texts of a drawn page, in the order that they are painted. */
+export const textsOf = ({ shapes }) => shapes.filter(({ type }) => type === 'text').map(({ text }) => text);
+
+/** The same for each page of a PDF, joined by bars. */
+export const pagesOf = ({ html }) =>
+  html
+    .split('<svg')
+    .slice(1)
+    .map((svg) => Array.from(svg.matchAll(/>([^<]*)<\/text>/g), ([, text]) => text).join('|'));
+
 export const exportedBytes = async (kind, project, fields) =>
   Buffer.concat((await exported(kind, project, fields)).chunks);

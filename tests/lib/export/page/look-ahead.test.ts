@@ -2,18 +2,18 @@ import { PRINT_PALETTE } from '@/constants/palettes';
 import { svgOf } from '@/lib/export/page/svg';
 import { day, node, project } from '@/tests/builders/model';
 
-import { manyScriptsJob, smallJob, work } from '../jobs';
-import { exported, wordingFor } from '../request';
+import { manyScriptsJob, smallJob, updatedJob, work } from '../jobs';
+import { exported, pagesOf, resources, textsOf as textsOfPage, wordingFor } from '../request';
 
 const pageOf = async (job, fields) => (await exported('LA_IMAGE', await job, fields)).page;
 const textShapes = (page) => page.shapes.filter(({ type }) => type === 'text');
-const textsOf = async (job, fields) => textShapes(await pageOf(job, fields)).map(({ text }) => text);
+const textsOf = async (job, fields) => textsOfPage(await pageOf(job, fields));
 
 /** Reads a row of the grid back from the drawing, under the day numbers: # a bar, : dots, ◆ a diamond. */
 function gridRow(page, code) {
   const texts = textShapes(page);
   const middle = texts.find(({ text }) => text === code).y - 3;
-  const numbers = texts.filter(({ text, anchor, isBold }) => /^\d+$/.test(text) && anchor === 'middle' && isBold);
+  const numbers = texts.filter(({ text, anchor, y }) => /^\d+$/.test(text) && anchor === 'middle' && y < middle);
   const figures = page.shapes
     .filter(({ type, fill }) => type === 'path' && fill !== 'none')
     .flatMap(({ d }) => [...d.matchAll(/M([\d.]+) ([\d.]+)([hl])([\d.]+)/g)])
@@ -58,7 +58,9 @@ test('a folded Overdue block is counted, and an open one is listed first', async
   expect(folded).toContain('5 activities · 1 overdue activity is not listed');
   expect(folded).not.toContain('A0900');
   const open = (await textsOf(smallJob(), { isOverdueOpen: true })).join('|');
-  expect(open).toContain('OVERDUE|Level 3|A0900|Temporary power|15 Dec 2025|20 Feb|0%|12 days late|THESE THREE WEEKS');
+  expect(open).toContain(
+    'OVERDUE|Level 3|A0900|Temporary power|Electrical|15 Dec 2025|20 Feb|0%|12 days late|THESE THREE WEEKS',
+  );
 });
 
 test('dates outside three weeks that span New Year carry their year', async () => {
@@ -81,11 +83,62 @@ test("the image is the PDF's first page, and says when there are more", async ()
   const texts = await textsOf(manyScriptsJob(60), { isOverdueOpen: true });
   const shown = texts.filter((text) => /^\d+%$/.test(text)).length;
   const [, more] = /Page 1 of \d+ · (\d+) more activities are in the PDF/.exec(texts.join('|'));
-  expect(texts).toContain(`${shown + Number(more)} activities`);
+  expect(texts).toContain(`${shown + Number(more)} activities · 7 of them overdue`);
 });
 
 test('all text is black or white, and 9 pt or more', async () => {
   const texts = textShapes(await pageOf(smallJob(), { isOverdueOpen: true }));
   expect(Math.min(...texts.map(({ size }) => size))).toBe(9);
   expect(new Set(texts.map(({ fill }) => fill))).toEqual(new Set([PRINT_PALETTE.text, PRINT_PALETTE.page]));
+});
+
+test('a long Overdue block follows the three weeks, so that the first page shows them', async () => {
+  const overdue = Array.from({ length: 40 }, (_, i) => work(`L${i}`, 'Late work', '2026-02-02', '2026-02-06'));
+  const job = await project({ activities: [...overdue, work('A', 'Pour slab', '2026-03-05', '2026-03-06')] });
+  const text = (await textsOf(job, { isOverdueOpen: true })).join('|');
+  expect(text).toMatch(/41 activities · 40 of them overdue.*THESE THREE WEEKS\|A\|Pour slab.*OVERDUE\|L0\|/);
+});
+
+test('the reference day is headed in white on black, and named in the legend', async () => {
+  const whiteTexts = async (fields) =>
+    textShapes(await pageOf(smallJob(), fields))
+      .filter(({ fill }) => fill === PRINT_PALETTE.page)
+      .map(({ text }) => text);
+  expect(await whiteTexts()).toEqual(['LOOK-AHEAD', 'W', '4', '4']);
+  expect(await textsOf(smallJob())).toContain('Today, 4 Mar');
+  expect(await whiteTexts({ shiftWeeks: 1 })).toEqual(['LOOK-AHEAD']);
+});
+
+test('a finish before the start prints as one day, and a missing one stays blank', async () => {
+  const activities = [work('A', 'Inspect', '2026-03-04', '2026-03-03'), work('B', 'Watch', '2026-03-05', null)];
+  const text = (await textsOf(project({ activities }))).join('|');
+  expect(text).toContain('A|Inspect|4 Mar|4 Mar|0%');
+  expect(text).toContain('B|Watch|5 Mar|0%');
+});
+
+describe('after an update', () => {
+  const textOf = async (more) => {
+    const fields = await updatedJob();
+    return pagesOf(await exported('LA_PDF', fields.project, { ...fields, ...more }))[0];
+  };
+
+  test('rows say who does them and how they changed, and Moved out follows with the former dates', async () => {
+    const text = await textOf();
+    expect(text).toContain('3 activities · 2 more moved out · 1 overdue activity is not listed');
+    expect(text).toContain('E1|Rough-in|Electrical|9 Mar|11 Mar|0%|+7 d|X1|Survey|16 Mar|16 Mar|0%|New|MOVED OUT');
+    expect(text).toContain('C1|Pour ramp|Concrete|7 Apr|8 Apr|0%|+28 d|Was planned for 10 Mar – 11 Mar');
+    expect(text).toContain('C2|Pour kerbs|Concrete|Removed|Was planned for 12 Mar – 13 Mar');
+  });
+
+  test('a folded Moved out is counted', async () => {
+    const text = await textOf({ isMovedOutOpen: false });
+    expect(text).toContain('2 activities that moved out are not listed');
+    expect(text).not.toContain('Pour');
+  });
+
+  test("another trade's hand-off is a note, and no row", async () => {
+    const text = await textOf({ filter: resources('Electrical') });
+    expect(text).toContain('After: Frame walls, due 6 Mar');
+    expect(text).not.toContain('F1');
+  });
 });

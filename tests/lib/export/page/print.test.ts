@@ -1,3 +1,6 @@
+import { svgOf } from '@/lib/export/page/svg';
+import { Pacer } from '@/lib/io/pacer';
+import { compareVersions } from '@/lib/jobs/comparison';
 import { lookAheadOf } from '@/lib/queries/look-ahead';
 import { LANGUAGES } from '@/lib/wording/languages';
 import { node, project } from '@/tests/builders/model';
@@ -23,7 +26,7 @@ test('a look-ahead filtered to one trade holds only that trade', async () => {
   const { pages } = await print('LA_PDF', smallJob(), { filter: resources('Concrete') });
   expect(pages).toHaveLength(1);
   expect(pages[0].match(/A\d{4}/g)).toEqual(['A1010', 'A1020', 'A1000']);
-  expect(pages[0]).toMatch(/A1010 +Pour slab +3 Mar +9 Mar +40%/);
+  expect(pages[0]).toMatch(/A1010 +Pour slab +Concrete +3 Mar +9 Mar +40%/);
   for (const text of ['Riverside Depot', 'depot.xer', '2 MAR 2026 – 22 MAR 2026', 'Data date 2 Mar 2026']) {
     expect(pages[0]).toContain(text);
   }
@@ -39,6 +42,12 @@ test('the list keeps the WBS and undated work, and the Gantt leaves that work ou
   const [gantt] = (await print('GANTT_PDF', smallJob(), fields)).pages;
   expect(gantt.match(/A\d{4}/g).sort()).toEqual(['A0900', 'A1030', 'A1040', 'A2000']);
   expect(gantt).toContain('Today, 4 Mar 2026');
+});
+
+test('a filtered Gantt spans only the listed work', async () => {
+  const [text] = (await print('GANTT_PDF', smallJob(), { filter: { query: 'Strip' } })).pages;
+  expect(text).toContain('26 FEB 2026 – 3 MAR 2026');
+  expect(text).toMatch(/Level 3 +26 Feb 2026 +3 Mar 2026/);
 });
 
 describe.each([
@@ -84,7 +93,7 @@ test('a page starts by saying where its rows belong, and never ends on a heading
 });
 
 /** Runs in the browser. Lists each text that, as really set, leaves the page or meets another text or a table rule. */
-function findCollisions() {
+function findCollisions(margin) {
   return [...document.querySelectorAll('svg')].flatMap((svg) => {
     const shapes = [...svg.children];
     const texts = shapes.flatMap((shape, order) => {
@@ -124,8 +133,8 @@ function findCollisions() {
     return texts
       .filter(
         (text) =>
-          text.left < 21 ||
-          text.right > width - 21 ||
+          text.left < margin ||
+          text.right > width - margin ||
           text.foot > height ||
           texts.some((other) => other !== text && meet(text, other)) ||
           rules.some((rule) => meet(text, rule) && !isCovered(rule, text)),
@@ -134,7 +143,8 @@ function findCollisions() {
   });
 }
 
-const collisionsIn = (html) => withHtml(browser, html, (page) => page.evaluate(findCollisions));
+const CARD_MARGIN = 10;
+const collisionsIn = (html, margin = 21) => withHtml(browser, html, (page) => page.evaluate(findCollisions, margin));
 
 describe('nothing clips or overlaps', () => {
   test('and the check notices when it does', async () => {
@@ -149,20 +159,30 @@ describe('nothing clips or overlaps', () => {
       isOverdueOpen: true,
       filter: resources(...job.resources.map(({ name }) => name)),
     };
-    const documents = await Promise.all(KINDS.map((kind) => exported(kind, job, fields)));
+    const later = await manyScriptsJob(undefined, 45);
+    const update = { ...fields, comparison: await compareVersions(job, later, new Pacer()), isOverdueOpen: false };
+    const documents = await Promise.all([
+      ...KINDS.map((kind) => exported(kind, job, fields)),
+      exported('LA_PDF', later, update),
+      exported('LA_PDF', later, { ...update, hasWriteIn: true, sectionsBy: { kind: 'resource' } }),
+    ]);
     expect(await collisionsIn(documents.map(({ html }) => html).join(''))).toEqual([]);
+    expect(await collisionsIn(svgOf((await exported('LA_CARD', later, update)).page), CARD_MARGIN)).toEqual([]);
   });
 
-  test.each(KINDS)('in a %s of absurdly long texts and a deep WBS', async (kind) => {
-    const long = NAMES.join(' ').repeat(3);
-    const wbs = Array.from({ length: 30 }, (_, i) => node(`W${i}`, i % 5 ? `L${i}` : long, i ? `W${i - 1}` : null));
-    const activities = [0, 1, 2].map((i) =>
-      work(long + i, long, '1990-01-01', '2040-03-06', { wbsId: 'W29', resourceIds: ['r'] }),
-    );
-    const job = await project({ name: long, wbs, activities, resources: [{ id: 'r', name: long, trade: null }] });
-    const filter = { choices: [...resources(long).choices, { kind: 'branch', path: [long] }], query: NAMES[0] };
-    expect(await collisionsIn((await exported(kind, job, { fileName: long, filter })).html)).toEqual([]);
-  });
+  test.each([...KINDS.map((kind) => [kind, false]), ['LA_PDF', true]])(
+    'in a %s of absurdly long texts and a deep WBS (to write in: %s)',
+    async (kind, hasWriteIn) => {
+      const long = NAMES.join(' ').repeat(3);
+      const wbs = Array.from({ length: 30 }, (_, i) => node(`W${i}`, i % 5 ? `L${i}` : long, i ? `W${i - 1}` : null));
+      const activities = [0, 1, 2].map((i) =>
+        work(long + i, long, '1990-01-01', '2040-03-06', { wbsId: 'W29', resourceIds: ['r'] }),
+      );
+      const job = await project({ name: long, wbs, activities, resources: [{ id: 'r', name: long, trade: null }] });
+      const filter = { choices: [...resources(long).choices, { kind: 'branch', path: [long] }], query: NAMES[0] };
+      expect(await collisionsIn((await exported(kind, job, { fileName: long, filter, hasWriteIn })).html)).toEqual([]);
+    },
+  );
 });
 
 test('markup in a schedule stays text', async () => {
