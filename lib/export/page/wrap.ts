@@ -10,13 +10,18 @@ const ELLIPSIS = '…';
 const SLACK = 0.01;
 
 /** Breaks one line of text into lines that fit. The last ends in an ellipsis if more than `maxLines` were needed. */
-export function wrap(text: string, width: number, font: Font, maxLines: number): string[] {
-  const lines = textWidth(text, font) <= width + SLACK ? [text] : breakLines(text, width, font, maxLines);
+export function wrap(text: string, width: number, font: Font, maxLines: number, rules = BEST_FIRST): string[] {
+  const lines = textWidth(text, font) <= width + SLACK ? [text] : breakLines(text, width, font, maxLines, rules);
   // Each line is drawn by itself, so each must be told the direction of the whole.
   return startsRightToLeft(text) ? lines.map((line) => `\u202b${line}\u202c`) : lines;
 }
 
-function breakLines(text: string, width: number, font: Font, maxLines: number): string[] {
+/** Breaks at spaces before anywhere else, also between ideographs, whose words only the spaces mark. */
+export function wrapHeading(text: string, width: number, font: Font, maxLines: number): string[] {
+  return wrap(text, width, font, maxLines, [isAtSpace, ...BEST_FIRST]);
+}
+
+function breakLines(text: string, width: number, font: Font, maxLines: number, rules: BreakRule[]): string[] {
   const room = (width + SLACK) / pointsPerUnit(font);
   const lines: string[] = [];
   for (let start = 0; start < text.length;) {
@@ -26,7 +31,7 @@ function breakLines(text: string, width: number, font: Font, maxLines: number): 
       lines.push(text.slice(start, lastBreak(text, start, end, keepsLettersWhole) ?? end).trimEnd() + ELLIPSIS);
       break;
     }
-    if (end < text.length) end = bestBreak(text, start, end);
+    if (end < text.length) end = bestBreak(text, start, end, rules);
     lines.push(text.slice(start, end).trimEnd());
     start = text[end] === ' ' ? end + 1 : end;
   }
@@ -49,6 +54,8 @@ function lastBreak(text: string, start: number, end: number, allows: BreakRule):
 
 const keepsLettersWhole: BreakRule = (before, after) => !NEVER_FIRST.test(after) && !NEVER_LAST.test(before);
 
+const isAtSpace: BreakRule = (_, after) => after === ' ';
+
 const isBetweenWords: BreakRule = (before, after) =>
   after === ' ' || (IDEOGRAPH.test(before + after) && keepsLettersWhole(before, after));
 
@@ -57,8 +64,8 @@ const isAfterJoint: BreakRule = (before, after) => '-_/.'.includes(before) && ke
 
 const BEST_FIRST = [isBetweenWords, isAfterJoint, keepsLettersWhole];
 
-function bestBreak(text: string, start: number, end: number): number {
+function bestBreak(text: string, start: number, end: number, rules: BreakRule[]): number {
   let at: number | null = null;
-  for (let i = 0; at === null && i < BEST_FIRST.length; i++) at = lastBreak(text, start, end, BEST_FIRST[i]);
+  for (let i = 0; at === null && i < rules.length; i++) at = lastBreak(text, start, end, rules[i]);
   return at ?? end;
 }
