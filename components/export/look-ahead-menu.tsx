@@ -91,8 +91,7 @@ function Summary({ request, handout }: { request: ExportRequest; handout: Handou
   const { span, count, counts, leftOut } = handout;
   const own = { ...request, wording };
   const { trades, flags, query } = scopeOf(own);
-  const line = (parts: string[]): string => joinParts(parts, wording.isRightToLeft);
-  const narrowing = line([onlyDayText(own), flags, query]);
+  const narrowing = joinParts([onlyDayText(own), flags, query], wording.isRightToLeft);
   return (
     <Stacked style={styles.summary}>
       {count > 0 && <FirstPage request={request} width={Math.min(width, COLUMN_WIDTH) * PREVIEW_SHARE} />}
@@ -104,12 +103,16 @@ function Summary({ request, handout }: { request: ExportRequest; handout: Handou
           {spanText(wording, span.first, span.last, request.today)}
         </Label>
         {narrowing !== '' && <Label size="small">{narrowing}</Label>}
-        <Label size="small">{count > 0 ? line(counts) : wording.t('export.nothing')}</Label>
-        {leftOut.length > 0 && (
-          <Label size="small" weight="bold" ink="late">
-            {line(leftOut)}
+        {(count > 0 ? counts : [wording.t('export.nothing')]).map((text) => (
+          <Label key={text} size="small">
+            {text}
           </Label>
-        )}
+        ))}
+        {leftOut.map((text) => (
+          <Label key={text} size="small" weight="bold" ink="late">
+            {text}
+          </Label>
+        ))}
       </View>
     </Stacked>
   );

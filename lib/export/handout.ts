@@ -7,7 +7,7 @@ import { rowFactsOf, type RowFacts } from '../queries/row-facts';
 import type { DaySpan } from '../queries/tree';
 import { afterText, changeText } from '../wording/look-ahead';
 import { pauseText } from '../wording/pause-text';
-import { joinParts, oneLine } from '../wording/plain-text';
+import { directionMark, joinParts, oneLine } from '../wording/plain-text';
 import { datesText } from '../wording/spans';
 import type { Wording } from '../wording/wording';
 import type { ExportRequest } from './exporter';
@@ -95,7 +95,7 @@ export function createEntryWriter(request: ExportRequest, span: DaySpan): (activ
       start,
       finish,
       who: whoText(facts.who, wording),
-      change: facts.change ? changeText(wording, facts.change) : '',
+      change: facts.change ? directionMark('', wording.isRightToLeft) + changeText(wording, facts.change) : '',
       pause,
       kind,
       notes: [kind, pause, after, formerName].filter(Boolean),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { lookAheadOf } from '@/lib/queries/look-ahead';
 import { LANGUAGES } from '@/lib/wording/languages';
