@@ -43,7 +43,7 @@ function useOverdueBlock({ overdue, isOverdueOpen, movedOut }: LookAhead): Block
   const dispatch = useAppDispatch();
   if (overdue.length + movedOut.length === 0) return null;
   const heading = (
-    <Band ink="late">
+    <Band ink="late" wraps>
       {overdue.length > 0 && (
         <BlockButton
           title={t('lookAhead.overdue')}

@@ -16,13 +16,23 @@ import { weekToggled } from '@/store/filter-slice';
 import { DIMMED } from '../ui/frame';
 import { Icon, type IconName } from '../ui/icon';
 import { Label } from '../ui/label';
-import { Fill } from '../ui/line';
 import { WeekStripHeader } from './week-strip';
 
+interface BandProps {
+  children: ReactNode;
+  ink?: Ink;
+  /** Long words and large text then put its buttons one above the other. */
+  wraps?: boolean;
+}
+
 /** The ground of a heading. It is opaque, because rows scroll under it. */
-export function Band({ children, ink = 'frame' }: { children: ReactNode; ink?: Ink }): ReactElement {
+export function Band({ children, ink = 'frame', wraps }: BandProps): ReactElement {
   const { palette } = useLook();
-  return <View style={[styles.band, { backgroundColor: palette.band, borderColor: palette[ink] }]}>{children}</View>;
+  return (
+    <View style={[styles.band, wraps && styles.wraps, { backgroundColor: palette.band, borderColor: palette[ink] }]}>
+      {children}
+    </View>
+  );
 }
 
 interface BlockButtonProps {
@@ -53,7 +63,7 @@ export function BlockButton({ title, count, detail, mark, ink, onPress }: BlockB
       style={({ pressed }) => [styles.button, styles.wide, { minHeight: target }, pressed && DIMMED]}
     >
       <Icon name={icon} ink={ink} />
-      <Fill>
+      <View style={styles.titles}>
         <Label capitals size="small" ink={ink} maxFontSizeMultiplier={1.3}>
           {`${title}\u00a0· ${number(count)}`}
         </Label>
@@ -62,7 +72,7 @@ export function BlockButton({ title, count, detail, mark, ink, onPress }: BlockB
             {detail}
           </Label>
         )}
-      </Fill>
+      </View>
     </Pressable>
   );
 }
@@ -114,5 +124,7 @@ const styles = StyleSheet.create({
   // Its frame and padding bring the days into line with the rows' strips.
   days: { padding: 2, borderWidth: BORDER.rule, borderRadius: RADIUS.button },
   button: { flexDirection: 'row', alignItems: 'center' },
-  wide: { flex: 1, paddingStart: SPACE.xs, gap: 2 },
+  wide: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.xs, gap: 2 },
+  titles: { flexShrink: 1 },
+  wraps: { flexWrap: 'wrap' },
 });

@@ -1,10 +1,20 @@
+import { missingFrom } from '@/lib/queries/choice-tests';
+import { familyOf, NO_TRADES, oppositeOf, withChoiceToggled } from '@/lib/queries/choices';
 import { filterActivities, NO_FILTER } from '@/lib/queries/filter';
-import { chosenNames, tradeSectionsOf, withChoiceToggled } from '@/lib/queries/trade-options';
-import { activity, node, project } from '@/tests/builders/model';
+import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
+import { pickableRows, searchedOptions, tradeSectionsOf } from '@/lib/queries/trade-options';
+import { activity, day, node, project } from '@/tests/builders/model';
 
 const north = { type: 'Zone', value: 'North' };
 const south = { type: 'Zone', value: 'South' };
 const night = { type: 'Shift', value: 'Night' };
+
+const resource = (name, group = null) => ({ kind: 'resource', name, group });
+const code = (type, ...path) => ({ kind: 'code', type, path });
+const branch = (...path) => ({ kind: 'branch', path });
+const leftOut = (...path) => ({ kind: 'leftOut', path });
+const trade = (id) => ({ kind: 'trade', trade: id });
+const CONCRETE_GROUP = { kind: 'group', name: 'Concrete' };
 
 const site = () =>
   project({
@@ -16,76 +26,181 @@ const site = () =>
       { id: 'idle', name: 'Unassigned', trade: 'Idle' },
     ],
     activities: [
-      activity('A', { wbsId: 'slab', resourceIds: ['c10', 'c2'], codes: [north, night] }),
-      activity('B', { wbsId: 'l2', resourceIds: ['c2'], codes: [south] }),
-      activity('C', { wbsId: 'l2', resourceIds: ['sparks'], codes: [north] }),
+      activity('A', { name: 'Pour', wbsId: 'slab', resourceIds: ['c10', 'c2'], codes: [north, night] }),
+      activity('B', { name: 'Tidy up', wbsId: 'l2', resourceIds: ['c2'], codes: [south] }),
+      activity('C', { name: 'Lay conduit', wbsId: 'l2', resourceIds: ['sparks'], codes: [north] }),
     ],
   });
 
-const matches = (job, filter) => filterActivities(job, { ...NO_FILTER, ...filter }, 0).map(({ code }) => code);
+const matches = (job, filter) => filterActivities(job, { ...NO_FILTER, ...filter }, 0).map((one) => one.code);
+const sectionsOf = (job, choices = []) => tradeSectionsOf(job, job.activities, { ...NO_FILTER, choices });
+const optionsOf = (job, kind, choices) => sectionsOf(job, choices).find((one) => one.kind === kind).options;
+const shown = (options) => options.map(({ label, count }) => `${label} ${count}`);
 
 test.each([
-  [{ resourceIds: ['c10', 'sparks'] }, ['A', 'C']],
-  [{ trades: ['Concrete'], resourceIds: ['sparks'] }, ['A', 'B', 'C']],
-  [{ codes: [north, south] }, ['A', 'B', 'C']],
-  [{ codes: [north, south, night] }, ['A']],
-  [{ wbsIds: ['l1'] }, ['A']],
-  [{ wbsIds: ['l2'], trades: ['Concrete'] }, ['B']],
-])('choices of one kind are OR, and kinds are AND: %j', async (filter, expected) => {
-  expect(matches(await site(), filter)).toEqual(expected);
+  [[resource('Crew 10', 'Concrete'), resource('Electricians')], 'AC'],
+  [[CONCRETE_GROUP, resource('Electricians')], 'ABC'],
+  [[code('Zone', 'North'), code('Zone', 'South')], 'ABC'],
+  [[code('Zone', 'North'), code('Zone', 'South'), code('Shift', 'Night')], 'A'],
+  [[branch('Level 1')], 'A'],
+  [[branch('Level 2'), CONCRETE_GROUP], 'B'],
+  [[leftOut('Level 1')], 'BC'],
+  [[branch('Level 1'), leftOut('Level 1', 'Slab')], ''],
+  [[trade('concrete'), trade('electrical')], 'AC'],
+  [[trade('other')], 'B'],
+])('choices of one kind are OR, and kinds are AND: %j', async (choices, expected) => {
+  expect(matches(await site(), { choices }).join('')).toBe(expected);
 });
 
-test('the picker offers what is in use, in natural order, and each count is what picking it gives', async () => {
-  const job = await site();
-  const sections = tradeSectionsOf(job, job.activities);
-  expect(sections.map(({ options }) => options.map(({ label, count }) => `${label} ${count}`))).toEqual([
-    ['Concrete 2'],
-    ['Crew 2 2', 'Crew 10 1', 'Electricians 1'],
-    ['North 2', 'South 1'],
-    ['Night 1'],
-    ['Level 1 1', 'Slab 1', 'Level 2 2'],
-  ]);
-  for (const { choice, count } of sections.flatMap(({ options }) => options)) {
-    const picked = withChoiceToggled(NO_FILTER, choice);
-    expect(matches(job, picked)).toHaveLength(count);
-    expect(withChoiceToggled(picked, choice)).toEqual(NO_FILTER);
-  }
-});
-
-test('counts can cover some activities alone, empty choices come last, and a branch is named with its place', async () => {
-  const job = await site();
-  const [, resources] = tradeSectionsOf(job, job.activities.slice(2));
-  expect(resources.options.map(({ label, count }) => `${label} ${count}`)).toEqual([
-    'Electricians 1',
-    'Crew 2 0',
-    'Crew 10 0',
-  ]);
-  expect(chosenNames(job, { ...NO_FILTER, wbsIds: ['slab'], codes: [north] })).toEqual(['North', 'Level 1 › Slab']);
-});
-
-test('resources of one name and group are one choice, which covers the work of them all', async () => {
-  const job = await project({
-    resources: [
-      { id: 'unused', name: 'Carpenter', trade: null },
-      { id: 'first', name: 'Carpenter', trade: null },
-      { id: 'second', name: 'Carpenter', trade: null },
-      { id: 'sub', name: 'Carpenter', trade: 'Fit-out' },
-    ],
-    activities: [
-      activity('A', { resourceIds: ['first'] }),
-      activity('B', { resourceIds: ['second'] }),
-      activity('C', { resourceIds: ['first', 'second'] }),
-      activity('D', { resourceIds: ['sub'] }),
-    ],
+describe('the picker', () => {
+  test('offers what is in use, in natural order, with empty choices last', async () => {
+    const [byName, ...others] = sectionsOf(await site()).map(({ options }) => shown(options));
+    expect(byName.slice(0, 4)).toEqual(['Concrete 1', 'Electrical 1', 'Other work 1', 'Doors and glazing 0']);
+    expect(others).toEqual([
+      ['Concrete 2'],
+      ['Crew 2 2', 'Crew 10 1', 'Electricians 1'],
+      ['North 2', 'South 1'],
+      ['Night 1'],
+      ['Level 1 1', 'Slab 1', 'Level 2 2'],
+    ]);
   });
-  const { options } = tradeSectionsOf(job, job.activities).find(({ kind }) => kind === 'resourceIds');
-  expect(options.map(({ label, hint, count }) => [label, hint, count])).toEqual([
-    ['Carpenter', '', 3],
-    ['Carpenter', 'Fit-out', 1],
-  ]);
-  expect(matches(job, withChoiceToggled(NO_FILTER, options[0].choice))).toEqual(['A', 'B', 'C']);
-  expect(matches(job, { resourceIds: ['second'] })).toEqual(['A', 'B', 'C']);
-  expect(chosenNames(job, { ...NO_FILTER, resourceIds: ['first', 'second', 'gone'] })).toEqual(['Carpenter']);
+
+  test.each([[[]], [[code('Zone', 'North')]], [[trade('other'), CONCRETE_GROUP]], [[leftOut('Level 2')]]])(
+    'gives each choice the count that ticking it gives, beside %j',
+    async (held) => {
+      const job = await site();
+      for (const { choice, count } of sectionsOf(job, held).flatMap(({ options }) => options)) {
+        const others = held.filter((other) => familyOf(other) !== familyOf(choice));
+        const ticked = withChoiceToggled({ ...NO_TRADES, choices: others }, choice);
+        expect([choice, matches(job, ticked).length]).toEqual([choice, count]);
+      }
+    },
+  );
+
+  test('counts overdue work and follows the chips', async () => {
+    const job = await project({
+      activities: [
+        activity('old', { name: 'Paint hall', start: '2026-01-05', finish: '2026-01-06' }),
+        activity('now', { name: 'Paint stairs', start: '2026-03-03', finish: '2026-03-04' }),
+        activity('later', { name: 'Paint roof', start: '2026-08-03', finish: '2026-08-04' }),
+      ],
+    });
+    const counted = (chips, isLookAhead) => {
+      const filter = { ...NO_FILTER, ...chips, choices: [trade('steel')] };
+      return pickableRows(job, { ...DEFAULT_VIEW, referenceDay: day('2026-03-02'), filter }, isLookAhead).length;
+    };
+    expect([counted({}, true), counted({ lateOnly: true }, true), counted({}, false)]).toEqual([2, 1, 3]);
+  });
+
+  test('finds a branch by its name and its place', async () => {
+    expect(shown(searchedOptions(optionsOf(await site(), 'branch'), 'slab level'))).toEqual(['Slab 1']);
+  });
+
+  test('never holds a branch as both picked and left out, and remembers where trades are picked from', () => {
+    const picked = [code('Zone', 'North'), branch('Level 1')].reduce(withChoiceToggled, NO_TRADES);
+    expect(withChoiceToggled(picked, oppositeOf(branch('Level 1')))).toEqual({
+      choices: [code('Zone', 'North'), leftOut('Level 1')],
+      edits: [],
+      whoSource: { kind: 'code', type: 'Zone' },
+    });
+  });
+
+  test('makes one choice of resources of one name and group, which covers the work of them all', async () => {
+    const job = await project({
+      resources: [
+        { id: 'first', name: 'Carpenter', trade: null },
+        { id: 'second', name: 'Carpenter', trade: null },
+        { id: 'sub', name: 'Carpenter', trade: 'Fit-out' },
+      ],
+      activities: [
+        activity('A', { resourceIds: ['first'] }),
+        activity('B', { resourceIds: ['second'] }),
+        activity('C', { resourceIds: ['first', 'second'] }),
+        activity('D', { resourceIds: ['sub'] }),
+      ],
+    });
+    const options = optionsOf(job, 'resource');
+    expect(options.map(({ hint, count }) => [hint, count])).toEqual([
+      ['', 3],
+      ['Fit-out', 1],
+    ]);
+    expect(matches(job, { choices: [options[0].choice] })).toEqual(['A', 'B', 'C']);
+  });
+
+  test('lets a parent value take its children, and keeps equal values under different parents apart', async () => {
+    const floor = (parent) => ({ type: 'Area', value: 'Floor 1', parents: [parent] });
+    const job = await project({
+      activities: [
+        activity('A', { codes: [floor('East')] }),
+        activity('B', { codes: [floor('West')] }),
+        activity('C', { codes: [floor('West'), { type: 'Area', value: 'East' }] }),
+      ],
+    });
+    expect(shown(optionsOf(job, 'code'))).toEqual(['East 2', 'Floor 1 1', 'West 2', 'Floor 1 2']);
+    expect(matches(job, { choices: [code('Area', 'East')] })).toEqual(['A', 'C']);
+    expect(matches(job, { choices: [code('Area', 'East', 'Floor 1')] })).toEqual(['A']);
+  });
+
+  test('tells two branches of one path apart by their codes', async () => {
+    const job = await project({
+      wbs: [node('1.1', 'Slab'), node('1.2', 'Slab')],
+      activities: [activity('A', { wbsId: '1.1' }), activity('B', { wbsId: '1.2' })],
+    });
+    expect(optionsOf(job, 'branch').map(({ choice }) => matches(job, { choices: [choice] }))).toEqual([['A'], ['B']]);
+  });
+});
+
+describe('a choice from an earlier update', () => {
+  const update = () =>
+    project({
+      wbs: [node('top', 'Depot rev C'), node('e', 'EAST  wing', 'top'), node('w', 'West wing', 'top')],
+      resources: [
+        { id: '71', name: 'sparks', trade: 'MEP' },
+        { id: '72', name: 'Roofers', trade: null },
+      ],
+      activities: [activity('A', { wbsId: 'e', resourceIds: ['71'] }), activity('B', { wbsId: 'w' })],
+    });
+
+  test.each([[resource('Sparks')], [branch('Depot rev B', 'East wing')]])(
+    'survives other ids, case, a new group and a renamed top branch: %j',
+    async (choice) => {
+      const job = await update();
+      expect(matches(job, { choices: [choice] })).toEqual(['A']);
+      expect(missingFrom(job, { ...NO_FILTER, choices: [choice] }).choices).toEqual([]);
+      const ticked = optionsOf(job, choice.kind, [choice]).filter(({ isOn }) => isOn);
+      expect(ticked.map((option) => option.choice)).toEqual([choice]);
+    },
+  );
+
+  test.each([
+    [resource('Plumbers'), []],
+    [resource('Roofers'), []],
+    [code('Zone', 'North'), []],
+    [branch('Depot rev C', 'North wing'), []],
+    [leftOut('Depot rev C', 'North wing'), ['A', 'B']],
+  ])('is reported when no work has it any more: %j', async (choice, expected) => {
+    const job = await update();
+    expect(matches(job, { choices: [choice] })).toEqual(expected);
+    expect(missingFrom(job, { ...NO_FILTER, choices: [choice] }).choices).toEqual([choice]);
+  });
+});
+
+test.each([
+  ['walls frame', 'A12 A20 B30'],
+  ['level 2 walls', 'A20'],
+  ['walls b block', 'B30'],
+  ['frame w', 'A12 A20 B30'],
+  ['a2', 'A20'],
+  ['walls roof', ''],
+  ['depot', ''],
+])('the search takes "%s" in any order, and in the place', async (query, expected) => {
+  const places = [node('12', 'Level 12', 'top'), node('2', 'Level 02', 'top'), node('b', 'Block B', 'top')];
+  const walls = (id, wbsId) => activity(id, { name: 'Frame walls', wbsId });
+  const job = await project({
+    wbs: [node('top', 'Depot'), ...places],
+    activities: [walls('A12', '12'), walls('A20', '2'), walls('B30', 'b')],
+  });
+  expect(matches(job, { query }).join(' ')).toBe(expected);
 });
 
 test.each([

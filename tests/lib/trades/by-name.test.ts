@@ -1,0 +1,133 @@
+import { WORD_LISTS } from '@/data/trades';
+import { missingFrom } from '@/lib/queries/choice-tests';
+import { NO_FILTER } from '@/lib/queries/filter';
+import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
+import { matchesOfTrade, withActivityToggled, wordsOfTrade } from '@/lib/queries/trade-matches';
+import { tradesByName } from '@/lib/trades/by-name';
+import { editOf, withWordAdded, withWordRemoved } from '@/lib/trades/edits';
+import { COMMON_TRADES, ownTrade, splitList } from '@/lib/trades/word-lists';
+import { LANGUAGES } from '@/lib/wording/languages';
+import { activity, node, project } from '@/tests/builders/model';
+
+const jobOf = (names) => project({ activities: names.map((name, index) => activity(`A${index}`, { name })) });
+const tradesIn = (job, rules) =>
+  job.activities.map(tradesByName(job, { language: 'en', edits: [], ...rules })).map((ids) => ids.sort().join(' '));
+
+test.each([
+  ['en', 'EXCAVATION (north)', 'earthwork'],
+  ['en', 'MEP rough-in', 'electrical hvac plumbing'],
+  ['en', 'Overhead M/E/P', 'electrical hvac plumbing'],
+  ['en', 'Set AHUs', 'hvac'],
+  ['en', 'Set AHU2', 'hvac'],
+  ['en', 'Formal notice, digital model, product data', ''],
+  ['en', 'Install duct bank', 'electrical'],
+  ['en', 'Hang steel doors', 'doors'],
+  ['en', 'Stainless worktops', ''],
+  ['en', 'Level 2 slab', 'concrete'],
+  ['en', 'Under-slab plumbing', 'plumbing'],
+  ['en', 'Pour 2nd lift', 'concrete'],
+  ['en', 'Kellerwände betonieren', ''],
+  ['de', 'Stahlbetondecke, pull cable', 'concrete electrical'],
+  ['de', 'Einbau Innentüren', 'doors'],
+  ['de', 'Struktur prüfen', ''],
+  ['nl', 'Levering door aannemer', ''],
+  ['nl', 'Binnendeuren afhangen', 'doors'],
+  ['fr', 'Réservations pour plomberie', 'plumbing'],
+  ['es', 'INSTALACION ELECTRICA', 'electrical'],
+  ['pt-BR', 'Concretagem da laje', 'concrete'],
+  ['it', 'Posa massetti', 'flooring'],
+  ['pl', 'Montaż blachy trapezowej', 'steel'],
+  ['tr', 'KALIP İŞLERİ', 'concrete'],
+  ['ru', 'Монтаж пожарной сигнализации', 'electrical fire'],
+  ['ar', 'أعمال الخرسانة المسلحة', 'concrete'],
+  ['hi', 'दीवारों की पुताई', 'painting'],
+  ['zh-Hans', '二层电缆敷设', 'electrical'],
+  ['zh-Hans', '电梯井钢筋绑扎', 'concrete'],
+  ['ja', '2階HVAC試運転', 'hvac'],
+  ['ja', '基礎ｺﾝｸﾘｰﾄ打設', 'concrete'],
+  ['ko', '지하층철근배근', 'concrete'],
+])('in %s, "%s" is %s', async (language, name, expected) => {
+  expect(tradesIn(await jobOf([name]), { language })).toEqual([expected]);
+});
+
+test("a name that names no trade takes its branch's, but never that of the job's one top branch", async () => {
+  const job = await project({
+    wbs: [
+      node('top', 'Steel mill'),
+      node('e', 'Electrical', 'top'),
+      node('l', 'Level 1', 'e'),
+      node('y', 'Yard', 'top'),
+    ],
+    activities: [
+      activity('A', { name: 'First fix', wbsId: 'l' }),
+      activity('B', { name: 'Paint panels', wbsId: 'l' }),
+      activity('C', { name: 'Tidy up', wbsId: 'y' }),
+    ],
+  });
+  expect(tradesIn(job)).toEqual(['electrical', 'painting', '']);
+});
+
+test.each(LANGUAGES)(
+  'the list for %s names each trade, and each of its words finds its own trade',
+  async (language) => {
+    const { trades } = WORD_LISTS[language];
+    expect(Object.keys(trades)).toEqual(COMMON_TRADES);
+    expect(new Set(COMMON_TRADES.map((id) => trades[id].name)).size).toBe(16);
+    for (const id of COMMON_TRADES) {
+      const words = splitList(trades[id].words);
+      const found = tradesIn(await jobOf(words), { language });
+      expect(words.length).toBeGreaterThan(1);
+      expect(words.filter((_, index) => !found[index].split(' ').includes(id))).toEqual([]);
+    }
+  },
+);
+
+describe('corrections', () => {
+  const NAMES = ['Pull cable', 'Set TX', 'Install duct bank', 'Erect scaffolding'];
+  const electrical = editOf([], 'electrical');
+
+  test('add and remove words, and a word that is put back is as it was', async () => {
+    const job = await jobOf(NAMES);
+    const edit = withWordRemoved(withWordAdded(electrical, 'tx'), 'duct bank');
+    expect(tradesIn(job, { edits: [edit] }).slice(0, 3)).toEqual(['electrical', 'electrical', '']);
+    expect(wordsOfTrade(job, 'electrical', { ...NO_FILTER, edits: [edit] }).inUse).toEqual([
+      { word: 'tx', isOn: true },
+      { word: 'cabl', isOn: true },
+      { word: 'duct bank', isOn: false },
+    ]);
+    expect(withWordRemoved(withWordAdded(edit, 'duct bank'), 'tx')).toEqual(electrical);
+  });
+
+  test("a trade of one's own takes nothing from the others, and its words are plain text", async () => {
+    const edit = ['scaff', 'pull cable', '(.*'].reduce(withWordAdded, editOf([], ownTrade('Riggers')));
+    const [cable, transformer, , scaffold] = tradesIn(await jobOf(NAMES), { edits: [edit] });
+    expect([cable, transformer]).toEqual(['electrical own:Riggers', '']);
+    expect(scaffold).toContain('own:Riggers');
+  });
+
+  test('tick single activities in and out, and a second tap leaves no tick', async () => {
+    const job = await jobOf(NAMES);
+    const toggled = (edit, index) => {
+      const options = { ...DEFAULT_VIEW, referenceDay: 0, filter: { ...NO_FILTER, edits: [edit] } };
+      return withActivityToggled(job, edit, job.activities[index], matchesOfTrade(job, 'electrical', options));
+    };
+    const edit = [0, 1].reduce(toggled, electrical);
+    expect(tradesIn(job, { edits: [edit] }).slice(0, 2)).toEqual(['', 'electrical']);
+    expect([1, 0].reduce(toggled, edit)).toEqual(electrical);
+  });
+
+  test('a tick follows renumbered work, and is reported where its key went to other work', async () => {
+    const ticks = [
+      { key: 'A7', name: 'SET TX', isIn: true },
+      { key: 'A0', name: 'Build vault', isIn: true },
+    ];
+    const picks = {
+      ...NO_FILTER,
+      edits: [{ ...electrical, ticks }],
+      choices: [{ kind: 'trade', trade: 'electrical' }],
+    };
+    const job = await jobOf(['Tidy up', 'Set TX']);
+    expect(tradesIn(job, picks)).toEqual(['', 'electrical']);
+    expect(missingFrom(job, picks).ticks).toEqual([ticks[1]]);
+  });
+});
