@@ -67,11 +67,11 @@ async function openUpdate(app) {
 }
 
 test.each([
-  ['Light', 8, '2026-03-02'],
-  ['Light', 8, '2026-03-04'],
-  ['Light', 8, '2026-03-06'],
-  ['Site', 6, '2026-03-04'],
-  ['Site', 6, '2026-03-08'],
+  ['Light', 8, '2027-01-04'],
+  ['Light', 8, '2027-01-06'],
+  ['Light', 8, '2027-06-01'],
+  ['Site', 6, '2027-01-06'],
+  ['Site', 6, '2027-06-01'],
 ])('in %s, the first screen holds %d whole rows of the sample on %s', async (theme, least, today) => {
   const app = await install.start({ now: `${today}T10:00Z` });
   await app.button('Settings').tap();

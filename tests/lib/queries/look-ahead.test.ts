@@ -74,7 +74,7 @@ test('each jump from an empty look-ahead lands on the work that it names', async
 test('with no data date and all work past, the first unfinished activity is offered first', async () => {
   const done = work('done', '2020-01-06', '2020-01-07', { percentComplete: 100 });
   const job = await project({
-    activities: [done, work('A', '2020-02-05', '2020-02-07'), work('B', '2020-09-01', '2020-09-02')],
+    activities: [done, work('A', '2020-02-05', '2020-02-07'), work('B', '2020-09-01', '2020-09-02 17:00')],
   });
   expect(nearestWork(job, OPTIONS).map(({ kind, day: found }) => [kind, found])).toEqual([
     ['firstUnfinished', day('2020-02-05')],

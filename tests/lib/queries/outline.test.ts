@@ -17,7 +17,7 @@ const site = (dataDate) =>
       node('c', 'C'),
     ],
     activities: [
-      activity('pour', { wbsId: 'east', start: '2026-03-02', finish: '2026-03-04' }),
+      activity('pour', { wbsId: 'east', start: '2026-03-02', finish: '2026-03-04 17:00' }),
       activity('fence', { wbsId: 'a', start: '2026-01-05', finish: '2026-01-09' }),
       activity('undated', { wbsId: 'b' }),
     ],
@@ -46,7 +46,7 @@ test('a filter keeps the branches above its matches, and the Gantt drops undated
   expect(rowsOf(job, { datedOnly: true })).toEqual(['a', 'fence', 'l1', 'east', 'pour']);
 });
 
-test('a branch spans its work, and a place is the last two levels', async () => {
+test('a branch spans its work', async () => {
   const job = await site();
   expect(spanOf(job, job.wbs[0])).toEqual({ first: day('2026-01-05'), last: day('2026-03-04') });
   expect(spanOf(job, job.wbs[3])).toBeNull();
