@@ -17,6 +17,10 @@ const GREEK_LETTER = /[\u0386-\u03CE]/;
 /** Engineers use single Greek letters as symbols: Δ, Φ, μ. */
 export const GREEK_WORD = /[\u0386-\u03CE]{3}/;
 
+const VIETNAMESE_LETTER = /[\u01A0\u01A1\u01AF\u01B0\u1EA0-\u1EF9]/;
+const VIETNAMESE_PAGE = 'windows-1258';
+const TONE_MARK = /[\u0300\u0301\u0303\u0309\u0323]/;
+
 const WINDOWS_CODE_PAGES = CODE_PAGES.filter((label) => label !== 'utf-8');
 const isSingleByte = (label: string): boolean => label.startsWith('windows-');
 
@@ -42,11 +46,13 @@ export async function chooseCodePage(
   let best = await codePageOf(WINDOWS_CODE_PAGES[0]);
   let mostHeld = 0;
   for (const label of labels) {
+    // Its tone marks could spell the accents of other languages, whose readers would not use it.
+    if (label === VIETNAMESE_PAGE && !VIETNAMESE_LETTER.test(alphabetic.join(''))) continue;
     const letters = isSingleByte(label) ? alphabetic : eastAsian;
     if (letters.reduce((sum, letter) => sum + counts.get(letter)!, 0) <= mostHeld) continue;
     const page = await codePageOf(label);
     let held = 0;
-    await pacer.each(letters, (letter) => (held += holds(page, letter) ? counts.get(letter)! : 0));
+    await pacer.each(letters, (letter) => (held += spellingIn(page, letter) === null ? 0 : counts.get(letter)!));
     if (held > mostHeld) [best, mostHeld] = [page, held];
   }
   return best;
@@ -57,9 +63,18 @@ async function codePageOf(label: string): Promise<CodePage> {
   return { label, encode: (await import('@exodus/bytes/multi-byte.js')).createMultibyteEncoder(label) };
 }
 
-export function holds({ encode }: CodePage, character: string): boolean {
+/** Null for a character that the page lacks. The Vietnamese page writes most tone marks after their letter. */
+export function spellingIn(page: CodePage, character: string): string | null {
+  if (holds(page, character)) return character;
+  if (page.label !== VIETNAMESE_PAGE) return null;
+  const parts = character.normalize('NFD');
+  const spelling = parts.replace(TONE_MARK, '').normalize('NFC') + (TONE_MARK.exec(parts)?.[0] ?? '');
+  return holds(page, spelling) ? spelling : null;
+}
+
+function holds({ encode }: CodePage, text: string): boolean {
   try {
-    encode(character);
+    encode(text);
     return true;
   } catch {
     return false;

@@ -1,7 +1,7 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 
 import type { Pacer } from '../io/pacer';
-import { chooseCodePage, GREEK_WORD, holds } from './code-page-choice';
+import { chooseCodePage, GREEK_WORD, spellingIn } from './code-page-choice';
 import type { LossReport } from './losses';
 
 /** Counting a piece's letters is one step, and in a text such as Russian nearly every character is one. */
@@ -28,18 +28,19 @@ export class CodePageWriter {
   async encode(headerOf: (label: string) => string[], losses: LossReport, pacer: Pacer): Promise<Uint8Array[]> {
     if (this.lines.length > 0) this.closePiece();
     const page = await chooseCodePage(this.counts, this.hasGreekWords, pacer);
-    const lacking = new Set<string>();
-    let lostCount = 0;
+    const respelled = new Map<string, string>();
+    const lacking: string[] = [];
     await pacer.each(Array.from(this.counts.keys()), (character) => {
-      if (holds(page, character)) return;
-      lacking.add(character);
-      lostCount += this.counts.get(character)!;
+      const spelling = spellingIn(page, character);
+      if (spelling !== character) respelled.set(character, spelling ?? '?');
+      if (spelling === null) lacking.push(character);
     });
-    const examples = Array.from(lacking).slice(0, LOST_CHARACTERS_SHOWN).join(' ');
+    const lostCount = lacking.reduce((sum, character) => sum + this.counts.get(character)!, 0);
+    const examples = lacking.slice(0, LOST_CHARACTERS_SHOWN).join(' ');
     losses.add('characters', lostCount, { encoding: page.label, examples });
 
     const held = (text: string): string =>
-      lacking.size === 0 ? text : text.replace(NOT_ASCII, (character) => (lacking.has(character) ? '?' : character));
+      respelled.size === 0 ? text : text.replace(NOT_ASCII, (character) => respelled.get(character) ?? character);
     const chunks: Uint8Array[] = [latin1fromString([...headerOf(page.label), ''].join('\r\n'))];
     for (const { text, isAscii } of this.pieces) {
       chunks.push(isAscii ? latin1fromString(text) : page.encode(held(text)));

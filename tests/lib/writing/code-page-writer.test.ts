@@ -25,6 +25,7 @@ test.each([
   ['混凝土浇筑 ≥ C30 Ж', 'gbk', '混凝土浇筑 ≥ C30 Ж'],
   ['コンクリート工事 2×', 'shift_jis', 'コンクリート工事 2×'],
   ['콘크리트 打設', 'euc-kr', '콘크리트 打設'],
+  ['Đổ bê tông', 'windows-1258', 'Đô\u0309 bê tông'],
   ['Be\u0301ton', 'windows-1252', 'Béton'],
 ])('writes %s in %s', async (name, label, text) => {
   expect(await encode([name])).toMatchObject({ label, text: `${text}\r\n` });
