@@ -1,9 +1,8 @@
 import type { Pacer } from '../../io/pacer';
-import { minutesIn, type WorkCalendar } from '../../model/calendar';
 import { CRITICAL_PATH_TYPES, LAG_CALENDARS, PLAIN_NOTES_TOPIC } from '../../p6/vocabulary';
 import { headOf, UniqueNames } from '../../writing/text-fitter';
-import { calendarDataOf } from './calendar-data';
-import { all, decimal, flag, ONLY_ID, quoted, rowId, type TableWriter } from './table-writer';
+import { all, flag, ONLY_ID, quoted, rowId, type TableWriter } from './table-writer';
+import { writeCalendars } from './write-calendars';
 import type { WritePlan } from './write-plan';
 
 export const CURRENCY = 'USD';
@@ -81,40 +80,6 @@ function writeProject(plan: WritePlan, shortName: string, out: TableWriter): Pro
     ...all('Y', 'def_rollup_dates_flag use_project_baseline_flag rem_target_link_flag'),
     ...all('N', 'checkout_flag step_complete_flag cost_qty_recalc_flag add_act_remain_flag'),
     ...all('N', 'reset_planned_flag allow_neg_act_flag'),
-  });
-}
-
-/** Calendars that have their holidays from one source still do, since each copy can be thousands of days. */
-async function writeCalendars(plan: WritePlan, out: TableWriter, pacer: Pacer): Promise<void> {
-  const firstHolders = new Map<WorkCalendar['exceptions'], number>();
-  // P6 lets a resource use only a global calendar, and the resources here use the first. A base is global too.
-  const globalIds = new Set([1]);
-  const rows: (WorkCalendar & { baseId: number | undefined; data: string })[] = [];
-  for (const calendar of plan.calendars) {
-    const baseId = calendar.exceptions.size > 0 ? firstHolders.get(calendar.exceptions) : undefined;
-    if (baseId === undefined) firstHolders.set(calendar.exceptions, rows.length + 1);
-    else globalIds.add(baseId);
-    const data = calendarDataOf(baseId === undefined ? calendar : { ...calendar, exceptions: new Map() });
-    rows.push({ ...calendar, baseId, data });
-    await pacer.step();
-  }
-
-  const names = new UniqueNames(255);
-  const weekHours = ({ week }: WorkCalendar): number => week.reduce((sum, shifts) => sum + minutesIn(shifts), 0) / 60;
-  await out.table('CALENDAR', rows, {
-    clndr_id: rowId,
-    default_flag: 'N',
-    clndr_name: ({ name }) => quoted(plan.texts.fitUnique(name, names, 'Standard')),
-    proj_id: (_, index) => (globalIds.has(index + 1) ? '' : ONLY_ID),
-    base_clndr_id: ({ baseId }) => baseId ?? '',
-    last_chng_date: out.date(plan.writtenAt),
-    clndr_type: (_, index) => (globalIds.has(index + 1) ? 'CA_Base' : 'CA_Project'),
-    day_hr_cnt: ({ hoursPerDay }) => decimal(hoursPerDay),
-    week_hr_cnt: (calendar) => decimal(weekHours(calendar)),
-    month_hr_cnt: (calendar) => Math.round(weekHours(calendar) * 4.3),
-    year_hr_cnt: (calendar) => Math.round(weekHours(calendar) * 50),
-    rsrc_private: 'N',
-    clndr_data: ({ data }) => data,
   });
 }
 

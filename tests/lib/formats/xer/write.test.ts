@@ -1,6 +1,6 @@
 import { writeXer } from '@/lib/formats/xer/write';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
-import { STANDARD_CALENDAR } from '@/lib/model/calendar';
+import { isWorkingDay, STANDARD_CALENDAR } from '@/lib/model/calendar';
 import { activity, at, day, link, node, project } from '@/tests/builders/model';
 import { read } from '@/tests/builders/read';
 import { DEPOT, readProject } from '@/tests/builders/xer';
@@ -84,12 +84,18 @@ test('turns an elapsed lag into the working days that it spans', async () => {
   expect(copy).toMatchObject({ relations: [{ lagDays: 20 }], losses: [{ kind: 'elapsedLags', count: 1 }] });
 });
 
-test('writes holidays that calendars share once', async () => {
-  const exceptions = new Map([[day('2026-12-25'), []]]);
-  const onOwnCalendar = (name) => activity(name, { calendar: { ...STANDARD_CALENDAR, name, exceptions } });
-  const { text, activities } = await exportedWith(onOwnCalendar('A'), onOwnCalendar('B'));
-  expect(text.match(/d\|\d+/g)).toHaveLength(1);
-  expect(activities.map(({ calendar }) => calendar.exceptions)).toEqual([exceptions, exceptions]);
+test('writes thousands of holidays that calendars share once', async () => {
+  const shared = Array.from({ length: 1000 }, (_, week) => [day('2015-01-05') + 7 * week, []]);
+  const calendars = Array.from({ length: 30 }, (_, index) => {
+    const exceptions = new Map([...shared, [day('2026-03-03') + 7 * index, []]]);
+    return { ...STANDARD_CALENDAR, name: `Calendar ${index}`, exceptions };
+  });
+  const { text, activities } = await exportedWith(
+    ...calendars.map((calendar, i) => activity(`A${10 + i}`, { calendar })),
+  );
+  expect(text.match(/d\|\d+/g)).toHaveLength(1001 + 29 * 2);
+  const daysOf = (calendar) => Array.from({ length: 250 }, (_, i) => isWorkingDay(calendar, day('2026-03-01') + i));
+  expect(activities.map(({ calendar }) => daysOf(calendar))).toEqual(calendars.map(daysOf));
 });
 
 test('a milestone with two dates keeps them, as a task', async () => {
