@@ -1,5 +1,6 @@
 import { struct } from '../../builders/mpp/bytes';
 import { buildMpp, DAY } from '../../builders/mpp/mpp';
+import { mpx } from '../../builders/mpx';
 import { mspdi, task as xmlTask } from '../../builders/mspdi';
 import { activity, pmxml, project } from '../../builders/pmxml';
 import { read } from '../../builders/read';
@@ -60,6 +61,7 @@ describe('Project XML', () => {
     expect(await marks(pause)).toBe('##..#..#####--');
     expect(await marks({ ...pause, PercentComplete: 100 })).toBe(UNBROKEN);
     expect(await marks({ ...pause, Stop: '1970-01-01T00:00:00' })).toBe(UNBROKEN);
+    expect(await marks({ Stop: dates.Start, Resume: dates.Finish })).toBe(UNBROKEN);
   });
 
   test('a split is idle, also in a fixed duration that includes it', async () => {
@@ -83,6 +85,13 @@ describe('Project XML', () => {
     expect(await marks({}, [{ ...split, TimephasedData: { ...gap, Type: 4 } }])).toBe(UNBROKEN);
     expect(await marks({ Duration: hours(40) }, [split])).toBe(UNBROKEN);
   });
+});
+
+test('an MPX without times works on the day of its Stop', async () => {
+  const marks = async (resume) =>
+    drawn(await first(mpx(['61,1,40,44,50,51,150,151', `70,Dig,8d,25%,2026-06-01,2026-06-12,2026-06-02,${resume}`])));
+  expect(await marks('2026-06-03')).toBe(UNBROKEN);
+  expect(await marks('2026-06-05')).toBe('##..#..#####--');
 });
 
 describe.each([9, 14])('MPP%i', (format) => {
