@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { BORDER, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
@@ -29,11 +29,11 @@ export function GanttControls({ drawn, zoomIn, zoomOut, onToday }: GanttControls
   );
   if (isShort) {
     return (
-      <View style={[styles.beside, { borderColor: palette.frame }]}>
+      <ScrollView style={[styles.beside, { borderColor: palette.frame }]} contentContainerStyle={styles.column}>
         <IconButton variant="framed" icon="calendar-today" label={t('gantt.jumpToToday')} onPress={onToday} />
         {closer}
         {further}
-      </View>
+      </ScrollView>
     );
   }
 
@@ -64,7 +64,8 @@ export function GanttControls({ drawn, zoomIn, zoomOut, onToday }: GanttControls
 }
 
 const styles = StyleSheet.create({
-  under: { columnGap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderTopWidth: BORDER.rule },
-  beside: { gap: SPACE.xs, padding: SPACE.xs, borderTopWidth: BORDER.rule, borderStartWidth: BORDER.rule },
+  under: { columnGap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs, borderTopWidth: BORDER.rule },
+  column: { gap: SPACE.xs, padding: SPACE.xs },
+  beside: { flexGrow: 0, flexShrink: 0, borderTopWidth: BORDER.rule, borderStartWidth: BORDER.rule },
   scale: { flexShrink: 0, minWidth: 64 },
 });
