@@ -2,6 +2,7 @@ import { MAX_ACTIVITIES } from '../../io/limits';
 import type { Pacer } from '../../io/pacer';
 import { tooLarge } from '../../io/read-error';
 import { element, record, type Shape } from '../../io/xml/shape';
+import { NoteKeeper } from '../../p6/notes';
 import {
   detailsOf,
   userValueId,
@@ -139,6 +140,7 @@ export class Projects {
   private detailShapes(): Record<string, Shape> {
     const { read } = this;
     const of = (activityId: string): P6Details => detailsOf(this.contents.details, activityId);
+    const notes = new NoteKeeper();
     const link = element(['PredecessorActivityObjectId', 'SuccessorActivityObjectId', 'Type', 'Lag']);
     return {
       ResourceAssignment: record(element(['ActivityObjectId', 'ResourceObjectId', 'RoleObjectId']), (values) => {
@@ -149,7 +151,7 @@ export class Projects {
       }),
       ActivityNote: record(element(['ActivityObjectId', 'NotebookTopicObjectId', 'Note']), (values) => {
         const { ActivityObjectId: activityId, NotebookTopicObjectId: topicId = null, Note: html } = values;
-        if (activityId && html) of(activityId).notes.push({ topicId, html });
+        if (activityId && html) of(activityId).notes.push({ topicId, html: notes.keep(html) });
       }),
       Relationship: record(link, (values) => {
         const { PredecessorActivityObjectId: predecessorId, SuccessorActivityObjectId: successorId } = values;

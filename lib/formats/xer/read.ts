@@ -53,7 +53,7 @@ async function scanFile(source: ByteSource, order: DateOrder, pacer: Pacer): Pro
   const values = new Values(order);
   const tables = new XerTables(values);
   const rows = new RowScanner(tables.readers, tables.lose);
-  const lines = await readLines(source, pacer, rows.line);
+  const lines = await readLines(source, pacer, rows.line, rows.plainRows);
   if (!rows.hasEnded && !lines.endsWithLineEnd) throw unreadable(rows.hasTables ? 'cutShort' : 'unknownKind');
   rows.flush();
   return { ...lines, records: tables.finish(), values, hasEnded: rows.hasEnded };

@@ -1,5 +1,6 @@
 import { MAX_ACTIVITIES } from '../../io/limits';
 import { tooLarge } from '../../io/read-error';
+import { NoteKeeper } from '../../p6/notes';
 import {
   detailsOf,
   emptyRecords,
@@ -27,6 +28,7 @@ export class XerTables {
   private readonly listed = new Map<P6Project, boolean>();
   /** User fields of other tables, or that hold no text. Their ids may be those of activities. */
   private readonly otherUserFields = new Set<string>();
+  private readonly notes = new NoteKeeper();
   private latest: { cell: string; details: P6Details } | undefined;
   private activityCount = 0;
   private otherCount = 0;
@@ -209,7 +211,7 @@ export class XerTables {
     const [activityId, topicId, memo] = ['task_id', 'memo_type_id', 'task_memo'].map(column);
     return (cells) => {
       // A stray byte-order mark would pass for evidence of UTF-8.
-      const html = this.values.text(cells[memo]?.replace(/^\xEF\xBB\xBF/, ''));
+      const html = this.values.text(this.notes.keep(cells[memo]?.replace(/^\xEF\xBB\xBF/, '') ?? ''));
       this.detailsFor(cells[activityId]).notes.push({ topicId: idIn(cells[topicId]), html });
     };
   }

@@ -11,9 +11,20 @@ export interface LinesRead {
 /** Old tools, and `copy` on Windows, leave it after the last line. */
 const DOS_END_OF_FILE = '\x1A';
 
-/** Visits each line that is not empty, without its LF, CRLF or CR. Progress fills the pacer's current stage. */
-export async function readLines(source: ByteSource, pacer: Pacer, visit: (line: string) => void): Promise<LinesRead> {
-  const splitter = new LineSplitter(visit);
+/** Takes whole lines from the start of one at `from`, and returns where it stopped. */
+type TakeLines = (text: string, from: number) => number;
+
+/**
+ * Visits each line that is not empty, without its LF, CRLF or CR, unless `takeLines` has a quicker way with it.
+ * Progress fills the pacer's current stage.
+ */
+export async function readLines(
+  source: ByteSource,
+  pacer: Pacer,
+  visit: (line: string) => void,
+  takeLines?: TakeLines,
+): Promise<LinesRead> {
+  const splitter = new LineSplitter(visit, takeLines);
   const marked = await readPieces(source, pacer, (piece) => splitter.push(piece));
   return { marked, endsWithLineEnd: splitter.end() };
 }
@@ -22,7 +33,10 @@ class LineSplitter {
   /** A line that has not ended yet. */
   private open: LongText | null = null;
 
-  constructor(private readonly visit: (line: string) => void) {}
+  constructor(
+    private readonly visit: (line: string) => void,
+    private readonly takeLines: TakeLines | undefined,
+  ) {}
 
   push(text: string): void {
     let from = 0;
@@ -33,6 +47,7 @@ class LineSplitter {
       if (this.open) this.close(text.slice(from, end));
       else if (end > from) this.visit(text.slice(from, end));
       from = nextLf === end + 1 ? end + 2 : end + 1;
+      if (this.takeLines) from = this.takeLines(text, from);
       if (nextCr >= 0 && nextCr < from) nextCr = text.indexOf('\r', from);
       if (nextLf >= 0 && nextLf < from) nextLf = text.indexOf('\n', from);
     }

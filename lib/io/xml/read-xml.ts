@@ -20,8 +20,9 @@ const BACKLOG = 1000;
 
 /** A rough account of what a reader holds on to, since a file within the size limit can be all rows or all notes. */
 const MAX_HELD_BYTES = 400 * MEGABYTE;
-const BYTES_PER_RECORD = 250;
-const BYTES_PER_GROUP = 50;
+const BYTES_PER_RECORD = 200;
+const BYTES_PER_GROUP = 20;
+const BYTES_PER_CHARACTER = 2;
 
 /** Visits the records of `root` as each one closes. Progress fills the pacer's current stage. */
 export async function readXml(source: ByteSource, context: XmlContext, rootName: string, root: Shape): Promise<void> {
@@ -34,7 +35,7 @@ export async function readXml(source: ByteSource, context: XmlContext, rootName:
   let recordBytes = 0;
 
   const visitRecords = async (encoding: XmlEncoding): Promise<void> => {
-    if (recordBytes + pool.length > MAX_HELD_BYTES) throw tooLarge();
+    if (recordBytes + pool.length * BYTES_PER_CHARACTER > MAX_HELD_BYTES) throw tooLarge();
     await pool.parseNew(encoding, pacer);
     encoding.reportGarbled(builder.resolve());
     await pacer.each(framer.records.splice(0), ({ shape, values, groupCount }) => {

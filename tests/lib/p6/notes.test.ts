@@ -1,4 +1,4 @@
-import { notesText } from '@/lib/p6/notes';
+import { NoteKeeper, notesText } from '@/lib/p6/notes';
 
 test.each([
   ['<HTML><HEAD><TITLE>x</TITLE><STYLE>p{}</STYLE></HEAD><BODY><P>One\nline</P><P>Two</P></BODY>', 'One line\nTwo'],
@@ -8,7 +8,7 @@ test.each([
   ['Plain <see RFI 12>\nsecond line', 'Plain <see RFI 12>\nsecond line'],
   ['ï»¿<html><body> </body></html>', null],
 ])('%j', (html, text) => {
-  expect(notesText([{ topicId: null, html }], new Map())).toBe(text);
+  expect(notesText([{ topicId: null, html: new NoteKeeper().keep(html) }], new Map())).toBe(text);
 });
 
 test('each entry that has text stands under its topic', () => {
