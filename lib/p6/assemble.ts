@@ -4,21 +4,21 @@ import type { Activity, ActivityCode, Project, Relation, Resource } from '../mod
 import type { WallTime } from '../model/wall-time';
 import { activityOf, finishOf, wbsIdOf } from './activity';
 import { CalendarBook } from './calendars';
-import { codesById, codesOf } from './codes';
+import { codeReader } from './codes';
 import { addExternalLinks, lagDaysOf, type LinkedProject } from './external-links';
 import { notesText } from './notes';
 import { inPlannerOrder } from './planner-order';
-import type { P6Project, P6Records } from './records';
+import type { P6Details, P6Project, P6Records } from './records';
 import { PLAIN_NOTES_TOPIC } from './vocabulary';
 
 /** Works out what P6's records mean. It reports progress over the pacer's current stage. */
 export async function assembleProjects(records: P6Records, pacer: Pacer): Promise<Project[]> {
   const calendars = new CalendarBook(records.calendars);
-  const codes = await codesById(records, pacer);
+  const codesOf = await codeReader(records, pacer);
   records.topicNames.forEach((name, id) => name === PLAIN_NOTES_TOPIC && records.topicNames.delete(id));
   const projects: Project[] = [];
   for (const project of records.projects) {
-    projects.push(await buildProject(await draftOf(project, records, calendars, codes, pacer), pacer));
+    projects.push(await buildProject(await draftOf(project, records, calendars, codesOf, pacer), pacer));
     await pacer.step(projects.length / records.projects.length);
   }
   const linked: LinkedProject[] = projects.map((project, index) => ({
@@ -40,7 +40,7 @@ async function draftOf(
   project: P6Project,
   records: P6Records,
   calendars: CalendarBook,
-  codes: ReadonlyMap<string, ActivityCode>,
+  codesOf: (details: P6Details) => ActivityCode[],
   pacer: Pacer,
 ): Promise<ProjectDraft> {
   const defaultCalendar = calendars.find(project.defaultCalendarId) ?? calendars.globalDefault;
@@ -65,18 +65,20 @@ async function draftOf(
     if (!details) return;
     activity.resourceIds = details.resourceIds;
     details.resourceIds.forEach(noteResource);
-    activity.codes = codesOf(details.codeValueIds, codes);
-    if (details.notes.length > 0) activity.notes = notesText(details.notes, records.topicNames);
+    activity.codes = codesOf(details);
+    // They are taken out, so that a file of long notes does not hold each twice.
+    if (details.notes.length > 0) activity.notes = notesText(details.notes.splice(0), records.topicNames);
   });
 
   const relations: Relation[] = [];
   await pacer.each(activities, ({ id: successorId }) => {
-    project.details.get(successorId)?.predecessors.forEach((link) => {
-      const { predecessorId, type } = link;
+    const links = project.details.get(successorId)?.predecessors ?? [];
+    for (let i = 0; i < links.length; i++) {
+      const { predecessorId, type } = links[i];
       const predecessor = byId.get(predecessorId);
-      if (!predecessor) return;
-      relations.push({ predecessorId, successorId, type, lagDays: lagDaysOf(link, predecessor), isElapsed: false });
-    });
+      if (!predecessor) continue;
+      relations.push({ predecessorId, successorId, type, lagDays: lagDaysOf(links[i], predecessor), isElapsed: false });
+    }
   });
 
   const wbs = await nodesOf(project, pacer);

@@ -2,41 +2,47 @@ import { MAX_NESTING } from '../io/limits';
 import type { Pacer } from '../io/pacer';
 import { CodePool } from '../model/code-pool';
 import type { ActivityCode } from '../model/schedule';
-import { isUserFieldId, type P6CodeValue, type P6Records } from './records';
+import type { P6CodeValue, P6Details, P6Records } from './records';
 
 /** Searching such a list is far cheaper on Hermes than a `Set` for each activity. */
 const SHORT_LIST = 32;
 
-/** Activity codes and text user fields, by the id of the value. */
-export async function codesById(
-  { codeValues, codeTypeNames }: P6Records,
+/** Makes what gives an activity its codes and its text user fields. */
+export async function codeReader(
+  { codeValues, codeTypeNames, userFieldNames }: P6Records,
   pacer: Pacer,
-): Promise<Map<string, ActivityCode>> {
+): Promise<(details: P6Details) => ActivityCode[]> {
   const codes = new Map<string, ActivityCode>();
   const pool = new CodePool();
-  await pacer.each(Array.from(codeValues.keys()), (id) => {
-    const record = codeValues.get(id)!;
+  await pacer.each(Array.from(codeValues), ([id, record]) => {
     const type = codeTypeNames.get(record.typeId);
     const value = labelOf(record);
     if (!type || !value) return;
-    const code: ActivityCode = { type, value };
     const parents = parentsOf(record, codeValues);
-    if (parents.length > 0) code.parents = parents;
-    if (isUserFieldId(record.typeId)) code.isUserField = true;
-    codes.set(id, pool.share(code));
+    codes.set(id, pool.share(parents.length > 0 ? { type, value, parents } : { type, value }));
   });
-  return codes;
+
+  // A global and a project code type can have one name, and the activity then has a value of each.
+  return ({ codeValueIds, userValues }) => {
+    const found: ActivityCode[] = [];
+    for (let i = 0; i < codeValueIds.length; i++) {
+      const code = codes.get(codeValueIds[i]);
+      if (code) found[found.length] = code;
+    }
+    for (let i = 0; i < userValues.length; i++) {
+      const type = userFieldNames.get(userValues[i].fieldId);
+      const value = userValues[i].text;
+      if (type && value) found[found.length] = pool.share({ type, value, isUserField: true });
+    }
+    return mayRepeat(found) ? Array.from(new Set(found)) : found;
+  };
 }
 
-/** A global and a project code type can have one name, and the activity then has a value of each. */
-export function codesOf(valueIds: readonly string[], codes: ReadonlyMap<string, ActivityCode>): ActivityCode[] {
-  const isShort = valueIds.length <= SHORT_LIST;
-  const found: ActivityCode[] = [];
-  for (let i = 0; i < valueIds.length; i++) {
-    const code = codes.get(valueIds[i]);
-    if (code && !(isShort && found.includes(code))) found[found.length] = code;
-  }
-  return isShort ? found : Array.from(new Set(found));
+function mayRepeat(codes: ActivityCode[]): boolean {
+  const count = codes.length;
+  if (count > SHORT_LIST) return true;
+  for (let i = 1; i < count; i++) if (codes.indexOf(codes[i]) < i) return true;
+  return false;
 }
 
 function labelOf({ description, shortName }: P6CodeValue): string {

@@ -15,6 +15,8 @@ export interface P6Records {
   resourceNames: Map<string, string>;
   codeTypeNames: Map<string, string>;
   codeValues: Map<string, P6CodeValue>;
+  /** Of the activities' text fields. */
+  userFieldNames: Map<string, string>;
   topicNames: Map<string, string>;
 }
 
@@ -98,6 +100,7 @@ export interface P6Activity {
 export interface P6Details {
   resourceIds: string[];
   codeValueIds: string[];
+  userValues: { fieldId: string; text: string }[];
   predecessors: P6Link[];
   notes: P6Note[];
 }
@@ -110,6 +113,7 @@ export interface P6Link {
 
 export interface P6Note {
   topicId: string | null;
+  /** From `NoteKeeper`: without tags, but still with its character references. */
   html: string;
 }
 
@@ -141,31 +145,17 @@ export function emptyRecords(): P6Records {
     resourceNames: new Map(),
     codeTypeNames: new Map(),
     codeValues: new Map(),
+    userFieldNames: new Map(),
     topicNames: new Map(),
   };
 }
 
 export function detailsOf(details: Map<string, P6Details>, activityId: string): P6Details {
   let entry = details.get(activityId);
-  if (!entry) details.set(activityId, (entry = { resourceIds: [], codeValueIds: [], predecessors: [], notes: [] }));
+  if (!entry)
+    details.set(
+      activityId,
+      (entry = { resourceIds: [], codeValueIds: [], userValues: [], predecessors: [], notes: [] }),
+    );
   return entry;
-}
-
-const USER_FIELD_PREFIX = 'udf:';
-
-/** A text user field is kept as a code type. P6 numbers the two separately. */
-export function userFieldId(id: string): string {
-  return USER_FIELD_PREFIX + id;
-}
-
-export function isUserFieldId(typeId: string): boolean {
-  return typeId.startsWith(USER_FIELD_PREFIX);
-}
-
-/** Keeps a user field's text as a value of its type, and gives that value's id. */
-export function userValueId({ codeValues }: P6Records, fieldId: string, text: string): string {
-  const typeId = userFieldId(fieldId);
-  const id = `${typeId}:${text}`;
-  if (!codeValues.has(id)) codeValues.set(id, { typeId, parentId: null, shortName: '', description: text });
-  return id;
 }

@@ -5,7 +5,6 @@ import { element, record, type Shape } from '../../io/xml/shape';
 import { NoteKeeper } from '../../p6/notes';
 import {
   detailsOf,
-  userValueId,
   type FloatBasis,
   type P6Activity,
   type P6Details,
@@ -129,10 +128,10 @@ export class Projects {
       const activity = activityOf(values, activities.length, this.read);
       activities.push(activity);
       if (!values.Code && !values.UDF) return;
-      const { codeValueIds } = detailsOf(details, activity.id);
+      const { codeValueIds, userValues } = detailsOf(details, activity.id);
       values.Code?.forEach(({ ValueObjectId }) => ValueObjectId && codeValueIds.push(ValueObjectId));
       values.UDF?.forEach(({ TypeObjectId: fieldId, TextValue: text }) => {
-        if (fieldId && text) codeValueIds.push(userValueId(this.records, fieldId, text));
+        if (fieldId && text) userValues.push({ fieldId, text });
       });
     });
   }

@@ -2,7 +2,7 @@ import { unreadable } from '../../io/read-error';
 import { readXml } from '../../io/xml/read-xml';
 import { element, record, type Shape } from '../../io/xml/shape';
 import { assembleProjects } from '../../p6/assemble';
-import { emptyRecords, userFieldId, type P6Records } from '../../p6/records';
+import { emptyRecords, type P6Records } from '../../p6/records';
 import type { Reader } from '../reader';
 import { calendarShape } from './calendars';
 import { Projects, ROLE_PREFIX } from './projects';
@@ -48,10 +48,10 @@ function nameShape(names: Map<string, string>, idPrefix = ''): Shape {
   });
 }
 
-function userFieldShape({ codeTypeNames }: P6Records): Shape {
+function userFieldShape({ userFieldNames }: P6Records): Shape {
   return record(element(['ObjectId', 'Title', 'SubjectArea', 'DataType']), (values) => {
     const { ObjectId: id, Title: title, SubjectArea = 'Activity', DataType = 'Text' } = values;
-    if (id && title && SubjectArea === 'Activity' && DataType === 'Text') codeTypeNames.set(userFieldId(id), title);
+    if (id && title && SubjectArea === 'Activity' && DataType === 'Text') userFieldNames.set(id, title);
   });
 }
 

@@ -34,7 +34,7 @@ export class DateReader {
   }
 
   /** The order that the dates read so far call for. Null when they cannot be trusted in any. */
-  get settledOrder(): DateOrder | null {
+  get evidentOrder(): DateOrder | null {
     if (this.ordersShown.size === 1) return Array.from(this.ordersShown)[0];
     const doubtful = this.twoWayCount + (this.ordersShown.size > 1 ? this.unreadCount : 0);
     if (doubtful > 0) return doubtful < this.plainCount ? 'neither' : null;

@@ -20,10 +20,11 @@ export async function decodeRecords(records: P6Records, decode: Decode, pacer: P
     await pacer.each(project.activities, decodeRow);
   }
   // Every project of an XER shares one map of details.
-  await pacer.each(Array.from(records.projects[0]?.details.values() ?? []), ({ notes }) => {
+  await pacer.each(Array.from(records.projects[0]?.details.values() ?? []), ({ notes, userValues }) => {
+    for (let i = 0; i < userValues.length; i++) userValues[i].text = name(userValues[i].text);
     for (let i = 0; i < notes.length; i++) notes[i].html = text(notes[i].html);
   });
-  for (const names of [records.resourceNames, records.codeTypeNames, records.topicNames]) {
+  for (const names of [records.resourceNames, records.codeTypeNames, records.userFieldNames, records.topicNames]) {
     await pacer.each(Array.from(names.keys()), (id) => names.set(id, name(names.get(id)!)));
   }
   await pacer.each(Array.from(records.calendars.values()), (calendar) => (calendar.name = name(calendar.name)));

@@ -29,7 +29,7 @@ export const readXer: Reader = async (source, context) => {
   pacer.stage(0, SCAN_SHARE);
   let scan = await scanFile(source, 'dayFirst', pacer);
   // P6 writes the year first. Only a respelled file can call for another order, and so for a second reading.
-  const order = scan.values.dates.settledOrder;
+  const order = scan.values.dates.evidentOrder;
   if (order !== null && order !== scan.values.dates.order) scan = await scanFile(source, order, pacer);
   const { records, values, marked, hasEnded } = scan;
   if (order === null || values.dates.isMostlyUnread) throw unreadable('ambiguousDates');

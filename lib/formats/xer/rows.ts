@@ -7,8 +7,9 @@ import { passOverRows, rowTaker, type TakeRows } from './plain-rows';
 export type Columns = (name: string) => number;
 /** Good only until the next row. */
 export type Cells = readonly (string | undefined)[];
+export type RowReader = (cells: Cells) => void;
 /** Asks for its columns once, and returns what to do with each row. */
-export type TableReader = (column: Columns) => (cells: Cells) => void;
+export type TableReader = (column: Columns) => RowReader;
 
 /** Real schedules keep about a dozen rows for each activity. */
 const MAX_KEPT_ROWS = MAX_ACTIVITIES * 20;
@@ -25,7 +26,7 @@ export class RowScanner {
   hasTables = false;
   hasEnded = false;
   private table: TableReader | undefined;
-  private visit: ((cells: Cells) => void) | null = null;
+  private visit: RowReader | null = null;
   private takeRows: TakeRows | null = passOverRows;
   private names: string[] = [];
   /** Where a stray tab can be told from a separator, or -1. */

@@ -32,9 +32,10 @@ export function taskReader(column: Columns, values: Values): (cells: Cells, plac
   const actualUnits = [column('act_work_qty'), column('act_equip_qty')];
   const remainingUnits = [column('remain_work_qty'), column('remain_equip_qty')];
 
-  const telling = [id, code, name, actualStart, earlyStart, plannedStart];
+  const telling = [code, name, actualStart, earlyStart, plannedStart];
 
-  const finishIn = (cell: string | undefined): WallTime | null => (meansNoEnd(cell) ? NO_END : values.date(cell));
+  const finishIn = (cell: string | undefined): WallTime | null =>
+    cell && meansNoEnd(cell) ? NO_END : values.date(cell);
   const unitsPercentIn = (cells: Cells): number | null => {
     const sum = (places: number[]): number => places.reduce((total, i) => total + (values.number(cells[i]) ?? 0), 0);
     const actual = sum(actualUnits);
@@ -43,10 +44,11 @@ export function taskReader(column: Columns, values: Values): (cells: Cells, plac
   };
 
   return (cells, place) => {
-    if (telling.every((cell) => idIn(cells[cell]) === null)) return null;
+    const ownId = idIn(cells[id]);
+    if (ownId === null && telling.every((cell) => idIn(cells[cell]) === null)) return null;
     const type = values.word(cells[percentType], PERCENT_TYPES);
     return {
-      id: idIn(cells[id]) ?? `row:${place}`,
+      id: ownId ?? `row:${place}`,
       code: values.text(cells[code]),
       name: values.text(cells[name]),
       wbsId: idIn(cells[wbsId]),
