@@ -47,7 +47,7 @@ test('one date of doubtful order among plain ones is lost, not guessed', async (
 test('a row with a damaged marker is counted, and stays out of the row above', async () => {
   const { projects, warnings } = await read(xer({ TASK: [task(1), task(2)] }).replace('%R\t2\t', '?R\t2\t'));
   expect(projects[0].activities).toMatchObject([{ finish: at('2026-03-06 16:00') }]);
-  expect(warnings.unreadableValues).toBe(1);
+  expect(warnings.unreadableRows).toBe(1);
 });
 
 test('garbage in a table that is not read does no harm', async () => {
