@@ -79,7 +79,7 @@ function ComparedWith({ hasChanges }: { hasChanges: boolean }): ReactElement {
         </Label>
       )}
       {hasOtherVersions && (
-        <Button variant="plain" title={t('changes.separate')} onPress={() => setIsSeparating(true)} />
+        <Button variant="plain" title={t('changes.separateQuestion')} onPress={() => setIsSeparating(true)} />
       )}
       {similarJob && (
         <>

@@ -50,8 +50,9 @@ function FileSummary({ title, file }: { title: string; file: FileFacts }): React
   return (
     <View>
       <Label weight="bold">{wording.t('page.labelled', { label: title, value: file.fileName })}</Label>
+      {file.projectName !== '' && <Label size="small">{file.projectName}</Label>}
       <Label size="small" ink="muted">
-        {factsText(file.projectName, dataDateText(wording, file.dataDate), count)}
+        {factsText(dataDateText(wording, file.dataDate), count)}
       </Label>
     </View>
   );

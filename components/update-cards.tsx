@@ -6,7 +6,7 @@ import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { CHANGE_KINDS } from '@/lib/queries/change-list';
-import { dataDateText, factsText, finishMovedText, sinceText } from '@/lib/wording/file-facts';
+import { dataDateText, finishMovedText, sinceText } from '@/lib/wording/file-facts';
 import { openRecent } from '@/store/open-recent';
 
 import { Button } from './ui/button';
@@ -25,7 +25,8 @@ export function OlderVersionNotice(): ReactElement | null {
   return (
     <Panel ink="late">
       <Label weight="bold">{t('changes.hasNewer')}</Label>
-      <Label size="small">{factsText(recent.displayName, dataDateText(wording, dataDate))}</Label>
+      <Label size="small">{recent.displayName}</Label>
+      {dataDate !== null && <Label size="small">{dataDateText(wording, dataDate)}</Label>}
       <Button title={t('changes.openNewest')} onPress={() => dispatch(openRecent(recent.id, projectId))} />
     </Panel>
   );

@@ -22,6 +22,7 @@ function leaveNote(appState: string): Promise<unknown> {
 /** Running out of memory ends the process and no `catch` runs, so a note stands for as long as `read` runs in front. */
 export async function watchForKill<Result>(
   reading: Reading,
+  signal: AbortSignal,
   read: (unwatched: Unwatched) => Promise<Result>,
 ): Promise<Result> {
   const watch = (isOn: boolean): Promise<unknown> => {
@@ -34,11 +35,15 @@ export async function watchForKill<Result>(
     await watch(true);
     return answer;
   };
+  // At once, since Android may mount a new app that looks for the note before this read has ended.
+  const stop = (): void => void watch(false);
+  signal.addEventListener('abort', stop);
   const subscription = AppState.addEventListener('change', leaveNote);
   try {
     await watch(true);
     return await read(unwatched);
   } finally {
+    signal.removeEventListener('abort', stop);
     subscription.remove();
     await watch(false);
   }

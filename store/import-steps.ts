@@ -45,7 +45,7 @@ export function parseCopy(run: ImportRun, copy: StagedCopy, options: ParseOption
   return (dispatch, __, { parser }) => {
     run.throwIfAborted();
     run.reportProgress(0);
-    return watchForKill({ fileName: copy.displayName, sourceUri: copy.sourceUri }, (unwatched) =>
+    return watchForKill({ fileName: copy.displayName, sourceUri: copy.sourceUri }, run.signal, (unwatched) =>
       parser.parse(copy.localPath, run.signal, {
         locale: deviceLocale(),
         codePageOfJob: (namesIn) => dispatch(codePageOfJob(namesIn, run.quietPacer())),

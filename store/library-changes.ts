@@ -44,7 +44,7 @@ export function withRecentAdded(library: Library, recent: RecentFile, replacedId
 }
 
 /** In its place by age. A tie counts as newer. */
-export function withVersionAdded(versions: JobVersion[], version: JobVersion): JobVersion[] {
+function withVersionAdded(versions: JobVersion[], version: JobVersion): JobVersion[] {
   if (versions.some(({ id }) => id === version.id)) return versions;
   const place = versions.findLastIndex((other) => compareAges(version, other) >= 0) + 1;
   return [...versions.slice(0, place), version, ...versions.slice(place)];
@@ -95,23 +95,20 @@ export function withVersionMoved(library: Library, versionId: string, jobId: str
   const target = library.jobs.find(({ id }) => id === jobId);
   const calendarName = version.isMigrated ? version.calendarName : (target?.versions.at(-1)?.calendarName ?? jobId);
   const moved = { ...version, id: newId, isListed: false, calendarName, keptApartFrom: target ? null : from.id };
-  const jobs = target
-    ? changed(
-        library.jobs.filter((job) => job !== from),
-        jobId,
-        {
-          versions: from.versions
-            .map((one) => (one === version ? moved : one))
-            .reduce(withVersionAdded, target.versions),
-        },
-      )
-    : [
-        ...changed(library.jobs, from.id, { versions: from.versions.filter((one) => one !== version) }),
-        { ...from, id: jobId, versions: [moved] },
-      ];
+  const left = { ...from, versions: from.versions.filter((other) => other !== version) };
+  const changedJobs = target ? [mergedJob(target, left, moved)] : [left, { ...from, id: jobId, versions: [moved] }];
   const recents = library.recents.map((row) => ({
     ...row,
     versions: row.versions.map((link) => (link.versionId === versionId ? { ...link, versionId: newId } : link)),
   }));
-  return { recents, jobs };
+  return { recents, jobs: [...library.jobs.filter((job) => job !== from && job !== target), ...changedJobs] };
+}
+
+/** A trade that the user has just picked in the joining job stays. */
+function mergedJob(target: Job, joining: Job, moved: JobVersion): Job {
+  return {
+    ...target,
+    choices: (joining.choices.trades.choices.length > 0 ? joining : target).choices,
+    versions: [moved, ...joining.versions].reduce(withVersionAdded, target.versions),
+  };
 }

@@ -3,6 +3,7 @@ import type { JobVersion } from '@/device/job';
 import { findVersion, versionBefore, type VersionInJob } from '@/device/library';
 import { deviceLocale } from '@/device/locale';
 import type { Library, RecentFile } from '@/device/recent-file';
+import { StorageError } from '@/device/storage-error';
 import { readSchedule } from '@/lib/formats/parse';
 import { memorySource } from '@/lib/io/byte-source';
 import type { Pacer } from '@/lib/io/pacer';
@@ -113,8 +114,9 @@ export function listRecents(recents: RecentFile[], signal: AbortSignal, pacer: P
         });
         await dispatch(listProjects(recent, schedule, pacer));
       } catch (error) {
-        // It stays a recent, and says why when the user opens it.
-        if (!(error instanceof ReadError)) throw error;
+        if (error instanceof StorageError || signal.aborted) throw error;
+        // One copy that no longer reads must not keep every other file shut. It says why when the user opens it.
+        if (!(error instanceof ReadError)) console.error(error);
       }
     }
   };

@@ -49,7 +49,7 @@ test('either answer to "An update, or another job?" can be taken back', async ()
   await expectShown(app.control('heading', 'An update of “Depot”, or another job?'));
   await app.button('An update').tap();
   await updateCard(app).tap();
-  await app.button('Not the same job').tap();
+  await app.button('Is this another job?').tap();
   await app.button('Another job').tap();
   await app.button('Same job or another?').tap();
   await expectGone(updateCard(app));

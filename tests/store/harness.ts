@@ -51,7 +51,7 @@ export async function until(isTrue) {
 }
 
 /** Waits until the import and what follows it have come to rest, or the process has crashed. */
-export async function settle(store) {
+export async function untilAtRest(store) {
   const isBusy = ({ import: { phase }, open }) => phase === 'reading' || open?.eventKeys === null;
   for (let steps = -1; steps !== disk.steps.length;) {
     await until(() => disk.hasCrashed || !isBusy(store.getState()));
@@ -63,7 +63,7 @@ export async function settle(store) {
 export async function launch(services) {
   const store = createAppStore(services);
   await store.dispatch(startUp());
-  await settle(store);
+  await untilAtRest(store);
   return store;
 }
 
@@ -74,18 +74,18 @@ export function relaunch(services) {
 
 export async function receive(store, name, content = xer(), options) {
   const uri = phone.openWith(name, content, options);
-  await settle(store);
+  await untilAtRest(store);
   return uri;
 }
 
 export async function answer(store, given) {
   store.dispatch(answerQuestion(given));
-  await settle(store);
+  await untilAtRest(store);
 }
 
 export async function reopen(store, name) {
   void store.dispatch(openRecent(recentsOf(store).find((row) => row.displayName === name).id));
-  await settle(store);
+  await untilAtRest(store);
 }
 
 /** Puts on the phone what commit ef0ecb9 stored there: two updates, a chosen project, a code page and a theme. */

@@ -9,7 +9,7 @@ import { at } from '../builders/model';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
 import { fixedParser, fixedSchedule, memoryRecentStore } from '../fakes/services';
-import { launch, openProject, receive, recentNames, relaunch, settle, strayFiles, until, xer } from './harness';
+import { launch, openProject, receive, recentNames, relaunch, untilAtRest, strayFiles, until, xer } from './harness';
 
 beforeEach(() => phone.reset());
 
@@ -20,7 +20,7 @@ test('the sample takes the same way as any file', async () => {
   const store = await launch();
   await store.dispatch(importSample());
   await store.dispatch(importSample());
-  await settle(store);
+  await untilAtRest(store);
   expect(store.getState().library.recents).toMatchObject([
     { displayName: SAMPLE_SCHEDULE.fileName, sizeBytes: SAMPLE_SCHEDULE.text.length, sourceUri: null },
   ]);
@@ -32,7 +32,7 @@ test('an update is recognised and compared through the parser and recents interf
   const store = await launch({ parser: fixedParser(fixedSchedule(), next), recentStore: memoryRecentStore() });
   for (const content of ['first', 'second']) {
     await store.dispatch(importFile({ uri: null, name: 'depot.xer', content }));
-    await settle(store);
+    await untilAtRest(store);
   }
   const { project, comparison } = store.getState().open;
   expect(comparison.changeOf(project.activities[0])).toMatchObject({ kind: 'moved', days: 2 });
@@ -51,7 +51,7 @@ test('the schedule is on screen, unfrozen, before it is compared, listed or hash
     recents: [{ contentHash: '' }],
     jobs: [{ versions: [{ isListed: true }, { isListed: false }] }],
   });
-  await settle(store);
+  await untilAtRest(store);
   expect(store.getState().library).toMatchObject({
     recents: [{ contentHash: expect.stringMatching(/^\w{64}$/) }],
     jobs: [{ versions: [{ isListed: true }, { isListed: true }] }],
@@ -107,8 +107,7 @@ test.each(['parser', 'recentStore'])(
 );
 
 test('a store that is shut down ends its import, and the next one does not call the file too large', async () => {
-  const parse = (_, signal) => new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error())));
-  const first = await launch({ parser: { parse } });
+  const first = await launch({ parser: { parse: () => new Promise(() => {}) } });
   phone.openWith('depot.xer', xer());
   await until(() => disk.items.has('reading'));
   first.dispatch(shutDown());
@@ -135,7 +134,7 @@ test('Cancel at each storage step either changes nothing or comes too late to ma
     for (let turn = 1; disk.steps.length < step; turn++) await (turn % 500 ? null : new Promise(setImmediate));
     store.dispatch(cancelImport());
     const expected = morning(store.getState().import.phase === 'idle' ? '03-02' : '03-09');
-    await settle(store);
+    await untilAtRest(store);
     expect(dataDates(store)).toEqual([expected]);
     expect(store.getState().import).toEqual({ phase: 'idle' });
     expect(strayFiles(store)).toEqual([]);
@@ -161,7 +160,7 @@ test('a second file takes over from the one being read, whose late progress and 
   expect(disk.items.get('reading')).toContain('second.xer');
 
   parses[1].finish(await fixedSchedule());
-  await settle(store);
+  await untilAtRest(store);
   expect(recentNames(store)).toEqual(['second.xer']);
   expect(strayFiles(store)).toEqual([]);
 });

@@ -8,7 +8,18 @@ import { at } from '../builders/model';
 import { disk } from '../fakes/disk';
 import { FOLDERS } from '../fakes/native-files';
 import { phone } from '../fakes/phone';
-import { COPIES, launch, openProject, receive, recentNames, relaunch, settle, strayFiles, until, xer } from './harness';
+import {
+  COPIES,
+  launch,
+  openProject,
+  receive,
+  recentNames,
+  relaunch,
+  untilAtRest,
+  strayFiles,
+  until,
+  xer,
+} from './harness';
 
 const onAndroid = Platform.OS === 'android' ? describe : () => {};
 const onIos = Platform.OS === 'ios' ? describe : () => {};
@@ -32,7 +43,7 @@ test('acceptance check 2: a picked file is listed under recents with its format'
   const before = Date.now();
   phone.willPick('depot.xml', xer());
   await store.dispatch(pickAndImport());
-  await settle(store);
+  await untilAtRest(store);
   expect(store.getState().library.recents).toEqual([
     {
       id: expect.any(String),
@@ -73,7 +84,7 @@ test('acceptance check 4: after an update of the same name is shared, the recent
   const first = await launch();
   await receive(first, 'depot.xer');
   phone.shareTo('depot.xer', xer({ dataDate: '2026-03-09', firstId: 700 }));
-  await settle(first);
+  await untilAtRest(first);
   expect(strayFiles(first)).toEqual([]);
 
   const store = await relaunch();
@@ -94,7 +105,7 @@ test.each(['openWith', 'shareTo'])('%s works cold and warm, and a reload does no
   phone[send]('cold.xer', xer());
   const store = await launch();
   phone[send]('warm.xer', xer());
-  await settle(store);
+  await untilAtRest(store);
   expect(recentNames(store)).toEqual(['warm.xer', 'cold.xer']);
   phone.reload();
   expect((await launch()).getState()).toMatchObject({ open: null, import: { phase: 'idle' } });
@@ -112,7 +123,7 @@ test('the same file opens again when it is sent again, and stays one recent', as
 test('a file that is announced twice at once is imported once', async () => {
   const store = await launch();
   phone.sendUrl(phone.openWith('depot.xer', xer()));
-  await settle(store);
+  await untilAtRest(store);
   expect(store.getState().import).toEqual({ phase: 'idle' });
   expect(disk.steps.filter((step) => step.startsWith('copy'))).toHaveLength(1);
 });
@@ -132,7 +143,7 @@ test('a name with slashes is no path', async () => {
   const store = await launch();
   phone.willPick('../../depot.xer', xer());
   await store.dispatch(pickAndImport());
-  await settle(store);
+  await untilAtRest(store);
   expect(recentNames(store)).toEqual(['../../depot.xer']);
   expect(strayFiles(store)).toEqual([]);
   expect(disk.filesUnder(COPIES)).toHaveLength(2);
@@ -168,7 +179,7 @@ test('a cancelled picker, a double tap on it and a plain link to the app are no 
   const store = await launch();
   await Promise.all([store.dispatch(pickAndImport()), store.dispatch(pickAndImport())]);
   phone.sendUrl('scheduleviewer://home');
-  await settle(store);
+  await untilAtRest(store);
   expect(store.getState()).toMatchObject({ import: { phase: 'idle' }, library: { recents: [] } });
 });
 
@@ -225,16 +236,16 @@ onAndroid('on Android', () => {
     const store = await launch();
     disk.restart();
     phone.sendShare(payloads);
-    await settle(store);
+    await untilAtRest(store);
     expect(store.getState().import).toMatchObject({ phase: 'failed', code: 'NOT_DOWNLOADED' });
     expect(disk.steps.filter((step) => !step.startsWith('mkdir'))).toEqual([]);
   });
 });
 
 onIos('on iOS', () => {
-  test('the copies are kept out of iCloud backups', async () => {
+  test('the copies and the lists are kept out of iCloud backups', async () => {
     await launch();
-    expect(disk.notBackedUp).toContain(COPIES);
+    expect([...disk.notBackedUp]).toEqual([COPIES, `${FOLDERS.documents}/recents/versions`]);
   });
 
   test('the Inbox is cleared at start, except for the file that launched the app', async () => {
@@ -251,7 +262,7 @@ onIos('on iOS', () => {
     disk.makeFolder('/shared/Inbox');
     disk.put('/shared/Inbox/depot.xer', xer());
     phone.sendUrl('file:///shared/Inbox/depot.xer');
-    await settle(store);
+    await untilAtRest(store);
     expect(recentNames(store)).toEqual(['depot.xer']);
     expect(strayFiles(store)).toEqual(['/shared/Inbox/depot.xer']);
   });

@@ -21,7 +21,7 @@ import {
   recentsOf,
   relaunch,
   reopen,
-  settle,
+  untilAtRest,
   strayFiles,
 } from './harness';
 
@@ -41,8 +41,8 @@ async function launchWith(...files) {
 
 async function act(store, thunk) {
   void store.dispatch(thunk);
-  await settle(store);
-  await settle(store);
+  await untilAtRest(store);
+  await untilAtRest(store);
 }
 
 async function eventKeysOf(store) {

@@ -8,6 +8,7 @@ import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
 import FORMAT_1 from './format-1-on-phone.json';
 import {
+  COPIES,
   installFormat1,
   jobsOf,
   launch,
@@ -63,6 +64,13 @@ test('the first import is judged against the migrated recents, and corrects thei
   expect([questionOf(store), recentNames(store).length]).toEqual([null, 4]);
   expect(store.getState().open.comparison).toMatchObject({ counts: { moved: 3, done: 0 }, finishDays: 2 });
   expect(await firstEventKey(store)).toBe('["Depot rev B","A0",0]');
+});
+
+test('a migrated copy that no longer reads stays a recent, and does not hold up an import', async () => {
+  disk.put(ROWS[0].localPath.replace('copies', COPIES), 'not a schedule');
+  const store = await launch();
+  await receive(store, 'depot-3.xer', update({ ...NEXT_WEEK, dataDate: '2026-03-16' }));
+  expect([store.getState().open.earlier.fileName, recentNames(store).length]).toEqual(['depot-2.xer', 5]);
 });
 
 test('labels of format 1 rebuild a lost index', async () => {

@@ -17,7 +17,7 @@ import {
   recentsOf,
   relaunch,
   reopen,
-  settle,
+  untilAtRest,
   strayFiles,
 } from './harness';
 
@@ -141,7 +141,7 @@ test('the sample never pushes out a real file', async () => {
   await receiveOtherJobs(store, 10);
   const ten = recentNames(store);
   await store.dispatch(importSample());
-  await settle(store);
+  await untilAtRest(store);
   expect(store.getState().open.comparison.counts.moved).toBeGreaterThan(0);
   expect(listedRecents(store.getState().library).map((row) => row.displayName)).toEqual(ten);
 
@@ -179,7 +179,7 @@ test('a file of several projects stays a recent when its chooser is left', async
   const store = await launch();
   await receive(store, 'estate.xer', update({}, { name: 'School', work: workOf('school') }));
   store.dispatch(cancelImport());
-  await settle(store);
+  await untilAtRest(store);
   await reopen(store, 'estate.xer');
   expect(questionOf(store).projects).toMatchObject([{ name: 'Depot' }, { name: 'School' }]);
 });

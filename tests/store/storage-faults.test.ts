@@ -22,7 +22,7 @@ import {
   recentsOf,
   relaunch,
   reopen,
-  settle,
+  untilAtRest,
   strayFiles,
   until,
   xer,
@@ -58,7 +58,7 @@ async function openAll(store) {
   const shown = {};
   for (const { id, displayName } of recentsOf(store)) {
     await store.dispatch(openRecent(id));
-    await settle(store);
+    await untilAtRest(store);
     expect(store.getState()).toMatchObject({ import: { phase: 'idle' }, open: { recentId: id } });
     const { earlier, choices } = store.getState().open;
     shown[displayName] = [openProject(store).dataDate, earlier?.dataDate, choices.trades.choices[0]?.trade];
@@ -89,7 +89,7 @@ async function atEachStep(kind, act, check, prepare = launchWithTwoRecents) {
 const dispatching = (thunkFor) => (store, arm) => {
   arm();
   void store.dispatch(thunkFor(store));
-  return settle(store).then(() => settle(store));
+  return untilAtRest(store).then(() => untilAtRest(store));
 };
 
 async function startWithFault(arm) {

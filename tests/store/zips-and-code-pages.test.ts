@@ -16,7 +16,7 @@ import {
   recentsOf,
   relaunch,
   reopen,
-  settle,
+  untilAtRest,
   strayFiles,
 } from './harness';
 
@@ -40,7 +40,7 @@ describe('a zip', () => {
     await receive(store, 'mail.zip', zip);
     expect(questionOf(store)).toMatchObject({ kind: 'zip', schedules: [{ path: 'a.xer' }, { path: 'b.xer' }] });
     store.dispatch(cancelImport());
-    await settle(store);
+    await untilAtRest(store);
     expect(disk.files.size).toBe(0);
     await receive(store, 'mail.zip', zip);
     await answer(store, '1');
@@ -68,7 +68,7 @@ describe('a code page', () => {
 
   async function chooseCyrillic(store) {
     await store.dispatch(reopenWithEncoding('windows-1251'));
-    await settle(store);
+    await untilAtRest(store);
   }
 
   test("follows the job to an update of another name, and not to another job's file of the same name", async () => {
