@@ -8,10 +8,12 @@ import { codeReader } from './codes';
 import { addExternalLinks, lagDaysOf, type LinkedProject } from './external-links';
 import { notesText } from './notes';
 import { inPlannerOrder } from './planner-order';
-import type { P6Details, P6Project, P6Records } from './records';
+import type { P6Activity, P6Details, P6Project, P6Records } from './records';
 import { PLAIN_NOTES_TOPIC } from './vocabulary';
 
-/** Works out what P6's records mean. It reports progress over the pacer's current stage. */
+const SPENT: never[] = [];
+
+/** Works out what P6's records mean, and uses them up. It reports progress over the pacer's current stage. */
 export async function assembleProjects(records: P6Records, pacer: Pacer): Promise<Project[]> {
   const calendars = new CalendarBook(records.calendars);
   const codesOf = await codeReader(records, pacer);
@@ -54,8 +56,11 @@ async function draftOf(
     const name = records.resourceNames.get(id);
     if (name !== undefined && !resources.has(id)) resources.set(id, { id, name, trade: null });
   };
-  await pacer.each(project.activities, (record) => {
+  const unread: (P6Activity | null)[] = project.activities;
+  await pacer.each(project.activities, (record, index) => {
     const activity = activityOf(record, project, calendars.find(record.calendarId) ?? defaultCalendar);
+    // A large file has no room for its records and its model at once.
+    unread[index] = null;
     activities.push(activity);
     activity.baselineFinish = baselineFinishes.get(record.code) ?? null;
     // Of two rows with one key, the first takes what other tables attach to it.
@@ -66,8 +71,8 @@ async function draftOf(
     activity.resourceIds = details.resourceIds;
     details.resourceIds.forEach(noteResource);
     activity.codes = codesOf(details);
-    // They are taken out, so that a file of long notes does not hold each twice.
-    if (details.notes.length > 0) activity.notes = notesText(details.notes.splice(0), records.topicNames);
+    if (details.notes.length > 0) activity.notes = notesText(details.notes, records.topicNames);
+    details.codeValueIds = details.userValues = details.notes = SPENT;
   });
 
   const relations: Relation[] = [];

@@ -2,13 +2,17 @@ import type { Pacer } from '../../io/pacer';
 import type { Decode } from '../../io/text/decoder';
 import type { P6Activity, P6Records, P6WbsNode } from '../../p6/records';
 
-const NEEDS_WORK = /[^ !#-~]/;
-
 /** Turns every kept field from the file's bytes into text, in place. */
-export async function decodeRecords(records: P6Records, decode: Decode, pacer: Pacer): Promise<void> {
+export async function decodeRecords(
+  records: P6Records,
+  oddNames: ReadonlySet<string>,
+  decode: Decode,
+  pacer: Pacer,
+): Promise<void> {
   const text = (field: string): string => decode(field).replace(/""/g, '"').replace(/\x7F+/g, '\n');
-  const name = (field: string): string =>
-    (NEEDS_WORK.test(field) ? text(field).replace(/[\0-\x1F]+/g, ' ') : field).trim();
+  const decoded = new Map<string, string>();
+  await pacer.each(Array.from(oddNames), (field) => decoded.set(field, text(field).replace(/[\0-\x1F]+/g, ' ')));
+  const name = (field: string): string => (decoded.get(field) ?? field).trim();
   const decodeRow = (row: P6Activity | P6WbsNode): void => {
     row.code = name(row.code);
     row.name = name(row.name);

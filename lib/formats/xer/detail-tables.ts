@@ -2,7 +2,7 @@ import { NoteKeeper } from '../../p6/notes';
 import { detailsOf, type P6Details, type P6Records } from '../../p6/records';
 import { LINK_TYPES } from '../../p6/vocabulary';
 import type { Columns, RowReader, TableReader } from './rows';
-import { idIn, type Values } from './values';
+import type { Values } from './values';
 
 /** The tables that attach links, notes, resources and codes to activities, and those that name what they attach. */
 export class DetailTables {
@@ -39,7 +39,7 @@ export class DetailTables {
     const { values } = this;
     const [successor, predecessor, kind, lag] = ['task_id', 'pred_task_id', 'pred_type', 'lag_hr_cnt'].map(column);
     return (cells) => {
-      const predecessorId = idIn(cells[predecessor]);
+      const predecessorId = cells[predecessor] || null;
       if (predecessorId === null) return;
       const type = values.word(cells[kind], LINK_TYPES) ?? 'FS';
       const lagHours = values.number(cells[lag]);
@@ -51,8 +51,8 @@ export class DetailTables {
     const [activityId, topicId, memo] = ['task_id', 'memo_type_id', 'task_memo'].map(column);
     return (cells) => {
       // A stray byte-order mark would pass for evidence of UTF-8.
-      const html = this.values.text(this.notes.keep(cells[memo]?.replace(/^\xEF\xBB\xBF/, '') ?? ''));
-      this.detailsFor(cells[activityId]).notes.push({ topicId: idIn(cells[topicId]), html });
+      const html = this.values.names.add(this.notes.keep(cells[memo]?.replace(/^\xEF\xBB\xBF/, '') ?? ''));
+      this.detailsFor(cells[activityId]).notes.push({ topicId: cells[topicId] || null, html });
     };
   }
 
@@ -62,9 +62,9 @@ export class DetailTables {
     );
     const parentId = column('parent_actv_code_id');
     return (cells) =>
-      this.records.codeValues.set(idIn(cells[id]) ?? '', {
-        typeId: idIn(cells[typeId]) ?? '',
-        parentId: idIn(cells[parentId]),
+      this.records.codeValues.set(cells[id] ?? '', {
+        typeId: cells[typeId] ?? '',
+        parentId: cells[parentId] || null,
         description: this.values.text(cells[name]),
         shortName: this.values.text(cells[shortName]),
       });
@@ -72,15 +72,19 @@ export class DetailTables {
 
   private activityCodeRows(column: Columns): RowReader {
     const [activityId, valueId] = ['task_id', 'actv_code_id'].map(column);
-    return (cells) => this.detailsFor(cells[activityId]).codeValueIds.push(idIn(cells[valueId]) ?? '');
+    return (cells) => {
+      const { codeValueIds } = this.detailsFor(cells[activityId]);
+      // Quicker than `push` on Hermes, in the file's longest table.
+      codeValueIds[codeValueIds.length] = cells[valueId] ?? '';
+    };
   }
 
   private userFieldRows(column: Columns): RowReader {
     const [id, table, kind, label] = ['udf_type_id', 'table_name', 'logical_data_type', 'udf_type_label'].map(column);
     return (cells) => {
-      const fieldId = idIn(cells[id]) ?? '';
+      const fieldId = cells[id] ?? '';
       const isActivityText =
-        idIn(cells[table])?.toUpperCase() === 'TASK' && idIn(cells[kind])?.toUpperCase() === 'FT_TEXT';
+        cells[table]?.trim().toUpperCase() === 'TASK' && cells[kind]?.trim().toUpperCase() === 'FT_TEXT';
       if (isActivityText) this.records.userFieldNames.set(fieldId, this.values.text(cells[label]));
       else this.otherUserFields.add(fieldId);
     };
@@ -90,7 +94,7 @@ export class DetailTables {
     const [id, activityId, text] = ['udf_type_id', 'fk_id', 'udf_text'].map(column);
     return (cells) => {
       if (!cells[text]) return;
-      const fieldId = idIn(cells[id]) ?? '';
+      const fieldId = cells[id] ?? '';
       if (this.otherUserFields.has(fieldId)) return;
       this.detailsFor(cells[activityId]).userValues.push({ fieldId, text: this.values.text(cells[text]) });
     };
@@ -99,8 +103,7 @@ export class DetailTables {
   /** Until a resource is named, its role is all that says which trade does the work. */
   private assignmentRows(column: Columns): RowReader {
     const [activityId, resourceId, roleId] = ['task_id', 'rsrc_id', 'role_id'].map(column);
-    return (cells) =>
-      this.detailsFor(cells[activityId]).resourceIds.push(idIn(cells[resourceId]) ?? roleKey(cells[roleId]));
+    return (cells) => this.detailsFor(cells[activityId]).resourceIds.push(cells[resourceId] || roleKey(cells[roleId]));
   }
 
   private roleRows(column: Columns): RowReader {
@@ -112,7 +115,7 @@ export class DetailTables {
   private detailsFor(cell: string | undefined): P6Details {
     if (cell === this.latestCell && this.latest) return this.latest;
     this.latestCell = cell;
-    return (this.latest = detailsOf(this.details, idIn(cell) ?? ''));
+    return (this.latest = detailsOf(this.details, cell ?? ''));
   }
 
   private names(
@@ -121,10 +124,10 @@ export class DetailTables {
     name: number,
     spare = name,
   ): RowReader {
-    return (cells) => this.records[list].set(idIn(cells[id]) ?? '', this.values.text(cells[name] || cells[spare]));
+    return (cells) => this.records[list].set(cells[id] ?? '', this.values.text(cells[name] || cells[spare]));
   }
 }
 
 function roleKey(cell: string | undefined): string {
-  return `role:${idIn(cell)}`;
+  return `role:${cell ?? ''}`;
 }

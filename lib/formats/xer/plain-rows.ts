@@ -3,6 +3,7 @@ const MARKER = '%R\t';
 const ROW_END = `\\r?\\n${MARKER}`;
 const CELL = '[^\\t-\\r]*';
 const UNQUOTED_CELL = '([^\\t-\\r"][^\\t-\\r]*|)';
+const BARE_CELL = '([!#-~]*)';
 /** Each match has a cost of its own, so one takes as many narrow rows as have this many needed cells. */
 const CELLS_PER_MATCH = 32;
 const UNWANTED_ROWS = new RegExp(`${MARKER}(?:.*${ROW_END}){1,200}`, 'y');
@@ -18,14 +19,22 @@ export const passOverRows: TakeRows = (text, from) => {
   return at;
 };
 
-/**
- * Cuts out only the cells at `places`, which are in rising order, and hands `visit` the same array each time. With a
- * `width`, a row must have exactly that many cells.
- */
-export function rowTaker(places: readonly number[], width: number | null, visit: (cells: string[]) => void): TakeRows {
+export interface RowForm {
+  /** Of the needed cells, in rising order. */
+  places: readonly number[];
+  /** Those of them that hold a key, and so no space. */
+  keyPlaces: readonly number[];
+  /** How many cells a row must have. Null lets any follow the needed ones. */
+  width: number | null;
+}
+
+/** Cuts out only the needed cells, and hands `visit` the same array each time. */
+export function rowTaker({ places, keyPlaces, width }: RowForm, visit: (cells: string[]) => void): TakeRows {
   const count = places.length;
   const cells = new Array<string>(width ?? places[count - 1] + 1).fill('');
-  const spelled = cells.map((_, place) => (places.includes(place) ? UNQUOTED_CELL : CELL)).slice(1);
+  const patternAt = (place: number): string =>
+    keyPlaces.includes(place) ? BARE_CELL : places.includes(place) ? UNQUOTED_CELL : CELL;
+  const spelled = cells.map((_, place) => patternAt(place)).slice(1);
   const row = spelled.join('\t') + (width === null ? '(?:\t.*|)' : '') + ROW_END;
   const moreRows = Math.floor(CELLS_PER_MATCH / count);
   const pattern = new RegExp(MARKER + row + `(?:${row}`.repeat(moreRows) + '|)'.repeat(moreRows), 'y');

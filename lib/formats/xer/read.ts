@@ -40,7 +40,7 @@ export const readXer: Reader = async (source, context) => {
   pacer.stage(SCAN_SHARE, 1);
   const activityNames = (): string[][] => records.projects.map(({ activities }) => activities.map(({ name }) => name));
   const text = { sample: values.names, marked, declared: await declaredCodePage(source), activityNames };
-  await decodeRecords(records, await chooseDecoder(text, context), pacer);
+  await decodeRecords(records, values.oddNames, await chooseDecoder(text, context), pacer);
   return assembleProjects(records, pacer);
 };
 

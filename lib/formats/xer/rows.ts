@@ -5,7 +5,7 @@ import { passOverRows, rowTaker, type TakeRows } from './plain-rows';
 
 /** Gives a column's place among a row's cells. A column that the table lacks gets a place that is always empty. */
 export type Columns = (name: string) => number;
-/** Good only until the next row. */
+/** Good only until the next row. The cell of a key, whose column's name ends in `_id`, comes trimmed. */
 export type Cells = readonly (string | undefined)[];
 export type RowReader = (cells: Cells) => void;
 /** Asks for its columns once, and returns what to do with each row. */
@@ -32,6 +32,7 @@ export class RowScanner {
   /** Where a stray tab can be told from a separator, or -1. */
   private freeText = -1;
   private cellsNeeded = 0;
+  private keyPlaces: number[] = [];
   /** A row is held until the next marker, because it may continue on lines without one. */
   private row: string | null = null;
   /** These two are kept only once a row continues. */
@@ -66,6 +67,7 @@ export class RowScanner {
     let cells = row.split('\t', this.freeText < 0 ? this.cellsNeeded : MAX_CELLS);
     if (this.freeText >= 0 && cells.length > this.names.length) this.rejoinFreeText(cells);
     if (row.includes('"')) cells = cells.map(unquoted);
+    for (const place of this.keyPlaces) cells[place] = cells[place]?.trim();
     cells[ABSENT] = '';
     this.visit(cells);
   }
@@ -134,7 +136,9 @@ export class RowScanner {
     };
     this.cellsNeeded = Math.max(ABSENT, ...places) + 1;
     this.visit = places.length > 0 ? visit : null;
-    this.takeRows = this.visit && rowTaker(places, this.freeText < 0 ? null : names.length, visit);
+    this.keyPlaces = places.filter((place) => names[place].endsWith('_id'));
+    const width = this.freeText < 0 ? null : names.length;
+    this.takeRows = this.visit && rowTaker({ places, keyPlaces: this.keyPlaces, width }, visit);
   }
 
   /** A tab inside a name would move every later value, dates included, into the wrong column. */

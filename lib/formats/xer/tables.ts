@@ -6,7 +6,7 @@ import { readCalendarData } from './calendar-data';
 import { DetailTables } from './detail-tables';
 import type { Columns, RowReader, TableReader } from './rows';
 import { taskReader } from './task-table';
-import { idIn, type Values } from './values';
+import type { Values } from './values';
 
 /** Gathers the tables that a viewer needs, in whatever order they come. */
 export class XerTables {
@@ -75,7 +75,7 @@ export class XerTables {
   }
 
   private project(cell: string | undefined): P6Project {
-    const id = idIn(cell) ?? '';
+    const id = cell ?? '';
     let project = this.projects.get(id);
     if (!project) {
       this.countOther();
@@ -108,7 +108,7 @@ export class XerTables {
       const project = this.project(cells[id]);
       project.name ||= values.text(cells[shortName]);
       project.dataDate = values.date(cells[dataDate]);
-      project.defaultCalendarId = idIn(cells[calendarId]);
+      project.defaultCalendarId = cells[calendarId] || null;
       project.usesLongestPath = values.word(cells[pathType], CRITICAL_PATH_TYPES) === 'longestPath';
       project.criticalFloatHours = values.number(cells[floatLimit]);
       this.listed.set(project, values.flag(cells[exported]) === true);
@@ -132,8 +132,8 @@ export class XerTables {
       }
       this.countOther();
       project.wbs.push({
-        id: idIn(cells[id]) ?? '',
-        parentId: idIn(cells[parentId]),
+        id: cells[id] ?? '',
+        parentId: cells[parentId] || null,
         code: values.text(cells[code]),
         name: values.text(cells[name]),
         sequence: values.number(cells[sequence]),
@@ -147,11 +147,11 @@ export class XerTables {
     const [dayHours, data] = ['day_hr_cnt', 'clndr_data'].map(column);
     return (cells) => {
       this.countOther();
-      const key = idIn(cells[id]) ?? '';
+      const key = cells[id] ?? '';
       this.records.calendars.set(key, {
         id: key,
         name: values.text(cells[name]),
-        baseId: idIn(cells[baseId]),
+        baseId: cells[baseId] || null,
         isDefault: values.flag(cells[isDefault]) === true,
         hoursPerDay: values.number(cells[dayHours]),
         ...readCalendarData(cells[data] ?? '', (text) => values.lose(text)),

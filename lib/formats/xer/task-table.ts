@@ -2,7 +2,7 @@ import { meansNoEnd, type WallTime } from '../../model/wall-time';
 import { NO_END, type P6Activity } from '../../p6/records';
 import { ACTIVITY_KINDS, PERCENT_TYPES, STATUSES } from '../../p6/vocabulary';
 import type { Cells, Columns } from './rows';
-import { idIn, type Values } from './values';
+import type { Values } from './values';
 
 /** Makes the reader of TASK rows. A row without an id gets one from its place, and one that says nothing is null. */
 export function taskReader(column: Columns, values: Values): (cells: Cells, place: number) => P6Activity | null {
@@ -44,15 +44,15 @@ export function taskReader(column: Columns, values: Values): (cells: Cells, plac
   };
 
   return (cells, place) => {
-    const ownId = idIn(cells[id]);
-    if (ownId === null && telling.every((cell) => idIn(cells[cell]) === null)) return null;
+    const ownId = cells[id] || null;
+    if (ownId === null && telling.every((cell) => !cells[cell]?.trim())) return null;
     const type = values.word(cells[percentType], PERCENT_TYPES);
     return {
       id: ownId ?? `row:${place}`,
       code: values.text(cells[code]),
       name: values.text(cells[name]),
-      wbsId: idIn(cells[wbsId]),
-      calendarId: idIn(cells[calendarId]),
+      wbsId: cells[wbsId] || null,
+      calendarId: cells[calendarId] || null,
       kind: values.word(cells[kind], ACTIVITY_KINDS),
       status: values.word(cells[status], STATUSES),
       start: null,

@@ -11,6 +11,7 @@ const FLAGS = new Map([
 /** P6 writes its day 0 for some dates that were never set. */
 const NO_DATE = '1899-12-30 00:00';
 const DECIMAL = /^[-+]?(?:\d+\.?\d*|\.\d+)(?:e[-+]?\d+)?$/i;
+const ODD = /[^ !#-~]/;
 /** Past this, a count of hours or units is damage. */
 const LARGEST_NUMBER = 1e12;
 
@@ -19,6 +20,8 @@ export class Values {
   unreadableCount = 0;
   readonly dates: DateReader;
   readonly names = new NameSample();
+  /** The names that are more than plain ASCII. No other needs decoding. */
+  readonly oddNames = new Set<string>();
   private readonly numbers = new Map<string, number | null>();
 
   constructor(order: DateOrder) {
@@ -27,7 +30,9 @@ export class Values {
 
   /** Still one character per byte: the code page is known only once every name has been seen. */
   text(cell: Cell): string {
-    return cell ? this.names.add(cell) : '';
+    if (!cell) return '';
+    if (ODD.test(cell) && !this.oddNames.has(cell)) this.oddNames.add(this.names.add(cell));
+    return cell;
   }
 
   date(cell: Cell): WallTime | null {
@@ -54,10 +59,6 @@ export class Values {
     if (cell.trim() !== '') this.unreadableCount++;
     return null;
   }
-}
-
-export function idIn(cell: Cell): string | null {
-  return (cell && cell.trim()) || null;
 }
 
 /** P6 writes no thousands separator, so a lone comma is a decimal one. Of two different marks, the last is. */
