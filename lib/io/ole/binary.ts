@@ -48,6 +48,6 @@ export function wideTextEnd(bytes: Binary, from: number): number {
   return end >= 0 ? end : bytes.length - ((bytes.length - from) % 2);
 }
 
-export function wideText(bytes: Binary, from = 0): string {
-  return utf16toStringLoose(latin1fromString(bytes.slice(from, wideTextEnd(bytes, from))), 'uint8-le');
+export function wideText(bytes: Binary): string {
+  return utf16toStringLoose(latin1fromString(bytes.slice(0, wideTextEnd(bytes, 0))), 'uint8-le');
 }
