@@ -17,7 +17,7 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes, type StackRoutes } from '@/hooks/use-routes';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { pickableRows, searchedOptions, tradeSectionsOf } from '@/lib/queries/trade-options';
+import { pickableRows, searchedOffers, tradeSectionsOf } from '@/lib/queries/trade-options';
 import { tradeNamed, type TradeEdit } from '@/lib/trades/edits';
 import { hasWords } from '@/lib/trades/word-finder';
 import { ownTrade } from '@/lib/trades/word-lists';
@@ -25,7 +25,7 @@ import { addOwnTrade, clearChoices } from '@/store/trades';
 
 export function TradesScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Trades'>): ReactElement {
   const { countsLookAhead } = route.params;
-  const { t } = useWording();
+  const { t, language } = useWording();
   const dispatch = useAppDispatch();
   const { project } = useOpenProject();
   const view = useView();
@@ -39,11 +39,17 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
   const sections = useMemo(
     () =>
       offered
-        .map(({ kind, codeType, options }) => {
-          return { key: `${kind} ${codeType}`, kind, codeType, data: searchedOptions(options, wanted) };
+        .map(({ kind, codeType, offers, optionOf }) => {
+          return {
+            key: `${kind} ${codeType}`,
+            kind,
+            codeType,
+            optionOf,
+            data: searchedOffers(offers, wanted, language),
+          };
         })
         .filter(({ data }) => data.length > 0),
-    [offered, wanted],
+    [offered, wanted, language],
   );
 
   return (
@@ -60,7 +66,7 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
         testID="trade-list"
         sections={sections}
         stickySectionHeadersEnabled={false}
-        keyExtractor={({ id }) => id}
+        keyExtractor={({ index }) => String(index)}
         renderSectionHeader={({ section: { kind, codeType } }) => (
           <>
             <Heading keepsCase={kind === 'code'}>{kind === 'code' ? codeType : t(`trades.section.${kind}`)}</Heading>
@@ -70,7 +76,7 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
         renderSectionFooter={({ section: { kind } }) =>
           kind === 'trade' && wanted === '' ? <Note isInset>{t('trades.howToAdd')}</Note> : null
         }
-        renderItem={({ item }) => <TradeOptionRow option={item} />}
+        renderItem={({ item, section }) => <TradeOptionRow option={section.optionOf(item)} />}
         ListEmptyComponent={<Note isInset>{t('filter.noTradeMatch')}</Note>}
         ListFooterComponent={<AddTrade name={wanted} edits={view.filter.edits} onAdded={() => setQuery('')} />}
       />

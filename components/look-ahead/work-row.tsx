@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACE } from '@/constants/metrics';
+import { BORDER, SPACE } from '@/constants/metrics';
+import { useLook } from '@/hooks/use-look';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
@@ -38,6 +39,7 @@ export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement 
   const { activity, factsOf, firstDay, monday, showsWho, onPress } = props;
   const wording = useWording();
   const { t, isRightToLeft } = wording;
+  const { palette } = useLook();
   const { referenceDay } = useOpenProject();
   const { place, who, after, showsAfter, change } = factsOf(activity);
   const isRemoved = change?.kind === 'removed';
@@ -60,7 +62,7 @@ export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement 
       testID="work-row"
       label={[...spoken, ...tags.map((tag) => t(`status.${tag}`))].filter(Boolean).join(', ')}
       onPress={() => onPress(activity)}
-      style={styles.row}
+      style={[styles.row, { borderColor: palette.muted }]}
     >
       <Line wraps style={styles.title}>
         <Label weight="medium" ink={activity.isComplete ? 'muted' : 'text'} style={isRemoved && styles.removed}>
@@ -98,7 +100,8 @@ function whoText([first = '', ...others]: string[]): string {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 0, paddingVertical: SPACE.xs, paddingStart: SPACE.sm, paddingEnd: SPACE.sm },
+  // Tighter than other lists' rows, so that a phone shows eight.
+  row: { gap: 0, paddingVertical: 3, borderBottomWidth: BORDER.hair, paddingStart: SPACE.sm, paddingEnd: SPACE.sm },
   title: { rowGap: 0, columnGap: SPACE.xs },
   facts: { columnGap: SPACE.xs },
   removed: { textDecorationLine: 'line-through' },

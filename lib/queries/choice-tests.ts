@@ -1,8 +1,9 @@
+import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
 import { searchForm } from '../model/search-form';
 import { findTicked, type TradeRules } from '../trades/by-name';
 import { editOf, type Tick } from '../trades/edits';
-import { familyOf, isByName, namesIn, type TradeChoice } from './choices';
+import { familyOf, isByName, namesIn, ownNameOf, type TradeChoice } from './choices';
 import { fieldOf, type Field, type Offer } from './offers';
 
 export type Picks = TradeRules & { choices: TradeChoice[] };
@@ -13,15 +14,18 @@ type Test = (activity: Activity) => boolean;
  * The offers that a choice stands for. It may come from another update of the job, so where the very names are gone,
  * their case and spacing may differ, a resource may have changed its group, and the one top branch its name.
  */
-export function offersFor({ offers }: Field, choice: TradeChoice): Offer[] {
+export const offersFor = oncePer((field: Field) => oncePer((choice: TradeChoice) => findOffers(field, choice)));
+
+function findOffers({ offers }: Field, choice: TradeChoice): Offer[] {
   const kind = choice.kind === 'leftOut' ? 'branch' : choice.kind;
   const wanted = namesIn(choice);
-  const candidates = offers.filter((offer) => offer.choice.kind === kind);
+  const ownName = ownNameOf(choice);
   const matching = (isSame: (a: string, b: string) => boolean, from: number): Offer[] =>
-    candidates.filter((offer) => {
+    offers.filter((offer) => {
+      if (offer.choice.kind !== kind || !isSame(ownNameOf(offer.choice), ownName)) return false;
       const names = namesIn(offer.choice);
       if (names.length !== wanted.length) return false;
-      for (let i = names.length - 1; i >= from; i--) if (!isSame(names[i], wanted[i])) return false;
+      for (let i = names.length - 2; i >= from; i--) if (!isSame(names[i], wanted[i])) return false;
       return true;
     });
 
@@ -30,7 +34,7 @@ export function offersFor({ offers }: Field, choice: TradeChoice): Offer[] {
   const loose = matching(isSameName, 0);
   if (loose.length > 0 || (kind !== 'resource' && kind !== 'branch')) return loose;
   if (kind === 'resource') return matching(isSameName, 1);
-  const hasOneTop = candidates.filter(({ parent }) => parent === null).length === 1;
+  const hasOneTop = offers.filter(({ parent }) => parent === null).length === 1;
   const byPath = matching(isSameName, hasOneTop && wanted.length > 2 ? 2 : 1);
   // Of several branches with one path, another code could mean another branch.
   const [code] = wanted;
@@ -44,7 +48,7 @@ function isSameName(a: string, b: string): boolean {
 /** By the offers' index: 1 for those that these choices take, with all that lies below them. */
 export function takenBy(field: Field, choices: readonly TradeChoice[]): Uint8Array {
   const taken = new Uint8Array(field.offers.length);
-  choices.forEach((choice) => offersFor(field, choice).forEach(({ index }) => (taken[index] = 1)));
+  choices.forEach((choice) => offersFor(field)(choice).forEach(({ index }) => (taken[index] = 1)));
   field.offers.forEach(({ parent, index }) => parent && taken[parent.index] && (taken[index] = 1));
   return taken;
 }

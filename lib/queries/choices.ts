@@ -47,6 +47,12 @@ export function namesIn(choice: TradeChoice): string[] {
   }
 }
 
+/** The last of `namesIn`. */
+export function ownNameOf(choice: TradeChoice): string {
+  if ('path' in choice) return choice.path[choice.path.length - 1];
+  return choice.kind === 'trade' ? choice.trade : choice.name;
+}
+
 export function keyOfChoice(choice: TradeChoice): string {
   return [choice.kind, ...namesIn(choice)].join('\0');
 }

@@ -3,12 +3,15 @@ import type { Activity, Project, Relation } from '../model/schedule';
 import { dayOf, type Day, type WallTime } from '../model/wall-time';
 import { wbsPath } from '../model/wbs-path';
 import { findRow } from './links';
+import { hasSharedName, placeOfActivity } from './place';
 import { isLate } from './status';
 import { depthOf, isNode, treeOf, type OutlineRow } from './tree';
 
 /** What an unstarted activity waits on. */
 export interface HandOff {
   activity: Activity;
+  /** Its place, where it lies in another branch and its name alone is ambiguous. Otherwise empty. */
+  place: string;
   /** Whether it is the start or the finish of that activity. */
   awaits: 'start' | 'finish';
   due: Day | null;
@@ -43,9 +46,11 @@ export function handOffOf(project: Project, activity: Activity, referenceDay: Da
   }
   if (!last) return null;
   const due = last.time === null ? null : dayOf(last.time);
+  const needsPlace = last.activity.wbsId !== activity.wbsId && hasSharedName(project, last.activity);
   const isOverdue = last.awaits === 'start' && due !== null && due < referenceDay;
   return {
     activity: last.activity,
+    place: needsPlace ? placeOfActivity(project, last.activity) : '',
     awaits: last.awaits,
     due,
     isLate: isOverdue || isLate(last.activity, referenceDay),

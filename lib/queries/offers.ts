@@ -12,6 +12,8 @@ export interface Offer {
   parent: Offer | null;
   /** Its place among the field's offers, where parents come first. */
   index: number;
+  /** Kept by the picker's search. */
+  searchText?: string;
 }
 
 /** One way of picking work: by name, resource, code or branch. */
@@ -27,8 +29,8 @@ export function fieldOf(project: Project, kind: TradeChoice['kind'], rules: Trad
   return kind === 'resource' || kind === 'group' ? resourceField(project) : branchField(project);
 }
 
-/** Files list one resource or value under several ids, and a foreman who picks it must see the work of them all. */
-class OfferList {
+/** Files list one resource under several ids, and a foreman who picks it must see the work of them all. */
+class DistinctOffers {
   readonly offers: Offer[] = [];
   private readonly byKey = new Map<string, Offer>();
 
@@ -44,7 +46,7 @@ class OfferList {
 }
 
 function tradeField(project: Project, rules: TradeRules): Field {
-  const list = new OfferList();
+  const list = new DistinctOffers();
   const byTrade = new Map(tradesOf(rules.edits).map((trade) => [trade, list.add({ kind: 'trade', trade }, null)]));
   const otherWork = list.add({ kind: 'trade', trade: OTHER_WORK }, null);
   const tradesOfActivity = tradesByName(project, rules);
@@ -58,7 +60,7 @@ function tradeField(project: Project, rules: TradeRules): Field {
 }
 
 const resourceField = oncePer((project: Project): Field => {
-  const list = new OfferList();
+  const list = new DistinctOffers();
   const byId = new Map<string, Offer>();
   project.resources.forEach(({ id, name, trade: group }) => {
     const parent = group ? list.add({ kind: 'group', name: group }, null) : null;
@@ -67,25 +69,44 @@ const resourceField = oncePer((project: Project): Field => {
   return { offers: list.offers, some: ({ resourceIds }, test) => someOf(resourceIds, byId, test) };
 });
 
-const codeField = oncePer((project: Project): Field => {
-  const list = new OfferList();
+/** Filled an activity at a time. A text field may give each activity a value of its own, so it joins no keys. */
+export const codeIndexOf = oncePer((_: Project) => {
+  const offers: Offer[] = [];
   const byCode = new Map<ActivityCode, Offer>();
-  const add = ({ type, value, parents = [] }: ActivityCode): Offer =>
-    [...parents, value].reduce<Offer | null>(
-      (parent, _, depth, path) => list.add({ kind: 'code', type, path: path.slice(0, depth + 1) }, parent),
-      null,
-    )!;
-  project.activities.forEach(({ codes }) => {
-    for (let i = 0; i < codes.length; i++) if (!byCode.has(codes[i])) byCode.set(codes[i], add(codes[i]));
-  });
-  return { offers: list.offers, some: ({ codes }, test) => someOf(codes, byCode, test) };
+  const children = new Map<Offer | string, Map<string, Offer>>();
+  const offerOf = (type: string, path: string[]): Offer => {
+    const parent = path.length > 1 ? offerOf(type, path.slice(0, -1)) : null;
+    const value = path[path.length - 1];
+    let siblings = children.get(parent ?? type);
+    if (!siblings) children.set(parent ?? type, (siblings = new Map()));
+    let offer = siblings.get(value);
+    if (!offer) {
+      siblings.set(value, (offer = { choice: { kind: 'code', type, path }, parent, index: offers.length }));
+      offers.push(offer);
+    }
+    return offer;
+  };
+  const add = ({ codes }: Activity): void => {
+    for (let i = 0; i < codes.length; i++) {
+      if (byCode.has(codes[i])) continue;
+      const { type, value, parents } = codes[i];
+      byCode.set(codes[i], offerOf(type, parents ? [...parents, value] : [value]));
+    }
+  };
+  return { offers, byCode, add };
+});
+
+const codeField = oncePer((project: Project): Field => {
+  const { offers, byCode, add } = codeIndexOf(project);
+  project.activities.forEach(add);
+  return { offers, some: ({ codes }, test) => someOf(codes, byCode, test) };
 });
 
 const branchField = oncePer((project: Project): Field => {
   const paths = new Map<string | null, string[]>([[null, []]]);
   const uses = new Map<string, number>();
   const keys = project.wbs.map(({ id, parentId, name, code }) => {
-    const path = [...paths.get(parentId)!, name || code];
+    const path = paths.get(parentId)!.concat(name || code);
     const key = path.join('\0');
     paths.set(id, path);
     uses.set(key, (uses.get(key) ?? 0) + 1);

@@ -5,7 +5,7 @@ import { nodesById } from '../model/wbs-path';
 import { searchNamesOf, trunkOf } from '../trades/row-names';
 
 /** The ID and name as a row shows them ("a1010 pour"), and then the branches above it. */
-const searchTextsOf = oncePer((project: Project) => {
+export const searchTextsOf = oncePer((project: Project) => {
   const nameOf = searchNamesOf(project);
   const texts = new Array<string>(project.wbs.length + project.activities.length);
   const placeText = (wbsId: string | null): string => {

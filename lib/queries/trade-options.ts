@@ -1,36 +1,30 @@
 import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
 import { searchForm } from '../model/search-form';
-import { OTHER_WORK } from '../trades/word-lists';
 import { choiceTest, offersFor, type Picks } from './choice-tests';
-import { choiceName, familyOf, keyOfChoice, type TradeChoice } from './choices';
+import { familyOf, isByName, keyOfChoice, type TradeChoice } from './choices';
 import { filterActivities, NO_FILTER } from './filter';
 import { sortedByLabel } from './label-order';
 import { lookAheadOf, type LookAheadOptions } from './look-ahead';
+import { hintOf, labelOf, listsInUse, LONG_LIST, tally, usesOf, type OfferList } from './offer-lists';
 import { fieldOf, type Field, type Offer } from './offers';
-import { PATH_SEPARATOR } from './place';
 import { textMatcher } from './search';
 
 export interface TradeOption {
-  /** Unique within the picker. */
-  id: string;
   /** Toggle this to tick or untick the option. */
   choice: TradeChoice;
   isOn: boolean;
   /** The choice that leaves this branch out, while it does. */
   leftOutBy: TradeChoice | null;
   label: string;
-  /** The group of a resource, or what lies above a branch or a code value. */
   hint: string;
   /** How many rows it gives, under the choices of the other families. */
   count: number;
 }
 
-export interface TradeSection {
-  kind: Exclude<TradeChoice['kind'], 'leftOut'>;
-  /** Set for codes, which have a section per type. */
-  codeType: string;
-  options: TradeOption[];
+export interface TradeSection extends OfferList {
+  /** For the rows in view. A large job has tens of thousands of offers. */
+  optionOf(offer: Offer): TradeOption;
 }
 
 /** What the look-ahead, with its overdue work, or else the activity list would show with no trade picked. */
@@ -40,105 +34,82 @@ export function pickableRows(project: Project, options: LookAheadOptions, isLook
   return filterActivities(project, filter, options.referenceDay, options.comparison);
 }
 
-export function searchedOptions(options: TradeOption[], query: string): TradeOption[] {
-  const matches = textMatcher(query);
-  return matches ? options.filter(({ label, hint }) => matches(searchForm(`${label}\n${hint}`))) : options;
-}
-
 /** Everything that the project's work can be picked by. `rows` are those that would be listed with nothing picked. */
 export function tradeSectionsOf(project: Project, rows: readonly Activity[], picks: Picks = NO_FILTER): TradeSection[] {
+  const rowsUnder = rowCache(project, rows, picks);
   const sectionsOf = (kind: TradeChoice['kind']): TradeSection[] => {
     const field = fieldOf(project, kind, picks);
-    const held = heldByOffer(field, picks.choices);
-    const countOf = counterOf(project, field, rows, picks);
-    const uses = kind === 'trade' ? null : usesOf(project)(field);
-    const offers = field.offers.filter(({ index }) => uses?.[index] !== 0);
-    const sections = new Map<string, TradeSection>();
-    for (const offer of offers) {
-      const { choice } = offer;
-      const codeType = choice.kind === 'code' ? choice.type : '';
-      const key = `${choice.kind} ${codeType}`;
-      if (!sections.has(key)) sections.set(key, { kind: choice.kind as TradeSection['kind'], codeType, options: [] });
-      const own = held.get(offer) ?? null;
-      sections.get(key)!.options.push(optionOf(offer, own, countOf(offer, own), picks.language));
-    }
-    return Array.from(sections.values(), (section) => ({ ...section, options: inPickingOrder(section) }));
+    // A choice from an earlier update may be spelled otherwise than the offer that it stands for.
+    const held = new Map(
+      picks.choices.flatMap((choice) => offersFor(field)(choice).map((offer) => [offer, choice] as const)),
+    );
+    const tallyOf = oncePer((counted: readonly Activity[]) =>
+      counted === project.activities ? usesOf(project)(field) : tally(field, counted),
+    );
+    const countsBeside = (offer: Offer, own?: TradeChoice): Int32Array =>
+      tallyOf(rowsUnder(familyOf(offer.choice), own));
+    const optionOf = (offer: Offer): TradeOption => {
+      const own = held.get(offer);
+      const leftOutBy = own?.kind === 'leftOut' ? own : undefined;
+      return {
+        choice: own && !leftOutBy ? own : offer.choice,
+        isOn: own !== leftOutBy,
+        leftOutBy: leftOutBy ?? null,
+        label: labelOf(offer, picks.language),
+        hint: hintOf(offer),
+        count: countsBeside(offer, leftOutBy)[offer.index],
+      };
+    };
+    const lists = kind === 'trade' ? [tradeList(field, picks.language)] : listsInUse(project)(field);
+    return lists.map((list) => {
+      const offers = kind === 'branch' ? list.offers : emptyLast(list.offers, countsBeside(list.offers[0]));
+      return { ...list, offers, optionOf };
+    });
   };
 
   const staff = sectionsOf('resource').sort((a, b) => Number(b.kind === 'group') - Number(a.kind === 'group'));
-  return [...sectionsOf('trade'), ...staff, ...sectionsOf('code'), ...sectionsOf('branch')];
+  const codes = sectionsOf('code');
+  const isLong = ({ offers }: TradeSection): boolean => offers.length > LONG_LIST;
+  return [
+    ...sectionsOf('trade'),
+    ...staff,
+    ...codes.filter((one) => !isLong(one)),
+    ...sectionsOf('branch'),
+    ...codes.filter(isLong),
+  ];
 }
 
-/** Counts an offer's rows under the choices that would still narrow them once it is ticked. */
-function counterOf(
+/** The rows under the choices that still narrow them once one of this family is ticked. That ends its own leaving out. */
+function rowCache(
   project: Project,
-  field: Field,
   rows: readonly Activity[],
   picks: Picks,
-): (offer: Offer, held: TradeChoice | null) => number {
-  const families = picks.choices.map(familyOf);
-  const tallies = new Map<string, Int32Array>();
-  return (offer, held) => {
-    const family = familyOf(offer.choice);
-    // Most offers count the same rows, and so share a tally. Ticking a branch that is left out brings it back.
-    const key = held?.kind === 'leftOut' ? keyOfChoice(held) : families.includes(family) ? family : '';
-    if (!tallies.has(key)) {
-      const choices = picks.choices.filter((choice, index) => choice !== held && families[index] !== family);
-      const counted = choices.length === 0 ? rows : rows.filter(choiceTest(project, { ...picks, choices }));
-      tallies.set(key, counted === project.activities ? usesOf(project)(field) : tally(field, counted));
-    }
-    return tallies.get(key)![offer.index];
+): (family: string, leftOutBy?: TradeChoice) => readonly Activity[] {
+  const known = new Map<string, readonly Activity[]>([['', rows]]);
+  return (family, leftOutBy) => {
+    const choices = picks.choices.filter((choice) => choice !== leftOutBy && familyOf(choice) !== family);
+    const key = choices.map(keyOfChoice).join('\n');
+    if (!known.has(key)) known.set(key, rows.filter(choiceTest(project, { ...picks, choices })));
+    return known.get(key)!;
   };
 }
 
-/** A choice from an earlier update may be spelled otherwise than the offer that it stands for. */
-function heldByOffer(field: Field, choices: TradeChoice[]): Map<Offer, TradeChoice> {
-  return new Map(choices.flatMap((choice) => offersFor(field, choice).map((offer) => [offer, choice] as const)));
+/** Every trade is offered, also one without work, since the user may give it words. Other work comes last. */
+function tradeList({ offers }: Field, language: string): OfferList {
+  const named = offers.filter(({ choice }) => isByName(choice));
+  const sorted = sortedByLabel(named, (offer) => labelOf(offer, language));
+  return { kind: 'trade', codeType: '', offers: sorted.concat(offers.filter((offer) => !named.includes(offer))) };
 }
 
-function optionOf({ choice, index }: Offer, held: TradeChoice | null, count: number, language: string): TradeOption {
-  const isOn = held !== null && held.kind !== 'leftOut';
-  const above = 'path' in choice ? choice.path.slice(0, -1).join(PATH_SEPARATOR) : '';
-  return {
-    id: `${choice.kind} ${index}`,
-    choice: isOn ? held : choice,
-    isOn,
-    leftOutBy: isOn ? null : held,
-    label: 'path' in choice ? choice.path[choice.path.length - 1] : choiceName(choice, language),
-    hint: choice.kind === 'resource' ? (choice.group ?? '') : above,
-    count,
-  };
+function emptyLast(offers: Offer[], counts: Int32Array): Offer[] {
+  return offers.filter(({ index }) => counts[index] > 0).concat(offers.filter(({ index }) => counts[index] === 0));
 }
 
-const usesOf = oncePer((project: Project) => oncePer((field: Field) => tally(field, project.activities)));
-
-/** By the offers' index. An activity counts once, however many of an offer's children it has. */
-function tally(field: Field, activities: readonly Activity[]): Int32Array {
-  const counts = new Int32Array(field.offers.length);
-  const lastCounted = new Int32Array(field.offers.length).fill(-1);
-  let row = 0;
-  const add = (own: Offer): boolean => {
-    for (let offer: Offer | null = own; offer && lastCounted[offer.index] !== row; offer = offer.parent) {
-      lastCounted[offer.index] = row;
-      counts[offer.index]++;
-    }
-    return false;
-  };
-  for (; row < activities.length; row++) field.some(activities[row], add);
-  return counts;
-}
-
-/** Branches keep the outline's order. Elsewhere, choices that would list nothing come last. */
-function inPickingOrder({ kind, options }: TradeSection): TradeOption[] {
-  if (kind === 'branch') return options;
-  const isOtherWork = ({ choice }: TradeOption): boolean => choice.kind === 'trade' && choice.trade === OTHER_WORK;
-  const named = options.filter((option) => !isOtherWork(option));
-  const sorted = sortedByLabel(named, ({ label, hint }) =>
-    kind === 'code' && hint ? hint + PATH_SEPARATOR + label : label,
+/** By their label and their hint, in any word order. */
+export function searchedOffers(offers: Offer[], query: string, language: string): Offer[] {
+  const matches = textMatcher(query);
+  if (!matches) return offers;
+  return offers.filter((offer) =>
+    matches((offer.searchText ??= searchForm(`${labelOf(offer, language)}\n${hintOf(offer)}`))),
   );
-  return [
-    ...sorted.filter(({ count }) => count > 0),
-    ...options.filter(isOtherWork),
-    ...sorted.filter(({ count }) => count === 0),
-  ];
 }

@@ -23,8 +23,12 @@ export function changeText({ t, number, isRightToLeft }: Wording, change: Change
 }
 
 /** "After: Frame walls, due 2 Mar". */
-export function afterText(wording: Wording, { activity, awaits, due, isLate }: HandOff, context: DateContext): string {
-  const name = activity.name || activity.code;
+export function afterText(
+  wording: Wording,
+  { activity, place, awaits, due, isLate }: HandOff,
+  context: DateContext,
+): string {
+  const name = (activity.name || activity.code) + (place && ` [${place}]`);
   if (due === null) return wording.t('after.undated', { name });
   return wording.t(`after.${awaits}${isLate ? 'Late' : ''}`, { name, date: dayText(wording, due, context) });
 }

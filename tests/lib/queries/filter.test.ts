@@ -2,7 +2,7 @@ import { missingFrom } from '@/lib/queries/choice-tests';
 import { familyOf, NO_TRADES, oppositeOf, withChoiceToggled } from '@/lib/queries/choices';
 import { filterActivities, NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
-import { pickableRows, searchedOptions, tradeSectionsOf } from '@/lib/queries/trade-options';
+import { pickableRows, searchedOffers, tradeSectionsOf } from '@/lib/queries/trade-options';
 import { activity, day, node, project } from '@/tests/builders/model';
 
 const north = { type: 'Zone', value: 'North' };
@@ -33,7 +33,11 @@ const site = () =>
   });
 
 const matches = (job, filter) => filterActivities(job, { ...NO_FILTER, ...filter }, 0).map((one) => one.code);
-const sectionsOf = (job, choices = []) => tradeSectionsOf(job, job.activities, { ...NO_FILTER, choices });
+const sectionsOf = (job, choices = []) =>
+  tradeSectionsOf(job, job.activities, { ...NO_FILTER, choices }).map((section) => ({
+    ...section,
+    options: section.offers.map(section.optionOf),
+  }));
 const optionsOf = (job, kind, choices) => sectionsOf(job, choices).find((one) => one.kind === kind).options;
 const shown = (options) => options.map(({ label, count }) => `${label} ${count}`);
 
@@ -93,7 +97,16 @@ describe('the picker', () => {
   });
 
   test('finds a branch by its name and its place', async () => {
-    expect(shown(searchedOptions(optionsOf(await site(), 'branch'), 'slab level'))).toEqual(['Slab 1']);
+    const { offers, optionOf } = sectionsOf(await site()).at(-1);
+    expect(shown(searchedOffers(offers, 'slab level', 'en').map(optionOf))).toEqual(['Slab 1']);
+  });
+
+  test('puts a field with a value for every activity after the branches', async () => {
+    const activities = Array.from({ length: 600 }, (_, i) =>
+      activity(`A${i}`, { wbsId: 'l1', codes: [{ type: 'Order', value: `PO ${i}` }, north] }),
+    );
+    const sections = sectionsOf(await project({ wbs: [node('l1', 'Level 1')], activities }));
+    expect(sections.map(({ kind, codeType }) => codeType || kind)).toEqual(['trade', 'Zone', 'branch', 'Order']);
   });
 
   test('never holds a branch as both picked and left out, and remembers where trades are picked from', () => {

@@ -74,6 +74,11 @@ describe('After', () => {
     expect(factsOf(await waiting(relations), 'X').after?.activity.code).toBe(expected);
   });
 
+  test('gives the place of work whose name alone is ambiguous', async () => {
+    const job = await waiting([link('frame', 'X')], { name: 'Frame walls' });
+    expect(afterText(english, factsOf(job, 'X').after, MONDAY)).toBe('After: Frame walls [Shell], due 6 Mar');
+  });
+
   test('is empty once the work has started', async () => {
     expect(factsOf(await waiting([link('roof', 'X')], STARTED), 'X').after).toBeNull();
   });
