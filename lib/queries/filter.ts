@@ -38,10 +38,7 @@ export const NO_CHIPS: Chips = {
   query: '',
 };
 
-export interface ActivityFilter extends Chips, TradeChoices, TradeRules {
-  /** @deprecated Ignored. Use `choices`. */
-  resourceIds?: string[];
-}
+export interface ActivityFilter extends Chips, TradeChoices, TradeRules {}
 
 export const NO_FILTER: ActivityFilter = { ...NO_CHIPS, ...NO_TRADES, language: 'en' };
 

@@ -31,7 +31,7 @@ export interface OutlineOptions {
   filter: ActivityFilter;
   referenceDay: Day;
   /** What the Changed chip goes by. */
-  comparison?: Comparison | null;
+  comparison: Comparison | null;
   folds: Folds;
   /** The Gantt has no place for an activity without dates. */
   datedOnly?: boolean;

@@ -19,11 +19,11 @@ export async function prepareQueries(versions: Project[], language: string, pace
   };
   for (const project of versions) {
     await prepareTrades(project, language, pacer);
+    await pacer.each(project.activities, codeIndexOf(project).add);
     await inTurn([daysOf, activitiesByName, linksBySuccessor].map((index) => () => index(project)));
   }
   const [project] = versions;
   await pacer.each(project.activities, searchTextsOf(project));
-  await pacer.each(project.activities, codeIndexOf(project).add);
   for (const kind of ['resource', 'code', 'branch'] as const) {
     await pacer.step();
     const field = fieldOf(project, kind, NO_FILTER);

@@ -3,7 +3,7 @@ import type { Activity, Project } from '../model/schedule';
 import { searchForm } from '../model/search-form';
 import { choiceTest, offersFor, type Picks } from './choice-tests';
 import { familyOf, isByName, keyOfChoice, type TradeChoice } from './choices';
-import { filterActivities, NO_FILTER } from './filter';
+import { filterActivities } from './filter';
 import { sortedByLabel } from './label-order';
 import { lookAheadOf, type LookAheadOptions } from './look-ahead';
 import { hintOf, labelOf, listsInUse, LONG_LIST, tally, usesOf, type OfferList } from './offer-lists';
@@ -35,7 +35,7 @@ export function pickableRows(project: Project, options: LookAheadOptions, isLook
 }
 
 /** Everything that the project's work can be picked by. `rows` are those that would be listed with nothing picked. */
-export function tradeSectionsOf(project: Project, rows: readonly Activity[], picks: Picks = NO_FILTER): TradeSection[] {
+export function tradeSectionsOf(project: Project, rows: readonly Activity[], picks: Picks): TradeSection[] {
   const rowsUnder = rowCache(project, rows, picks);
   const sectionsOf = (kind: TradeChoice['kind']): TradeSection[] => {
     const field = fieldOf(project, kind, picks);

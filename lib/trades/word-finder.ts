@@ -23,12 +23,14 @@ interface Word<T> {
 }
 
 const PUNCTUATION = /[ -/:-@[-`{-\u00bf\u00d7\u060c\u061b\u0964\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb]+/;
+const ONE_PLAIN_WORD = /^[a-z0-9]+$/;
 /** Chinese and Japanese put no space around a Latin word. */
 const UNSPACED_RUN = /[\u3040-\u9fff]+/g;
 /** "AHUs" and "AHU2" are still AHU. */
 const ABBREVIATION_END = /^(s|\d.*)?$/;
 
 export function wordsIn(foldedText: string): string[] {
+  if (ONE_PLAIN_WORD.test(foldedText)) return [foldedText];
   return foldedText.replace(UNSPACED_RUN, ' $& ').split(PUNCTUATION).filter(Boolean);
 }
 
@@ -91,18 +93,25 @@ export class WordFinder<T extends Term> {
     const starts = this.insideByInitial.size > 0 ? text.length : 1;
     let coveredTo = 0;
     for (let at = 0; at < starts; at++) {
-      const inside = this.insideByInitial.get(text[at]) ?? [];
-      const entries = at === 0 ? inside.concat(this.entriesByInitial.get(text[0]) ?? []) : inside;
-      const matches = entries.filter(({ term, words }) => text.startsWith(words[0], at) && fits(term, words[0], text));
+      const matches = matchesAt(text, at, this.insideByInitial);
+      if (at === 0) matches.push(...matchesAt(text, at, this.entriesByInitial));
+      if (matches.length === 0) continue;
       const singles = matches.filter(({ words }) => words.length === 1);
       const end = singles.reduce((longest, { words }) => Math.max(longest, at + words[0].length), 0);
       for (const { term, words } of singles) if (end > coveredTo && at + words[0].length === end) word.terms.push(term);
       coveredTo = Math.max(coveredTo, end);
       word.phrases.push(...matches.filter(({ words }) => words.length > 1));
     }
-    word.phrases.sort((a, b) => b.words.length - a.words.length);
+    if (word.phrases.length > 1) word.phrases.sort((a, b) => b.words.length - a.words.length);
     return word;
   }
+}
+
+function matchesAt<T extends Term>(text: string, at: number, index: Map<string, Entry<T>[]>): Entry<T>[] {
+  const entries = index.get(text[at]);
+  return entries
+    ? entries.filter(({ term, words }) => text.startsWith(words[0], at) && fits(term, words[0], text))
+    : [];
 }
 
 function fits(term: Term, termWord: string, word: string): boolean {
