@@ -1,4 +1,5 @@
 import type { Pacer } from '../io/pacer';
+import { prepareQueries } from '../queries/prepare';
 import type { ExportDraft, Exporter, ExportRequest } from './exporter';
 import { exportFileName, type ExportSource } from './file-name';
 import { exporterOf } from './schedule-file';
@@ -70,5 +71,9 @@ export async function prepareExport(kind: ExportKind, request: ExportRequest, pa
   const exporter = await LOADERS[kind]();
   await pacer.step();
   const { source, extension } = EXPORTS[kind];
+  if (source === 'lookAhead') {
+    const { project, comparison, filter } = request;
+    await prepareQueries(comparison ? [project, comparison.earlier] : [project], filter.language, pacer);
+  }
   return { ...(await exporter(request, pacer)), fileName: exportFileName(request, source, extension) };
 }

@@ -4,7 +4,7 @@ import type { ExportRequest } from '../exporter';
 import { onlyDayText, type Handout } from '../handout';
 import { inset } from '../page/canvas';
 import { dayLegend, layOutLegend } from '../page/legend';
-import { drawStack, heightOfStack, paragraph, type Paragraph } from '../page/stack';
+import { datesParagraph, drawStack, heightOfStack, paragraph, type Paragraph } from '../page/stack';
 import type { Font } from '../page/text-width';
 import { dataDateText, jobNameOf, periodText, scopeOf } from '../scope';
 import {
@@ -35,7 +35,7 @@ export function headOf(request: ExportRequest, { span, counts }: Handout): Piece
     stackOf('text', [
       paragraph(trades && title, TEXT_WIDTH, SMALL_BOLD, 1),
       paragraph(trades || title, TEXT_WIDTH, TRADE, 3),
-      paragraph(wording.capitals(periodText(span, wording)), TEXT_WIDTH, NAME, 2),
+      datesParagraph(wording.capitals(periodText(span, wording)), TEXT_WIDTH, NAME),
     ]),
     stackOf('page', [
       paragraph(jobName, TEXT_WIDTH, NAME, 3),

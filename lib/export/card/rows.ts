@@ -3,6 +3,7 @@ import { civilDateOf, type Day } from '../../model/wall-time';
 import { dayMarksOf } from '../../queries/day-marks';
 import { statusOf } from '../../queries/status';
 import type { DaySpan } from '../../queries/tree';
+import { chosenTradeNames } from '../../wording/look-ahead';
 import { joinParts, oneLine } from '../../wording/plain-text';
 import { datesText } from '../../wording/spans';
 import type { ExportRequest } from '../exporter';
@@ -11,10 +12,9 @@ import { across, down, inset, lineHeightOf, RULE, type Canvas } from '../page/ca
 import { drawMark, MARK_WIDTH } from '../page/legend';
 import type { Box } from '../page/page';
 import { marksBesideBar } from '../page/rows';
-import { drawStack, heightOfStack, paragraph } from '../page/stack';
+import { datesParagraph, drawStack, heightOfStack, paragraph } from '../page/stack';
 import { drawTag, tagWidth } from '../page/tag';
 import { wrap } from '../page/wrap';
-import { scopeOf } from '../scope';
 import { MARGIN, NAME, PADDING, PANEL_WIDTH, panelBox, SMALL, SMALL_BOLD, TEXT_WIDTH, type Piece } from './piece';
 
 const DAY_WIDTH = 17;
@@ -48,7 +48,7 @@ export function bandOf({ kind, title, dates, monday }: Block, hasRows: boolean, 
   const heading = wording.capitals(title);
   const width = TEXT_WIDTH - STRIP.width - PADDING;
   const stack = hasDays
-    ? [paragraph(heading, width, NAME, 2), paragraph(dates, width, SMALL_BOLD, 2)]
+    ? [paragraph(heading, width, NAME, 2), datesParagraph(dates, width, SMALL_BOLD)]
     : [paragraph(joinParts([heading, dates], wording.isRightToLeft), TEXT_WIDTH, NAME, 2)];
   const height = heightOfStack(stack) + 2 * ROW_PADDING;
   return {
@@ -75,7 +75,7 @@ export function bandOf({ kind, title, dates, monday }: Block, hasRows: boolean, 
 /** The name across the card, then when and where beside the week's days, then the notes. */
 export function rowOf(entry: Entry, block: Block, request: ExportRequest, span: DaySpan): Piece {
   const { activity, facts, start, finish } = entry;
-  const { project, referenceDay, wording } = request;
+  const { project, referenceDay, filter, wording } = request;
   const marks = facts.project === project ? marksBesideBar(activity, referenceDay) : [];
   const tag = block.kind === 'movedOut' ? entry.change : tagOf(entry);
   const indent = marks.length * (MARK_WIDTH + 2);
@@ -88,9 +88,9 @@ export function rowOf(entry: Entry, block: Block, request: ExportRequest, span: 
   const insteadOfStrip = (): string =>
     block.kind === 'overdue' ? daysLateText(activity, request) : formerDatesText(activity, request, span);
   // The card's heading names the trade that was picked.
-  const who = entry.who === scopeOf(request).trades ? '' : entry.who;
+  const who = facts.who.join() === chosenTradeNames(wording, filter.choices).join() ? '' : entry.who;
   const when = [
-    paragraph(dates, TEXT_WIDTH - (hasStrip ? STRIP.width + PADDING : 0), SMALL_BOLD, 2),
+    datesParagraph(dates, TEXT_WIDTH - (hasStrip ? STRIP.width + PADDING : 0), SMALL_BOLD),
     paragraph(hasStrip ? '' : insteadOfStrip(), TEXT_WIDTH, SMALL, 2),
   ];
   const details = [

@@ -13,7 +13,7 @@ import { drawAxisHead, drawLabels, tickLines, TIER_HEIGHT, xOfDay, type Tick } f
 
 const SATURDAY = 5;
 
-/** The look-ahead's 21 numbered day cells. The reference day is headed in black, and its column is tinted. */
+/** The look-ahead's 21 numbered day cells. The reference day is headed in black: a tint would print as the dots of a day off. */
 export function dayGridOf({ referenceDay, wording }: ExportRequest, first: Day, dayWidth: number): Chart {
   const ticks = (unit: 'week' | 'day', labelOf: (day: Day) => string): Tick[] =>
     periodsBetween(unit, first, first + LOOK_AHEAD_DAYS - 1).map((period) => ({
@@ -45,7 +45,6 @@ export function dayGridOf({ referenceDay, wording }: ExportRequest, first: Day, 
       drawLabels(canvas, axis, numbers, { ...lower, y: lower.y + height, height }, BOLD, referenceDay);
     },
     drawGrid: (canvas, box) => {
-      if (hasReferenceDay) canvas.rect(columnsOf(referenceDay, 1, box), 'band');
       canvas.stroke(tickLines(axis, numbers, box), RULE.fine);
       canvas.stroke(tickLines(axis, weeks, box), RULE.medium);
     },

@@ -5,7 +5,7 @@ import { BOLD, Canvas, inset, lineHeightOf, PLAIN, RULE } from './canvas';
 import { layOutLegend, type LegendItem } from './legend';
 import type { Box } from './page';
 import { pageSizeFor } from './paper';
-import { drawStack, heightOfStack, paragraph } from './stack';
+import { datesParagraph, drawStack, heightOfStack, paragraph } from './stack';
 import { textWidth, type Font } from './text-width';
 import { wrap } from './wrap';
 
@@ -103,7 +103,7 @@ function layOutPanel(
     paragraph(jobName, namesWidth, HEADLINE, 3),
     paragraph(jobName === oneLine(fileName) ? '' : oneLine(fileName), namesWidth, BOLD, 2),
   ];
-  const dates = [paragraph(period, datesWidth, HEADLINE, 2), paragraph(dataDate, datesWidth, BOLD, 2)];
+  const dates = [datesParagraph(period, datesWidth, HEADLINE), paragraph(dataDate, datesWidth, BOLD, 2)];
   const height = Math.max(...[titles, names, dates].map(heightOfStack)) + 2 * GAP;
 
   return {

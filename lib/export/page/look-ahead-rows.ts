@@ -12,6 +12,7 @@ import { createEntryWriter, daysLateText, formerDatesText, tagOf, type Entry, ty
 import type { Report } from './report';
 import { column, leadingColumns, marksBesideBar, PERCENT_COLUMN } from './rows';
 import { bandRow, type PageColumn, type Row } from './table-layout';
+import { withDatesWhole } from './wrap';
 
 const WHO_WIDTH = { most: 100, least: 66 };
 const MAX_DATES_WIDTH = 110;
@@ -122,8 +123,7 @@ function stackedDatesColumn(wording: Wording, span: DaySpan): EntryColumn {
   return {
     ...column(wording, 'page.dates', 'start', MAX_DATES_WIDTH),
     isStacked: true,
-    textOf: ({ start, finish }) =>
-      start === null ? '' : datesText(wording, start, finish, span).replace(/(?<!–) /g, '\u00a0'),
+    textOf: ({ start, finish }) => (start === null ? '' : withDatesWhole(datesText(wording, start, finish, span))),
   };
 }
 

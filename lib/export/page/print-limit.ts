@@ -5,7 +5,7 @@ export interface PrintLimit {
 }
 
 /** All the pages are held at once, and this many fit in a 512 MB heap. */
-const MEMORY_LIMIT: PrintLimit = { pages: 1500, bytes: Infinity };
+const MEMORY_LIMIT: PrintLimit = { pages: 2000, bytes: Infinity };
 /** On either paper, whatever the rows hold. */
 const MAX_ROWS_PER_PAGE = 32;
 

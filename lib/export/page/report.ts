@@ -10,7 +10,7 @@ import { heightOf, paginate, spread } from './paginate';
 import { printLimitOf } from './print-limit';
 import { bandRow, CELL_PADDING, heightOfLines, layOutTable, type PageColumn, type Row } from './table-layout';
 import { widestWord } from './text-width';
-import { wrapHeading } from './wrap';
+import { wrapAtSpaces } from './wrap';
 
 const MAX_HEADING_LINES = 4;
 /** Room for a pen. */
@@ -61,7 +61,7 @@ export async function layOutReport(report: Report, request: ExportRequest, pacer
     pacer.part(0, 0.3),
   );
   const headingOf = ({ heading, width, isName }: BlankColumn & { isName?: boolean }): string[] =>
-    wrapHeading(heading, width - 2 * CELL_PADDING - (isName ? layout.marksWidth : 0), BOLD, MAX_HEADING_LINES);
+    wrapAtSpaces(heading, width - 2 * CELL_PADDING - (isName ? layout.marksWidth : 0), BOLD, MAX_HEADING_LINES);
   const headings = [...layout.cells, ...blanks].map(headingOf);
   const headHeight = Math.max(chart?.headHeight ?? 0, ...headings.map(({ length }) => heightOfLines(length) + 4));
   const table: Table = { ...layout, chart, blanks, body, headings, headHeight };

@@ -1,8 +1,8 @@
 import type { Ink } from '../../drawing/bar-paths';
 import { lineHeightOf, type Align, type Canvas } from './canvas';
 import type { Box } from './page';
-import type { Font } from './text-width';
-import { wrap } from './wrap';
+import { textWidth, type Font } from './text-width';
+import { withDatesWhole, wrap, wrapAtSpaces } from './wrap';
 
 export interface Paragraph {
   lines: string[];
@@ -12,6 +12,12 @@ export interface Paragraph {
 /** An empty text takes no room. */
 export function paragraph(text: string, width: number, font: Font, maxLines: number): Paragraph {
   return { lines: text === '' ? [] : wrap(text, width, font, maxLines), font };
+}
+
+/** A span of dates, on two lines where it must. */
+export function datesParagraph(span: string, width: number, font: Font): Paragraph {
+  if (textWidth(span, font) <= width) return paragraph(span, width, font, 1);
+  return { lines: wrapAtSpaces(withDatesWhole(span), width, font, 2), font };
 }
 
 export function heightOfStack(stack: Paragraph[]): number {

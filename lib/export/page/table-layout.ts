@@ -5,7 +5,7 @@ import { BOLD, lineHeightOf, PLAIN, type Align } from './canvas';
 import { MARK_WIDTH, type Mark } from './legend';
 import { tagWidth } from './tag';
 import { textWidth, widestWord, type Font } from './text-width';
-import { wrap } from './wrap';
+import { wrap, wrapAtSpaces } from './wrap';
 
 export const CELL_PADDING = 3.5;
 /** Room for the hook that ties a note to its row. */
@@ -142,9 +142,14 @@ export async function layOutTable(
     }
     const indent = marksWidth + Math.min(row.depth * INDENT, cells[nameAt].width / 4);
     let lineCount = 1;
-    const lines = cells.map(({ index, width, isName }) => {
+    const lines = cells.map(({ index, width, isName, isStacked }) => {
       const taken = isName ? indent + (row.tag ? tagWidth(row.tag, BOLD) + CELL_PADDING : 0) : 0;
-      const cell = wrap(row.texts[index], width - taken - 2 * CELL_PADDING, font, MAX_LINES);
+      const cell = (isStacked ? wrapAtSpaces : wrap)(
+        row.texts[index],
+        width - taken - 2 * CELL_PADDING,
+        font,
+        MAX_LINES,
+      );
       lineCount = Math.max(lineCount, cell.length);
       return cell;
     });

@@ -17,9 +17,12 @@ export function wrap(text: string, width: number, font: Font, maxLines: number, 
 }
 
 /** Breaks at spaces before anywhere else, also between ideographs, whose words only the spaces mark. */
-export function wrapHeading(text: string, width: number, font: Font, maxLines: number): string[] {
+export function wrapAtSpaces(text: string, width: number, font: Font, maxLines: number): string[] {
   return wrap(text, width, font, maxLines, [isAtSpace, ...BEST_FIRST]);
 }
+
+/** Leaves a span of dates one place to break: after its dash. */
+export const withDatesWhole = (span: string): string => span.replace(/(?<!–) /g, '\u00a0');
 
 function breakLines(text: string, width: number, font: Font, maxLines: number, rules: BreakRule[]): string[] {
   const room = (width + SLACK) / pointsPerUnit(font);

@@ -76,7 +76,7 @@ export function dayColumnsOf(writer: SheetWriter, request: ExportRequest, first:
     weeks: indexes.map((index) => {
       const monday = mondayOnOrBefore(days[index]);
       const text = index % 7 === 0 ? spanText(wording, monday, monday + 6, span) : '';
-      return writer.cellsOf(styleAt(index, onBlack)).text(text);
+      return writer.cellsOf(styleAt(index, { ...onBlack, isRightToLeft: wording.isRightToLeft })).text(text);
     }),
     letters: indexes.map((index) => writer.cellsOf(headingAt(index)).text(wording.date(days[index], 'weekdayLetter'))),
     dates: indexes.map((index) => writer.cellsOf({ ...headingAt(index), format: 'dayOfMonth' }).day(days[index])),

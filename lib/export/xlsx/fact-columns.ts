@@ -56,7 +56,7 @@ export function factColumnsOf(
   const percents = writer.cellsOf({ ...BODY, format: 'percent', isCentred: true });
 
   const text = (key: MessageKey, wanted: number, textOf: (row: SheetRow) => string, font = PLAIN): FactColumn => {
-    const cells = writer.cellsOf({ ...BODY, isBold: font.isBold });
+    const cells = writer.cellsOf({ ...BODY, isBold: font.isBold, isRightToLeft: wording.isRightToLeft });
     const width = widthFor(t(key), wanted);
     const room = width * POINTS_PER_CHARACTER - CELL_PADDING;
     const lineCounts = new Map<Cell, number>();
@@ -100,7 +100,7 @@ export function factColumnsOf(
     date('field.start', ({ start }) => start),
     date('field.finish', ({ finish }) => finish),
     { heading: '%', width: 6, cellOf: percentOf },
-    text('page.status', 11, statusText),
+    text('page.status', 13, statusText),
     ...ifAny(
       ({ change }) => change !== '',
       text('page.change', 8, ({ change }) => change),

@@ -70,12 +70,13 @@ export const exportLookAheadXlsx: Exporter = async (request, pacer) => {
 function writeTitles(writer: SheetWriter, request: ExportRequest, { span, counts, leftOut }: Handout): void {
   const { fileName, wording } = request;
   const { trades, flags, query } = scopeOf(request);
-  const line = (parts: string[]): string => joinParts(parts, wording.isRightToLeft);
+  const { isRightToLeft } = wording;
+  const line = (parts: string[]): string => joinParts(parts, isRightToLeft);
   const title = line([wording.capitals(wording.t('tab.lookAhead')), jobNameOf(request), trades]);
   const scope = line([periodText(span, wording), onlyDayText(request), flags, query, ...counts, ...leftOut]);
   const source = line([oneLine(fileName), dataDateText(request)]);
-  writer.addRow([writer.cellsOf({ size: 20, isBold: true }).text(title)], HEIGHT.title);
-  writer.addRow([writer.cellsOf({ size: 13, isBold: true }).text(scope)], HEIGHT.scope);
-  writer.addRow([writer.cellsOf({}).text(source)]);
-  writer.addRow([writer.cellsOf({}).text(legendText(wording))]);
+  writer.addRow([writer.cellsOf({ size: 20, isBold: true, isRightToLeft }).text(title)], HEIGHT.title);
+  writer.addRow([writer.cellsOf({ size: 13, isBold: true, isRightToLeft }).text(scope)], HEIGHT.scope);
+  writer.addRow([writer.cellsOf({ isRightToLeft }).text(source)]);
+  writer.addRow([writer.cellsOf({ isRightToLeft }).text(legendText(wording))]);
 }

@@ -9,6 +9,8 @@ export interface CellStyle {
   format?: keyof typeof FORMAT_IDS;
   isCentred?: boolean;
   wraps?: boolean;
+  /** Orders the parts of a text in several scripts from the right. */
+  isRightToLeft?: boolean;
   /** A thin frame, whose first side is heavy where a week begins. Its text is centred in the row's height. */
   frame?: 'thin' | 'week';
   /** Keeps text such as "=1+1" text when its cell is edited. */
@@ -55,12 +57,28 @@ export class StyleSheet {
   }
 
   indexOf(style: CellStyle): number {
-    const { size = DEFAULT_SIZE, isBold, colour, fill, format, isCentred, wraps, frame, isQuoted } = style;
+    const {
+      size = DEFAULT_SIZE,
+      isBold,
+      colour,
+      fill,
+      format,
+      isCentred,
+      wraps,
+      isRightToLeft,
+      frame,
+      isQuoted,
+    } = style;
     const ink = colour ? `<color rgb="${argb(colour)}"/>` : '';
     const font = this.fonts.indexOf(`<font>${isBold ? '<b/>' : ''}<sz val="${size}"/>${ink}<name val="Arial"/></font>`);
     const fillId = fill ? this.fills.indexOf(patternFill('solid', `<fgColor rgb="${argb(fill)}"/>`)) : 0;
     const border = this.borders.indexOf(borderOf(frame));
-    const alignment = [isCentred && ' horizontal="center"', frame && ' vertical="center"', wraps && ' wrapText="1"']
+    const alignment = [
+      isCentred && ' horizontal="center"',
+      frame && ' vertical="center"',
+      wraps && ' wrapText="1"',
+      isRightToLeft && ' readingOrder="2"',
+    ]
       .filter(Boolean)
       .join('');
     const ids = `numFmtId="${format ? FORMAT_IDS[format] : 0}" fontId="${font}" fillId="${fillId}" borderId="${border}"`;
