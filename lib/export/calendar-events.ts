@@ -32,9 +32,9 @@ export async function calendarEventsOf(
   // Work that left these weeks for the Overdue block is not in Moved out, but its event is just as stale.
   const corrected = isMovedOutOpen ? movedOut.concat(isOverdueOpen ? [] : overdue.filter(wasInWeeks)) : [];
 
-  const keys = await keysOf(project, eventKeys!.current, pacer);
+  const keys = await keysOf(project, eventKeys.current, pacer);
   const hasRemoved = corrected.some((activity) => !keys.has(activity));
-  const earlierKeys = hasRemoved ? await keysOf(comparison!.earlier, eventKeys!.earlier!, pacer) : keys;
+  const earlierKeys = hasRemoved ? await keysOf(comparison!.earlier, eventKeys.earlier!, pacer) : keys;
   const events: CalendarEvent[] = [];
   await pacer.track(listed.concat(corrected), (activity) => {
     const dated = firstDayOf(activity) === null ? comparison!.earlierOf(activity)! : activity;

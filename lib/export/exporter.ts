@@ -23,7 +23,8 @@ export interface ExportRequest extends LookAheadOptions {
   /** Where the export is in the crew's language, the user still gets the warnings in their own. */
   warningWording?: Wording;
   inks: Inks;
-  eventKeys?: JobEventKeys;
+  /** What the calendar's UIDs come from. */
+  eventKeys: JobEventKeys;
   /** The look-ahead PDF gets a section for each trade, resource, group or value of a code type. */
   sectionsBy?: WhoSource;
   /** The look-ahead PDF gets blank columns, for the meeting and the planner. */

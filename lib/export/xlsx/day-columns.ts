@@ -1,13 +1,13 @@
 import type { Activity } from '../../model/schedule';
 import { mondayOnOrBefore, type Day } from '../../model/wall-time';
 import { dayMarksOf, type DayMark } from '../../queries/day-marks';
-import { LOOK_AHEAD_DAYS, LOOK_AHEAD_WEEKS } from '../../queries/look-ahead';
+import { LOOK_AHEAD_DAYS } from '../../queries/look-ahead';
 import { statusOf, type Status } from '../../queries/status';
 import { joinParts } from '../../wording/plain-text';
 import { spanText } from '../../wording/spans';
 import type { Wording } from '../../wording/wording';
 import type { ExportRequest } from '../exporter';
-import { lettersOf, type Cell, type SheetWriter } from './sheet';
+import type { Cell, SheetWriter } from './sheet';
 import type { CellStyle } from './styles';
 
 /** In characters. */
@@ -35,8 +35,6 @@ export interface DayColumns {
   letters: Cell[];
   /** Real dates, shown as the day of the month. */
   dates: Cell[];
-  /** The cells to merge in the row of `weeks`. */
-  weekRanges(firstColumn: number, row: number): string[];
   /** Null gives blank days. */
   cellsOf(activity: Activity | null): Cell[];
 }
@@ -49,7 +47,7 @@ export function dayColumnsOf(writer: SheetWriter, request: ExportRequest, first:
   const inColumnOrder = <Item>(items: Item[]): Item[] => (wording.isRightToLeft ? items.reverse() : items);
   const days = inColumnOrder(indexes.map((index) => first + index));
   const styleAt = (index: number, style: CellStyle): CellStyle => {
-    return { ...BODY, wraps: false, isBold: true, isCentred: true, frame: index % 7 === 0 ? 'week' : 'thin', ...style };
+    return { ...BODY, wraps: false, isBold: true, align: 'center', frame: index % 7 === 0 ? 'week' : 'thin', ...style };
   };
   const onBlack = { colour: inks.page, fill: inks.text };
   const headingAt = (index: number): CellStyle => {
@@ -80,11 +78,6 @@ export function dayColumnsOf(writer: SheetWriter, request: ExportRequest, first:
     }),
     letters: indexes.map((index) => writer.cellsOf(headingAt(index)).text(wording.date(days[index], 'weekdayLetter'))),
     dates: indexes.map((index) => writer.cellsOf({ ...headingAt(index), format: 'dayOfMonth' }).day(days[index])),
-    weekRanges: (firstColumn, row) =>
-      Array.from({ length: LOOK_AHEAD_WEEKS }, (_, week) => {
-        const monday = firstColumn + week * 7;
-        return `${lettersOf(monday)}${row}:${lettersOf(monday + 6)}${row}`;
-      }),
     cellsOf: (activity) => {
       if (activity === null) return indexes.map((index) => cells.none[Number(index % 7 === 0)]);
       const status = statusOf(activity, referenceDay);

@@ -52,11 +52,11 @@ export function factColumnsOf(
 ): FactColumn[] {
   const { project, referenceDay, wording } = request;
   const { t } = wording;
-  const dates = writer.cellsOf({ ...BODY, format: 'date', isCentred: true });
-  const percents = writer.cellsOf({ ...BODY, format: 'percent', isCentred: true });
+  const dates = writer.cellsOf({ ...BODY, format: 'date', align: 'center' });
+  const percents = writer.cellsOf({ ...BODY, format: 'percent', align: 'center' });
 
   const text = (key: MessageKey, wanted: number, textOf: (row: SheetRow) => string, font = PLAIN): FactColumn => {
-    const cells = writer.cellsOf({ ...BODY, isBold: font.isBold, isRightToLeft: wording.isRightToLeft });
+    const cells = writer.cellsOf({ ...BODY, isBold: font.isBold, align: wording.isRightToLeft ? 'right' : undefined });
     const width = widthFor(t(key), wanted);
     const room = width * POINTS_PER_CHARACTER - CELL_PADDING;
     const lineCounts = new Map<Cell, number>();

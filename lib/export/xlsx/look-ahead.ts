@@ -8,7 +8,7 @@ import { dataDateText, jobNameOf, periodText, scopeOf } from '../scope';
 import { WRITE_IN_COLUMNS } from '../write-in';
 import { BODY, DAY_WIDTH, dayColumnsOf, legendText } from './day-columns';
 import { factColumnsOf, heightFor, widthFor, type SheetRow } from './fact-columns';
-import { SheetWriter } from './sheet';
+import { rangeOf, SheetWriter } from './sheet';
 import { draftWorkbook } from './workbook';
 
 /** Of the progress bar. Compressing takes the rest. */
@@ -37,13 +37,15 @@ export const exportLookAheadXlsx: Exporter = async (request, pacer) => {
     width: widthFor(wording.t(key), characters),
     cell: writer.cellsOf({ ...BODY, frame: index === 0 ? 'week' : 'thin' }).text(''),
   }));
+  const widths = [...facts, ...days.dates.map(() => ({ width: DAY_WIDTH })), ...blanks].map(({ width }) => width);
 
   writeTitles(writer, request, handout);
+  const titleRanges = Array.from({ length: writer.rowCount }, (_, i) => rangeOf(i + 1, 0, widths.length));
   const gap = facts.map(() => '');
   writer.addRow(gap.concat(days.weeks));
-  const merged = days.weekRanges(facts.length, writer.rowCount);
+  const weekRanges = handout.weeks.map((_, week) => rangeOf(writer.rowCount, facts.length + week * 7, 7));
   writer.addRow(gap.concat(days.letters));
-  const headings = writer.cellsOf({ ...BODY, isBold: true, isCentred: true, colour: inks.page, fill: inks.text });
+  const headings = writer.cellsOf({ ...BODY, isBold: true, align: 'center', colour: inks.page, fill: inks.text });
   const headingOf = ({ heading }: { heading: string }): string => headings.text(heading);
   writer.addRow(facts.map(headingOf).concat(days.dates, blanks.map(headingOf)), HEIGHT.heading);
   const headingRow = writer.rowCount;
@@ -57,11 +59,11 @@ export const exportLookAheadXlsx: Exporter = async (request, pacer) => {
   });
 
   const setUp = {
-    widths: [...facts, ...days.dates.map(() => ({ width: DAY_WIDTH })), ...blanks].map(({ width }) => width),
+    widths,
     headingRow,
     isRightToLeft: wording.isRightToLeft,
     narrowColumns: days.dates.map((_, index) => facts.length + index),
-    merged,
+    merged: titleRanges.concat(weekRanges),
     paper: paperFor(wording.region),
   };
   return draftWorkbook(wording.t('tab.lookAhead'), writer, setUp, request, pacer.part(SHARE.rows, 1));

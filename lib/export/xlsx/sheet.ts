@@ -140,7 +140,12 @@ function printSetUp(paper: Paper): string {
 <headerFooter><oddFooter>&amp;R&amp;P / &amp;N</oddFooter></headerFooter>`;
 }
 
+/** Cells of one row, such as `A1:C1`. Rows count from 1, and columns from 0. */
+export function rangeOf(row: number, firstColumn: number, count: number): string {
+  return `${lettersOf(firstColumn)}${row}:${lettersOf(firstColumn + count - 1)}${row}`;
+}
+
 /** A, B, … Z, AA, AB. */
-export function lettersOf(index: number): string {
+function lettersOf(index: number): string {
   return (index >= 26 ? lettersOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 }

@@ -7,7 +7,7 @@ export interface CellStyle {
   colour?: string;
   fill?: string;
   format?: keyof typeof FORMAT_IDS;
-  isCentred?: boolean;
+  align?: 'center' | 'right';
   wraps?: boolean;
   /** Orders the parts of a text in several scripts from the right. */
   isRightToLeft?: boolean;
@@ -57,24 +57,13 @@ export class StyleSheet {
   }
 
   indexOf(style: CellStyle): number {
-    const {
-      size = DEFAULT_SIZE,
-      isBold,
-      colour,
-      fill,
-      format,
-      isCentred,
-      wraps,
-      isRightToLeft,
-      frame,
-      isQuoted,
-    } = style;
+    const { size = DEFAULT_SIZE, isBold, colour, fill, format, align, wraps, isRightToLeft, frame, isQuoted } = style;
     const ink = colour ? `<color rgb="${argb(colour)}"/>` : '';
     const font = this.fonts.indexOf(`<font>${isBold ? '<b/>' : ''}<sz val="${size}"/>${ink}<name val="Arial"/></font>`);
     const fillId = fill ? this.fills.indexOf(patternFill('solid', `<fgColor rgb="${argb(fill)}"/>`)) : 0;
     const border = this.borders.indexOf(borderOf(frame));
     const alignment = [
-      isCentred && ' horizontal="center"',
+      align && ` horizontal="${align}"`,
       frame && ' vertical="center"',
       wraps && ' wrapText="1"',
       isRightToLeft && ' readingOrder="2"',

@@ -8,7 +8,7 @@ const BYTES_PER_TURN = 16 * 1024;
 /** Resuming takes a turn of its own, so fewer than three would never get to compress. */
 const TURNS_PER_STEP = 3;
 /** Closing one compressed block takes some 30 ms on Hermes, and may come at the very end of a slice. */
-const SLICE_MS = 8;
+const SLICE_MS = 3;
 /** Compressing takes 0.3 s a megabyte on Hermes, so a larger part (past some 4,000 activities) is stored as it is. */
 const MAX_COMPRESSED_BYTES = 3 * MEGABYTE;
 
