@@ -29,7 +29,7 @@ interface PlaceOptions {
 }
 
 interface PlaceKeeper {
-  /** New rows get a new list, which starts at their place. One that changed while hidden would come back blank. */
+  /** New rows get a new list, which starts at their place. See `useListKey` for why. */
   listKey: number;
   listEvents: Pick<FlatListProps<unknown>, 'onScroll' | 'onContentSizeChange'>;
   /** Call before a tapped branch folds, so that it stays under the finger. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-/** A list whose rows change while its tab is hidden misses its own scroll events, and comes back blank. This key renews it. */
+/** Renews a list whose rows change while it is hidden. It would miss its own scroll events, and come back blank. */
 export function useListKey(rows: unknown): number {
   const isFocused = useIsFocused();
   const [seen, setSeen] = useState({ rows, key: 0 });

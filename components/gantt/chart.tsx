@@ -46,15 +46,23 @@ export function GanttChart({ gantt, filter, size }: GanttChartProps): ReactEleme
     width: timeWidth,
     offset: isRightToLeft ? 0 : nameWidth,
   });
-  const { viewport, drawn, zoomIn, zoomOut } = timeline;
+  const { viewport, drawn, zoomIn, zoomOut, wasJustDragged } = timeline;
   const list = useRef<FlatList<OutlineRow[]>>(null);
-  const place = useGanttPlace({ gantt, filter, timeline, list, home, rowHeight, rowCount });
+  const { listKey, listEvents, holdRows, goTo } = useGanttPlace({
+    gantt,
+    filter,
+    timeline,
+    list,
+    home,
+    rowHeight,
+    rowCount,
+  });
   const [dayInPlaceOfToday, setDayInPlaceOfToday] = useState<Day | null>(null);
 
   const pressRow = useRowPress();
   const onPress = (row: OutlineRow): void => {
-    if (timeline.wasJustDragged()) return;
-    if (isNode(row)) place.holdRows();
+    if (wasJustDragged()) return;
+    if (isNode(row)) holdRows();
     pressRow(row);
   };
   const blocks = useMemo(() => blocksOf(gantt.rows), [gantt]);
@@ -65,10 +73,10 @@ export function GanttChart({ gantt, filter, size }: GanttChartProps): ReactEleme
         <View testID="gantt-chart" collapsable={false} style={styles.fill}>
           <TimeAxis viewport={viewport} drawn={drawn} nameWidth={nameWidth} />
           <FlatList
-            key={place.listKey}
+            key={listKey}
             ref={list}
             {...LIST_SETTINGS}
-            {...place.listEvents}
+            {...listEvents}
             testID="gantt-rows"
             initialNumToRender={2}
             maxToRenderPerBatch={1}
@@ -77,7 +85,7 @@ export function GanttChart({ gantt, filter, size }: GanttChartProps): ReactEleme
             getItemLayout={(_, index) => ({
               index,
               offset: index * BLOCK_ROWS * rowHeight,
-              length: blocks[index].length * rowHeight,
+              length: Math.min(BLOCK_ROWS, gantt.rows.length - index * BLOCK_ROWS) * rowHeight,
             })}
             keyExtractor={(_, index) => String(index)}
             renderItem={({ item }) => (
@@ -91,7 +99,7 @@ export function GanttChart({ gantt, filter, size }: GanttChartProps): ReactEleme
           )}
         </View>
       </GestureDetector>
-      <GanttControls {...{ drawn, zoomIn, zoomOut }} onToday={() => setDayInPlaceOfToday(place.goTo(today))} />
+      <GanttControls {...{ drawn, zoomIn, zoomOut }} onToday={() => setDayInPlaceOfToday(goTo(today))} />
     </View>
   );
 }
