@@ -44,10 +44,9 @@ const isWithin = (day: Day, { first, last }: DaySpan): boolean => day >= first &
 export function useGanttPlace(options: PlaceOptions): PlaceKeeper {
   const { gantt, filter, timeline, list, home, rowHeight, rowCount } = options;
   const isFocused = useIsFocused();
-  const [listKey, setListKey] = useState(0);
-  const [opening] = useState(home);
-  const topRow = useRef(opening.topRow);
-  const isListNew = useRef(true);
+  const [start, setStart] = useState(() => ({ listKey: 0, row: home().topRow }));
+  const reachedStart = useRef<typeof start>(null);
+  const topRow = useRef(start.row);
   const areRowsHeld = useRef(false);
   const placed = useRef({ gantt, filter, rowHeight });
 
@@ -58,8 +57,7 @@ export function useGanttPlace(options: PlaceOptions): PlaceKeeper {
   };
   const renewListAt = (row: number): void => {
     topRow.current = row;
-    isListNew.current = true;
-    setListKey((key) => key + 1);
+    setStart(({ listKey }) => ({ listKey: listKey + 1, row }));
   };
 
   const keepPlace = useEffectEvent(() => {
@@ -92,17 +90,17 @@ export function useGanttPlace(options: PlaceOptions): PlaceKeeper {
   }, [isFocused, gantt, rowHeight]);
 
   return {
-    listKey,
+    listKey: start.listKey,
     listEvents: {
       // Not `initialScrollIndex`, which leaves the rows before it blank in a list too short to scroll.
       onContentSizeChange: (_, height) => {
-        if (!isListNew.current || height === 0) return;
-        isListNew.current = false;
-        scrollTo(topRow.current);
+        if (reachedStart.current === start || height === 0) return;
+        reachedStart.current = start;
+        scrollTo(start.row);
       },
       onScroll: ({ nativeEvent }) => {
         // Fewer rows push the list up before they have been given their place.
-        if (!isFocused || isListNew.current || placed.current.gantt !== gantt) return;
+        if (!isFocused || reachedStart.current !== start || placed.current.gantt !== gantt) return;
         topRow.current = Math.max(0, Math.round(nativeEvent.contentOffset.y / rowHeight));
       },
     },
