@@ -26,28 +26,46 @@ export function hintOf({ choice, parent }: Offer): string {
   return 'path' in choice ? choice.path.slice(0, -1).join(PATH_SEPARATOR) : ownNameOf(parent.choice);
 }
 
-/** By the offers' index. An activity counts once, however many of an offer's children it has. */
-export function tally(field: Field, activities: readonly Activity[]): Int32Array {
-  const counts = new Int32Array(field.offers.length);
-  const lastCounted = new Int32Array(field.offers.length).fill(-1);
-  let row = 0;
-  const add = (own: Offer): boolean => {
+/** Counts activities by the offers' index. One counts once, however many of an offer's children it has. */
+export class Tally {
+  private readonly counts: Int32Array;
+  private readonly lastCounted: Int32Array;
+  private row = 0;
+
+  constructor(
+    private readonly field: Field,
+    private readonly activities: readonly Activity[],
+  ) {
+    this.counts = new Int32Array(field.offers.length);
+    this.lastCounted = new Int32Array(field.offers.length).fill(-1);
+  }
+
+  /** Goes on from where it stopped, so a long count can run in slices. */
+  countUpTo(end: number): Int32Array {
+    for (; this.row < end; this.row++) this.field.some(this.activities[this.row], this.add);
+    return this.counts;
+  }
+
+  private readonly add = (own: Offer): boolean => {
+    const { counts, lastCounted, row } = this;
     for (let offer: Offer | null = own; offer && lastCounted[offer.index] !== row; offer = offer.parent) {
       lastCounted[offer.index] = row;
       counts[offer.index]++;
     }
     return false;
   };
-  for (; row < activities.length; row++) field.some(activities[row], add);
-  return counts;
 }
 
-export const usesOf = oncePer((project: Project) => oncePer((field: Field) => tally(field, project.activities)));
+export const tallyOf = oncePer((field: Field) => oncePer((rows: readonly Activity[]) => new Tally(field, rows)));
+
+export function countsOf(field: Field, rows: readonly Activity[]): Int32Array {
+  return tallyOf(field)(rows).countUpTo(rows.length);
+}
 
 /** The offers that some activity has. Branches keep the outline's order, and the rest go by name. */
 export const listsInUse = oncePer((project: Project) =>
   oncePer((field: Field): OfferList[] => {
-    const uses = usesOf(project)(field);
+    const uses = countsOf(field, project.activities);
     const lists = new Map<string, OfferList>();
     field.offers.forEach((offer) => {
       if (uses[offer.index] === 0) return;

@@ -5,28 +5,27 @@ import { activitiesByName } from '../trades/row-names';
 import { NO_FILTER } from './filter';
 import { linksBySuccessor } from './hand-off';
 import { daysOf } from './look-ahead';
-import { listsInUse, usesOf } from './offer-lists';
+import { listsInUse, tallyOf } from './offer-lists';
 import { codeIndexOf, fieldOf } from './offers';
 import { searchTextsOf } from './search';
 
 /** Builds in slices the indexes that the look-ahead, the search and the picker would build during their first taps. */
 export async function prepareQueries(versions: Project[], language: string, pacer: Pacer): Promise<void> {
-  const inTurn = async (steps: (() => unknown)[]): Promise<void> => {
-    for (const step of steps) {
-      await pacer.step();
-      step();
-    }
-  };
   for (const project of versions) {
     await prepareTrades(project, language, pacer);
     await pacer.each(project.activities, codeIndexOf(project).add);
-    await inTurn([daysOf, activitiesByName, linksBySuccessor].map((index) => () => index(project)));
+    for (const buildIndex of [daysOf, activitiesByName, linksBySuccessor]) {
+      buildIndex(project);
+      await pacer.step();
+    }
   }
   const [project] = versions;
   await pacer.each(project.activities, searchTextsOf(project));
   for (const kind of ['resource', 'code', 'branch'] as const) {
     await pacer.step();
     const field = fieldOf(project, kind, NO_FILTER);
-    await inTurn([usesOf, listsInUse].map((index) => () => index(project)(field)));
+    const tally = tallyOf(field)(project.activities);
+    await pacer.each(project.activities, (_, row) => tally.countUpTo(row + 1));
+    listsInUse(project)(field);
   }
 }

@@ -1,4 +1,3 @@
-import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
 import { searchForm } from '../model/search-form';
 import { choiceTest, offersFor, type Picks } from './choice-tests';
@@ -6,7 +5,7 @@ import { familyOf, isByName, keyOfChoice, type TradeChoice } from './choices';
 import { filterActivities } from './filter';
 import { sortedByLabel } from './label-order';
 import { lookAheadOf, type LookAheadOptions } from './look-ahead';
-import { hintOf, labelOf, listsInUse, LONG_LIST, tally, usesOf, type OfferList } from './offer-lists';
+import { countsOf, hintOf, labelOf, listsInUse, LONG_LIST, type OfferList } from './offer-lists';
 import { fieldOf, type Field, type Offer } from './offers';
 import { textMatcher } from './search';
 
@@ -43,11 +42,8 @@ export function tradeSectionsOf(project: Project, rows: readonly Activity[], pic
     const held = new Map(
       picks.choices.flatMap((choice) => offersFor(field)(choice).map((offer) => [offer, choice] as const)),
     );
-    const tallyOf = oncePer((counted: readonly Activity[]) =>
-      counted === project.activities ? usesOf(project)(field) : tally(field, counted),
-    );
     const countsBeside = (offer: Offer, own?: TradeChoice): Int32Array =>
-      tallyOf(rowsUnder(familyOf(offer.choice), own));
+      countsOf(field, rowsUnder(familyOf(offer.choice), own));
     const optionOf = (offer: Offer): TradeOption => {
       const own = held.get(offer);
       const leftOutBy = own?.kind === 'leftOut' ? own : undefined;
