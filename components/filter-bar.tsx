@@ -45,7 +45,7 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
   const flags: FilterFlag[] = [
     'lateOnly',
     'criticalOnly',
-    ...(earlier ? ['changedOnly' as const] : []),
+    ...(earlier || filter.changedOnly ? ['changedOnly' as const] : []),
     'milestonesOnly',
   ];
   // A card's chip must be in view on arrival, since nothing else says why the list is short.

@@ -57,9 +57,13 @@ export function useOutline(datedOnly: boolean): { outline: Outline; filter: Acti
 }
 
 export function useLookAhead(): { lookAhead: LookAhead; options: LookAheadOptions } {
-  const { project } = useOpenProject();
-  const options = useDeferredValue(useOptions(useFilterOf(false)));
-  return useMemo(() => ({ lookAhead: lookAheadOf(project, options), options }), [project, options]);
+  const { project, comparison } = useOpenProject();
+  const chosen = useDeferredValue(useOptions(useFilterOf(false)));
+  return useMemo(() => {
+    // The comparison is not deferred, since it must never meet another reading of the project.
+    const options = { ...chosen, comparison };
+    return { lookAhead: lookAheadOf(project, options), options };
+  }, [project, chosen, comparison]);
 }
 
 /** All that decides the rows of the screens, and so of their exports. */
