@@ -38,6 +38,8 @@ const TEXT = '[^<]*';
 const NUMBER = '[\\d.-]{0,12}';
 /** Text that reads just as it is written. */
 const WORD = '[\\w.]*';
+/** Any other text may prove garbled, which counts even in a record that is then cut out. */
+const ASCII = '[\\0-;=-~]*';
 const NEXT_NAME = '(?=<([\\w:.-]+)|)';
 /** A regular expression's backtracking stack grows with each repeat. */
 const SKIPPED_REPEATS = '{0,200}';
@@ -83,10 +85,8 @@ export class Step {
     for (let i = 0; i < repeats; i++) {
       const inner: Slot[] = [];
       slots.push({ field, index: ++this.groupCount, isNumber: false, inner });
-      source += `(?:(<)${restOfGroup(
-        name,
-        leaves.map((leaf) => this.leaf(leaf, inner)),
-      )}`;
+      const content = leaves.map((leaf) => this.leaf(leaf, inner));
+      source += `(?:(<)${restOfGroup(name, content)}`;
     }
     return source + '|)'.repeat(repeats);
   }
@@ -96,8 +96,8 @@ export class Step {
 function skippedGroups({ name, field, leaves }: Group): string {
   const condition = field?.shape?.condition;
   const content = leaves.map((leaf) => {
-    const decides = condition !== undefined && leaf.field?.name === condition.name;
-    return optionalLeaf(leaf.name, decides ? `(?!(?:${condition.source})<)${WORD}` : TEXT);
+    if (!condition || !leaf.field) return optionalLeaf(leaf.name, TEXT);
+    return optionalLeaf(leaf.name, leaf.field.name === condition.name ? `(?!(?:${condition.source})<)${WORD}` : ASCII);
   });
   return `(?:<${restOfGroup(name, content)})${SKIPPED_REPEATS}`;
 }
