@@ -1,6 +1,6 @@
 import type { Pacer } from '../pacer';
 import { unreadable } from '../read-error';
-import { CODE_PAGES, codePageOfLocale } from './code-pages';
+import { CODE_PAGES, codePageOfLocale, WESTERN } from './code-pages';
 import { decoderFor, isGarbled, REPLACEMENT, type Decode } from './decoder';
 import { detectCodePage } from './detect-code-page';
 import type { NameSample } from './name-sample';
@@ -58,23 +58,26 @@ export async function chooseDecoder(text: ScannedText, context: CodePageContext)
 async function chooseCodePage(text: ScannedText, context: CodePageContext): Promise<string> {
   const { pacer, askCodePage } = context;
   const { sample } = text;
-  if (await isAllText(sample.fields, UTF8, pacer)) return UTF8;
+  const local = codePageOfLocale(context.locale ?? 'en');
+  const isUtf8 = await isAllText(sample.fields, UTF8, pacer);
+  if (isUtf8 && !(await mayBeUtf8ByChance(sample, local))) return UTF8;
   if (text.declared) return text.declared;
 
   const phrases = sample.phrases();
   // One bad byte rules UTF-8 out for jschardet, which then names a page that garbles every accent.
-  const isDamagedUtf8 = await isMostlyUtf8(phrases);
+  const isDamagedUtf8 = !isUtf8 && (await isMostlyUtf8(phrases));
   const remembered = await context.codePageOfJob?.((encoding) => namesIn(text, encoding, pacer));
   if (remembered && (isDamagedUtf8 ? remembered === UTF8 : await isAllText(sample.fields, remembered, pacer))) {
     return remembered;
   }
 
-  const local = codePageOfLocale(context.locale ?? 'en');
   const { ranked, isConfident } = await detectCodePage(phrases, pacer);
-  const guess = isDamagedUtf8 ? UTF8 : (ranked[0] ?? local);
-  if (!askCodePage) return guess;
-  const isTrusted = isConfident && sample.distinctBytes >= FEWEST_BYTES_TO_TRUST;
-  if (!isDamagedUtf8 && ranked.length > 0 && (isTrusted || (await readAlike(phrases, guess, local)))) return guess;
+  const mayBeUtf8 = isUtf8 || isDamagedUtf8;
+  const guess = mayBeUtf8 ? UTF8 : (ranked[0] ?? local);
+  const hasEnoughBytes = sample.bytes.length >= FEWEST_BYTES_TO_TRUST;
+  if (!askCodePage) return mayBeUtf8 || hasEnoughBytes ? guess : local;
+  const isTrusted = isConfident && hasEnoughBytes;
+  if (!mayBeUtf8 && ranked.length > 0 && (isTrusted || (await readAlike(phrases, guess, local)))) return guess;
   const order = new Set([isDamagedUtf8 ? UTF8 : local, guess, local, ...ranked, ...CODE_PAGES]);
   return askCodePage(await readingsOf(phrases, Array.from(order), pacer));
 }
@@ -90,6 +93,11 @@ async function isAllText(fields: readonly string[], encoding: string, pacer: Pac
   let isText = true;
   await pacer.each(fields, (field) => (isText &&= !isGarbled(field, decode(field))));
   return isText;
+}
+
+/** Two neighbouring capitals can spell one UTF-8 character, as Polish ÓŁ does. No Western word has such a pair. */
+async function mayBeUtf8ByChance({ bytes }: NameSample, local: string): Promise<boolean> {
+  return bytes.length === 2 && local !== WESTERN && /^\p{Lu}{2}$/u.test((await knownDecoder(local))(bytes));
 }
 
 async function isMostlyUtf8(phrases: readonly string[]): Promise<boolean> {

@@ -33,9 +33,9 @@ export class NameSample {
     return field;
   }
 
-  /** How many different bytes outside ASCII the file holds. */
-  get distinctBytes(): number {
-    return this.seenBytes.length;
+  /** Each byte outside ASCII that the file holds, once. */
+  get bytes(): string {
+    return this.seenBytes;
   }
 
   /** Distinct short phrases from the whole length of the file, and the first use of every byte. */

@@ -126,6 +126,17 @@ describe('an ambiguous file', () => {
     expect((await open(file, { codePageOfJob: async () => 'windows-1252' })).names).toEqual(names);
   });
 
+  test('may be valid UTF-8 by chance, which only its own language makes worth a question', async () => {
+    const file = fileWith('ZESP\xD3\xA3');
+    expect(await open(file, { locale: 'pl' })).toMatchObject({ names: ['ZESPÓŁ'], readings: expect.any(Array) });
+    expect((await open(file, { locale: 'pl', codePageOfJob: async () => 'windows-1250' })).readings).toBeNull();
+    expect((await open(fileWith(utf8('Straße')), { locale: 'de' })).readings).toBeNull();
+  });
+
+  test("with a lone accent and nobody to ask is read in the locale's page", async () => {
+    expect((await open(fileWith('Mise \xE0 jour'), { askCodePage: undefined })).names).toEqual(['Mise à jour']);
+  });
+
   test('is not opened when the user cancels', async () => {
     const askCodePage = () => Promise.reject(new CancelledError());
     await expect(open(fileWith('CAF\xC9'), { askCodePage })).rejects.toBeInstanceOf(CancelledError);
