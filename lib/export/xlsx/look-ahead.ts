@@ -9,12 +9,13 @@ import { WRITE_IN_COLUMNS } from '../write-in';
 import { BODY, DAY_WIDTH, dayColumnsOf, legendText } from './day-columns';
 import { factColumnsOf, heightFor, widthFor, type SheetRow } from './fact-columns';
 import { rangeOf, SheetWriter } from './sheet';
+import type { CellStyle } from './styles';
 import { draftWorkbook } from './workbook';
 
 /** Of the progress bar. Compressing takes the rest. */
 const SHARE = { entries: 0.3, rows: 0.6 };
 /** In points. The headings stand clear of their filter buttons. */
-const HEIGHT = { title: 28, scope: 20, heading: 54 };
+const HEIGHT = { title: 28, scope: 20, small: 16, heading: 54 };
 
 /** The sheet that sites keep by hand: a row per activity, its 21 days, and columns to fill in. */
 export const exportLookAheadXlsx: Exporter = async (request, pacer) => {
@@ -77,8 +78,10 @@ function writeTitles(writer: SheetWriter, request: ExportRequest, { span, counts
   const title = line([wording.capitals(wording.t('tab.lookAhead')), jobNameOf(request), trades]);
   const scope = line([periodText(span, wording), onlyDayText(request), flags, query, ...counts, ...leftOut]);
   const source = line([oneLine(fileName), dataDateText(request)]);
-  writer.addRow([writer.cellsOf({ size: 20, isBold: true, isRightToLeft }).text(title)], HEIGHT.title);
-  writer.addRow([writer.cellsOf({ size: 13, isBold: true, isRightToLeft }).text(scope)], HEIGHT.scope);
-  writer.addRow([writer.cellsOf({ isRightToLeft }).text(source)]);
-  writer.addRow([writer.cellsOf({ isRightToLeft }).text(legendText(wording))]);
+  const addTitle = (text: string, style: CellStyle, height: number): void =>
+    writer.addRow([writer.cellsOf({ ...style, wraps: true, isRightToLeft }).text(text)], height);
+  addTitle(title, { size: 20, isBold: true }, HEIGHT.title);
+  addTitle(scope, { size: 13, isBold: true }, HEIGHT.scope);
+  addTitle(source, {}, HEIGHT.small);
+  addTitle(legendText(wording), {}, HEIGHT.small);
 }
