@@ -21,7 +21,7 @@ import { spanText } from '@/lib/wording/spans';
 import { FirstPage } from './first-page';
 import { KindRows } from './kind-rows';
 
-/** Of the sheet's width. */
+/** Of the sheet's width, or of the screen's height where that is less. */
 const PREVIEW_SHARE = 0.42;
 
 const SWITCH_TITLES = {
@@ -87,14 +87,14 @@ export function LookAheadMenu({ request, choices, change, onPick }: LookAheadMen
 
 function Summary({ request, handout }: { request: ExportRequest; handout: Handout }): ReactElement {
   const wording = useWording();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { span, count, counts, leftOut } = handout;
   const own = { ...request, wording };
   const { trades, flags, query } = scopeOf(own);
   const narrowing = joinParts([onlyDayText(own), flags, query], wording.isRightToLeft);
   return (
     <Stacked style={styles.summary}>
-      {count > 0 && <FirstPage request={request} width={Math.min(width, COLUMN_WIDTH) * PREVIEW_SHARE} />}
+      {count > 0 && <FirstPage request={request} width={Math.min(width, height, COLUMN_WIDTH) * PREVIEW_SHARE} />}
       <View style={styles.facts}>
         <Label weight="heavy" size="lead" numberOfLines={3}>
           {trades || wording.t('export.allTrades')}

@@ -77,7 +77,7 @@ function writeTitles(writer: SheetWriter, request: ExportRequest, { span, counts
   const line = (parts: string[]): string => joinParts(parts, isRightToLeft);
   const title = line([wording.capitals(wording.t('tab.lookAhead')), jobNameOf(request), trades]);
   const scope = line([periodText(span, wording), onlyDayText(request), flags, query, ...counts, ...leftOut]);
-  const source = line([oneLine(fileName), dataDateText(request)]);
+  const source = line([dataDateText(request), oneLine(fileName)]);
   const addTitle = (text: string, style: CellStyle, height: number): void =>
     writer.addRow([writer.cellsOf({ ...style, wraps: true, isRightToLeft }).text(text)], height);
   addTitle(title, { size: 20, isBold: true }, HEIGHT.title);
