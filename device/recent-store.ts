@@ -3,6 +3,7 @@ import { hashFile, removeFile } from '@/device/private-files';
 import type { Library, RecentFile, RecentStore } from '@/device/recent-file';
 import { loadStored, save } from '@/device/saved-state';
 import { bestEffort, throwAsStorageError } from '@/device/storage-error';
+import { afterTurns, inTurn } from '@/device/storage-turns';
 import { libraryOf } from '@/device/stored-library';
 import { withoutUnusedJobs } from '@/device/library';
 import { clearOtherVersions, readFingerprint, readList, versionIdsOf, writeList } from '@/device/version-files';
@@ -54,30 +55,19 @@ async function update(change: (library: Library) => Library): Promise<Library> {
   return after;
 }
 
-export function createRecentStore(): RecentStore {
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
-  /** Each change reads the index and writes it back, so two must never overlap. */
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = lastTurn.then(work).catch(throwAsStorageError);
-    lastTurn = result.catch(() => undefined);
-    return result;
-  }
-
-  return {
-    load: () => inTurn(load),
-    update: (change) => inTurn(() => update(change)),
-    // After a running `load`, which would take the new copy for a leftover.
-    stage: (file, unzip) => lastTurn.then(() => stage(file, unzip)).catch(throwAsStorageError),
-    discard,
-    hash: (copy, pacer) => hashFile(copy.localPath, pacer),
-    readFingerprint: (versionId) => readFingerprint(versionId).catch(throwAsStorageError),
-    readList: (versionId, pacer) => readList(versionId, pacer).catch(throwAsStorageError),
-    writeList: (versionId, ...contents) =>
-      inTurn(async () => {
-        // A job that was removed meanwhile must leave nothing behind.
-        const { jobs } = libraryOf(await loadStored('recents'));
-        if (versionIdsOf(jobs).includes(versionId)) await writeList(versionId, ...contents);
-      }),
-  };
-}
+export const deviceRecentStore: RecentStore = {
+  load: () => inTurn(load).catch(throwAsStorageError),
+  update: (change) => inTurn(() => update(change)).catch(throwAsStorageError),
+  // After a running `load`, which would take the new copy for a leftover.
+  stage: (file, unzip) => afterTurns(() => stage(file, unzip)).catch(throwAsStorageError),
+  discard,
+  hash: (copy, pacer) => hashFile(copy.localPath, pacer),
+  readFingerprint: (versionId) => readFingerprint(versionId).catch(throwAsStorageError),
+  readList: (versionId, pacer) => readList(versionId, pacer).catch(throwAsStorageError),
+  writeList: (versionId, ...contents) =>
+    inTurn(async () => {
+      // A job that was removed meanwhile must leave nothing behind.
+      const { jobs } = libraryOf(await loadStored('recents'));
+      if (versionIdsOf(jobs).includes(versionId)) await writeList(versionId, ...contents);
+    }).catch(throwAsStorageError),
+};

@@ -1,7 +1,7 @@
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { RecentStore } from '@/device/recent-file';
-import { createRecentStore } from '@/device/recent-store';
+import { deviceRecentStore } from '@/device/recent-store';
 import { deviceParser } from '@/device/schedule-parser';
 import type { ScheduleParser } from '@/lib/formats/parse';
 import exportReducer from '@/store/export-slice';
@@ -53,7 +53,7 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContex
 export function createAppStore(services: Partial<Services> = {}): AppStore {
   return configure({
     parser: deviceParser,
-    recentStore: createRecentStore(),
+    recentStore: deviceRecentStore,
     ...services,
     running: { importRun: null },
   });

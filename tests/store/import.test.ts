@@ -1,5 +1,5 @@
 import { SAMPLE_SCHEDULE } from '@/data/sample-schedule';
-import { createRecentStore } from '@/device/recent-store';
+import { deviceRecentStore } from '@/device/recent-store';
 import { ReadError } from '@/lib/io/read-error';
 import { importFile, importSample } from '@/store/import-file';
 import { cancelImport } from '@/store/import-steps';
@@ -82,7 +82,7 @@ test.each([
   [new ReadError('PROTECTED'), { code: 'PROTECTED' }],
   [new ReadError('UNREADABLE', 'codePage', '850'), { code: 'UNREADABLE', reason: 'codePage', detail: '850' }],
   [new RangeError('Array buffer allocation failed'), { code: 'TOO_LARGE' }],
-])('%s from a reader is a failed import', async (error, failure) => {
+])('error %# from a reader is a failed import', async (error, failure) => {
   const store = await launch({ parser: { parse: () => Promise.reject(error) } });
   await receive(store, 'depot.xer');
   expect(store.getState().import).toMatchObject({ phase: 'failed', fileName: 'depot.xer', ...failure });
@@ -96,7 +96,7 @@ test.each(['parser', 'recentStore'])(
     const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
     const error = new TypeError('undefined is not a function');
     const fail = () => Promise.reject(error);
-    const broken = { parser: { parse: fail }, recentStore: { ...createRecentStore(), update: fail } };
+    const broken = { parser: { parse: fail }, recentStore: { ...deviceRecentStore, update: fail } };
     const store = await launch({ [part]: broken[part] });
     await receive(store, 'depot.xer');
     expect(store.getState().import).toMatchObject({ code: 'BUG', detail: 'TypeError: undefined is not a function' });
@@ -112,6 +112,26 @@ test('a store that is shut down ends its import, and the next one does not call 
   await until(() => disk.items.has('reading'));
   first.dispatch(shutDown());
   expect((await launch()).getState().import).toEqual({ phase: 'idle' });
+});
+
+test('a remount while an update is being committed waits for it, and so loses neither copy', async () => {
+  const first = await launch();
+  await receive(first, 'depot.xer');
+  const { step } = disk;
+  let finishWriting;
+  const slowDisk = jest.spyOn(disk, 'step').mockImplementation(async (description, ...rest) => {
+    if (/^setItem recents/.test(description) && !finishWriting) await new Promise((go) => (finishWriting = go));
+    return step.call(disk, description, ...rest);
+  });
+  phone.openWith('depot.xer', xer({ dataDate: '2026-03-09' }));
+  await until(() => finishWriting);
+  first.dispatch(shutDown());
+  const second = launch();
+  for (let turn = 0; turn < 20; turn++) await new Promise(setImmediate);
+  finishWriting();
+  expect(dataDates(await second)).toEqual([morning('03-09')]);
+  slowDisk.mockRestore();
+  expect(dataDates(await relaunch())).toEqual([morning('03-09')]);
 });
 
 test('a broken update leaves the earlier copy listed', async () => {
