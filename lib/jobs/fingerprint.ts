@@ -30,7 +30,15 @@ export interface Arrival {
   unfinished: ReadonlySet<number>;
 }
 
+const arrivals = new WeakMap<Project, Arrival>();
+
+/** Recognising a project and storing its list both need this, so it is kept. */
 export async function arrivalOf(project: Project, pacer: Pacer): Promise<Arrival> {
+  if (!arrivals.has(project)) arrivals.set(project, await newArrival(project, pacer));
+  return arrivals.get(project)!;
+}
+
+async function newArrival(project: Project, pacer: Pacer): Promise<Arrival> {
   const foldedNames = await foldedNamesOf(project, pacer);
   const nameHashes = new Map<string, number>();
   const finishedDays = new Map<number, Day | null>();

@@ -16,7 +16,13 @@ const keptNames = oncePer((project: Project) => new Array<string>(project.activi
 export async function foldedNamesOf(project: Project, pacer: Pacer): Promise<readonly string[]> {
   const names = keptNames(project);
   if (names.at(-1) === undefined) {
-    await pacer.each(project.activities, ({ name }, index) => (names[index] = foldedName(name)));
+    // Names repeat from floor to floor.
+    const known = new Map<string, string>();
+    await pacer.each(project.activities, ({ name }, index) => {
+      let folded = known.get(name);
+      if (folded === undefined) known.set(name, (folded = foldedName(name)));
+      names[index] = folded;
+    });
   }
   return names;
 }

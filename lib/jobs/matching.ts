@@ -13,6 +13,8 @@ interface Row {
 /** Rows by what they must have in common to match. */
 type Groups = Map<string, { earlier: Row[]; later: Row[] }>;
 
+const [NOBODY, SEVERAL] = [-1, -2];
+
 /** Pairs each activity of the later version with the same work in the earlier one. The order of rows plays no part. */
 export async function matchActivities(
   earlier: Project,
@@ -20,7 +22,7 @@ export async function matchActivities(
   pacer: Pacer,
 ): Promise<Map<Activity, Activity>> {
   const pairs = new Map<Activity, Activity>();
-  let left = { earlier: await rowsOf(earlier, pacer), later: await rowsOf(later, pacer) };
+  let left = await pairUnchanged(earlier, later, pairs, pacer);
 
   const match = async (groupOf: (row: Row) => string, twins: 'pairByDates' | 'leave'): Promise<void> => {
     if (left.earlier.length === 0 || left.later.length === 0) return;
@@ -56,6 +58,35 @@ export async function matchActivities(
   await match(({ name }) => name, 'leave');
   if (keysHeld) await match(({ activity }) => activity.key, 'leave');
   return pairs;
+}
+
+/** Most work has a key of its own and the name that it had. Pairing that first spares it the groups. Returns the rest. */
+async function pairUnchanged(
+  earlier: Project,
+  later: Project,
+  pairs: Map<Activity, Activity>,
+  pacer: Pacer,
+): Promise<{ earlier: Row[]; later: Row[] }> {
+  const [before, now] = [await rowsOf(earlier, pacer), await rowsOf(later, pacer)];
+  // The index of the one earlier row with a key, and then of the one later row with that key.
+  const indexByKey = new Map<string, number>();
+  const partners = new Int32Array(before.length).fill(NOBODY);
+  await pacer.each(before, ({ activity: { key } }, index) =>
+    indexByKey.set(key, indexByKey.has(key) ? SEVERAL : index),
+  );
+  await pacer.each(now, ({ activity: { key } }, index) => {
+    const own = indexByKey.get(key) ?? NOBODY;
+    if (own >= 0) partners[own] = partners[own] === NOBODY ? index : SEVERAL;
+  });
+  const isPaired = new Uint8Array(now.length);
+  const rest: Row[] = [];
+  await pacer.each(before, (row, index) => {
+    const partner = partners[index];
+    if (partner < 0 || now[partner].name !== row.name) return void rest.push(row);
+    pairs.set(now[partner].activity, row.activity);
+    isPaired[partner] = 1;
+  });
+  return { earlier: rest, later: now.filter((_, index) => !isPaired[index]) };
 }
 
 async function rowsOf(project: Project, pacer: Pacer): Promise<Row[]> {
