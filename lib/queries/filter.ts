@@ -79,7 +79,7 @@ export function filterActivities(
   project: Project,
   filter: ActivityFilter,
   referenceDay: Day,
-  comparison: Comparison | null = null,
+  comparison: Comparison | null,
 ): readonly Activity[] {
   if (!isFiltering(filter)) return project.activities;
   return project.activities.filter(filterTest(project, { filter, referenceDay, comparison }));

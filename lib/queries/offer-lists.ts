@@ -27,7 +27,7 @@ export function hintOf({ choice, parent }: Offer): string {
 }
 
 /** Counts activities by the offers' index. One counts once, however many of an offer's children it has. */
-export class Tally {
+class Tally {
   private readonly counts: Int32Array;
   private readonly lastCounted: Int32Array;
   private row = 0;

@@ -17,7 +17,7 @@ export function whoSourceOf(project: Project, filter: TradeChoices & TradeRules)
   return isOffered ? whoSource : usualSourceOf(project);
 }
 
-export function isFrom(source: WhoSource): (offer: Offer) => boolean {
+function isFrom(source: WhoSource): (offer: Offer) => boolean {
   const family = familyOf(source);
   return ({ choice }) => choice.kind === source.kind && familyOf(choice) === family;
 }

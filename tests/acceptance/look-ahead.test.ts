@@ -249,3 +249,18 @@ test('a week folds, and its day strip chooses one day', async () => {
   await app.control('checkbox', '7 Mar').tap();
   await expectShown(app.button('Share 4 activities'));
 });
+
+test('a row tells of its pause, and level of effort is tagged and follows the real work', async () => {
+  const started = { status_code: 'TK_Active', act_start_date: '2026-02-23 08:00' };
+  const suspended = { suspend_date: '2026-02-27 17:00', resume_date: '2026-03-05 08:00' };
+  const content = xer({
+    TASK: [
+      dated(1, 'Supervision', '2026-03-02', '2026-03-06', { task_type: 'TT_LOE' }),
+      dated(2, 'Dig', '2026-03-05', '2026-03-06', { ...started, ...suspended }),
+    ],
+  });
+  const app = await install.open('Look-ahead', { content });
+  await expectWork(app, ['Dig', 'Supervision']);
+  await expectShown(app.text('Resumes 5 Mar'));
+  await expectShown(app.text(/LEVEL OF EFFORT$/));
+});
