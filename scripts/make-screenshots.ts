@@ -1,13 +1,27 @@
 // Draws the README's pictures from the sample schedule, into docs/images. Run `npm run build:web` first.
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import type { Page } from 'playwright-core';
 
 import { launchChromium } from './chromium';
 import { WEB_FOLDER } from './web/build';
 import { serveFolder } from './web/serve';
 
-const TABS = ['Overview', 'Gantt', 'Look-ahead'];
 const pathOf = (name: string): string => join(__dirname, `../docs/images/${name}.png`);
+
+async function saveScreen(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(1000);
+  await page.screenshot({ path: pathOf(name) });
+}
+
+async function saveExport(page: Page, kind: RegExp, name: string): Promise<void> {
+  await page.getByRole('button', { name: /^Share/ }).click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: kind }).click(),
+  ]);
+  await download.saveAs(pathOf(name));
+}
 
 async function main(): Promise<void> {
   const [server, browser] = await Promise.all([serveFolder(WEB_FOLDER), launchChromium()]);
@@ -18,21 +32,21 @@ async function main(): Promise<void> {
   });
   await page.clock.install({ time: '2027-01-06T10:00' });
   await page.goto(`${server.url}#sample`);
-  for (const tab of TABS) {
-    await page.getByRole('tab', { name: tab }).click();
-    await page.waitForTimeout(1000);
-    await page.screenshot({ path: pathOf(tab.toLowerCase()) });
-  }
+  await page.getByRole('button', { name: /^Changes since/ }).waitFor();
+  await saveScreen(page, 'overview');
 
-  await page.getByRole('button', { name: /^Share/ }).click();
-  const pdf = page.getByRole('button', { name: /^Look-ahead PDF/ });
-  const [download] = await Promise.all([page.waitForEvent('download'), pdf.click()]);
-  await page.setViewportSize({ width: 1000, height: 720 });
-  await page.setContent(readFileSync(await download.path(), 'utf8'));
+  await page.getByRole('tab', { name: 'Look-ahead' }).click();
+  await saveScreen(page, 'look-ahead');
+  await saveExport(page, /^First-page image/, 'look-ahead-page');
+
+  await page.getByRole('button', { name: 'Trade', exact: true }).click();
   await page
-    .locator('svg')
+    .getByRole('checkbox', { name: /^Concrete/ })
     .first()
-    .screenshot({ path: pathOf('look-ahead-page') });
+    .click();
+  await saveScreen(page, 'trades');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await saveExport(page, /^Crew card/, 'crew-card');
 
   await browser.close();
   server.close();
