@@ -1,5 +1,5 @@
 import type { Pacer } from '../io/pacer';
-import { prepareQueries } from '../queries/prepare';
+import { prepareRows } from '../queries/prepare';
 import type { ExportDraft, Exporter, ExportRequest } from './exporter';
 import { exportFileName, type ExportSource } from './file-name';
 import { exporterOf } from './schedule-file';
@@ -73,7 +73,7 @@ export async function prepareExport(kind: ExportKind, request: ExportRequest, pa
   const { source, extension } = EXPORTS[kind];
   if (source === 'lookAhead') {
     const { project, comparison, filter } = request;
-    await prepareQueries(comparison ? [project, comparison.earlier] : [project], filter.language, pacer);
+    await prepareRows(comparison ? [project, comparison.earlier] : [project], filter.language, pacer);
   }
   return { ...(await exporter(request, pacer)), fileName: exportFileName(request, source, extension) };
 }

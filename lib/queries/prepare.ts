@@ -9,8 +9,8 @@ import { listsInUse, tallyOf } from './offer-lists';
 import { codeIndexOf, fieldOf } from './offers';
 import { searchTextsOf } from './search';
 
-/** Builds in slices the indexes that the look-ahead, the search and the picker would build during their first taps. */
-export async function prepareQueries(versions: Project[], language: string, pacer: Pacer): Promise<void> {
+/** Builds in slices the indexes behind the look-ahead's rows. */
+export async function prepareRows(versions: Project[], language: string, pacer: Pacer): Promise<void> {
   for (const project of versions) {
     await prepareTrades(project, language, pacer);
     await pacer.each(project.activities, codeIndexOf(project).add);
@@ -19,6 +19,11 @@ export async function prepareQueries(versions: Project[], language: string, pace
       await pacer.step();
     }
   }
+}
+
+/** Also those that the search and the picker would build during their first taps. */
+export async function prepareQueries(versions: Project[], language: string, pacer: Pacer): Promise<void> {
+  await prepareRows(versions, language, pacer);
   const [project] = versions;
   await pacer.each(project.activities, searchTextsOf(project));
   for (const kind of ['resource', 'code', 'branch'] as const) {
