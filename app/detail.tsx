@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SectionList } from 'react-native';
 
+import { changeTagText } from '@/components/activity-title';
 import { FactList } from '@/components/fact-list';
 import { LinkRow } from '@/components/link-row';
 import { StatusTags } from '@/components/status-tags';
@@ -32,7 +33,6 @@ import {
   progressFacts,
   type Fact,
 } from '@/lib/wording/activity-facts';
-import { changeText } from '@/lib/wording/look-ahead';
 
 export function DetailScreen({
   route,
@@ -90,7 +90,7 @@ function ActivityDescription({ activity }: { activity: Activity }): ReactElement
   // Of removed work only what was kept to compare by is known, and it can no longer be late.
   const isRemoved = change?.kind === 'removed';
   const tags = isRemoved ? [] : tagsOf(activity, referenceDay);
-  const changeTag = change && change.kind !== 'done' ? changeText(wording, change) : null;
+  const changeTag = changeTagText(wording, change);
   const isGuessed = whoSourceOf(open.project, filter).kind === 'trade';
   const facts: Fact[] = [
     ...dateFacts(wording, activity),
@@ -102,10 +102,10 @@ function ActivityDescription({ activity }: { activity: Activity }): ReactElement
   return (
     <>
       <Title row={activity} path={pathText(project, activity.wbsId)}>
-        {(tags.length > 0 || changeTag !== null) && (
+        {(tags.length > 0 || changeTag !== '') && (
           <Line wraps>
             <StatusTags tags={tags} />
-            {changeTag !== null && <Tag>{changeTag}</Tag>}
+            {changeTag !== '' && <Tag ink="normal">{changeTag}</Tag>}
           </Line>
         )}
       </Title>

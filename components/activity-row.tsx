@@ -1,19 +1,16 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/metrics';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
 import { tagsOf } from '@/lib/queries/status';
-import { changeText } from '@/lib/wording/look-ahead';
 import { pauseText } from '@/lib/wording/pause-text';
 import { joinParts } from '@/lib/wording/plain-text';
 import { activityDatesText } from '@/lib/wording/spans';
 
-import { ChangeTag, StatusTags } from './status-tags';
+import { ActivityTitle, changeTagText } from './activity-title';
 import { Label } from './ui/label';
-import { Line } from './ui/line';
 import { ListRow } from './ui/list-row';
 
 interface ActivityRowProps {
@@ -34,7 +31,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, onPress, indent
     wording.percent(activity.percentComplete),
     pauseText(wording, activity, referenceDay),
   ];
-  const changed = change && change.kind !== 'done' ? changeText(wording, change) : '';
+  const changed = changeTagText(wording, change);
   const spoken = [activity.name, ...facts, changed, ...tags.map((tag) => wording.t(`status.${tag}`))];
 
   return (
@@ -43,20 +40,10 @@ export const ActivityRow = memo(function ActivityRow({ activity, onPress, indent
       onPress={() => onPress(activity)}
       style={{ paddingStart: SPACE.md + indent }}
     >
-      <Line wraps style={styles.title}>
-        <Label weight="medium" ink={activity.isComplete ? 'muted' : 'text'}>
-          {activity.name}
-        </Label>
-        <StatusTags tags={tags} />
-        <ChangeTag change={change} />
-      </Line>
+      <ActivityTitle activity={activity} tags={tags} change={change} />
       <Label size="small" ink="muted">
         {joinParts(facts, wording.isRightToLeft)}
       </Label>
     </ListRow>
   );
-});
-
-const styles = StyleSheet.create({
-  title: { rowGap: 2 },
 });

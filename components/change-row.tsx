@@ -15,7 +15,6 @@ import { Fill, Line } from './ui/line';
 import { ListRow } from './ui/list-row';
 import { Tag } from './ui/tag';
 
-/** Removed work has no detail to open. */
 export function ChangeRow({ activity, comparison }: { activity: Activity; comparison: Comparison }): ReactElement {
   const wording = useWording();
   const { t } = wording;
@@ -34,14 +33,13 @@ export function ChangeRow({ activity, comparison }: { activity: Activity; compar
   return (
     <ListRow
       label={[name, tag, place, dates, earlier].filter(Boolean).join(', ')}
-      disabled={isRemoved}
       onPress={() => routes.navigate('Detail', { rowId: activity.id })}
     >
       <Line>
         <Fill>
           <Label weight="bold">{name}</Label>
         </Fill>
-        <Tag ink={change.kind === 'moved' && change.days > 0 ? 'late' : 'text'}>{tag}</Tag>
+        <Tag ink="normal">{tag}</Tag>
       </Line>
       <Label size="small" ink="muted">
         {place}

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Ink } from '@/constants/palettes';
 import { useWording } from '@/hooks/use-wording';
-import type { Change } from '@/lib/jobs/comparison';
 import type { StatusTag } from '@/lib/queries/status';
-import { changeText } from '@/lib/wording/look-ahead';
 
 import { Tag } from './ui/tag';
 
@@ -21,10 +19,4 @@ const MARKS: Record<StatusTag, { sign: string; ink: Ink }> = {
 export function StatusTags({ tags }: { tags: StatusTag[] }): ReactElement[] {
   const { t } = useWording();
   return tags.map((tag) => <Tag key={tag} ink={MARKS[tag].ink}>{`${MARKS[tag].sign} ${t(`status.${tag}`)}`}</Tag>);
-}
-
-/** Work that the update finished has its Done tag already. */
-export function ChangeTag({ change }: { change: Change | null }): ReactElement | null {
-  const wording = useWording();
-  return change && change.kind !== 'done' ? <Tag ink="normal">{changeText(wording, change)}</Tag> : null;
 }

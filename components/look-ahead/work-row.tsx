@@ -11,12 +11,12 @@ import type { Day } from '@/lib/model/wall-time';
 import { LOOK_AHEAD_DAYS } from '@/lib/queries/look-ahead';
 import type { RowFacts } from '@/lib/queries/row-facts';
 import { isInProgress, tagsOf } from '@/lib/queries/status';
-import { afterText, changeText } from '@/lib/wording/look-ahead';
+import { afterText } from '@/lib/wording/look-ahead';
 import { pauseText } from '@/lib/wording/pause-text';
 import { joinParts } from '@/lib/wording/plain-text';
 import { datesText } from '@/lib/wording/spans';
 
-import { ChangeTag, StatusTags } from '../status-tags';
+import { ActivityTitle, changeTagText } from '../activity-title';
 import { Label } from '../ui/label';
 import { Fill, Line } from '../ui/line';
 import { ListRow } from '../ui/list-row';
@@ -54,7 +54,7 @@ export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement 
   const where = [place, showsWho ? whoText(who) : ''];
   const pause = pauseText(wording, activity, weeks.first, weeks.last);
   const handOff = after && showsAfter ? afterText(wording, after, weeks) : '';
-  const changed = change && change.kind !== 'done' ? changeText(wording, change) : '';
+  const changed = changeTagText(wording, change);
   const spoken = [activity.name, ...where, activity.code, ...when, changed, pause, handOff];
 
   return (
@@ -64,13 +64,7 @@ export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement 
       onPress={() => onPress(activity)}
       style={[styles.row, { borderColor: palette.muted }]}
     >
-      <Line wraps style={styles.title}>
-        <Label weight="medium" ink={activity.isComplete ? 'muted' : 'text'} style={isRemoved && styles.removed}>
-          {activity.name}
-        </Label>
-        <StatusTags tags={tags} />
-        <ChangeTag change={change} />
-      </Line>
+      <ActivityTitle activity={activity} tags={tags} change={change} />
       <Label size="small" ink="muted">
         {joinParts([activity.code, ...where], isRightToLeft)}
       </Label>
@@ -102,7 +96,5 @@ function whoText([first = '', ...others]: string[]): string {
 const styles = StyleSheet.create({
   // Tighter than other lists' rows, so that a phone shows eight.
   row: { gap: 0, paddingVertical: 3, borderBottomWidth: BORDER.hair, paddingStart: SPACE.sm, paddingEnd: SPACE.sm },
-  title: { rowGap: 0, columnGap: SPACE.xs },
   facts: { columnGap: SPACE.xs },
-  removed: { textDecorationLine: 'line-through' },
 });

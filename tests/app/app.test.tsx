@@ -3,6 +3,7 @@ import { impactAsync } from 'expo-haptics';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { BackHandler, Platform } from 'react-native';
 
+import { version } from '@/package.json';
 import { Root } from '@/app/root';
 import { deviceParser } from '@/device/schedule-parser';
 
@@ -94,7 +95,7 @@ test('Settings paints the system bars, persists its choices and uses the system 
   await press('radio', 'Dark');
   await until(() => expect(setBackgroundColorAsync).toHaveBeenLastCalledWith('#000000'));
   await press('button', 'Send suggestion');
-  await until(() => expect(phone.sharedTexts[0].message).toContain('1.0.0'));
+  await until(() => expect(phone.sharedTexts[0].message).toContain(version));
   await press('radio', 'Deutsch');
   await find('heading', 'EINSTELLUNGEN');
 
