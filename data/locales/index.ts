@@ -1,6 +1,5 @@
 import ar from './ar.json';
 import de from './de.json';
-import { withDrafts, type DraftMessages } from './drafts';
 import en from './en.json';
 import es from './es.json';
 import fr from './fr.json';
@@ -15,7 +14,7 @@ import ru from './ru.json';
 import tr from './tr.json';
 import zhHans from './zh-Hans.json';
 
-export type Messages = typeof en & DraftMessages;
+export type Messages = typeof en;
 
 // Not typed as Messages, because each language has its own plural forms.
 const MESSAGES: Record<string, object | undefined> = {
@@ -37,5 +36,5 @@ const MESSAGES: Record<string, object | undefined> = {
 };
 
 export function messagesOf(language: string): object {
-  return withDrafts(MESSAGES[language] ?? en, language);
+  return MESSAGES[language] ?? en;
 }
