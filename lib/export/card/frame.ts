@@ -30,7 +30,6 @@ export function headOf(request: ExportRequest, { span, counts }: Handout): Piece
   const title = wording.capitals(wording.t('tab.lookAhead'));
   const jobName = jobNameOf(request);
   const line = (parts: string[]): string => joinParts(parts, wording.isRightToLeft);
-  const source = line([jobName === oneLine(fileName) ? '' : oneLine(fileName), dataDateText(request)]);
   return panelOf([
     stackOf('text', [
       paragraph(trades && title, TEXT_WIDTH, SMALL_BOLD, 1),
@@ -39,7 +38,8 @@ export function headOf(request: ExportRequest, { span, counts }: Handout): Piece
     ]),
     stackOf('page', [
       paragraph(jobName, TEXT_WIDTH, NAME, 3),
-      paragraph(source, TEXT_WIDTH, SMALL, 3),
+      paragraph(jobName === oneLine(fileName) ? '' : oneLine(fileName), TEXT_WIDTH, SMALL, 3),
+      paragraph(dataDateText(request), TEXT_WIDTH, SMALL, 2),
       paragraph(line([onlyDayText(request), flags, query]), TEXT_WIDTH, SMALL_BOLD, 3),
       paragraph(line(counts), TEXT_WIDTH, SMALL_BOLD, 3),
     ]),
