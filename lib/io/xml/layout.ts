@@ -9,6 +9,7 @@ const NAMES_PER_ELEMENT = 500;
 const MISSES_BEFORE_PLANNING = 100;
 /** These bound a pattern's size, and the time that it takes to fail. */
 const LEAVES_PER_GROUP = 12;
+const CHILDREN_PER_RUN = 120;
 const GROUPS_PER_RUN = 8;
 const MAX_REPEATS = 8;
 
@@ -28,6 +29,7 @@ export class Layout {
   private repeats = 1;
   private overflows = 0;
   private misses = 0;
+  private patience = MISSES_BEFORE_PLANNING;
   private hasChanged = false;
 
   constructor(
@@ -42,7 +44,11 @@ export class Layout {
   /** The layout of a child that no step took. `previous` names the tag before it. */
   meet(name: string, previous: () => string): Layout {
     const child = this.children.get(name) ?? this.learn(name, previous);
-    if (this.hasChanged && ++this.misses >= MISSES_BEFORE_PLANNING) this.plan();
+    if (this.hasChanged && ++this.misses >= this.patience) {
+      // A layout that keeps changing is planned ever more rarely.
+      this.patience *= 1.5;
+      this.plan();
+    }
     return child;
   }
 
@@ -92,14 +98,15 @@ export class Layout {
     // Backwards, so that the rest of its run is known when a child gets its step.
     for (let i = parts.length - 1; i >= 0; i--) {
       const part = parts[i];
-      if (part === null || groupCount === GROUPS_PER_RUN) [run, groupCount] = [[], 0];
+      if (part === null || groupCount === GROUPS_PER_RUN || run.length === CHILDREN_PER_RUN)
+        [run, groupCount] = [[], 0];
       this.order[i].step = null;
       if (part === null) continue;
       run.unshift(part);
       waiting.push(this.order[i]);
       const before = parts[i - 1];
       if ('leaves' in part) groupCount++;
-      else if (before && !('leaves' in before)) continue;
+      else if (before && !('leaves' in before) && run.length < CHILDREN_PER_RUN) continue;
       const step = new Step(this.name, run.slice(), false);
       for (const child of waiting.splice(0)) child.step = step;
     }

@@ -128,6 +128,12 @@ test('once a layout is known, the library gets its texts but not its plain numbe
   expect(parsed).not.toContain('[499]');
 });
 
+test('a record with more leaves than one pattern takes is read whole', async () => {
+  const leaves = (from) => Array.from({ length: 119 }, (_, i) => `<x${from + i}>1</x${from + i}>`).join('');
+  const rows = await rowsOf(`<Row><Id>1</Id>${leaves(0)}<Name>a</Name><Flag>2</Flag>${leaves(200)}</Row>`.repeat(60));
+  expect(rows).toEqual(Array(60).fill({ Id: '1', Name: 'a', Flag: '2' }));
+});
+
 test('more names than are learned change nothing', async () => {
   const crowd = Array.from({ length: 600 }, (_, i) => `<x${i}>${`<y${i}/><z/>`.repeat(2)}</x${i}>`).join('');
   const rows = await rowsOf(`<Row>${crowd}<Part><Id>1</Id></Part><Name>a</Name></Row>`.repeat(60));
