@@ -45,7 +45,7 @@ describe('cutting', () => {
     const parse = jest.spyOn(XMLParser.prototype, 'parse');
     const row = '<Row><Name lang="en">a</Name><Flag>0</Flag><Cost>9</Cost><Part><Size>1</Size><Cost/></Part></Row>';
     expect(await rowsOf(row.repeat(3))).toEqual(Array(3).fill({ Name: 'a', Part: [{ Size: '1' }] }));
-    expect(parse.mock.calls).toEqual([['<t><![CDATA[a]]><![CDATA[0]]><![CDATA[1]]></t>']]);
+    expect(parse.mock.calls).toEqual([['<t><![CDATA[a]]><![CDATA[1]]></t>']]);
   });
 
   test('many different values all arrive, in small calls of the library', async () => {
