@@ -12,12 +12,32 @@ import { NO_FILTER } from '@/lib/queries/filter';
 import { fieldOf } from '@/lib/queries/offers';
 import { PATH_SEPARATOR } from '@/lib/queries/place';
 import { editOf, withEdit, withWordAdded } from '@/lib/trades/edits';
-import { hasWords } from '@/lib/trades/word-finder';
-import { COMMON_TRADES, OTHER_WORK, ownTrade, tradeName } from '@/lib/trades/word-lists';
+import { hasWords, wordsIn } from '@/lib/trades/word-finder';
+import { COMMON_TRADES, OTHER_WORK, ownTrade, splitList, tradeName, type TradeId } from '@/lib/trades/word-lists';
 
 import { Failure, usageFailure } from './failure';
 
 const NEAR_NAMES_SHOWN = 8;
+
+/** What else people call the trades in English. */
+const OTHER_SPELLINGS: Partial<Record<TradeId, string>> = {
+  earthwork: 'earthworks, excavation, grading, groundwork, groundworks, sitework',
+  concrete: 'concreting, formwork, rebar',
+  steel: 'steelwork, structural steel, ironwork, ironworker, metals',
+  masonry: 'mason, bricklayer, bricklaying, brickwork, blockwork',
+  framing: 'framer, carpenter, carpentry',
+  roofing: 'roof, roofs, roofer',
+  drywall: 'drylining, gypsum, plaster, plasterer, plastering, ceilings',
+  painting: 'paint, painter, decorating',
+  flooring: 'floor, floors, tile, tiler, tiling',
+  doors: 'door, glazing, glazier, glass, windows, doors and windows',
+  electrical: 'electric, electrics, electrician',
+  plumbing: 'plumber',
+  hvac: 'mechanical, air conditioning, heating, ventilation, ductwork',
+  fire: 'fire fighting, fire suppression, sprinkler, sprinklers, fire sprinklers',
+  lifts: 'lift, elevator, elevators, escalators',
+  landscaping: 'landscape, landscaper',
+};
 
 interface Candidate<Meaning = TradeChoice> {
   /** The first is the one to suggest. */
@@ -46,7 +66,7 @@ const CANDIDATES = {
     choicesOf(project, 'resource').map((meaning) => ({ names: 'name' in meaning ? [meaning.name] : [], meaning })),
   trade: (_, language) =>
     [...COMMON_TRADES, OTHER_WORK].map((trade) => ({
-      names: [trade, tradeName(trade, language), tradeName(trade, 'en')],
+      names: [trade, tradeName(trade, language), tradeName(trade, 'en'), ...splitList(OTHER_SPELLINGS[trade] ?? '')],
       meaning: { kind: 'trade', trade },
     })),
 } satisfies Record<string, (project: Project, language: string) => Candidate[]>;
@@ -93,12 +113,19 @@ const looseForm = (name: string): string =>
     .replace(/ ?[>›] ?/g, '>')
     .replace(/ ?= ?/, '=');
 
+/** "fire-protection" and "doors & glazing" are spelled well enough. */
+const wordsForm = (name: string): string =>
+  wordsIn(searchForm(name))
+    .filter((word) => word !== 'and')
+    .join('');
+
 /** Letter case and accents count only where the name as typed exists. */
 function meaningsOf<Meaning>(option: string, wanted: string, candidates: Candidate<Meaning>[]): Meaning[] {
   const exact = candidates.filter(({ names }) => names.includes(wanted));
-  const loose = looseForm(wanted);
+  const formOf = option === 'trade' ? wordsForm : looseForm;
+  const loose = formOf(wanted);
   const found =
-    exact.length > 0 ? exact : candidates.filter(({ names }) => names.some((name) => looseForm(name) === loose));
+    exact.length > 0 ? exact : candidates.filter(({ names }) => names.some((name) => formOf(name) === loose));
   if (loose === '' || found.length === 0) throw new Failure(unknownNameMessage(option, wanted, candidates));
   return found.map(({ meaning }) => meaning);
 }

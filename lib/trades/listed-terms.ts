@@ -27,7 +27,7 @@ const termsOfList = oncePer((list: WordList): ListedTerm[] => {
 /** A language may disown an English word that is one of its own, such as the French "pour". */
 function termsFor(language: string): ListedTerm[] {
   const [own, english] = wordListsFor(language);
-  const disowned = splitList(own.misleading);
+  const disowned = splitList(own.misleading.toLowerCase());
   const borrowed = english ? termsOfList(english).filter(({ text }) => !disowned.includes(text.toLowerCase())) : [];
   return termsOfList(own).concat(borrowed);
 }
@@ -36,7 +36,7 @@ type TermsOf = (activity: Activity) => readonly ListedTerm[];
 
 const byProject = oncePer((_: Project) => new Map<string, TermsOf>());
 
-/** The listed terms that give an activity its trades: the words in its name, else in its branch's, else its hints. */
+/** The listed terms that give an activity its trades: the words in its name, else its branch's and its hints. */
 export function listedTermsOf(project: Project, language: string): TermsOf {
   const known = byProject(project);
   if (!known.has(language)) known.set(language, makeTermsOf(project, language));
@@ -72,7 +72,10 @@ function makeTermsOf(project: Project, language: string): TermsOf {
     const own = inName(nameOf(activity));
     if (own.length > 0 && !own[0].isHint) return own;
     const inherited = inBranch(activity.wbsId);
-    return inherited.length > 0 ? inherited : own;
+    if (inherited.length === 0) return own;
+    // A branch says whose "rough-in" it is. It cannot say that a slab under "Substation" is not concrete.
+    const agrees = own.length === 0 || own.some((hint) => inherited.some(({ trade }) => trade === hint.trade));
+    return agrees ? inherited : inherited.concat(own);
   };
   return (activity) => (byRow[activity.sortOrder] ??= decide(activity));
 }

@@ -23,15 +23,24 @@ interface Word<T> {
 }
 
 const PUNCTUATION = /[ -/:-@[-`{-\u00bf\u00d7\u060c\u061b\u0964\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb]+/;
-const ONE_PLAIN_WORD = /^[a-z0-9]+$/;
+const ONE_PLAIN_WORD = /^(?:[a-z]+\d*|\d+)$/;
+/** A word typed against a zone's number, as in "Z1Plaster". */
+const NUMBER_BEFORE_WORD = /\d(?=[a-z]{3})/g;
 /** Chinese and Japanese put no space around a Latin word. */
 const UNSPACED_RUN = /[\u3040-\u9fff]+/g;
 /** "AHUs" and "AHU2" are still AHU. */
 const ABBREVIATION_END = /^(s|\d.*)?$/;
 
+/** The search form splits these off a Korean syllable or a kana. A term that stops short of one is another word. */
+const SYLLABLE_END = /[\u11a8-\u11ff\u3099\u309a]/;
+/** What parts a list or a name from its place: "Steel, doors", "Concrete/masonry", "Concrete - Block A". */
+const CLAUSE_END = /[,;:/()|]|^[-\u2013\u2014]+$/;
+/** Stands between the words of two clauses. */
+const BREAK: Word<never> = { text: '', terms: [], phrases: [] };
+
 export function wordsIn(foldedText: string): string[] {
   if (ONE_PLAIN_WORD.test(foldedText)) return [foldedText];
-  return foldedText.replace(UNSPACED_RUN, ' $& ').split(PUNCTUATION).filter(Boolean);
+  return foldedText.replace(UNSPACED_RUN, ' $& ').replace(NUMBER_BEFORE_WORD, '$& ').split(PUNCTUATION).filter(Boolean);
 }
 
 /** Punctuation alone would match nothing. */
@@ -65,11 +74,12 @@ export class WordFinder<T extends Term> {
       const { phrases, terms } = words[at];
       const coveredBefore = coveredTo;
       for (let i = 0; i < phrases.length; i++) {
-        const end = at + phrases[i].words.length;
-        if (end <= coveredBefore || end < coveredTo) break;
-        if (!continuesAt(phrases[i], words, at)) continue;
-        found.push(phrases[i].term);
-        coveredTo = end;
+        const unbrokenEnd = at + phrases[i].words.length;
+        if (unbrokenEnd <= coveredBefore || unbrokenEnd < coveredTo) break;
+        const end = endOfPhrase(phrases[i], words, at);
+        if (end !== null) found.push(phrases[i].term);
+        // Words of two clauses may meet by chance, so their phrase hides nothing.
+        if (end === unbrokenEnd) coveredTo = end;
       }
       if (at >= coveredTo) for (let i = 0; i < terms.length; i++) found.push(terms[i]);
     }
@@ -82,10 +92,16 @@ export class WordFinder<T extends Term> {
     const words: Word<T>[] = [];
     for (let i = 0; i < chunks.length; i++) {
       let known = this.wordsByChunk.get(chunks[i]);
-      if (!known) this.wordsByChunk.set(chunks[i], (known = wordsIn(chunks[i]).map((text) => this.examine(text))));
+      if (!known) this.wordsByChunk.set(chunks[i], (known = this.wordsOfChunk(chunks[i])));
       for (let j = 0; j < known.length; j++) words.push(known[j]);
     }
     return words;
+  }
+
+  private wordsOfChunk(chunk: string): Word<T>[] {
+    if (ONE_PLAIN_WORD.test(chunk)) return [this.examine(chunk)];
+    const clauses = chunk.split(CLAUSE_END).map((clause) => wordsIn(clause).map((text) => this.examine(text)));
+    return clauses.reduce((words, clause) => words.concat(BREAK, clause));
   }
 
   private examine(text: string): Word<T> {
@@ -109,9 +125,13 @@ export class WordFinder<T extends Term> {
 
 function matchesAt<T extends Term>(text: string, at: number, index: Map<string, Entry<T>[]>): Entry<T>[] {
   const entries = index.get(text[at]);
-  return entries
-    ? entries.filter(({ term, words }) => text.startsWith(words[0], at) && fits(term, words[0], text))
-    : [];
+  if (!entries) return [];
+  return entries.filter(
+    ({ term, words }) =>
+      text.startsWith(words[0], at) &&
+      fits(term, words[0], text) &&
+      !SYLLABLE_END.test(text.charAt(at + words[0].length)),
+  );
 }
 
 function fits(term: Term, termWord: string, word: string): boolean {
@@ -119,8 +139,12 @@ function fits(term: Term, termWord: string, word: string): boolean {
   return term.matchesInside ? word.includes(termWord) : word.startsWith(termWord);
 }
 
-function continuesAt({ term, words: phrase }: Entry<Term>, words: Word<Term>[], at: number): boolean {
-  if (at + phrase.length > words.length) return false;
-  for (let i = 1; i < phrase.length; i++) if (!fits(term, phrase[i], words[at + i].text)) return false;
-  return true;
+/** Where the phrase that opens at this word ends, or null if the name goes on otherwise. */
+function endOfPhrase({ term, words: phrase }: Entry<Term>, words: Word<Term>[], at: number): number | null {
+  let next = at + 1;
+  for (let i = 1; i < phrase.length; i++, next++) {
+    while (words[next] === BREAK) next++;
+    if (next >= words.length || !fits(term, phrase[i], words[next].text)) return null;
+  }
+  return next;
 }

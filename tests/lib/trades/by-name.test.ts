@@ -26,10 +26,23 @@ test.each([
   ['en', 'Level 2 slab', 'concrete'],
   ['en', 'Under-slab plumbing', 'plumbing'],
   ['en', 'Pour 2nd lift', 'concrete'],
+  ['en', 'Steel, doors', 'doors steel'],
+  ['en', 'Concrete/masonry', 'concrete masonry'],
+  ['en', 'Concrete block walls', 'masonry'],
+  ['en', 'Concrete - Block A', 'concrete masonry'],
+  ['en', 'Overhead P, M, & E', 'electrical hvac plumbing'],
+  ['en', 'L2Drywall', 'drywall'],
+  ['en', 'Fix reo to L3', 'concrete'],
+  ['en', 'Paint electrical room', 'painting'],
   ['en', 'Kellerwände betonieren', ''],
   ['de', 'Stahlbetondecke, pull cable', 'concrete electrical'],
   ['de', 'Einbau Innentüren', 'doors'],
   ['de', 'Struktur prüfen', ''],
+  ['de', 'LV erstellen', ''],
+  ['es', 'Losa primer piso', 'concrete'],
+  ['pt-BR', 'Dias de mau tempo', ''],
+  ['ko', '석공사', 'masonry'],
+  ['ko', '3월 하순 공종 회의', ''],
   ['nl', 'Levering door aannemer', ''],
   ['nl', 'Binnendeuren afhangen', 'doors'],
   ['fr', 'Réservations pour plomberie', 'plumbing'],
@@ -65,6 +78,20 @@ test("a name that names no trade takes its branch's, but never that of the job's
     ],
   });
   expect(tradesIn(job)).toEqual(['electrical', 'painting', '']);
+});
+
+test.each([
+  ['Electrical Room', 'Slab', 'concrete'],
+  ['Electrical Room', 'Tidy up', ''],
+  ['Electrical', 'Rough-in', 'electrical'],
+  ['Generator Building', 'Slab', 'concrete electrical'],
+  ['Generator Building', 'Pour slab', 'concrete'],
+])('under the branch "%s", "%s" is %s', async (branch, name, expected) => {
+  const job = await project({
+    wbs: [node('b', branch), node('y', 'Yard')],
+    activities: [activity('A', { name, wbsId: 'b' })],
+  });
+  expect(tradesIn(job)).toEqual([expected]);
 });
 
 test.each(LANGUAGES)(
