@@ -75,7 +75,7 @@ class Assembly {
     const codeBook = new CodeBook(records, this.codes);
     await pacer.step(0.25);
 
-    const pauses = new PauseFinder(records.readWork);
+    const pauses = new PauseFinder(records);
     const holders: TaskRow[] = [];
     await pacer.each(tree.rows, (row, sortOrder) => {
       const { task, id } = row;

@@ -23,6 +23,8 @@ export interface ProjectRecords {
   assignments: AssignmentRecord[];
   /** Absent where the format does not spread work over time. */
   readWork?: ReadWork;
+  /** A slow and fuller reading, where `readWork` sees only the gaps that the file spells out. */
+  readListedWork?: ReadWork;
   /** The planner's names for text and outline-code fields, by field number. */
   aliases: Map<number, string>;
   /** The entries of all lookup tables and outline codes, by unique ID. */

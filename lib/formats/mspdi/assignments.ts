@@ -2,13 +2,14 @@ import type { Pacer } from '../../io/pacer';
 import { element, onlyWhere, record, type Shape, type ValuesOf } from '../../io/xml/shape';
 import type { AssignmentRecord, ReadWork, Stretch, TaskClock } from '../../msproject/records';
 import { addStretches, stretchesAround } from '../../msproject/stretches';
+import { withLazyChild } from './lazy-child';
 import type { MspdiValues } from './values';
 
 /** Remaining and actual work. The other types are baselines and costs. */
-const WORK_TYPES = ['1', '2'];
+export const WORK_TYPES = ['1', '2'];
 const NO_WORK = /PT(?:0+(?:\.0+)?[HMS])+/;
 
-const ENTRY = element(['Type', 'Start', 'Finish', 'Value']);
+export const ENTRY = element(['Type', 'Start', 'Finish', 'Value']);
 const ASSIGNMENT_TEXTS = ['TaskUID', 'ResourceUID', 'Start', 'Finish', 'Work'] as const;
 
 type Entry = ValuesOf<typeof ENTRY>;
@@ -22,14 +23,17 @@ export interface TimedAssignment extends AssignmentRecord {
   breaks: readonly Entry[] | null;
 }
 
-/** `TimephasedData` can be most of a file. Only an entry of zero work, which is how a split is written, is kept. */
-export function assignmentShape(assignments: TimedAssignment[], read: MspdiValues): Shape {
+/** `TimephasedData` can be most of a file. Only an entry of zero work, which is how Project writes a split, is kept. */
+export function assignmentShape(assignments: TimedAssignment[], read: MspdiValues, onFirstEntry: () => void): Shape {
   const breaks: Entry[] = [];
   const idleEntry = record(ENTRY, (entry) => {
     if (WORK_TYPES.includes(entry.Type ?? '')) breaks.push(entry);
   });
-  const TimephasedData = onlyWhere(idleEntry, 'Value', NO_WORK);
-  return record(element(ASSIGNMENT_TEXTS, { TimephasedData }), (values) => {
+  const assignment = withLazyChild(element(ASSIGNMENT_TEXTS), 'TimephasedData', () => {
+    onFirstEntry();
+    return onlyWhere(idleEntry, 'Value', NO_WORK);
+  });
+  return record(assignment, (values) => {
     const own = breaks.length > 0 ? breaks.splice(0) : null;
     const taskUid = read.number(values.TaskUID);
     if (taskUid === null) return;

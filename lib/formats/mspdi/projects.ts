@@ -1,3 +1,4 @@
+import type { ByteSource } from '../../io/byte-source';
 import { tooLarge } from '../../io/read-error';
 import { element, record, type Shape } from '../../io/xml/shape';
 import { MAX_TASK_ROWS } from '../../msproject/assemble';
@@ -7,6 +8,8 @@ import type { ReadContext } from '../reader';
 import { assignmentShape, workReader, type TimedAssignment } from './assignments';
 import { calendarShape } from './calendars';
 import { CustomFields, fillLookups, type FieldTables } from './custom-fields';
+import { withLazyChild } from './lazy-child';
+import { ListedWork } from './listed-work';
 import { addLinks, TASK, taskOf } from './tasks';
 import { MspdiValues } from './values';
 
@@ -18,9 +21,15 @@ export class Projects {
   private readonly read: MspdiValues;
   /** In the order that they closed, so the file's own is the last. */
   private readonly closed: { records: ProjectRecords; tables: FieldTables }[] = [];
+  private readonly listedWork: ListedWork;
   private taskCount = 0;
+  private listsWork = false;
 
-  constructor(private readonly context: ReadContext) {
+  constructor(
+    source: ByteSource,
+    private readonly context: ReadContext,
+  ) {
+    this.listedWork = new ListedWork(source, context);
     this.read = new MspdiValues(context.warnings);
   }
 
@@ -45,11 +54,12 @@ export class Projects {
       Calendars: element([], { Calendar: calendarShape(open, read) }),
       Tasks: element([], { Task: this.taskShape(open, customFields) }),
       Resources: element([], { Resource: resourceShape(open, read) }),
-      Assignments: element([], { Assignment: assignmentShape(assignments, read) }),
+      Assignments: element([], { Assignment: assignmentShape(assignments, read, () => (this.listsWork = true)) }),
     });
     return record(project, ({ Title, Name = '', StatusDate, MinutesPerDay, CalendarUID }) => {
       const tables = customFields.take();
       const ownAssignments = assignments.splice(0);
+      const index = this.closed.length;
       const records: ProjectRecords = {
         ...emptyRecords(),
         // Project puts the file's name in `Name`. Other tools put the project's there, and write no title.
@@ -64,6 +74,7 @@ export class Projects {
         resources: open.resources.splice(0),
         assignments: ownAssignments,
         readWork: workReader(ownAssignments, read, this.context.pacer),
+        readListedWork: this.listsWork ? (tasks) => this.listedWork.stretchesOf(index, tasks) : undefined,
         aliases: tables.aliases,
       };
       if (this.closed.push({ records, tables }) > MAX_SUBPROJECTS + 1) throw tooLarge();
@@ -74,14 +85,9 @@ export class Projects {
   private taskShape({ tasks, links }: ProjectRecords, customFields: CustomFields): Shape {
     const { read } = this;
     let inserted: ProjectRecords | undefined;
-    let inner: Shape | undefined;
-    // Projects nest to any depth, so the next one's shape is made only when a file has it. A getter written beside the
-    // spread would be called at once where Babel compiles that to `Object.assign`.
-    const children = Object.defineProperty({ ...TASK.children }, 'Project', {
-      enumerable: true,
-      get: () => (inner ??= this.projectShape((records) => (inserted = records))),
-    });
-    return record({ ...TASK, children }, (values) => {
+    // Projects nest to any depth.
+    const shape = withLazyChild(TASK, 'Project', () => this.projectShape((records) => (inserted = records)));
+    return record(shape, (values) => {
       const subproject = inserted;
       inserted = undefined;
       if (read.flag(values.IsNull)) return;

@@ -6,7 +6,7 @@ import { Projects } from './projects';
 
 export const readMspdi: Reader = async (source, context) => {
   const { pacer } = context;
-  const projects = new Projects(context);
+  const projects = new Projects(source, context);
   pacer.stage(0, 0.9);
   await readXml(source, context, 'Project', projects.rootShape());
   const records = await projects.finish();

@@ -69,6 +69,30 @@ describe('Project XML', () => {
     expect(await marks({ Type: 1, Duration: hours(80) }, [split])).toBe('##..#..#####--');
   });
 
+  describe('a split that is written only by what is left out', () => {
+    const worked = [entry('01T08:00:00', '02T17:00:00', 16), entry('05T08:00:00', '12T17:00:00', 48)];
+
+    test.each([
+      ['no entry', worked],
+      ['an entry without a value', [...worked, { ...gap, Value: undefined }]],
+      ['an entry of baseline work', [...worked, entry('02T17:00:00', '05T08:00:00', 16, 4)]],
+      ['a zero for one of its days', [...worked, entry('02T17:00:00', '04T08:00:00', 0)]],
+    ])('is idle where the gap has %s', async (_, TimephasedData) => {
+      expect(await marks({}, [{ ...split, TimephasedData }])).toBe('##..#..#####--');
+    });
+
+    test('is none where the entries do not add up to the duration', async () => {
+      expect(await marks({}, [{ ...split, TimephasedData: worked[0] }])).toBe(UNBROKEN);
+    });
+
+    test("is found in an inserted project, apart from the master's task of the same ID", async () => {
+      const Task = xmlTask(1, { ...dates, Duration: hours(64) });
+      const Project = { Tasks: { Task }, Assignments: { Assignment: { ...split, TimephasedData: worked } } };
+      const file = mspdi({ tasks: [Task, xmlTask(2, { IsSubproject: 1, Project })], assignments: [] });
+      expect((await read(file)).projects[0].activities.map((one) => drawn(one))).toEqual([UNBROKEN, '##..#..#####--']);
+    });
+  });
+
   test('a gap that another resource works through is none, but a cost fills none', async () => {
     const other = { TaskUID: 1, ResourceUID: 5, ...dates };
     expect(await marks({ Type: 1 }, [split, { ...other, Work: hours(80) }])).toBe(UNBROKEN);
