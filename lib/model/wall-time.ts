@@ -73,9 +73,11 @@ export function parseWallTime(text: string): WallTime | null {
   return wallTimeAt(Number(match[1]), Number(match[2]), Number(match[3]), hour, Number(match[5] ?? 0));
 }
 
-/** Some tools give work without an end a finish in the year 9999. */
+const IN_YEAR_9999 = /^(?:[^:]*\D)?9999(?!\d)/;
+
+/** Some tools give work without an end a finish in the year 9999. The date may be in any order. */
 export function meansNoEnd(text: string | undefined): boolean {
-  return text !== undefined && text.startsWith('9999-');
+  return text !== undefined && text.includes('9999') && IN_YEAR_9999.test(text);
 }
 
 const isoDays = new Map<Day, string>();

@@ -1,6 +1,6 @@
 import type { Pacer } from '../../io/pacer';
 import type { Decode } from '../../io/text/decoder';
-import type { WallTime } from '../../model/wall-time';
+import { meansNoEnd, type WallTime } from '../../model/wall-time';
 import { minutesPerDayOf } from '../../msproject/assemble';
 import type { ClockStyle } from './date-text';
 import { DATE_ORDERS, interpretDates } from './dates';
@@ -30,7 +30,7 @@ export async function interpretValues(
 ): Promise<Dialect> {
   const setting = (record: number, field: number): string => fold(decode(rows.settings.get(record)?.[field] ?? ''));
   const choice = <Option>(options: readonly Option[], text: string): Option | undefined => options[parseInt(text, 10)];
-  const dates = await rows.values.dates.decoded(decode, pacer);
+  const dates = (await rows.values.dates.decoded(decode, pacer)).filter(({ text }) => !meansNoEnd(text));
   const durations = await rows.values.durations.decoded(decode, pacer);
   const percents = await rows.values.percents.decoded(decode, pacer);
   const flags = await rows.values.flags.decoded(decode, pacer);

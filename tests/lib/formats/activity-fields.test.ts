@@ -1,4 +1,5 @@
 import { at } from '../../builders/model';
+import { mpx } from '../../builders/mpx';
 import { mspdi, task as xmlTask } from '../../builders/mspdi';
 import { activity, pmxml, project } from '../../builders/pmxml';
 import { read } from '../../builders/read';
@@ -99,10 +100,17 @@ test('unstarted work has no actual dates, whatever stands in their place', async
   });
   const epoch = { ActualStart: '1970-01-01T00:00:00', ActualFinish: '1970-01-01T00:00:00' };
   expect(await first(mspdi({ tasks: [xmlTask(1, epoch)] }))).toMatchObject(unstarted);
+  const millennium = { ActualStart: '2000-01-01T00:00:00', ActualFinish: '2000-01-01T00:00:00' };
+  expect(await first(mspdi({ tasks: [xmlTask(1, millennium)] }))).toMatchObject(unstarted);
+  expect(
+    await first(mpx(['61,1,50,51,58,59', '70,Dig,2026-03-02 08:00,2026-03-06,2000-01-01,2000-01-01'])),
+  ).toMatchObject(unstarted);
 });
 
 test.each([
   ['XER', xer({ TASK: [task(1, { early_end_date: '9999-01-01 00:00', target_end_date: '2026-03-06 16:00' })] })],
+  ['a respelled XER', xer({ TASK: [task(1, { early_end_date: '31/12/9999 00:00' })] })],
+  ['MPX', mpx(['61,1,50,51', '70,Dig,2026-03-02 08:00,31 December 9999'])],
   ['P6 XML', inPmxml({ FinishDate: '9999-12-31T00:00:00' })],
   ['Project XML', mspdi({ tasks: [xmlTask(1, { Finish: '9999-12-31T00:00:00' })] })],
 ])('a finish in the year 9999 is no finish, and no damage, in %s', async (_, file) => {
