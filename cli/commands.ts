@@ -1,8 +1,9 @@
 import { EXPORTS, prepareExport, type ExportKind, type ExportOutput, type ExportRequest } from '@/lib/export/catalogue';
+import { handoutOf } from '@/lib/export/handout';
 import { refusalText } from '@/lib/export/refusal';
 import { Pacer } from '@/lib/io/pacer';
 import { isFiltering } from '@/lib/queries/filter';
-import { lookAheadOf } from '@/lib/queries/look-ahead';
+import { lookAheadOf, type LookAhead } from '@/lib/queries/look-ahead';
 import { causeOfNoWork, nearestWork } from '@/lib/queries/nearest-work';
 import { noWorkText } from '@/lib/wording/look-ahead';
 
@@ -35,11 +36,10 @@ export async function printLookAhead(operands: string[], options: Options, termi
   if (options.json) return terminal.print(`${lookAheadJson(request, request.sameJob)}\n`);
 
   // Standard output holds one activity per line and nothing else, for scripts.
-  const { heading, lines, leftOut } = (await outputOf('LA_TEXT', request, terminal)) as ExportOutput & { type: 'text' };
+  const { heading, lines } = (await outputOf('LA_TEXT', request, terminal)) as ExportOutput & { type: 'text' };
   terminal.warn(heading);
   if (lines.length > 0) await terminal.print(`${lines.join('\n')}\n`);
-  warnIfEmpty(request, terminal);
-  leftOut.forEach((count) => terminal.warn(`${count} (--overdue)`));
+  warnOfUnlisted(request, terminal);
 }
 
 export async function writeExport(operands: string[], options: Options, terminal: Terminal): Promise<void> {
@@ -57,7 +57,7 @@ export async function writeExport(operands: string[], options: Options, terminal
   const printer = isNamedPdf ? createPdfPrinter() : null;
 
   const request = await requestOf(file, options, terminal);
-  if (source === 'lookAhead') warnIfEmpty(request, terminal);
+  if (source === 'lookAhead') warnOfUnlisted(request, terminal);
   if (source === 'schedule') {
     if (isFiltering(request.filter))
       terminal.warn(`Filters do not apply to ${kindName}, which holds the whole project.`);
@@ -67,11 +67,15 @@ export async function writeExport(operands: string[], options: Options, terminal
   if (extension === 'png' && /\.png$/i.test(out)) terminal.warn(`${out} holds SVG.`);
 }
 
+function warnOfUnlisted(request: ExportRequest, terminal: Terminal): void {
+  const lookAhead = lookAheadOf(request.project, request);
+  if (lookAhead.listed.length === 0) warnOfNoWork(lookAhead, request, terminal);
+  handoutOf(lookAhead, request.wording).leftOut.forEach((count) => terminal.warn(`${count} (--overdue)`));
+}
+
 /** Says where the nearest work is, as the app does. */
-function warnIfEmpty(request: ExportRequest, terminal: Terminal): void {
+function warnOfNoWork(lookAhead: LookAhead, request: ExportRequest, terminal: Terminal): void {
   const { project, wording } = request;
-  const lookAhead = lookAheadOf(project, request);
-  if (lookAhead.listed.length > 0) return;
   terminal.warn(noWorkText(wording, causeOfNoWork(project, lookAhead, request)));
   for (const { kind, day, shiftWeeks } of nearestWork(project, request)) {
     terminal.warn(

@@ -17,6 +17,8 @@ import { Failure, fileFailure } from './failure';
 export interface FileOptions {
   /** `--encoding`, as a WHATWG label. */
   encoding: string | null;
+  /** The page of an XER or MPX that is not valid UTF-8 and declares none. */
+  fallbackEncoding?: string | null;
   /** `--language`. */
   locale?: string;
   /** `--entry`: a schedule in a zip, by its number, path or name. */
@@ -30,7 +32,7 @@ export async function readScheduleFile(
   path: string,
   options: FileOptions = { encoding: null, mayGuess: true },
 ): Promise<Schedule> {
-  const { encoding, locale, mayGuess } = options;
+  const { encoding, fallbackEncoding = null, locale, mayGuess } = options;
   const descriptors: number[] = [];
   try {
     // Readers seek, and a pipe would pass for an empty file.
@@ -41,8 +43,10 @@ export async function readScheduleFile(
       descriptors.push(openNamelessFile());
       source = await unpackInto(descriptors[1], source, options);
     }
-    const askCodePage = mayGuess ? undefined : listReadings;
-    return await readSchedule(source, { encoding, locale, askCodePage, sliceMs: Infinity });
+    const answer = async (readings: Reading[]): Promise<string> => fallbackEncoding ?? listReadings(readings);
+    const askCodePage = mayGuess ? undefined : answer;
+    const codePageOfJob = async (): Promise<string | null> => fallbackEncoding;
+    return await readSchedule(source, { encoding, locale, codePageOfJob, askCodePage, sliceMs: Infinity });
   } catch (error) {
     throw fileFailure(error, 'read', path);
   } finally {

@@ -17,6 +17,20 @@ export async function openSchedule(file: string, options: FileOptions, wording: 
   }
 }
 
+/** For `--since`. One `--encoding` serves two files, so it must spare the one whose text reads right without it. */
+export async function openOneOfTwo(file: string, options: FileOptions, wording: Wording): Promise<Schedule> {
+  const { encoding } = options;
+  try {
+    const schedule = await openSchedule(file, { ...options, encoding: null, fallbackEncoding: encoding }, wording);
+    const isXml = schedule.format === 'MSPDI' || schedule.format === 'PMXML';
+    const isMisdeclared = isXml && encoding !== null && schedule.warnings.assumedEncoding !== null;
+    return isMisdeclared ? await openSchedule(file, options, wording) : schedule;
+  } catch (error) {
+    if (!(error instanceof Failure) || error.message.includes(file)) throw error;
+    throw new Failure(`${file}: ${error.message}`);
+  }
+}
+
 export function chooseProject(projects: Project[], number: number | null, wording: Wording): Project {
   if (number === null ? projects.length === 1 : number <= projects.length) return projects[(number ?? 1) - 1];
   const lines = projects.map(({ name, activities }, index) => {

@@ -13,7 +13,7 @@ import { createWording, type Wording } from '@/lib/wording/wording';
 
 import { encodingOf, type Options } from './arguments';
 import { Failure, usageFailure } from './failure';
-import { chooseProject, openSchedule } from './open-project';
+import { chooseProject, openOneOfTwo, openSchedule } from './open-project';
 import { firstVersion, historySince } from './since';
 import type { Terminal } from './terminal';
 import { tradeChoicesOf, whoSourceNamed } from './trade-names';
@@ -37,16 +37,19 @@ export async function requestOf(file: string, options: Options, terminal: Termin
   if (options.changed && options.since === undefined) throw usageFailure('--changed needs --since FILE.');
 
   const reading = { encoding: encodingOf(options), locale: options.language };
-  const schedule = await openSchedule(file, { ...reading, entry: options.entry }, wording);
+  const open = options.since === undefined ? openSchedule : openOneOfTwo;
+  const schedule = await open(file, { ...reading, entry: options.entry }, wording);
   const project = chooseProject(schedule.projects, projectNumber, wording);
   if (startMode === 'DATA_DATE' && project.dataDate === null) throw new Failure(wording.t('reference.noDataDate'));
   lossNotices(wording, schedule.warnings, project).forEach((notice) => terminal.warn(notice));
   const trades = tradeChoicesOf(project, options, wording.language);
 
   const current = { project, fileName: schedule.fileId };
-  const earlier = options.since === undefined ? null : await openSchedule(options.since, reading, wording);
-  if (earlier?.warnings.mayBeIncomplete) {
-    terminal.warn(`${earlier.fileId}: ${wording.t('overview.mayBeIncomplete')}`);
+  const earlier = options.since === undefined ? null : await open(options.since, reading, wording);
+  // Work that the earlier file lacks shows as new.
+  if (earlier) {
+    for (const notice of lossNotices(wording, earlier.warnings, earlier.projects[0]))
+      terminal.warn(`${earlier.fileId}: ${notice}`);
   }
 
   const { late = false, critical = false, milestones = false, changed = false, query = '' } = options;

@@ -43,8 +43,8 @@ export interface PrintJob {
 
 export type ExportOutput =
   | { type: 'file'; chunks: Uint8Array[] }
-  /** `text` is the whole message. Its parts follow: a line for each activity, and the counts of what is left out. */
-  | { type: 'text'; text: string; heading: string; lines: string[]; leftOut: string[] }
+  /** `text` is the whole message. Its heading and its line for each activity follow. */
+  | { type: 'text'; text: string; heading: string; lines: string[] }
   | ({ type: 'print' } & PrintJob)
   | { type: 'image'; page: Page };
 

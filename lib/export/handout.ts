@@ -7,10 +7,11 @@ import { rowFactsOf, type RowFacts } from '../queries/row-facts';
 import type { DaySpan } from '../queries/tree';
 import { afterText, changeText } from '../wording/look-ahead';
 import { pauseText } from '../wording/pause-text';
-import { directionMark, joinParts, oneLine } from '../wording/plain-text';
+import { directionMark, oneLine } from '../wording/plain-text';
 import { datesText } from '../wording/spans';
 import type { Wording } from '../wording/wording';
 import type { ExportRequest } from './exporter';
+import { firstNames } from './scope';
 
 /** A row has no room for a long list. */
 const MOST_DOERS_NAMED = 3;
@@ -94,7 +95,7 @@ export function createEntryWriter(request: ExportRequest, span: DaySpan): (activ
       facts,
       start,
       finish,
-      who: whoText(facts.who, wording),
+      who: firstNames(facts.who, MOST_DOERS_NAMED, wording),
       change: facts.change ? directionMark('', wording.isRightToLeft) + changeText(wording, facts.change) : '',
       pause,
       kind,
@@ -106,13 +107,6 @@ export function createEntryWriter(request: ExportRequest, span: DaySpan): (activ
 /** Empty for real work. */
 export function kindText({ kind }: Activity, { t }: Wording): string {
   return kind === 'task' ? '' : t(`status.${kind}`);
-}
-
-function whoText(names: string[], { isRightToLeft }: Wording): string {
-  if (names.length < 2) return oneLine(names[0] ?? '');
-  const more = names.length - MOST_DOERS_NAMED;
-  const shown = more > 0 ? [...names.slice(0, MOST_DOERS_NAMED), `+${more}`] : names;
-  return joinParts(shown.map(oneLine), isRightToLeft, ', ');
 }
 
 /** The change that a drawn row is tagged with. Finished work has its tick, and must not be what catches the eye. */

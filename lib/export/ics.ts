@@ -13,7 +13,7 @@ import { titleOf } from './activity-title';
 import { calendarEventsOf, type CalendarEvent } from './calendar-events';
 import type { Exporter, ExportRequest } from './exporter';
 import { handoutOf } from './handout';
-import { jobNameOf } from './scope';
+import { jobNameOf, otherFilesText } from './scope';
 import { splitByBytes } from './split-bytes';
 
 /** RFC 5545 allows 75 bytes a line, and a continued line spends one on its leading space. */
@@ -32,8 +32,8 @@ export const exportIcs: Exporter = async (request, pacer) => ({
       lines.forEach((line) => file.write(`${splitByBytes(line, LINE_BYTES).join('\r\n ')}\r\n`));
 
     write(['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Schedule Viewer//Look-ahead//EN', 'CALSCALE:GREGORIAN']);
-    const { leftOut } = handoutOf(lookAhead, wording);
-    if (leftOut.length > 0) write([`X-WR-CALDESC:${leftOut.map(textValue).join('\\n')}`]);
+    const notices = [...handoutOf(lookAhead, wording).leftOut, otherFilesText(request)].filter(Boolean);
+    if (notices.length > 0) write([`X-WR-CALDESC:${notices.map(textValue).join('\\n')}`]);
     await pacer.part(0.5, 1).track(events, (event) => {
       const facts = factsOf(event.activity);
       const title = titleOf(facts.project, event.activity);

@@ -8,7 +8,7 @@ import type { Wording } from '../wording/wording';
 import { titleOf } from './activity-title';
 import type { Exporter } from './exporter';
 import { createEntryWriter, handoutOf, onlyDayText } from './handout';
-import { jobNameOf, periodText, scopeOf } from './scope';
+import { jobNameOf, otherFilesText, periodText, scopeOf } from './scope';
 
 export const exportText: Exporter = async (request, pacer) => ({
   warnings: [],
@@ -48,10 +48,9 @@ export const exportText: Exporter = async (request, pacer) => ({
     const { trades, flags, query } = scopeOf(request);
     const parts = [jobNameOf(request), trades, periodText(span, wording), onlyDayText(request), flags, query];
     const heading = joinParts(parts, isRightToLeft);
-    const closing = weeks.some(({ activities }) => activities.length > 0)
-      ? leftOut
-      : [t('lookAhead.empty'), ...leftOut];
-    return { type: 'text', text: [heading].concat(lines, closing).join('\n'), heading, lines, leftOut };
+    const isEmpty = weeks.every(({ activities }) => activities.length === 0);
+    const closing = [isEmpty ? t('lookAhead.empty') : '', ...leftOut, otherFilesText(request)].filter(Boolean);
+    return { type: 'text', text: [heading].concat(lines, closing).join('\n'), heading, lines };
   },
 });
 

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { link } from '@/tests/builders/model';
+import { task, xer } from '@/tests/builders/xer';
 import { exportedBytes } from '@/tests/lib/export/request';
 import { finished, march, version } from '@/tests/lib/jobs/versions';
 
@@ -61,6 +62,23 @@ test('--json gives each row its days, trade, hand-off and change, and always bot
     { code: 'B3', days: '-'.repeat(21), change: { kind: 'removed' } },
   ]);
   expect(await jsonOf()).toEqual({ firstDay: '2026-03-09', rows: expect.any(Array), overdue, movedOut: [] });
+});
+
+test('one --encoding mends the ambiguous file of two, and spares the one in UTF-8', async () => {
+  const [ambiguous, plain] = ['ambiguous.xer', 'plain.xer'].map((name) => join(folder, name));
+  const text = xer({ TASK: [task(1, { task_name: 'CAFÉ FIT-OUT' })] });
+  fs.writeFileSync(ambiguous, text, 'latin1');
+  fs.writeFileSync(plain, text, 'utf8');
+  const compare = (...args) => cli('lookahead', plain, '--since', ambiguous, '--json', '--today=2026-03-02', ...args);
+  expect(await compare()).toMatchObject({ code: 1, err: expect.stringContaining(`${ambiguous}: This file does not`) });
+  expect(JSON.parse((await compare('--encoding', 'windows-1252')).out).rows).toMatchObject([
+    { name: 'CAFÉ FIT-OUT', change: null },
+  ]);
+});
+
+test('a calendar export warns of the overdue work that it leaves out', async () => {
+  const { err } = await cli('export', 'la-ics', NOW, '--out', OUT, ...OPTIONS);
+  expect(err).toBe('1 overdue activity is not listed (--overdue)\n');
 });
 
 test.each([

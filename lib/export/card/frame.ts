@@ -6,7 +6,7 @@ import { inset } from '../page/canvas';
 import { dayLegend, layOutLegend } from '../page/legend';
 import { datesParagraph, drawStack, heightOfStack, paragraph, type Paragraph } from '../page/stack';
 import type { Font } from '../page/text-width';
-import { dataDateText, jobNameOf, periodText, scopeOf } from '../scope';
+import { dataDateText, jobNameOf, otherFilesText, periodText, scopeOf } from '../scope';
 import {
   drawPieces,
   heightOfPieces,
@@ -47,12 +47,14 @@ export function headOf(request: ExportRequest, { span, counts }: Handout): Piece
 }
 
 /** What the card leaves out, and the legend. */
-export function footOf({ wording }: ExportRequest, { leftOut }: Handout, moreCount: number): Piece {
-  const notices = [...(moreCount > 0 ? [wording.t('page.moreInPdf', { count: moreCount })] : []), ...leftOut];
+export function footOf(request: ExportRequest, { leftOut }: Handout, moreCount: number): Piece {
+  const { wording } = request;
+  const more = moreCount > 0 ? wording.t('page.moreInPdf', { count: moreCount }) : '';
+  const notices = [more, ...leftOut, otherFilesText(request)].filter(Boolean);
   const legend = layOutLegend(dayLegend(wording), TEXT_WIDTH, SMALL);
   const pieces: Piece[] = [{ height: legend.height, draw: (canvas, y) => legend.draw(canvas, MARGIN + PADDING, y) }];
   if (notices.length > 0) {
-    const lines = notices.map((notice) => paragraph(notice, TEXT_WIDTH, SMALL_BOLD, 3));
+    const lines = notices.map((notice) => paragraph(notice, TEXT_WIDTH, SMALL_BOLD, 6));
     pieces.unshift(panelOf([stackOf('band', lines)]));
   }
   return { height: heightOfPieces(pieces), draw: (canvas, y) => drawPieces(canvas, pieces, y) };

@@ -1,6 +1,6 @@
 import type { ExportRequest } from '../exporter';
 import { joinParts, oneLine } from '../../wording/plain-text';
-import { dataDateText, jobNameOf, scopeOf } from '../scope';
+import { dataDateText, jobNameOf, otherFilesText, scopeOf } from '../scope';
 import { BOLD, Canvas, inset, lineHeightOf, PLAIN, RULE } from './canvas';
 import { layOutLegend, type LegendItem } from './legend';
 import type { Box } from './page';
@@ -129,5 +129,5 @@ function scopeText(request: ExportRequest, counts: string[], width: number): str
   // However many trades are picked, the counts after them must stay on the page.
   const shortened = (text: string): string => wrap(text, width * 0.8, SCOPE, 1)[0];
   const parts = [trades && shortened(wording.t('page.trade', { names: trades })), flags, shortened(query), ...counts];
-  return oneLine(joinParts(parts, wording.isRightToLeft));
+  return oneLine(joinParts([...parts, otherFilesText(request)], wording.isRightToLeft));
 }

@@ -4,7 +4,7 @@ import { joinParts, oneLine } from '../../wording/plain-text';
 import type { Exporter, ExportRequest } from '../exporter';
 import { createEntryWriter, handoutOf, onlyDayText, type Handout } from '../handout';
 import { paperFor } from '../page/paper';
-import { dataDateText, jobNameOf, periodText, scopeOf } from '../scope';
+import { dataDateText, jobNameOf, otherFilesText, periodText, scopeOf } from '../scope';
 import { WRITE_IN_COLUMNS } from '../write-in';
 import { BODY, DAY_WIDTH, dayColumnsOf, legendText } from './day-columns';
 import { factColumnsOf, heightFor, widthFor, type SheetRow } from './fact-columns';
@@ -78,10 +78,12 @@ function writeTitles(writer: SheetWriter, request: ExportRequest, { span, counts
   const title = line([wording.capitals(wording.t('tab.lookAhead')), jobNameOf(request), trades]);
   const scope = line([periodText(span, wording), onlyDayText(request), flags, query, ...counts, ...leftOut]);
   const source = line([dataDateText(request), oneLine(fileName)]);
+  const otherFiles = otherFilesText(request);
   const addTitle = (text: string, style: CellStyle, height: number): void =>
     writer.addRow([writer.cellsOf({ ...style, wraps: true, isRightToLeft }).text(text)], height);
   addTitle(title, { size: 20, isBold: true }, HEIGHT.title);
   addTitle(scope, { size: 13, isBold: true }, HEIGHT.scope);
+  if (otherFiles !== '') addTitle(otherFiles, { isBold: true }, HEIGHT.small);
   addTitle(source, {}, HEIGHT.small);
   addTitle(legendText(wording), {}, HEIGHT.small);
 }

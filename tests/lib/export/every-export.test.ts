@@ -34,6 +34,16 @@ test.each(['LA_PDF', 'LA_CARD', 'LA_IMAGE', 'LA_XLSX', 'LA_TEXT', 'LA_ICS', 'GAN
   },
 );
 
+test.each(['LA_PDF', 'LA_CARD', 'LA_IMAGE', 'LA_XLSX', 'LA_TEXT', 'LA_ICS', 'GANTT_PDF', 'LIST_PDF'])(
+  '%s of a master schedule names the files that hold the rest of the work',
+  async (kind) => {
+    const job = await project({ activities: [work('A', 'Dig', '2026-03-02', '2026-03-20')] });
+    expect(await wordsOf(kind, job)).not.toContain('other files');
+    const words = await wordsOf(kind, { ...job, subprojectFiles: ['east.mpp', 'west.mpp'] });
+    expect(words).toMatch(/Part of the work is in other files.*east\.mpp, west\.mpp/);
+  },
+);
+
 describe('text from a schedule stays text', () => {
   const PIECES = ['<b>', '</text>', '</t>', ']]>', '<!--', '&amp;', '&', '"', "'", '=1+1', '+A1', '@x', '-2', ';', ','];
   const MORE = ['\n', '\r', '\t', '\0', '\u202e', '\ud800', '%{name}', '$&', '_x0041_', '../', '\\', 'صب', '楼', ' '];

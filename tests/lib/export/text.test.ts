@@ -33,7 +33,7 @@ test('starts with the Overdue block when that is open', async () => {
       'Overdue: A0900 Temporary power 15 Dec 2025–20 Feb 2026',
       'Week of 2 Mar 2026: A1040 Strip forms 26 Feb–3 Mar',
     ],
-    leftOut: [],
+    text: expect.not.stringContaining('not listed'),
   });
 });
 
@@ -48,7 +48,10 @@ test('a change follows the dates, and work that moved out comes last or is count
   ]);
   const folded = await textOf(fields.project, { ...fields, isMovedOutOpen: false });
   expect(folded.lines).toHaveLength(3);
-  expect(folded.leftOut).toEqual(['1 overdue activity is not listed', '2 activities that moved out are not listed']);
+  expect(folded.text.split('\n').slice(-2)).toEqual([
+    '1 overdue activity is not listed',
+    '2 activities that moved out are not listed',
+  ]);
 });
 
 test.each([
