@@ -20,6 +20,8 @@ interface Word<T> {
   terms: T[];
   /** The phrases that this word may open, longest first. */
   phrases: Entry<T>[];
+  /** Those of them that each following word goes on with. */
+  phrasesByNext: Map<Word<T>, Entry<T>[]> | null;
 }
 
 const PUNCTUATION = /[ -/:-@[-`{-\u00bf\u00d7\u060c\u061b\u0964\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb]+/;
@@ -36,7 +38,7 @@ const SYLLABLE_END = /[\u11a8-\u11ff\u3099\u309a]/;
 /** What parts a list or a name from its place: "Steel, doors", "Concrete/masonry", "Concrete - Block A". */
 const CLAUSE_END = /[,;:/()|]|^[-\u2013\u2014]+$/;
 /** Stands between the words of two clauses. */
-const BREAK: Word<never> = { text: '', terms: [], phrases: [] };
+const BREAK: Word<never> = { text: '', terms: [], phrases: [], phrasesByNext: null };
 
 export function wordsIn(foldedText: string): string[] {
   if (ONE_PLAIN_WORD.test(foldedText)) return [foldedText];
@@ -71,7 +73,10 @@ export class WordFinder<T extends Term> {
     const found: T[] = [];
     let coveredTo = 0;
     for (let at = 0; at < words.length; at++) {
-      const { phrases, terms } = words[at];
+      const word = words[at];
+      const { terms } = word;
+      if (terms.length === 0 && word.phrases.length === 0) continue;
+      const phrases = word.phrases.length > 0 ? phrasesBefore(word, words[nextWordAt(words, at + 1)]) : word.phrases;
       const coveredBefore = coveredTo;
       for (let i = 0; i < phrases.length; i++) {
         const unbrokenEnd = at + phrases[i].words.length;
@@ -105,7 +110,7 @@ export class WordFinder<T extends Term> {
   }
 
   private examine(text: string): Word<T> {
-    const word: Word<T> = { text, terms: [], phrases: [] };
+    const word: Word<T> = { text, terms: [], phrases: [], phrasesByNext: null };
     const starts = this.insideByInitial.size > 0 ? text.length : 1;
     let coveredTo = 0;
     for (let at = 0; at < starts; at++) {
@@ -139,11 +144,28 @@ function fits(term: Term, termWord: string, word: string): boolean {
   return term.matchesInside ? word.includes(termWord) : word.startsWith(termWord);
 }
 
+function nextWordAt(words: Word<Term>[], from: number): number {
+  let at = from;
+  while (words[at] === BREAK) at++;
+  return at;
+}
+
+/** "Roof" opens dozens of phrases, and is followed by the same few words all through a job. */
+function phrasesBefore<T extends Term>(word: Word<T>, next: Word<T> = BREAK): Entry<T>[] {
+  word.phrasesByNext ??= new Map();
+  let phrases = word.phrasesByNext.get(next);
+  if (!phrases) {
+    phrases = word.phrases.filter(({ term, words }) => fits(term, words[1], next.text));
+    word.phrasesByNext.set(next, phrases);
+  }
+  return phrases;
+}
+
 /** Where the phrase that opens at this word ends, or null if the name goes on otherwise. */
 function endOfPhrase({ term, words: phrase }: Entry<Term>, words: Word<Term>[], at: number): number | null {
   let next = at + 1;
   for (let i = 1; i < phrase.length; i++, next++) {
-    while (words[next] === BREAK) next++;
+    next = nextWordAt(words, next);
     if (next >= words.length || !fits(term, phrase[i], words[next].text)) return null;
   }
   return next;
