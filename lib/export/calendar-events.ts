@@ -5,6 +5,7 @@ import { keysOf } from '../jobs/event-keys';
 import type { Activity } from '../model/schedule';
 import { firstDayOf, lastShownDayOf, overlapsDays } from '../model/span';
 import type { Day } from '../model/wall-time';
+import { filterTest } from '../queries/filter';
 import { LOOK_AHEAD_DAYS, type LookAhead } from '../queries/look-ahead';
 import type { ExportRequest } from './exporter';
 
@@ -20,17 +21,13 @@ export interface CalendarEvent {
 /** One event per listed activity, and one for each that the last update's events left on a wrong day of these weeks. */
 export async function calendarEventsOf(
   lookAhead: LookAhead,
-  { project, comparison, eventKeys }: ExportRequest,
+  request: ExportRequest,
   pacer: Pacer,
 ): Promise<CalendarEvent[]> {
-  const { firstDay, listed, overdue, isOverdueOpen, movedOut, isMovedOutOpen } = lookAhead;
+  const { project, comparison, eventKeys } = request;
+  const { firstDay, listed, movedOut, isMovedOutOpen } = lookAhead;
   const lastDay = firstDay + LOOK_AHEAD_DAYS - 1;
-  const wasInWeeks = (activity: Activity): boolean => {
-    const before = comparison?.earlierOf(activity);
-    return before ? overlapsDays(before, firstDay, lastDay) : false;
-  };
-  // Work that left these weeks for the Overdue block is not in Moved out, but its event is just as stale.
-  const corrected = isMovedOutOpen ? movedOut.concat(isOverdueOpen ? [] : overdue.filter(wasInWeeks)) : [];
+  const corrected = isMovedOutOpen ? movedOut.concat(otherStaleWork(lookAhead, request)) : [];
 
   const keys = await keysOf(project, eventKeys.current, pacer);
   const hasRemoved = corrected.some((activity) => !keys.has(activity));
@@ -48,4 +45,18 @@ export async function calendarEventsOf(
     });
   });
   return events;
+}
+
+/** What left these weeks and is not in Moved out, being overdue now or finished before. Its event is just as stale. */
+function otherStaleWork({ firstDay, listed, overdue }: LookAhead, request: ExportRequest): Activity[] {
+  const { comparison } = request;
+  if (!comparison) return [];
+  const passes = filterTest(comparison.earlier, request);
+  const isInWeeks = (activity: Activity): boolean => overlapsDays(activity, firstDay, firstDay + LOOK_AHEAD_DAYS - 1);
+  const [listedNow, overdueNow] = [new Set(listed), new Set(overdue)];
+  return comparison.earlier.activities.filter(isInWeeks).flatMap((before) => {
+    const now = comparison.laterOf(before);
+    if (now && (listedNow.has(now) || isInWeeks(now))) return [];
+    return (now && overdueNow.has(now)) || (before.isComplete && passes(before)) ? [now ?? before] : [];
+  });
 }

@@ -67,6 +67,12 @@ test('importing an update leaves one event per activity, each on its new dates',
   );
 });
 
+test('finished work follows a corrected date, and goes when it is removed', async () => {
+  const before = version([finished('A', 'Dig', 3), finished('B', 'Blind', 3), finished('C', 'Pour', 4)]);
+  const update = version([march('A', 'Dig', 2, 2, { ...inFebruary, percentComplete: 100 }), finished('C', 'Pour', 4)]);
+  expect(shown(await calendarAfter([before, update]))).toEqual(['A Dig ✓ 2026-02-10', 'C Pour ✓ 2026-03-04']);
+});
+
 test("an event follows Project's work through two renames, and a reused name does not take it", async () => {
   const job = (title, ...rows) =>
     version(
