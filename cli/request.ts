@@ -1,5 +1,4 @@
 import { PRINT_PALETTE } from '@/constants/palettes';
-import { messagesOf } from '@/data/locales';
 import type { ExportRequest } from '@/lib/export/catalogue';
 import type { Verdict } from '@/lib/jobs/recognition';
 import { dayOf, localDayOf, parseWallTime, type Day } from '@/lib/model/wall-time';
@@ -29,7 +28,7 @@ const MAX_SHIFT_WEEKS = 5200;
 /** What the app's screens would hold after these choices. Every option is checked before the file is read. */
 export async function requestOf(file: string, options: Options, terminal: Terminal): Promise<CommandRequest> {
   const now = new Date();
-  const wording = wordingOf(options.language ?? 'en');
+  const wording = await wordingOf(options.language ?? 'en');
   const today = options.today === undefined ? localDayOf(now) : todayOf(options.today);
   const startMode = options.start === undefined ? null : startModeOf(options.start);
   const shiftWeeks = wholeNumberOf('shift', options.shift ?? '0', -MAX_SHIFT_WEEKS, MAX_SHIFT_WEEKS);
@@ -72,10 +71,12 @@ export async function requestOf(file: string, options: Options, terminal: Termin
   };
 }
 
-function wordingOf(tag: string): Wording {
+async function wordingOf(tag: string): Promise<Wording> {
   const language = findLanguage(tag);
   if (!language) throw usageFailure(`Unknown --language "${tag}". Use one of: ${LANGUAGES.join(', ')}.`);
-  return createWording(language, messagesOf(language), tag);
+  // All the languages together would take longer to load than a small schedule does.
+  const messages = (await import(`../data/locales/${language}.json`)) as { default: object };
+  return createWording(language, messages.default, tag);
 }
 
 function todayOf(text: string): Day {

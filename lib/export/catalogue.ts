@@ -71,7 +71,8 @@ export async function prepareExport(kind: ExportKind, request: ExportRequest, pa
   const exporter = await LOADERS[kind]();
   await pacer.step();
   const { source, extension } = EXPORTS[kind];
-  if (source === 'lookAhead') {
+  // Each index would build itself on first use, but in one stretch.
+  if (source === 'lookAhead' && pacer.yields) {
     const { project, comparison, filter } = request;
     await prepareRows(comparison ? [project, comparison.earlier] : [project], filter.language, pacer);
   }

@@ -61,19 +61,32 @@ export function onlyDayText({ onlyDay, wording }: ExportRequest): string {
   return onlyDay === null ? '' : wording.t('page.only', { names: wording.date(onlyDay, 'withWeekday') });
 }
 
-/** One activity, in the words that every look-ahead export uses. A text is empty where it does not apply. */
-export interface Entry {
+/** What even a line of text says beside an activity's dates. Each is empty where it does not apply. */
+interface Remarks {
+  /** "+7 d". */
+  change: string;
+  pause: string;
+  /** Level of effort or WBS summary. */
+  kind: string;
+}
+
+export function remarksOf(activity: Activity, { comparison, wording }: ExportRequest, span: DaySpan): Remarks {
+  const change = comparison?.changeOf(activity);
+  return {
+    change: change ? directionMark('', wording.isRightToLeft) + changeText(wording, change) : '',
+    pause: change?.kind === 'removed' ? '' : pauseText(wording, activity, span.first, span.last),
+    kind: kindText(activity, wording),
+  };
+}
+
+/** One activity, in the words that the look-ahead's tables and its card use. A text is empty where it does not apply. */
+export interface Entry extends Remarks {
   activity: Activity;
   facts: RowFacts;
   /** Both are null for removed work, which has no dates any more. */
   start: Day | null;
   finish: Day | null;
   who: string;
-  /** "+7 d". */
-  change: string;
-  pause: string;
-  /** Level of effort or WBS summary. */
-  kind: string;
   /** All that stands under the row: its kind, its pause, what it waits on and its former name. */
   notes: string[];
 }
@@ -85,8 +98,7 @@ export function createEntryWriter(request: ExportRequest, span: DaySpan): (activ
     const facts = factsOf(activity);
     const isRemoved = facts.change?.kind === 'removed';
     const { start, finish } = isRemoved ? { start: null, finish: null } : lookAheadDatesOf(activity);
-    const kind = kindText(activity, wording);
-    const pause = isRemoved ? '' : pauseText(wording, activity, span.first, span.last);
+    const { change, pause, kind } = remarksOf(activity, request, span);
     const after = facts.after && facts.showsAfter ? oneLine(afterText(wording, facts.after, span)) : '';
     const name = comparison && !isRemoved && earlierNameOf(comparison, activity);
     const formerName = name ? wording.t('page.formerName', { name: oneLine(name) }) : '';
@@ -96,7 +108,7 @@ export function createEntryWriter(request: ExportRequest, span: DaySpan): (activ
       start,
       finish,
       who: firstNames(facts.who, MOST_DOERS_NAMED, wording),
-      change: facts.change ? directionMark('', wording.isRightToLeft) + changeText(wording, facts.change) : '',
+      change,
       pause,
       kind,
       notes: [kind, pause, after, formerName].filter(Boolean),

@@ -2,24 +2,24 @@ import type { Activity } from '../model/schedule';
 import { lookAheadDatesOf } from '../model/span';
 import type { Day } from '../model/wall-time';
 import { lookAheadOf } from '../queries/look-ahead';
+import { projectOf } from '../queries/row-facts';
 import { directionMark, joinParts } from '../wording/plain-text';
 import { dayText, spanEnds } from '../wording/spans';
 import type { Wording } from '../wording/wording';
 import { titleOf } from './activity-title';
 import type { Exporter } from './exporter';
-import { createEntryWriter, handoutOf, onlyDayText } from './handout';
+import { handoutOf, onlyDayText, remarksOf } from './handout';
 import { jobNameOf, otherFilesText, periodText, scopeOf } from './scope';
 
 export const exportText: Exporter = async (request, pacer) => ({
   warnings: [],
   render: async () => {
-    const { project, wording } = request;
+    const { project, comparison, wording } = request;
     const { isRightToLeft, t } = wording;
     const { span, overdue, weeks, movedOut, leftOut } = handoutOf(lookAheadOf(project, request), wording);
-    const entryOf = createEntryWriter(request, span);
     const valuesOf = (activity: Activity, monday: Day | null): Record<string, string> => {
-      const { facts, kind, pause, change } = entryOf(activity);
-      const title = titleOf(facts.project, activity);
+      const { kind, pause, change } = remarksOf(activity, request, span);
+      const title = titleOf(projectOf(activity, project, comparison), activity);
       const remarks = joinParts([change, pause, kind], isRightToLeft);
       return {
         activity: title + directionMark(title, isRightToLeft),

@@ -46,6 +46,11 @@ export class Pacer {
     this.run = { options, sliceMs, deadline: Date.now() + sliceMs, progress: 0 };
   }
 
+  /** False where nothing else waits for the thread, as on the command line. */
+  get yields(): boolean {
+    return this.run.sliceMs !== Infinity;
+  }
+
   /** A pacer to hand on. Its whole bar, with any stages and parts of its own, fills this share of ours. */
   part(start: number, end: number): Pacer {
     const part = new Pacer();
