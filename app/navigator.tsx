@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { NoticeBar } from '@/components/notice-bar';
 import { navigationThemeOf } from '@/constants/library-themes';
+import { useBrowserBack } from '@/hooks/use-browser-back';
 import { useImportRouting } from '@/hooks/use-import-routing';
 import { useLook } from '@/hooks/use-look';
 import { OpenProjectContext, useOpenProject, useOpenProjectFromStore } from '@/hooks/use-open-project';
@@ -42,6 +43,7 @@ export function Navigator(): ReactElement {
   const [isReady, setIsReady] = useState(false);
 
   useImportRouting(container, isReady);
+  useBrowserBack(container);
 
   return (
     <OpenProjectContext value={openProject}>
