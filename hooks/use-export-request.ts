@@ -5,6 +5,7 @@ import { messagesOf } from '@/data/locales';
 import { deviceLocale } from '@/device/locale';
 import type { ExportRequest } from '@/lib/export/catalogue';
 import type { ExportChoices } from '@/lib/export/choices';
+import { isTradePicked, withEveryTrade } from '@/lib/queries/choices';
 import { whoSourceOf } from '@/lib/queries/who';
 import { createWording } from '@/lib/wording/wording';
 import { changeChoices } from '@/store/choices';
@@ -31,6 +32,8 @@ export interface CrewRequest {
   request: ExportRequest;
   choices: ExportChoices;
   change(fields: Partial<ExportChoices>): void;
+  /** Offered for a pack while a trade is picked. It holds for this one export, and leaves the job's trade as it is. */
+  allTrades: { isOn: boolean; toggle(): void } | null;
 }
 
 /** The look-ahead on screen, with the choices that its job remembers. */
@@ -44,6 +47,9 @@ export function useCrewRequest(onScreen: ExportRequest): CrewRequest {
   });
   const choices = { ...remembered, ...blocks };
   const { withOverdue, withMovedOut, hasTradeSections, hasWriteIn, language } = choices;
+  const [wantsAllTrades, setWantsAllTrades] = useState(false);
+  const offersAllTrades = hasTradeSections && isTradePicked(onScreen.filter);
+  const hasAllTrades = offersAllTrades && wantsAllTrades;
   const crewWording = useMemo(
     () => language && createWording(language, messagesOf(language), deviceLocale()),
     [language],
@@ -51,17 +57,19 @@ export function useCrewRequest(onScreen: ExportRequest): CrewRequest {
   const request = useMemo(
     () => ({
       ...onScreen,
+      filter: hasAllTrades ? withEveryTrade(onScreen.filter) : onScreen.filter,
       isOverdueOpen: withOverdue,
       isMovedOutOpen: withMovedOut,
       sectionsBy: hasTradeSections ? whoSourceOf(onScreen.project, onScreen.filter) : undefined,
       hasWriteIn,
       wording: crewWording ?? onScreen.wording,
     }),
-    [onScreen, withOverdue, withMovedOut, hasTradeSections, hasWriteIn, crewWording],
+    [onScreen, hasAllTrades, withOverdue, withMovedOut, hasTradeSections, hasWriteIn, crewWording],
   );
   const change = (fields: Partial<ExportChoices>): void => {
     setBlocks({ ...blocks, ...fields });
     void dispatch(changeChoices({ exportChoices: { ...remembered, ...fields } }));
   };
-  return { request, choices, change };
+  const allTrades = offersAllTrades ? { isOn: hasAllTrades, toggle: () => setWantsAllTrades(!hasAllTrades) } : null;
+  return { request, choices, change, allTrades };
 }

@@ -8,6 +8,7 @@ import { Stacked } from '@/components/ui/screen';
 import { BORDER, COLUMN_WIDTH, SPACE } from '@/constants/metrics';
 import type { CrewRequest } from '@/hooks/use-export-request';
 import { useLook } from '@/hooks/use-look';
+import { useIsShortWindow } from '@/hooks/use-short-window';
 import { withTapGuard } from '@/hooks/use-tap-guard';
 import { useWording } from '@/hooks/use-wording';
 import { kindsOf, type ExportKind, type ExportRequest } from '@/lib/export/catalogue';
@@ -36,10 +37,11 @@ interface LookAheadMenuProps extends CrewRequest {
 }
 
 /** What the crew will get, the switches that change it, and its kinds. */
-export function LookAheadMenu({ request, choices, change, onPick }: LookAheadMenuProps): ReactElement {
+export function LookAheadMenu({ request, choices, change, allTrades, onPick }: LookAheadMenuProps): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const { palette } = useLook();
+  const isShort = useIsShortWindow();
   const [isPickingLanguage, setIsPickingLanguage] = useState(false);
   const lookAhead = useMemo(() => lookAheadOf(request.project, request), [request]);
   const handout = handoutOf(lookAhead, wording);
@@ -60,28 +62,40 @@ export function LookAheadMenu({ request, choices, change, onPick }: LookAheadMen
       onPress={() => change({ [name]: !choices[name] })}
     />
   );
+  const hasRows = handout.count > 0;
   return (
-    <>
-      <Summary request={request} handout={handout} />
-      <View style={[styles.switches, { borderColor: palette.band }]}>
-        {lookAhead.overdue.length > 0 && switchOf('withOverdue', lookAhead.overdue.length)}
-        {lookAhead.movedOut.length > 0 && switchOf('withMovedOut', lookAhead.movedOut.length)}
-      </View>
-      {handout.count > 0 && (
-        <>
-          {switchOf('hasTradeSections')}
-          {switchOf('hasWriteIn')}
+    <View style={isShort && styles.sideBySide}>
+      <View style={isShort && styles.half}>
+        <Summary request={request} handout={handout} />
+        <View style={[styles.switches, { borderColor: palette.band }]}>
+          {lookAhead.overdue.length > 0 && switchOf('withOverdue', lookAhead.overdue.length)}
+          {lookAhead.movedOut.length > 0 && switchOf('withMovedOut', lookAhead.movedOut.length)}
+          {(hasRows || allTrades) && switchOf('hasTradeSections')}
+          {allTrades && (
+            <OptionRow
+              title={t('export.allTrades')}
+              mark={{ role: 'switch', isOn: allTrades.isOn }}
+              onPress={allTrades.toggle}
+            />
+          )}
+          {hasRows && switchOf('hasWriteIn')}
+        </View>
+        {hasRows && (
           <OptionRow
             title={t('export.language')}
             trailing={LANGUAGE_NAMES[request.wording.language]}
             mark={{ role: 'button', icon: 'translate' }}
             onPress={() => setIsPickingLanguage(true)}
           />
+        )}
+      </View>
+      {hasRows && (
+        <View style={isShort && styles.half}>
           <Heading>{t('export.shareAs')}</Heading>
           <KindRows kinds={kindsOf('lookAhead')} onPick={(kind) => onPick(kind, request)} />
-        </>
+        </View>
       )}
-    </>
+    </View>
   );
 }
 
@@ -137,6 +151,8 @@ function LanguageList({ chosen, onPick }: { chosen: Language; onPick(language: L
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: SPACE.sm + SPACE.xs, paddingVertical: SPACE.sm },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1 },
   facts: { flex: 1, gap: 2 },
   switches: { borderTopWidth: BORDER.rule },
 });

@@ -70,6 +70,15 @@ export function withChoiceToggled<Choices extends TradeChoices>(held: Choices, c
   };
 }
 
+/** The places that were picked or left out still hold. */
+export function withEveryTrade<Choices extends TradeChoices>(held: Choices): Choices {
+  return { ...held, choices: held.choices.filter((choice) => whoSourceOf(choice) === null) };
+}
+
+export function isTradePicked({ choices }: TradeChoices): boolean {
+  return choices.some((choice) => whoSourceOf(choice) !== null);
+}
+
 type BranchChoice = Extract<TradeChoice, { kind: 'branch' | 'leftOut' }>;
 
 export function oppositeOf(choice: BranchChoice): BranchChoice {

@@ -149,6 +149,35 @@ test('a pack for all trades takes three taps before the print dialog, on a small
   expect(pages.map((page) => page.match(/\bA\d\b/g).sort())).toEqual([['A1', 'A2', 'A3'], ['A4']]);
 });
 
+test('with a trade remembered, a pack for all trades takes four taps and leaves the trade picked', async () => {
+  const app = await install.open('Look-ahead');
+  await app.button('Trade').tap();
+  await app
+    .control('checkbox', /^Electrical,/)
+    .first()
+    .tap();
+  await app.button('Done').tap();
+
+  await app.button(SHARE).tap();
+  await app.control('switch', 'PDF: a section per trade').tap();
+  await app.control('switch', 'All trades').tap();
+  const { text } = await print(app, 'Look-ahead PDF');
+  expect(text).toContain('Pour slab');
+  expect(text).toContain('Lay conduit');
+
+  await app.button(SHARE).tap();
+  expect((await app.download(app.button(/^Text/))).bytes.toString()).not.toContain('Pour slab');
+});
+
+test('on a phone on its side, the sheet shows the PDF beside its switches without scrolling', async () => {
+  const app = await install.open('Look-ahead', { viewport: { width: 844, height: 390 } });
+  await app.button(SHARE).tap();
+  for (const control of [kindButton(app, 'Look-ahead PDF'), app.control('switch', 'PDF: a section per trade')]) {
+    const { y, height } = await control.boundingBox();
+    expect(y + height).toBeLessThan(390);
+  }
+});
+
 test("the sheet says what it will hold, and the job remembers its switches and the crew's language", async () => {
   const app = await install.open('Look-ahead');
   await app.button(SHARE).tap();
