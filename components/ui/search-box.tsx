@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
 import { BORDER, RADIUS, SPACE, TYPE_SIZE } from '@/constants/metrics';
@@ -21,6 +21,7 @@ interface SearchBoxProps {
 export function SearchBox({ label, placeholder = label, value, onChange, autoFocus }: SearchBoxProps): ReactElement {
   const { palette, target } = useLook();
   const { t, isRightToLeft } = useWording();
+  const input = useRef<TextInput>(null);
   // In place of Paper's own, which is too small for a glove.
   const clearButton = (): ReactElement | false =>
     value !== '' && (
@@ -30,9 +31,11 @@ export function SearchBox({ label, placeholder = label, value, onChange, autoFoc
     );
   return (
     <Searchbar
+      ref={input}
       role="searchbox"
       aria-label={label}
       searchAccessibilityLabel={placeholder}
+      onIconPress={() => input.current?.focus()}
       placeholder={placeholder}
       placeholderTextColor={palette.muted}
       value={value}

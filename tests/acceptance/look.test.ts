@@ -110,6 +110,14 @@ test('in Arabic, a minus stays on the left of its number, and an ID keeps its or
   }
 });
 
+test("a search box's magnifier is no dead control: it puts the cursor in the box", async () => {
+  const app = await install.open('Look-ahead');
+  await app.button('Trade').tap();
+  await app.button(/^Search trades/).tap();
+  await app.page.keyboard.type('elec');
+  expect(await app.control('searchbox', /trades/).inputValue()).toBe('elec');
+});
+
 test('the theme and the language survive a reload, and exports follow the language', async () => {
   const app = await install.start();
   await app.button('Settings').tap();
