@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={open}
             style={({ pressed }) => [
               styles.tab,
-              { minHeight: target + SPACE.sm, minWidth: target },
+              { minHeight: target, minWidth: target },
               isRail && styles.railTab,
               isOpen && { backgroundColor: palette.button },
               pressed && DIMMED,

@@ -4,7 +4,7 @@ import { NewerFormatError } from '@/device/storage-error';
 
 type SavedKey = 'settings' | 'recents' | 'reading' | 'reloadedFor';
 
-export const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 2;
 
 export interface Stored {
   version: number;

@@ -17,6 +17,8 @@ export interface FilterState extends Pick<
   card: { flag: StatusFlag | null; chips: Chips; showsAllTrades: boolean } | null;
   /** By week, from 0. */
   foldedWeeks: boolean[];
+  /** A long list cannot scroll to rows that it has not measured, so a jump to Moved out hides what lies above it. */
+  showsOnlyMovedOut: boolean;
   folds: Folds;
   /** A search opens every branch, and leaves `folds` as they were for when it ends. */
   searchFolds: Folds;
@@ -32,6 +34,7 @@ const initialState: FilterState = {
   isOverdueOpen: DEFAULT_VIEW.isOverdueOpen,
   isMovedOutOpen: DEFAULT_VIEW.isMovedOutOpen,
   foldedWeeks: everyWeek(false),
+  showsOnlyMovedOut: false,
   folds: ALL_EXPANDED,
   searchFolds: ALL_EXPANDED,
 };
@@ -48,6 +51,7 @@ function changeChips(state: FilterState, change: Partial<Chips>): void {
   const chips = { ...before, ...change };
   (state.card ?? state).chips = chips;
   if (state.card) return;
+  state.showsOnlyMovedOut = false;
   const wantsOverdue = ({ lateOnly, query }: Chips): boolean => lateOnly || query.trim() !== '';
   if (wantsOverdue(chips) === wantsOverdue(before) && chips.lateOnly === before.lateOnly) return;
   state.isOverdueOpen = wantsOverdue(chips);
@@ -55,7 +59,7 @@ function changeChips(state: FilterState, change: Partial<Chips>): void {
 }
 
 function shiftTo(state: FilterState, shiftWeeks: number): void {
-  Object.assign(state, { shiftWeeks, onlyDay: null, foldedWeeks: everyWeek(false) });
+  Object.assign(state, { shiftWeeks, onlyDay: null, foldedWeeks: everyWeek(false), showsOnlyMovedOut: false });
 }
 
 const filterSlice = createSlice({
@@ -81,12 +85,12 @@ const filterSlice = createSlice({
       state.card = null;
     },
     pickerOpened: (state) => {
+      state.showsOnlyMovedOut = false;
       if (state.card) state.card.showsAllTrades = false;
     },
     weeksShifted: (state, { payload: shiftWeeks }: PayloadAction<number>) => shiftTo(state, shiftWeeks),
     dayChosen: (state, { payload: day }: PayloadAction<Day | null>) => {
-      state.onlyDay = day;
-      state.foldedWeeks = everyWeek(false);
+      Object.assign(state, { onlyDay: day, foldedWeeks: everyWeek(false), showsOnlyMovedOut: false });
     },
     weekToggled: (state, { payload: week }: PayloadAction<number>) => {
       state.foldedWeeks[week] = !state.foldedWeeks[week];
@@ -97,10 +101,11 @@ const filterSlice = createSlice({
     movedOutToggled: (state) => {
       state.isMovedOutOpen = !state.isMovedOutOpen;
     },
-    /** A long list cannot scroll to rows that it has not measured, so what lies above the block folds. Again, it unfolds. */
     movedOutJumped: (state) => {
-      const isThere = state.foldedWeeks.every(Boolean) && state.isMovedOutOpen && !state.isOverdueOpen;
-      Object.assign(state, { foldedWeeks: everyWeek(!isThere), isOverdueOpen: false, isMovedOutOpen: true });
+      Object.assign(state, { showsOnlyMovedOut: true, isMovedOutOpen: true });
+    },
+    weeksReturnedTo: (state) => {
+      state.showsOnlyMovedOut = false;
     },
     branchToggled: (state, { payload: nodeId }: PayloadAction<string>) => {
       const { toggled } = state[foldsKeyOf(chipsOf(state))];
@@ -127,6 +132,7 @@ export const {
   overdueToggled,
   movedOutToggled,
   movedOutJumped,
+  weeksReturnedTo,
   branchToggled,
   allBranchesSet,
 } = filterSlice.actions;

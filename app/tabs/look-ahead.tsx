@@ -16,7 +16,7 @@ import { useLookAhead } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useRowPress } from '@/hooks/use-row-press';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
 import { rowFactsOf } from '@/lib/queries/row-facts';
@@ -34,6 +34,7 @@ export function LookAheadScreen(): ReactElement {
   const { lookAhead, options } = useLookAhead();
   const { filter, referenceDay, comparison, onlyDay } = options;
   const { firstDay, listed, movedOut, isMovedOutOpen } = lookAhead;
+  const showsOnlyMovedOut = useAppSelector((state) => state.filter.showsOnlyMovedOut);
   const blocks = useBlocks(lookAhead, options);
   const factsOf = useMemo(
     () => rowFactsOf(project, { filter, referenceDay, comparison }, language),
@@ -46,7 +47,7 @@ export function LookAheadScreen(): ReactElement {
   useScrollToTop(list);
   useEffect(() => {
     list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
-  }, [filter.query, filter.choices, onlyDay]);
+  }, [filter.query, filter.choices, onlyDay, showsOnlyMovedOut]);
   const count = listed.length + (isMovedOutOpen ? movedOut.length : 0);
 
   // The controls scroll away with the list, which needs the room more on a small phone.

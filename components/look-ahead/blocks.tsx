@@ -3,13 +3,14 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { withTapGuard } from '@/hooks/use-tap-guard';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
 import { mondayOnOrBefore, type Day } from '@/lib/model/wall-time';
 import { isByName } from '@/lib/queries/choices';
 import { newWorkWithoutTrade, type LookAhead, type LookAheadOptions } from '@/lib/queries/look-ahead';
 import { tradeName } from '@/lib/trades/word-lists';
-import { movedOutJumped, movedOutToggled, overdueToggled } from '@/store/filter-slice';
+import { movedOutJumped, movedOutToggled, overdueToggled, weeksReturnedTo } from '@/store/filter-slice';
 
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -28,13 +29,29 @@ export interface Block {
 }
 
 export function useBlocks(lookAhead: LookAhead, options: LookAheadOptions): Block[] {
-  const blocks = [
-    useOverdueBlock(lookAhead),
-    useNewWorkBlock(options),
-    ...useWeekBlocks(lookAhead, options),
-    useMovedOutBlock(lookAhead),
-  ];
-  return blocks.filter((block) => block !== null);
+  const showsOnlyMovedOut = useAppSelector((state) => state.filter.showsOnlyMovedOut);
+  const wayBack = useWayBackBlock(lookAhead);
+  const above = [useOverdueBlock(lookAhead), useNewWorkBlock(options), ...useWeekBlocks(lookAhead, options)];
+  const movedOut = useMovedOutBlock(lookAhead);
+  if (movedOut && showsOnlyMovedOut) return [wayBack, movedOut];
+  return [...above, movedOut].filter((block) => block !== null);
+}
+
+/** Stands for all that a jump to Moved out has passed. */
+function useWayBackBlock({ listed }: LookAhead): Block {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const heading = (
+    <Band>
+      <BlockButton
+        title={t('lookAhead.allDays')}
+        count={listed.length}
+        mark={{ icon: 'arrow-up' }}
+        onPress={withTapGuard(() => dispatch(weeksReturnedTo()))}
+      />
+    </Band>
+  );
+  return { key: 'way back', heading, data: [] };
 }
 
 /** Its heading also holds the count of Moved out, which would otherwise go unseen after week 3. */
@@ -59,7 +76,7 @@ function useOverdueBlock({ overdue, isOverdueOpen, movedOut }: LookAhead): Block
           count={movedOut.length}
           mark={{ icon: 'arrow-down' }}
           ink="normal"
-          onPress={() => dispatch(movedOutJumped())}
+          onPress={withTapGuard(() => dispatch(movedOutJumped()))}
         />
       )}
     </Band>

@@ -120,7 +120,7 @@ export function WeekHeading({ week, monday, onlyDay, count, isOpen }: WeekHeadin
 }
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', borderTopWidth: BORDER.frame, paddingEnd: SPACE.xs },
+  band: { flexDirection: 'row', borderTopWidth: BORDER.rule, paddingEnd: SPACE.xs },
   // Its frame and padding bring the days into line with the rows' strips.
   days: { padding: 2, borderWidth: BORDER.rule, borderRadius: RADIUS.button },
   button: { flexDirection: 'row', alignItems: 'center' },

@@ -30,7 +30,7 @@ export function WeekStrip({ activity, monday }: { activity: Activity; monday: Da
   const bars = new BarPaths(BAR_HEIGHT);
   bars.days(statusOf(activity, referenceDay), dayMarksOf(activity, monday, 7), 0, HEIGHT / 2, CELL);
   return (
-    <Svg width={WIDTH} height={HEIGHT}>
+    <Svg width={WIDTH} height={HEIGHT} style={styles.strip}>
       <Path d={CELLS} fill={palette.band} />
       <BarLayers bars={bars} />
     </Svg>
@@ -63,6 +63,7 @@ export function WeekStripHeader({ monday, marked }: { monday: Day; marked: Day }
 }
 
 const styles = StyleSheet.create({
+  strip: { flexShrink: 0 },
   days: { flexDirection: 'row' },
   day: { width: CELL },
   // The cells have one width, so their text has one size. Each row also gives its dates in words.

@@ -18,7 +18,7 @@ import { datesText } from '@/lib/wording/spans';
 
 import { ActivityTitle, changeTagText } from '../activity-title';
 import { Label } from '../ui/label';
-import { Fill, Line } from '../ui/line';
+import { Line } from '../ui/line';
 import { ListRow } from '../ui/list-row';
 import { WeekStrip } from './week-strip';
 
@@ -65,14 +65,14 @@ export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement 
       style={[styles.row, { borderColor: palette.muted }]}
     >
       <ActivityTitle activity={activity} tags={tags} change={change} />
-      <Label size="small" ink="muted">
-        {joinParts([activity.code, ...where], isRightToLeft)}
-      </Label>
-      <Line style={styles.facts}>
-        <Fill>
+      <Line wraps style={styles.facts}>
+        <Label size="small" ink="muted">
+          {joinParts([activity.code, ...where], isRightToLeft)}
+        </Label>
+        <Line spread style={styles.when}>
           <Label size="small">{joinParts(when, isRightToLeft)}</Label>
-        </Fill>
-        {monday !== undefined && <WeekStrip activity={activity} monday={monday} />}
+          {monday !== undefined && <WeekStrip activity={activity} monday={monday} />}
+        </Line>
       </Line>
       {pause !== '' && (
         <Label size="small" weight="medium">
@@ -95,6 +95,8 @@ function whoText([first = '', ...others]: string[]): string {
 
 const styles = StyleSheet.create({
   // Tighter than other lists' rows, so that a phone shows eight.
-  row: { gap: 0, paddingVertical: 3, borderBottomWidth: BORDER.hair, paddingStart: SPACE.sm, paddingEnd: SPACE.sm },
-  facts: { columnGap: SPACE.xs },
+  row: { gap: 0, paddingVertical: 2, borderBottomWidth: BORDER.hair, paddingStart: SPACE.sm, paddingEnd: SPACE.sm },
+  // The dates follow a short place on its line, and go below a long one.
+  facts: { rowGap: 0 },
+  when: { flexGrow: 1, flexShrink: 1, columnGap: SPACE.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BORDER, RADIUS, SPACE } from '@/constants/metrics';
+import { BORDER, RADIUS } from '@/constants/metrics';
 import type { Ink } from '@/constants/palettes';
 import { useLook } from '@/hooks/use-look';
 
@@ -17,5 +17,5 @@ export function Tag({ children, ink = 'text' }: { children: string; ink?: Ink })
 }
 
 const styles = StyleSheet.create({
-  tag: { flexShrink: 0, paddingHorizontal: SPACE.xs, borderWidth: BORDER.rule, borderRadius: RADIUS.tag },
+  tag: { flexShrink: 0, paddingHorizontal: 3, letterSpacing: 0, borderWidth: BORDER.rule, borderRadius: RADIUS.tag },
 });

@@ -66,11 +66,15 @@ async function openUpdate(app) {
   await app.tab('Look-ahead');
 }
 
+// Rows gain tags and After lines as the sample's status ages, until it is stale and counts from its data date.
 test.each([
-  ['Light', 8, '2027-01-04'],
-  ['Light', 8, '2027-01-06'],
+  ['Light', 8, '2027-01-08'],
+  ['Light', 8, '2027-01-13'],
+  ['Light', 8, '2027-01-17'],
   ['Light', 8, '2027-06-01'],
-  ['Site', 6, '2027-01-06'],
+  ['Site', 6, '2027-01-08'],
+  ['Site', 6, '2027-01-13'],
+  ['Site', 6, '2027-01-17'],
   ['Site', 6, '2027-06-01'],
 ])('in %s, the first screen holds %d whole rows of the sample on %s', async (theme, least, today) => {
   const app = await install.start({ now: `${today}T10:00Z` });
@@ -142,12 +146,34 @@ test('after a restart the corrected trade is two taps away, also in an update un
   await expectWork(app, ['Lay conduit', 'Pull cable']);
   await app.button('Moved out, 1 activity').tap();
   await expectWork(app, ['Pull cable']);
+  await app.button(/^All three weeks/).tap();
   await app.button(/^New, in no trade.*1 activity/).tap();
-  await expectWork(app, ['Build vault', 'Pull cable']);
+  await expectWork(app, ['Build vault', 'Lay conduit', 'Pull cable']);
   await app.button('Add work to Electrical').tap();
   await app.control('checkbox', /^Build vault/).tap();
   await app.button('Back').tap();
   await expectGone(app.button(/^New, in no trade/));
+});
+
+test('the count of Moved out brings its rows into view on a phone on its side, and changes no export', async () => {
+  const app = await install.start({ now: '2027-01-06T10:00Z', viewport: { width: 844, height: 390 } });
+  await app.button('Try a sample schedule').tap();
+  await app.tab('Look-ahead');
+  const share = app.button(/^Share/);
+  await app.button(/^Moved out, \d/).waitFor();
+  const withoutOverdue = await share.getAttribute('aria-label');
+  await app.button(/^Overdue/).tap();
+  await expectGone(app.button(withoutOverdue));
+  const withOverdue = await share.getAttribute('aria-label');
+
+  await app.button(/^Moved out, \d/).tap();
+  await expectGone(app.button(/^Week 1/));
+  await expectShown(app.button(/^Erect temporary stair tower/));
+  await expectWholeRows(app, 2);
+  expect(await share.getAttribute('aria-label')).toBe(withOverdue);
+
+  await app.button(/^All three weeks/).tap();
+  await expectShown(app.page.getByRole('button', { name: /^Week 1/, expanded: true }));
 });
 
 test('a choice that the update lacks is named, and holds until it is dropped', async () => {
