@@ -1,6 +1,6 @@
 import type { Activity } from '../model/schedule';
 import { lookAheadDatesOf } from '../model/span';
-import type { Day } from '../model/wall-time';
+import { civilDateOf, dayAt, type Day } from '../model/wall-time';
 import { lookAheadOf } from '../queries/look-ahead';
 import { projectOf } from '../queries/row-facts';
 import { directionMark, joinParts } from '../wording/plain-text';
@@ -54,10 +54,12 @@ export const exportText: Exporter = async (request, pacer) => ({
   },
 });
 
-/** Only a line that names its week can leave out the years. A missing finish stays blank. */
+/** A line that names its week names a year, which its dates need not repeat. A missing finish stays blank. */
 function datesOf(activity: Activity, monday: Day | null, wording: Wording): string {
   const { start, finish } = lookAheadDatesOf(activity);
   if (start === null) return wording.t('list.noDates');
   if (monday === null) return [start, finish].map((day) => (day === null ? '' : wording.date(day, 'full'))).join('–');
-  return finish === null ? `${dayText(wording, start, monday)}–` : spanEnds(wording, start, finish, monday).join('–');
+  const { year } = civilDateOf(monday);
+  const named = { first: dayAt(year, 1, 1), last: dayAt(year, 12, 31) };
+  return finish === null ? `${dayText(wording, start, named)}–` : spanEnds(wording, start, finish, named).join('–');
 }

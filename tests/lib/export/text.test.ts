@@ -20,6 +20,14 @@ test('lists each activity in every week that it overlaps, under one heading and 
   ]);
 });
 
+test("dates anywhere in the year of a line's week go without it", async () => {
+  const activities = [work('A', 'Guard', '2026-01-05', '2026-12-18'), work('B', 'Hoist', '2026-01-05', '2027-01-08')];
+  expect((await linesOf(project({ activities }))).slice(0, 2)).toEqual([
+    'Week of 2 Mar 2026: A Guard 5 Jan–18 Dec',
+    'Week of 2 Mar 2026: B Hoist 5 Jan 2026–8 Jan 2027',
+  ]);
+});
+
 test('the heading names the trade and whatever else narrows the list', async () => {
   const filter = { ...resources('Concrete'), criticalOnly: true, query: 'slab' };
   expect((await textOf(smallJob(), { filter, onlyDay: day('2026-03-05') })).heading).toMatch(
