@@ -14,6 +14,8 @@ export interface Job {
 /** What reading a project tells of it. */
 export interface VersionFacts extends VersionAge {
   projectName: string;
+  /** Within its file. It tells apart projects of one name, where nothing else does. */
+  projectId: string;
   activityCount: number;
   /** Of its fingerprint. */
   digest: number;

@@ -1,5 +1,5 @@
 import type { Job, JobVersion, VersionFacts } from '@/device/job';
-import { findVersion, holdsJob, versionOfProject, wholeVersions } from '@/device/library';
+import { findVersion, holdsJob, wholeVersions } from '@/device/library';
 import type { Library, RecentFile } from '@/device/recent-file';
 import { uniqueName } from '@/device/unique-name';
 import type { Pacer } from '@/lib/io/pacer';
@@ -34,7 +34,8 @@ export interface Recognition {
 export function versionFactsOf({ schedule, project }: ReadProject, fingerprint: Fingerprint): VersionFacts {
   const { dataDate, finishedCount, activityCount, digest } = fingerprint;
   const { mayBeIncomplete, assumedEncoding: codePage } = schedule.warnings;
-  return { projectName: project.name, dataDate, finishedCount, activityCount, digest, mayBeIncomplete, codePage };
+  const { id: projectId, name: projectName } = project;
+  return { projectId, projectName, dataDate, finishedCount, activityCount, digest, mayBeIncomplete, codePage };
 }
 
 /** Finds the job that a project is a version of. */
@@ -61,7 +62,7 @@ export function recogniseJob(read: ReadProject, pacer: Pacer): AppThunk<Promise<
     const isCertain =
       best.verdict === 'sure' ||
       best.isIdentical ||
-      (!best.finishedWorkDisagrees && isNamedAsUpdate(facts, recent.displayName, best.version));
+      (!best.finishedWorkDisagrees && isNamedAsUpdate(read, facts, best.version));
     return { facts, match: { job: best.job, version: best.version, isCertain } };
   };
 }
@@ -113,13 +114,15 @@ function newestListed(job: Job): JobVersion | undefined {
 function jobsToTry(library: Library, { recent, project }: ReadProject): Job[] {
   const taken = recent.versions.map(({ versionId }) => findVersion(library, versionId)?.job);
   const rows = library.recents.filter(({ isSample }) => isSample === recent.isSample);
-  const sameNamed = rows.filter(({ displayName }) => displayName === recent.displayName);
-  // Of equal matches the first wins: this project of this file, then this file, then the latest opened.
-  const ordered = new Set([
-    ...sameNamed.flatMap((row) => versionOfProject(library, row, project.id)?.job ?? []),
-    ...[...sameNamed, ...rows].flatMap((row) => library.jobs.filter((job) => holdsJob(row, job))),
-  ]);
-  return Array.from(ordered).filter((job) => !taken.includes(job));
+  const jobs = new Set(rows.flatMap((row) => library.jobs.filter((job) => holdsJob(row, job))));
+  // Of equal matches the first wins: by the project's name, then the file's, then the project's id, then the latest opened.
+  const rankOf = ({ versions }: Job): number =>
+    4 * Number(versions.some(({ projectName }) => projectName === project.name)) +
+    2 * Number(versions.some(({ fileName }) => fileName === recent.displayName)) +
+    Number(versions.some(({ projectId }) => projectId === project.id));
+  return Array.from(jobs)
+    .filter((job) => !taken.includes(job))
+    .sort((a, b) => rankOf(b) - rankOf(a));
 }
 
 /** The same file opened again is no new version. All empty projects are alike, so those go by their names. */
@@ -133,7 +136,11 @@ function sameVersionIn(job: Job, facts: VersionFacts, { displayName }: RecentFil
   );
 }
 
-function isNamedAsUpdate({ projectName, dataDate }: VersionFacts, fileName: string, kept: JobVersion): boolean {
+function isNamedAsUpdate({ recent, schedule }: ReadProject, facts: VersionFacts, kept: JobVersion): boolean {
+  const { projectId, projectName, dataDate } = facts;
   const isLater = dataDate !== null && kept.dataDate !== null && dayOf(dataDate) > dayOf(kept.dataDate);
-  return isLater && fileName === kept.fileName && projectName === kept.projectName;
+  const fitsAnotherProject = schedule.projects.some(
+    ({ id, name }) => id !== projectId && id === kept.projectId && name === projectName,
+  );
+  return isLater && !fitsAnotherProject && recent.displayName === kept.fileName && projectName === kept.projectName;
 }

@@ -50,6 +50,48 @@ async function eventKeysOf(store) {
   return [...(await keysOf(project, eventKeys.current, new Pacer())).values()];
 }
 
+describe('houses of one template, before any work is finished', () => {
+  const house = (name, shift, fields) => ({ name, shift, ...UNSTARTED, ...fields });
+  const LATER = { dataDate: '2026-03-09', slip: 3 };
+  const estate = (fields) => update(...[0, 30, 60].map((shift) => house('House', shift, fields)));
+
+  async function openHouses(store, ...ids) {
+    await receive(store, 'estate.xer', estate());
+    await answer(store, ids[0]);
+    const jobIds = [openOf(store).jobId];
+    for (const id of ids.slice(1)) {
+      await act(store, changeProject(id));
+      jobIds.push(openOf(store).jobId);
+    }
+    return jobIds;
+  }
+
+  test('an update is offered against the house of its name, and not the one opened last', async () => {
+    const store = await launchWith(house('Plot 1', 0), house('Plot 2', 30));
+    await answer(store, 'otherJob');
+    await receive(store, 'march.xer', update(house('Plot 1', 0, LATER)));
+    expect(questionOf(store).kept.projectName).toBe('Plot 1');
+  });
+
+  test('in one file under a new name, each house finds its own job', async () => {
+    const store = await launch();
+    const [, second] = await openHouses(store, '1', '2', '3');
+    await receive(store, 'march.xer', estate(LATER));
+    await answer(store, '2');
+    await answer(store, 'keepBoth');
+    expect(openOf(store).jobId).toBe(second);
+    expect(openOf(store).comparison.finishDays).toBe(3);
+  });
+
+  test("a house that was never opened does not take its neighbour's job unasked", async () => {
+    const store = await launch();
+    await openHouses(store, '3');
+    await receive(store, 'estate.xer', estate(LATER));
+    await answer(store, '2');
+    expect(questionOf(store)).toMatchObject({ asksForJob: true });
+  });
+});
+
 test('an update under another file and project name joins its job unasked, with its choices and changes', async () => {
   const first = await launchWith({});
   await first.dispatch(changeChoices({ trades: ELECTRICAL }));
