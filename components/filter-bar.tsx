@@ -8,7 +8,7 @@ import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { missingFrom } from '@/lib/queries/choice-tests';
-import { choiceName } from '@/lib/queries/choices';
+import { choiceName, shortChoiceName } from '@/lib/queries/choices';
 import { hasChips, type FilterFlag } from '@/lib/queries/filter';
 import { chosenTradeNames } from '@/lib/wording/look-ahead';
 import { filterCleared, flagToggled, pickerOpened } from '@/store/filter-slice';
@@ -76,7 +76,7 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
         <Chip
           role="button"
           icon="menu-down"
-          title={hasTrade ? shortTitle(names) : t('filter.trade')}
+          title={hasTrade ? shortTitle(chosenTradeNames(wording, filter.choices, shortChoiceName)) : t('filter.trade')}
           label={hasTrade ? `${t('filter.trade')}: ${names.join(', ')}` : undefined}
           keepsCase={hasTrade}
           isOn={hasTrade}

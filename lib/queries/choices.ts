@@ -94,7 +94,12 @@ export function isByName(choice: TradeChoice): choice is Extract<TradeChoice, { 
   return choice.kind === 'trade' && choice.trade !== OTHER_WORK;
 }
 
-/** For a chip or a heading. A branch or a code comes with the level above it. */
+/** For a chip, or a row that gives the levels above it apart. */
+export function shortChoiceName(choice: TradeChoice, language: string): string {
+  return choice.kind === 'trade' ? tradeName(choice.trade, language) : ownNameOf(choice);
+}
+
+/** For a heading. A branch or a code comes with the level above it. */
 export function choiceName(choice: TradeChoice, language: string): string {
   if (choice.kind === 'trade') return tradeName(choice.trade, language);
   return 'path' in choice ? choice.path.slice(-2).join(PATH_SEPARATOR) : choice.name;

@@ -1,6 +1,6 @@
 import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
-import { choiceName, ownNameOf, type TradeChoice } from './choices';
+import { ownNameOf, shortChoiceName, type TradeChoice } from './choices';
 import { sortedByLabel } from './label-order';
 import type { Field, Offer } from './offers';
 import { PATH_SEPARATOR } from './place';
@@ -17,7 +17,7 @@ export interface OfferList {
 export const LONG_LIST = 500;
 
 export function labelOf({ choice }: Offer, language: string): string {
-  return choice.kind === 'trade' ? choiceName(choice, language) : ownNameOf(choice);
+  return shortChoiceName(choice, language);
 }
 
 /** The group of a resource, or what lies above a branch or a code value. */

@@ -6,9 +6,13 @@ import { dayText, type DateContext } from './spans';
 import type { Wording } from './wording';
 
 /** The picker's choices for a heading, with what is left out last. Empty when nothing is picked. */
-export function chosenTradeNames({ t, language }: Wording, choices: readonly TradeChoice[]): string[] {
+export function chosenTradeNames(
+  { t, language }: Wording,
+  choices: readonly TradeChoice[],
+  nameOf = choiceName,
+): string[] {
   const namesOf = (isLeftOut: boolean): string[] =>
-    choices.filter(({ kind }) => (kind === 'leftOut') === isLeftOut).map((choice) => choiceName(choice, language));
+    choices.filter(({ kind }) => (kind === 'leftOut') === isLeftOut).map((choice) => nameOf(choice, language));
   return [...namesOf(false), ...namesOf(true).map((name) => t('trades.without', { name }))];
 }
 

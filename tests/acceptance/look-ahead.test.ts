@@ -203,6 +203,7 @@ test("a trade of one's own is added from the search, and can be removed", async 
   await app.control('switch', /^Leave out: Structure/).tap();
   await app.button('Done').tap();
   await expectShown(app.button('Trade: Without Level 1 › Structure'));
+  await expectShown(app.text('Without Structure'));
   await expectWork(app, ['Lay conduit']);
 });
 
