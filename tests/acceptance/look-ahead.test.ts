@@ -53,7 +53,7 @@ function weeklyJob(isUpdate) {
       isUpdate
         ? dated(7, 'Pull cable', '2026-03-31', '2026-04-01')
         : dated(7, 'Pull cable', '2026-03-17', '2026-03-18'),
-      ...(isUpdate ? [dated(8, 'Build vault', '2026-03-12', '2026-03-12')] : []),
+      ...(isUpdate ? [dated(8, 'Build annex', '2026-03-12', '2026-03-12')] : []),
     ],
     TASKPRED: [{ task_id: 5, pred_task_id: 4, pred_type: 'PR_FS' }],
     TASKRSRC: [{ task_id: 5, rsrc_id: 1 }],
@@ -148,9 +148,9 @@ test('after a restart the corrected trade is two taps away, also in an update un
   await expectWork(app, ['Pull cable']);
   await app.button(/^All three weeks/).tap();
   await app.button(/^New, in no trade.*1 activity/).tap();
-  await expectWork(app, ['Build vault', 'Lay conduit', 'Pull cable']);
+  await expectWork(app, ['Build annex', 'Lay conduit', 'Pull cable']);
   await app.button('Add work to Electrical').tap();
-  await app.control('checkbox', /^Build vault/).tap();
+  await app.control('checkbox', /^Build annex/).tap();
   await app.button('Back').tap();
   await expectGone(app.button(/^New, in no trade/));
 });
