@@ -3,7 +3,7 @@ import type { RelationType } from '../../model/schedule';
 export type TimeUnit = 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
 
 /** Each text is a list of spellings, split by spaces and written as `fold` leaves them. */
-interface Wording {
+interface Vocabulary {
   /** Column names and flags that show this language. */
   telltales: string;
   /** In the order of `TIME_UNITS`. */
@@ -18,7 +18,7 @@ interface Wording {
 const TIME_UNITS: readonly TimeUnit[] = ['minute', 'hour', 'day', 'week', 'month', 'year'];
 
 /** English comes first: it is the default, and other tools mix its units into any language. */
-const WORDINGS: readonly Wording[] = [
+const VOCABULARIES: readonly Vocabulary[] = [
   {
     telltales: '',
     units: [
@@ -156,10 +156,12 @@ export function fold(text: string): string {
  * most of `unitWords`, unless another knows as many and disagrees: `t` is a German day but a Swedish hour.
  */
 export function languageOf(words: ReadonlySet<string>, unitWords: ReadonlySet<string>): Language {
-  const hits = WORDINGS.map(({ telltales }) => telltales.split(' ').filter((word) => word && words.has(word)).length);
-  if (Math.max(...hits) > 0) return spelledOut(WORDINGS[hits.indexOf(Math.max(...hits))]);
+  const hits = VOCABULARIES.map(
+    ({ telltales }) => telltales.split(' ').filter((word) => word && words.has(word)).length,
+  );
+  if (Math.max(...hits) > 0) return spelledOut(VOCABULARIES[hits.indexOf(Math.max(...hits))]);
 
-  const languages = WORDINGS.map(spelledOut);
+  const languages = VOCABULARIES.map(spelledOut);
   const known = languages.map(({ units }) => Array.from(units.keys()).filter((word) => unitWords.has(word)));
   const most = Math.max(...known.map((list) => list.length));
   const best = languages.filter((_, index) => known[index].length === most);
@@ -167,20 +169,20 @@ export function languageOf(words: ReadonlySet<string>, unitWords: ReadonlySet<st
   return known[languages.indexOf(best[0])].every(isAgreed) ? best[0] : languages[0];
 }
 
-function spelledOut(wording: Wording): Language {
+function spelledOut(vocabulary: Vocabulary): Language {
   const units = new Map<string, { unit: TimeUnit; isElapsed: boolean }>();
-  const spellings = [WORDINGS[0], wording].flatMap((source) =>
+  const spellings = [VOCABULARIES[0], vocabulary].flatMap((source) =>
     source.units.flatMap((words, index) => words.split(' ').map((word) => ({ word, unit: TIME_UNITS[index] }))),
   );
-  const patterns = `${WORDINGS[0].elapsed} ${wording.elapsed}`.split(' ');
+  const patterns = `${VOCABULARIES[0].elapsed} ${vocabulary.elapsed}`.split(' ');
   spellings.forEach(({ word, unit }) => {
     if (word) patterns.forEach((pattern) => units.set(pattern.replace('%', word), { unit, isElapsed: true }));
   });
   spellings.forEach(({ word, unit }) => word && units.set(word, { unit, isElapsed: false }));
-  return { units, weekdays: wording.weekdays.split(' ') };
+  return { units, weekdays: vocabulary.weekdays.split(' ') };
 }
 
-const MONTH_NAMES = WORDINGS.flatMap(({ months }) =>
+const MONTH_NAMES = VOCABULARIES.flatMap(({ months }) =>
   months.split(' ').flatMap((names, index) => names.split('|').map((name) => ({ name, month: index + 1 }))),
 );
 const SHORTEST_ABBREVIATION = 3;
