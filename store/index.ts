@@ -34,7 +34,11 @@ const reducer = combineReducers({
 });
 
 /** The development checks would walk every activity of the open schedule at each action. */
-const UNCHECKED = { ignoredPaths: ['open'], ignoredActions: [projectOpened.type, projectCompared.type] };
+const UNCHECKED = {
+  warnAfter: Infinity,
+  ignoredPaths: ['open'],
+  ignoredActions: [projectOpened.type, projectCompared.type],
+};
 
 function configure(extraArgument: ThunkContext) {
   return configureStore({
