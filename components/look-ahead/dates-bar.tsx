@@ -10,6 +10,7 @@ import { useWording } from '@/hooks/use-wording';
 import { dayOf } from '@/lib/model/wall-time';
 import { firstMondayOf, LOOK_AHEAD_DAYS } from '@/lib/queries/look-ahead';
 import { joinParts } from '@/lib/wording/plain-text';
+import { periodWithYear } from '@/lib/wording/spans';
 import { weeksShifted } from '@/store/filter-slice';
 
 import { DIMMED } from '../ui/frame';
@@ -20,14 +21,15 @@ import { Line } from '../ui/line';
 
 /** The three weeks, what they are counted from and how old the status is, between arrows that move them. */
 export function DatesBar(): ReactElement {
-  const { t, date, isRightToLeft } = useWording();
+  const wording = useWording();
+  const { t, isRightToLeft } = wording;
   const { target } = useLook();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const { project, today, referenceDay, startMode } = useOpenProject();
   const shiftWeeks = useAppSelector((state) => state.filter.shiftWeeks);
   const firstDay = firstMondayOf(referenceDay, shiftWeeks);
-  const span = `${date(firstDay, 'short')} – ${date(firstDay + LOOK_AHEAD_DAYS - 1, 'full')}`;
+  const span = periodWithYear(wording, firstDay, firstDay + LOOK_AHEAD_DAYS - 1);
   const start = t(startMode === 'TODAY' ? 'reference.today' : 'field.dataDate');
   const age = project.dataDate === null ? 0 : today - dayOf(project.dataDate);
   const status = age > 0 ? t('reference.age', { count: age }) : '';

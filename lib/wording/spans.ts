@@ -33,6 +33,12 @@ export function spanText(wording: Wording, first: Day, last: Day, context: DateC
   return first === last ? ends[0] : ends.join(' – ');
 }
 
+/** A period that gives its year once, at the end where the language writes it. */
+export function periodWithYear({ date }: Wording, first: Day, last: Day): string {
+  const isYearFirst = /^\d{4}/.test(date(first, 'full'));
+  return `${date(first, isYearFirst ? 'full' : 'short')} – ${date(last, isYearFirst ? 'short' : 'full')}`;
+}
+
 /** Either end may be missing. A start alone reads "5 Jan –". */
 export function datesText(wording: Wording, start: Day | null, finish: Day | null, context: DateContext): string {
   if (finish !== null) return spanText(wording, start ?? finish, finish, context);

@@ -2,7 +2,7 @@ import { messagesOf } from '@/data/locales';
 import { CODE_PAGES } from '@/lib/io/text/code-pages';
 import { codePageName } from '@/lib/wording/code-page-names';
 import { matchLanguage, regionOf } from '@/lib/wording/languages';
-import { daysText, dayText, spanText } from '@/lib/wording/spans';
+import { daysText, dayText, periodWithYear, spanText } from '@/lib/wording/spans';
 import { createWording } from '@/lib/wording/wording';
 import { day } from '@/tests/builders/model';
 
@@ -68,4 +68,9 @@ test('a date inside the period that heads a page needs no year, and one outside 
     '30 Dec 2025',
     '2 Nov 2026',
   ]);
+});
+
+test('a period has its year at the end where the language writes it', () => {
+  const periodIn = (wording) => periodWithYear(wording, day('2026-03-02'), day('2026-03-22'));
+  expect([british, wordingFor('ja')].map(periodIn)).toEqual(['2 Mar – 22 Mar 2026', '2026年3月2日 – 3月22日']);
 });
