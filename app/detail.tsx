@@ -2,7 +2,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SectionList } from 'react-native';
 
-import { changeTagText } from '@/components/activity-title';
 import { FactList } from '@/components/fact-list';
 import { LinkRow } from '@/components/link-row';
 import { StatusTags } from '@/components/status-tags';
@@ -33,6 +32,7 @@ import {
   progressFacts,
   type Fact,
 } from '@/lib/wording/activity-facts';
+import { changeTagText } from '@/lib/wording/look-ahead';
 
 export function DetailScreen({
   route,

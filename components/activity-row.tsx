@@ -5,11 +5,12 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
 import { tagsOf } from '@/lib/queries/status';
+import { changeTagText } from '@/lib/wording/look-ahead';
 import { pauseText } from '@/lib/wording/pause-text';
 import { joinParts } from '@/lib/wording/plain-text';
 import { activityDatesText } from '@/lib/wording/spans';
 
-import { ActivityTitle, changeTagText } from './activity-title';
+import { ActivityTitle } from './activity-title';
 import { Label } from './ui/label';
 import { ListRow } from './ui/list-row';
 

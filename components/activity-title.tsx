@@ -6,8 +6,7 @@ import { useWording } from '@/hooks/use-wording';
 import type { Change } from '@/lib/jobs/comparison';
 import type { Activity } from '@/lib/model/schedule';
 import type { StatusTag } from '@/lib/queries/status';
-import { changeText } from '@/lib/wording/look-ahead';
-import type { Wording } from '@/lib/wording/wording';
+import { changeTagText } from '@/lib/wording/look-ahead';
 
 import { StatusTags } from './status-tags';
 import { Label } from './ui/label';
@@ -18,11 +17,6 @@ interface ActivityTitleProps {
   activity: Activity;
   tags: StatusTag[];
   change: Change | null;
-}
-
-/** Empty for work that the update finished, which has its Done tag already. */
-export function changeTagText(wording: Wording, change: Change | null): string {
-  return change && change.kind !== 'done' ? changeText(wording, change) : '';
 }
 
 /** A row's first line: the name, with its tags after it. */

@@ -6,6 +6,7 @@ import { useWording } from '@/hooks/use-wording';
 import { earlierNameOf, type Comparison } from '@/lib/jobs/comparison';
 import type { Activity } from '@/lib/model/schedule';
 import { placeOfActivity } from '@/lib/queries/place';
+import { projectOf } from '@/lib/queries/row-facts';
 import { factsText } from '@/lib/wording/file-facts';
 import { changeText } from '@/lib/wording/look-ahead';
 import { activityDatesText } from '@/lib/wording/spans';
@@ -21,13 +22,12 @@ export function ChangeRow({ activity, comparison }: { activity: Activity; compar
   const routes = useRoutes();
   const { project, today } = useOpenProject();
   const change = comparison.changeOf(activity)!;
-  const isRemoved = change.kind === 'removed';
   const before = change.kind === 'moved' ? comparison.earlierOf(activity) : null;
   const was = [earlierNameOf(comparison, activity) ?? '', before ? activityDatesText(wording, before, today) : ''];
 
   const name = activity.name || activity.code;
   const tag = changeText(wording, change);
-  const place = factsText(activity.code, placeOfActivity(isRemoved ? comparison.earlier : project, activity));
+  const place = factsText(activity.code, placeOfActivity(projectOf(activity, project, comparison), activity));
   const dates = activityDatesText(wording, activity, today);
   const earlier = was.some(Boolean) ? t('changes.was', { earlier: factsText(...was) }) : '';
   return (

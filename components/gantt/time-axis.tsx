@@ -8,8 +8,9 @@ import { useLook } from '@/hooks/use-look';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { scaleOf, type Drawn, type Scale, type Viewport } from '@/hooks/use-timeline';
 import { useWording } from '@/hooks/use-wording';
-import { civilDateOf, dayOf, MS_PER_DAY, type Day } from '@/lib/model/wall-time';
+import { civilDateOf, MS_PER_DAY, type Day } from '@/lib/model/wall-time';
 import { periodsBetween, type TimeUnit } from '@/lib/queries/time-scale';
+import { dataDateText } from '@/lib/wording/file-facts';
 import type { Wording } from '@/lib/wording/wording';
 
 import { Label } from '../ui/label';
@@ -81,24 +82,19 @@ function MonthInView({ viewport: { left, origin } }: { viewport: Viewport }): Re
 }
 
 function DataDateKey(): ReactElement | null {
-  const { t, date } = useWording();
+  const wording = useWording();
   const { palette } = useLook();
   const { dataDate } = useOpenProject().project;
   if (dataDate === null) return null;
   const dash = [styles.dash, { backgroundColor: palette.text }];
   return (
-    <Line
-      accessible
-      role="img"
-      aria-label={t('page.dataDate', { date: date(dayOf(dataDate), 'full') })}
-      style={styles.key}
-    >
+    <Line accessible role="img" aria-label={dataDateText(wording, dataDate)} style={styles.key}>
       <View style={styles.dashes}>
         <View style={dash} />
         <View style={dash} />
       </View>
       <Label size="caption" weight="medium" numberOfLines={1} allowFontScaling={false}>
-        {t('field.dataDate')}
+        {wording.t('field.dataDate')}
       </Label>
     </Line>
   );

@@ -8,7 +8,7 @@ import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { dayOf } from '@/lib/model/wall-time';
-import { firstMondayOf, LOOK_AHEAD_DAYS } from '@/lib/queries/look-ahead';
+import { firstMondayOf, lookAheadSpan } from '@/lib/queries/look-ahead';
 import { joinParts } from '@/lib/wording/plain-text';
 import { periodWithYear } from '@/lib/wording/spans';
 import { weeksShifted } from '@/store/filter-slice';
@@ -29,7 +29,7 @@ export function DatesBar(): ReactElement {
   const { project, today, referenceDay, startMode } = useOpenProject();
   const shiftWeeks = useAppSelector((state) => state.filter.shiftWeeks);
   const firstDay = firstMondayOf(referenceDay, shiftWeeks);
-  const span = periodWithYear(wording, firstDay, firstDay + LOOK_AHEAD_DAYS - 1);
+  const span = periodWithYear(wording, firstDay, lookAheadSpan(firstDay).last);
   const start = t(startMode === 'TODAY' ? 'reference.today' : 'field.dataDate');
   const age = project.dataDate === null ? 0 : today - dayOf(project.dataDate);
   const status = age > 0 ? t('reference.age', { count: age }) : '';

@@ -8,15 +8,15 @@ import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
 import { lookAheadDatesOf } from '@/lib/model/span';
 import type { Day } from '@/lib/model/wall-time';
-import { LOOK_AHEAD_DAYS } from '@/lib/queries/look-ahead';
+import { lookAheadSpan } from '@/lib/queries/look-ahead';
 import type { RowFacts } from '@/lib/queries/row-facts';
 import { isInProgress, tagsOf } from '@/lib/queries/status';
-import { afterText } from '@/lib/wording/look-ahead';
+import { afterText, changeTagText } from '@/lib/wording/look-ahead';
 import { pauseText } from '@/lib/wording/pause-text';
 import { joinParts } from '@/lib/wording/plain-text';
 import { datesText } from '@/lib/wording/spans';
 
-import { ActivityTitle, changeTagText } from '../activity-title';
+import { ActivityTitle } from '../activity-title';
 import { Label } from '../ui/label';
 import { Line } from '../ui/line';
 import { ListRow } from '../ui/list-row';
@@ -44,7 +44,7 @@ export const WorkRow = memo(function WorkRow(props: WorkRowProps): ReactElement 
   const { place, who, after, showsAfter, change } = factsOf(activity);
   const isRemoved = change?.kind === 'removed';
   const tags = isRemoved ? [] : tagsOf(activity, referenceDay);
-  const weeks = { first: firstDay, last: firstDay + LOOK_AHEAD_DAYS - 1 };
+  const weeks = lookAheadSpan(firstDay);
   const { start, finish } = lookAheadDatesOf(activity);
 
   const when = [

@@ -6,7 +6,7 @@ import type { Activity } from '../model/schedule';
 import { firstDayOf, lastShownDayOf, overlapsDays } from '../model/span';
 import type { Day } from '../model/wall-time';
 import { filterTest } from '../queries/filter';
-import { LOOK_AHEAD_DAYS, type LookAhead } from '../queries/look-ahead';
+import { lookAheadSpan, type LookAhead } from '../queries/look-ahead';
 import type { ExportRequest } from './exporter';
 
 export interface CalendarEvent {
@@ -26,7 +26,7 @@ export async function calendarEventsOf(
 ): Promise<CalendarEvent[]> {
   const { project, comparison, eventKeys } = request;
   const { firstDay, listed, movedOut, isMovedOutOpen } = lookAhead;
-  const lastDay = firstDay + LOOK_AHEAD_DAYS - 1;
+  const lastDay = lookAheadSpan(firstDay).last;
   const corrected = isMovedOutOpen ? movedOut.concat(otherStaleWork(lookAhead, request)) : [];
 
   const keys = await keysOf(project, eventKeys.current, pacer);
@@ -52,7 +52,8 @@ function otherStaleWork({ firstDay, listed, overdue }: LookAhead, request: Expor
   const { comparison } = request;
   if (!comparison) return [];
   const passes = filterTest(comparison.earlier, request);
-  const isInWeeks = (activity: Activity): boolean => overlapsDays(activity, firstDay, firstDay + LOOK_AHEAD_DAYS - 1);
+  const { first, last } = lookAheadSpan(firstDay);
+  const isInWeeks = (activity: Activity): boolean => overlapsDays(activity, first, last);
   const [listedNow, overdueNow] = [new Set(listed), new Set(overdue)];
   return comparison.earlier.activities.filter(isInWeeks).flatMap((before) => {
     const now = comparison.laterOf(before);

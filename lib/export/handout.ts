@@ -2,7 +2,7 @@ import { earlierNameOf } from '../jobs/comparison';
 import type { Activity } from '../model/schedule';
 import { lastDayOf, lookAheadDatesOf } from '../model/span';
 import type { Day } from '../model/wall-time';
-import { LOOK_AHEAD_DAYS, type LookAhead } from '../queries/look-ahead';
+import { lookAheadSpan, type LookAhead } from '../queries/look-ahead';
 import { rowFactsOf, type RowFacts } from '../queries/row-facts';
 import type { DaySpan } from '../queries/tree';
 import { afterText, changeText } from '../wording/look-ahead';
@@ -38,7 +38,7 @@ export function handoutOf(lookAhead: LookAhead, { t }: Wording): Handout {
   const movedOut = isMovedOutOpen ? lookAhead.movedOut : [];
   const counted = (key: Parameters<typeof t>[0], count: number): string[] => (count > 0 ? [t(key, { count })] : []);
   return {
-    span: { first: firstDay, last: firstDay + LOOK_AHEAD_DAYS - 1 },
+    span: lookAheadSpan(firstDay),
     overdue,
     inWeeks: listed.slice(overdue.length),
     weeks,

@@ -2,11 +2,11 @@ import { Utf8Writer } from '../io/text/utf8-writer';
 import { isOpenEnded } from '../model/span';
 import { isoDay, type Day } from '../model/wall-time';
 import { resourcesOf } from '../queries/links';
-import { LOOK_AHEAD_DAYS, lookAheadOf } from '../queries/look-ahead';
+import { lookAheadOf, lookAheadSpan } from '../queries/look-ahead';
 import { pathText } from '../queries/place';
 import { rowFactsOf, type RowFacts } from '../queries/row-facts';
 import { tagsOf } from '../queries/status';
-import { afterText, changeText } from '../wording/look-ahead';
+import { afterText, changeTagText } from '../wording/look-ahead';
 import { pauseText } from '../wording/pause-text';
 import { oneLine } from '../wording/plain-text';
 import { titleOf } from './activity-title';
@@ -70,11 +70,10 @@ function describe(event: CalendarEvent, facts: RowFacts, firstDay: Day, request:
   const labelled = (label: string, value: string): string => value && wording.t('page.labelled', { label, value });
   const resources = resourcesOf(project, activity).map(({ name }) => name);
   const tags = tagsOf(activity, referenceDay).map((tag) => wording.t(`status.${tag}`));
-  if (facts.change && facts.change.kind !== 'done') tags.push(changeText(wording, facts.change));
   return [
     ...source,
-    tags.join(', '),
-    pauseText(wording, activity, firstDay, Math.max(last, firstDay + LOOK_AHEAD_DAYS - 1)),
+    [...tags, changeTagText(wording, facts.change)].filter(Boolean).join(', '),
+    pauseText(wording, activity, firstDay, Math.max(last, lookAheadSpan(firstDay).last)),
     isOpenEnded(activity) ? wording.t('event.noEnd') : '',
     facts.after && facts.showsAfter ? afterText(wording, facts.after, first) : '',
     labelled(wording.t('field.percentComplete'), wording.percent(activity.percentComplete)),

@@ -1,4 +1,3 @@
-import { dayOf } from '../model/wall-time';
 import { FILTER_FLAGS } from '../queries/filter';
 import type { DaySpan } from '../queries/tree';
 import { chosenTradeNames } from '../wording/look-ahead';
@@ -47,13 +46,13 @@ export function jobNameOf({ project, fileName }: Pick<ExportRequest, 'project' |
   return oneLine(project.name) || oneLine(fileName);
 }
 
+/** For the line under the job's name. Empty where that name is the file's already. */
+export function fileNameUnderJob(request: Pick<ExportRequest, 'project' | 'fileName'>): string {
+  const fileName = oneLine(request.fileName);
+  return fileName === jobNameOf(request) ? '' : fileName;
+}
+
 export function periodText(span: DaySpan | null, wording: Wording): string {
   if (span === null) return '';
   return joinParts([wording.date(span.first, 'full'), wording.date(span.last, 'full')], wording.isRightToLeft, ' – ');
-}
-
-/** Empty where the file has none. */
-export function dataDateText({ project, wording }: ExportRequest): string {
-  const { dataDate } = project;
-  return dataDate === null ? '' : wording.t('page.dataDate', { date: wording.date(dayOf(dataDate), 'full') });
 }

@@ -47,7 +47,6 @@ export async function matchActivities(
   };
 
   const keyAndName = ({ activity, name }: Row): string => `${activity.key}\n${name}`;
-  await match(keyAndName, 'leave');
   // Only a file that repeats a key has any left for these two.
   await match((row) => `${keyAndName(row)}\n${placeOf(row)}`, 'pairByDates');
   await match(keyAndName, 'pairByDates');

@@ -4,7 +4,7 @@ import { dayOf, type Day, type WallTime } from '../model/wall-time';
 import { wbsPath } from '../model/wbs-path';
 import { findRow } from './links';
 import { hasSharedName, placeOfActivity } from './place';
-import { isLate } from './status';
+import { isLate, isStarted } from './status';
 import { depthOf, isNode, treeOf, type OutlineRow } from './tree';
 
 /** What an unstarted activity waits on. */
@@ -28,9 +28,6 @@ export const linksBySuccessor = oncePer((project: Project) => {
   });
   return links;
 });
-
-const isStarted = ({ actualStart, isComplete, percentComplete }: Activity): boolean =>
-  actualStart !== null || isComplete || percentComplete > 0;
 
 /** Of the unfinished finish-to-start and unstarted start-to-start predecessors, the one due last. */
 export function handOffOf(project: Project, activity: Activity, referenceDay: Day): HandOff | null {

@@ -8,9 +8,14 @@ import { isByName } from './choices';
 import { dayMarksOf } from './day-marks';
 import { chipTest, filterTest, NO_FILTER, type FilterOptions } from './filter';
 import { isLate } from './status';
+import type { DaySpan } from './tree';
 
 export const LOOK_AHEAD_WEEKS = 3;
 export const LOOK_AHEAD_DAYS = LOOK_AHEAD_WEEKS * 7;
+
+export function lookAheadSpan(firstDay: Day): DaySpan {
+  return { first: firstDay, last: firstDay + LOOK_AHEAD_DAYS - 1 };
+}
 
 export interface LookAheadOptions extends FilterOptions {
   /** Moves the three weeks, and not the reference date. */

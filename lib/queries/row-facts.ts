@@ -5,7 +5,7 @@ import { choiceTest } from './choice-tests';
 import { choiceName } from './choices';
 import type { FilterOptions } from './filter';
 import { handOffOf, type HandOff } from './hand-off';
-import { hasSharedName, placeOfActivity } from './place';
+import { placeOfActivity } from './place';
 import { doersOf, whoSourceOf } from './who';
 
 /** What a look-ahead row says beyond the activity's own fields. Screens and exports share it. */
@@ -13,8 +13,6 @@ export interface RowFacts {
   /** The earlier version for removed work, and otherwise the open project. */
   project: Project;
   place: string;
-  /** The name alone is ambiguous, so a line of text needs the place. */
-  hasSharedName: boolean;
   /** Empty when nobody is named. */
   who: string[];
   after: HandOff | null;
@@ -42,7 +40,6 @@ export function rowFactsOf(
     return {
       project: owner,
       place: placeOfActivity(owner, activity),
-      hasSharedName: hasSharedName(owner, activity),
       who: Array.from(new Set(doersIn(owner)(activity).map(({ choice }) => choiceName(choice, language)))),
       after,
       showsAfter: after !== null && (after.isLate || !isChosen(after.activity)),

@@ -7,6 +7,10 @@ export function isLate(activity: Activity, referenceDay: Day): boolean {
   return !activity.isComplete && activity.percentComplete < 100 && finish !== null && dayOf(finish) < referenceDay;
 }
 
+export function isStarted({ actualStart, isComplete, percentComplete }: Activity): boolean {
+  return actualStart !== null || isComplete || percentComplete > 0;
+}
+
 export function isInProgress(activity: Activity): boolean {
   return activity.actualStart !== null && activity.actualFinish === null && !activity.isComplete;
 }

@@ -4,6 +4,7 @@ import { clockText, dayOf, startOfDay, type Day, type WallTime } from '../model/
 import { pausedDaysOf } from '../queries/day-marks';
 import { resourcesOf } from '../queries/links';
 import { PATH_SEPARATOR } from '../queries/place';
+import { isStarted } from '../queries/status';
 import { spanOf } from '../queries/tree';
 import { activityDatesText, daysText } from './spans';
 import type { Wording } from './wording';
@@ -43,7 +44,7 @@ export function progressFacts(wording: Wording, activity: Activity): Fact[] {
   const { t } = wording;
   const days = (count: number | null): string | null =>
     count === null ? null : daysText(wording, count, activity.isElapsed);
-  const isUnderWay = !activity.isComplete && (activity.actualStart !== null || activity.percentComplete > 0);
+  const isUnderWay = isStarted(activity) && !activity.isComplete;
   return [
     ...pauseFacts(wording, activity),
     [t('field.duration'), days(activity.durationDays)],

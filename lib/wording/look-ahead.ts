@@ -16,6 +16,11 @@ export function chosenTradeNames(
   return [...namesOf(false), ...namesOf(true).map((name) => t('trades.without', { name }))];
 }
 
+/** Empty for work that the update finished, which has its Done tag already. */
+export function changeTagText(wording: Wording, change: Change | null): string {
+  return change && change.kind !== 'done' ? changeText(wording, change) : '';
+}
+
 /** "+7 d", "−2 d", "New", "Done" or "Removed". */
 export function changeText({ t, number, isRightToLeft }: Wording, change: Change): string {
   if (change.kind === 'done') return t('status.complete');

@@ -1,12 +1,13 @@
 import type { Ink } from '../../drawing/bar-paths';
-import { joinParts, oneLine } from '../../wording/plain-text';
+import { dataDateText } from '../../wording/file-facts';
+import { joinParts } from '../../wording/plain-text';
 import type { ExportRequest } from '../exporter';
 import { onlyDayText, type Handout } from '../handout';
 import { inset } from '../page/canvas';
 import { dayLegend, layOutLegend } from '../page/legend';
 import { datesParagraph, drawStack, heightOfStack, paragraph, type Paragraph } from '../page/stack';
 import type { Font } from '../page/text-width';
-import { dataDateText, jobNameOf, otherFilesText, periodText, scopeOf } from '../scope';
+import { fileNameUnderJob, jobNameOf, otherFilesText, periodText, scopeOf } from '../scope';
 import {
   drawPieces,
   heightOfPieces,
@@ -25,10 +26,9 @@ const TRADE: Font = { size: 22, isBold: true };
 
 /** The trade and the dates on black, over the job. */
 export function headOf(request: ExportRequest, { span, counts }: Handout): Piece {
-  const { fileName, wording } = request;
+  const { project, wording } = request;
   const { trades, flags, query } = scopeOf(request);
   const title = wording.capitals(wording.t('tab.lookAhead'));
-  const jobName = jobNameOf(request);
   const line = (parts: string[]): string => joinParts(parts, wording.isRightToLeft);
   return panelOf([
     stackOf('text', [
@@ -37,9 +37,9 @@ export function headOf(request: ExportRequest, { span, counts }: Handout): Piece
       datesParagraph(wording.capitals(periodText(span, wording)), TEXT_WIDTH, NAME),
     ]),
     stackOf('page', [
-      paragraph(jobName, TEXT_WIDTH, NAME, 3),
-      paragraph(jobName === oneLine(fileName) ? '' : oneLine(fileName), TEXT_WIDTH, SMALL, 3),
-      paragraph(dataDateText(request), TEXT_WIDTH, SMALL, 2),
+      paragraph(jobNameOf(request), TEXT_WIDTH, NAME, 3),
+      paragraph(fileNameUnderJob(request), TEXT_WIDTH, SMALL, 3),
+      paragraph(dataDateText(wording, project.dataDate), TEXT_WIDTH, SMALL, 2),
       paragraph(line([onlyDayText(request), flags, query]), TEXT_WIDTH, SMALL_BOLD, 3),
       paragraph(line(counts), TEXT_WIDTH, SMALL_BOLD, 3),
     ]),

@@ -1,6 +1,6 @@
 import { civilDateOf, type Day } from '../../model/wall-time';
 import { dayMarksOf } from '../../queries/day-marks';
-import { LOOK_AHEAD_DAYS } from '../../queries/look-ahead';
+import { LOOK_AHEAD_DAYS, lookAheadSpan } from '../../queries/look-ahead';
 import { statusOf } from '../../queries/status';
 import { periodsBetween } from '../../queries/time-scale';
 import { isNode, type DaySpan } from '../../queries/tree';
@@ -16,7 +16,7 @@ const SATURDAY = 5;
 /** The look-ahead's 21 numbered day cells. The reference day is headed in black: a tint would print as the dots of a day off. */
 export function dayGridOf({ referenceDay, wording }: ExportRequest, first: Day, dayWidth: number): Chart {
   const ticks = (unit: 'week' | 'day', labelOf: (day: Day) => string): Tick[] =>
-    periodsBetween(unit, first, first + LOOK_AHEAD_DAYS - 1).map((period) => ({
+    periodsBetween(unit, first, lookAheadSpan(first).last).map((period) => ({
       ...period,
       label: labelOf(period.first),
     }));

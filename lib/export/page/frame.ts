@@ -1,6 +1,7 @@
 import type { ExportRequest } from '../exporter';
+import { dataDateText } from '../../wording/file-facts';
 import { joinParts, oneLine } from '../../wording/plain-text';
-import { dataDateText, jobNameOf, otherFilesText, scopeOf } from '../scope';
+import { fileNameUnderJob, jobNameOf, otherFilesText, scopeOf } from '../scope';
 import { BOLD, Canvas, inset, lineHeightOf, PLAIN, RULE } from './canvas';
 import { layOutLegend, type LegendItem } from './legend';
 import type { Box } from './page';
@@ -88,20 +89,19 @@ function layOutPanel(
   content: FrameContent,
   width: number,
 ): { bottom: number; draw(canvas: Canvas): void } {
-  const { fileName, wording } = request;
+  const { project, wording } = request;
   const title = wording.capitals(content.title);
   const period = wording.capitals(content.period);
-  const dataDate = dataDateText(request);
+  const dataDate = dataDateText(wording, project.dataDate);
   const subtitle = oneLine(content.subtitle ?? '');
   const titleWidth = Math.min(Math.max(textWidth(title, TITLE), textWidth(subtitle, HEADLINE)), width / 4);
   const datesWidth = Math.min(Math.max(textWidth(period, HEADLINE), textWidth(dataDate, BOLD)), width / 3);
   const namesWidth = width - titleWidth - datesWidth - 5 * PADDING;
 
-  const jobName = jobNameOf(request);
   const titles = [paragraph(title, titleWidth, TITLE, 2), paragraph(subtitle, titleWidth, HEADLINE, 2)];
   const names = [
-    paragraph(jobName, namesWidth, HEADLINE, 3),
-    paragraph(jobName === oneLine(fileName) ? '' : oneLine(fileName), namesWidth, BOLD, 2),
+    paragraph(jobNameOf(request), namesWidth, HEADLINE, 3),
+    paragraph(fileNameUnderJob(request), namesWidth, BOLD, 2),
   ];
   const dates = [datesParagraph(period, datesWidth, HEADLINE), paragraph(dataDate, datesWidth, BOLD, 2)];
   const height = Math.max(...[titles, names, dates].map(heightOfStack)) + 2 * GAP;

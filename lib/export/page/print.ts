@@ -47,7 +47,7 @@ svg + svg { page-break-before: always; }
       for (const report of reports) {
         for (let index = 0; index < report.pageCount; index++) {
           const svg = svgOf(report.draw(index));
-          bytes += new TextEncoder().encode(svg).length;
+          if (limit.bytes < Infinity) bytes += new TextEncoder().encode(svg).length;
           const drawn = parts.length - 1;
           if (bytes > limit.bytes) throw new TooManyPagesError(drawn);
           parts.push(svg);

@@ -1,7 +1,7 @@
 import type { Activity } from '../../model/schedule';
 import { mondayOnOrBefore, type Day } from '../../model/wall-time';
 import { dayMarksOf, type DayMark } from '../../queries/day-marks';
-import { LOOK_AHEAD_DAYS } from '../../queries/look-ahead';
+import { LOOK_AHEAD_DAYS, lookAheadSpan } from '../../queries/look-ahead';
 import { statusOf, type Status } from '../../queries/status';
 import { joinParts } from '../../wording/plain-text';
 import { spanText } from '../../wording/spans';
@@ -41,7 +41,7 @@ export interface DayColumns {
 
 export function dayColumnsOf(writer: SheetWriter, request: ExportRequest, first: Day): DayColumns {
   const { referenceDay, wording, inks } = request;
-  const span = { first, last: first + LOOK_AHEAD_DAYS - 1 };
+  const span = lookAheadSpan(first);
   const indexes = Array.from({ length: LOOK_AHEAD_DAYS }, (_, index) => index);
   // Time runs left to right in every language, and a right-to-left sheet puts its later columns further left.
   const inColumnOrder = <Item>(items: Item[]): Item[] => (wording.isRightToLeft ? items.reverse() : items);

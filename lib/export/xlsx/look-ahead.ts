@@ -1,10 +1,11 @@
 import type { Activity } from '../../model/schedule';
 import { lookAheadOf } from '../../queries/look-ahead';
+import { dataDateText } from '../../wording/file-facts';
 import { joinParts, oneLine } from '../../wording/plain-text';
 import type { Exporter, ExportRequest } from '../exporter';
 import { createEntryWriter, handoutOf, onlyDayText, type Handout } from '../handout';
 import { paperFor } from '../page/paper';
-import { dataDateText, jobNameOf, otherFilesText, periodText, scopeOf } from '../scope';
+import { jobNameOf, otherFilesText, periodText, scopeOf } from '../scope';
 import { WRITE_IN_COLUMNS } from '../write-in';
 import { BODY, DAY_WIDTH, dayColumnsOf, legendText } from './day-columns';
 import { factColumnsOf, heightFor, widthFor, type SheetRow } from './fact-columns';
@@ -77,7 +78,7 @@ function writeTitles(writer: SheetWriter, request: ExportRequest, { span, counts
   const line = (parts: string[]): string => joinParts(parts, isRightToLeft);
   const title = line([wording.capitals(wording.t('tab.lookAhead')), jobNameOf(request), trades]);
   const scope = line([periodText(span, wording), onlyDayText(request), flags, query, ...counts, ...leftOut]);
-  const source = line([dataDateText(request), oneLine(fileName)]);
+  const source = line([dataDateText(wording, request.project.dataDate), oneLine(fileName)]);
   const otherFiles = otherFilesText(request);
   const addTitle = (text: string, style: CellStyle, height: number): void =>
     writer.addRow([writer.cellsOf({ ...style, wraps: true, isRightToLeft }).text(text)], height);

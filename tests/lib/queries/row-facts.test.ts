@@ -3,6 +3,7 @@ import { Pacer } from '@/lib/io/pacer';
 import { compareVersions } from '@/lib/jobs/comparison';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW, lookAheadOf } from '@/lib/queries/look-ahead';
+import { hasSharedName } from '@/lib/queries/place';
 import { rowFactsOf } from '@/lib/queries/row-facts';
 import { splitLookAhead } from '@/lib/queries/sections';
 import { afterText, changeText, chosenTradeNames } from '@/lib/wording/look-ahead';
@@ -13,8 +14,8 @@ const MONDAY = day('2026-03-02');
 const english = createWording('en', messagesOf('en'), 'en-GB');
 const work = (code, start, finish, fields) => activity(code, { start, finish, ...fields });
 const viewOf = (filter) => ({ ...DEFAULT_VIEW, referenceDay: MONDAY, filter: { ...NO_FILTER, ...filter } });
-const factsOf = (job, code, filter) =>
-  rowFactsOf(job, viewOf(filter), 'en')(job.activities.find((one) => one.code === code));
+const coded = (job, code) => job.activities.find((one) => one.code === code);
+const factsOf = (job, code, filter) => rowFactsOf(job, viewOf(filter), 'en')(coded(job, code));
 const ELECTRICAL = { kind: 'trade', trade: 'electrical' };
 
 test('a place is the shortest end of the path that tells a row from every other of its name', async () => {
@@ -39,7 +40,7 @@ test('a place is the shortest end of the path that tells a row from every other 
     'Wiring',
     '',
   ]);
-  expect([factsOf(job, 'gate').hasSharedName, factsOf(job, 'unique').hasSharedName]).toEqual([true, false]);
+  expect(['gate', 'unique'].map((code) => hasSharedName(job, coded(job, code)))).toEqual([true, false]);
 });
 
 describe('After', () => {
