@@ -10,7 +10,9 @@ import type { WallTime } from './wall-time';
 const SHORT_LIST = 8;
 
 /** A project as a family of formats understood it. `sortOrder` need only order siblings; ties keep the given order. */
-export interface ProjectDraft extends Partial<Pick<Project, 'externalLinks' | 'subprojectFiles' | 'lagCalendar'>> {
+export interface ProjectDraft extends Partial<
+  Pick<Project, 'savedAt' | 'externalLinks' | 'subprojectFiles' | 'lagCalendar'>
+> {
   id: string;
   name: string;
   dataDate: WallTime | null;
@@ -63,6 +65,7 @@ export async function buildProject(draft: ProjectDraft, pacer: Pacer): Promise<P
     id: draft.id,
     name: draft.name,
     dataDate: draft.dataDate,
+    savedAt: draft.savedAt ?? null,
     startDate: earliest <= latest ? earliest : null,
     finishDate: earliest <= latest ? latest : null,
     percentComplete: progress.percent,

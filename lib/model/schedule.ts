@@ -27,6 +27,8 @@ export interface Project {
   /** Empty when the file gives none. */
   name: string;
   dataDate: WallTime | null;
+  /** Only MPP and Project XML tell. The date in an XER's header is that of the export, which may be months later. */
+  savedAt: WallTime | null;
   /** The earliest and latest dates of its activities. */
   startDate: WallTime | null;
   finishDate: WallTime | null;

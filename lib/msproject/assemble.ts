@@ -38,6 +38,7 @@ export async function assembleProject(records: ProjectRecords, pacer: Pacer): Pr
     id: '1',
     name: records.title.trim(),
     dataDate: records.statusDate,
+    savedAt: records.savedAt,
     defaultCalendar,
     wbs: assembly.wbs,
     activities: assembly.activities,

@@ -8,6 +8,7 @@ export interface ProjectRecords {
   /** What links from inserted projects call this one. */
   fileName?: string;
   statusDate: WallTime | null;
+  savedAt: WallTime | null;
   /** Null, or a figure that is no day's length, counts as 480. */
   minutesPerDay: number | null;
   /** The project calendar is found by unique ID, else by name, else it is "Standard", else the first. */
@@ -175,6 +176,7 @@ export function emptyRecords(): ProjectRecords {
   return {
     title: '',
     statusDate: null,
+    savedAt: null,
     minutesPerDay: null,
     calendarUid: null,
     calendarName: null,

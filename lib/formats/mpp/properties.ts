@@ -14,6 +14,7 @@ export const PROPERTY = {
   calendarName: 0x0240000e,
   minutesPerDay: 0x0240001d,
   statusDate: 0x02400045,
+  lastSaved: 0x02400007,
   subprojects: 0x024000a2,
   defaultWeek: 0x02401388,
   aliases: 0x04400001,

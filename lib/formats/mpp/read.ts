@@ -56,6 +56,7 @@ async function readRecords(source: ByteSource, context: ReadContext): Promise<Pr
   return {
     title: await titleOf(summary, settings(PROPERTY.title)),
     statusDate: dateTimeAt(settings(PROPERTY.statusDate), 0),
+    savedAt: dateTimeAt(settings(PROPERTY.lastSaved), 0),
     minutesPerDay: i32(settings(PROPERTY.minutesPerDay), 0),
     calendarUid: null,
     calendarName: wideText(settings(PROPERTY.calendarName)),

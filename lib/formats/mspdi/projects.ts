@@ -48,7 +48,7 @@ export class Projects {
     const open = emptyRecords();
     const assignments: TimedAssignment[] = [];
     const customFields = new CustomFields(read);
-    const project = element(['Title', 'Name', 'StatusDate', 'MinutesPerDay', 'CalendarUID'], {
+    const project = element(['Title', 'Name', 'StatusDate', 'LastSaved', 'MinutesPerDay', 'CalendarUID'], {
       OutlineCodes: element([], { OutlineCode: customFields.tableShape() }),
       ExtendedAttributes: element([], { ExtendedAttribute: customFields.definitionShape() }),
       Calendars: element([], { Calendar: calendarShape(open, read) }),
@@ -56,7 +56,7 @@ export class Projects {
       Resources: element([], { Resource: resourceShape(open, read) }),
       Assignments: element([], { Assignment: assignmentShape(assignments, read, () => (this.listsWork = true)) }),
     });
-    return record(project, ({ Title, Name = '', StatusDate, MinutesPerDay, CalendarUID }) => {
+    return record(project, ({ Title, Name = '', StatusDate, LastSaved, MinutesPerDay, CalendarUID }) => {
       const tables = customFields.take();
       const ownAssignments = assignments.splice(0);
       const index = this.closed.length;
@@ -66,6 +66,7 @@ export class Projects {
         title: Title ?? (PROJECT_FILE_ENDING.test(Name) ? '' : Name),
         fileName: Name,
         statusDate: read.time(StatusDate),
+        savedAt: read.time(LastSaved),
         minutesPerDay: read.number(MinutesPerDay),
         calendarUid: read.reference(CalendarUID),
         calendars: open.calendars.splice(0),

@@ -12,6 +12,7 @@ export interface Plan extends ContainerOptions {
   title?: string;
   summaryTitle?: { codePage: number; bytes: Buffer };
   statusDate?: When;
+  lastSaved?: When;
   minutesPerDay?: number;
   calendarName?: string;
   defaultWeek?: Week;
@@ -73,6 +74,7 @@ export function mppStreams(plan: Plan = {}): Streams {
     [0x02400008, wide(plan.title ?? 'Depot')],
     [0x0240000e, wide(plan.calendarName ?? 'Standard')],
     [0x0240001d, int(plan.minutesPerDay ?? 480)],
+    [0x02400007, dateTime(plan.lastSaved ?? null)],
     [0x02400045, dateTime(plan.statusDate ?? null)],
     [0x024000a2, plan.subprojects ?? null],
     [0x02401388, calendarData({ week: plan.defaultWeek }, format)],

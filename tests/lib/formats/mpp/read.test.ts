@@ -251,3 +251,8 @@ test('a project comes back from the file that the builder makes of it', async ()
   expect(copy.activities.map(meaning)).toEqual(source.activities.map(meaning));
   expect(copy.relations).toEqual([link('1', '2', 'SS', 1.5)]);
 });
+
+test('the time of saving is read, and is no data date', async () => {
+  const { projects } = await read(buildMpp({ lastSaved: '2026-03-09T14:05', tasks: [{ ...DATES, name: 'Dig' }] }));
+  expect(projects[0]).toMatchObject({ dataDate: null, savedAt: at('2026-03-09 14:05') });
+});

@@ -148,3 +148,10 @@ test('actual dates stand in for a missing start and finish', async () => {
     finish: at('2026-02-04 17:00'),
   });
 });
+
+test('the time of saving is read, and is no data date', async () => {
+  expect(await projectOf({ LastSaved: '2026-03-09T14:05:00' })).toMatchObject({
+    dataDate: null,
+    savedAt: at('2026-03-09 14:05'),
+  });
+});
