@@ -62,6 +62,41 @@ test.each([
   ['ja', '2階HVAC試運転', 'hvac'],
   ['ja', '基礎ｺﾝｸﾘｰﾄ打設', 'concrete'],
   ['ko', '지하층철근배근', 'concrete'],
+  ['en', 'Storm drain and catch basins, east lot', 'utilities'],
+  ['en', 'Sanitary sewer to street', 'utilities'],
+  ['en', 'Tie in water main', 'utilities'],
+  ['en', 'Site water', 'utilities'],
+  ['en', 'Wet utilities', 'utilities'],
+  ['en', 'Relocate utilities', 'electrical utilities'],
+  ['en', 'Dry utilities', 'electrical'],
+  ['en', 'Set electrical manhole', 'electrical'],
+  ['en', 'Underground plumbing', 'plumbing'],
+  ['en', 'Under-slab utilities', 'electrical plumbing'],
+  ['en', 'Roof drains', 'plumbing'],
+  ['en', 'Sanitary stacks', 'plumbing'],
+  ['en', 'Level 2 drainage', 'plumbing'],
+  ['en', 'Hot water lines', 'plumbing'],
+  ['en', 'Delivery to site sanitary ware', 'plumbing'],
+  ['es', 'Alcantarillado sanitario', 'utilities'],
+  ['es', 'Aparatos sanitarios', 'plumbing'],
+  ['pt-BR', 'Rede de esgoto', 'utilities'],
+  ['pt-BR', 'Prumadas de esgoto', 'plumbing'],
+  ['fr', 'Pose des regards', 'utilities'],
+  ['it', 'Fognatura esterna', 'utilities'],
+  ['de', 'Schmutzwasserkanal verlegen', 'utilities'],
+  ['de', 'Grundleitungen verlegen', 'plumbing'],
+  ['nl', 'Buitenriolering', 'utilities'],
+  ['nl', 'Binnenriolering', 'plumbing'],
+  ['pl', 'Kanalizacja deszczowa', 'utilities'],
+  ['tr', 'Yağmur suyu hattı', 'utilities'],
+  ['ru', 'Наружная канализация', 'utilities'],
+  ['ru', 'Внутренняя канализация', 'plumbing'],
+  ['ar', 'تنفيذ شبكة الصرف الصحي', 'utilities'],
+  ['hi', 'मैनहोल निर्माण', 'utilities'],
+  ['ja', '屋外給排水工事', 'utilities'],
+  ['ko', '우수관로 매설', 'utilities'],
+  ['zh-Hans', '室外排水施工', 'utilities'],
+  ['zh-Hans', '室内排水施工', 'plumbing'],
 ])('in %s, "%s" is %s', async (language, name, expected) => {
   expect(tradesIn(await jobOf([name]), { language })).toEqual([expected]);
 });
@@ -89,6 +124,9 @@ test.each([
   ['Electrical', 'Rough-in', 'electrical'],
   ['Generator Building', 'Slab', 'concrete electrical'],
   ['Generator Building', 'Pour slab', 'concrete'],
+  ['Wet utilities', 'Domestic water', 'utilities'],
+  ['Plumbing', 'Domestic water', 'plumbing'],
+  ['Plumbing', 'Water lines', 'plumbing'],
 ])('under the branch "%s", "%s" is %s', async (branch, name, expected) => {
   const job = await project({
     wbs: [node('b', branch), node('y', 'Yard')],
@@ -102,7 +140,7 @@ test.each(LANGUAGES)(
   async (language) => {
     const { trades } = WORD_LISTS[language];
     expect(Object.keys(trades)).toEqual(COMMON_TRADES);
-    expect(new Set(COMMON_TRADES.map((id) => trades[id].name)).size).toBe(16);
+    expect(new Set(COMMON_TRADES.map((id) => trades[id].name)).size).toBe(17);
     for (const id of COMMON_TRADES) {
       const words = splitList(trades[id].words);
       const found = tradesIn(await jobOf(words), { language });
