@@ -119,20 +119,51 @@ test("a name that names no trade takes its branch's, but never that of the job's
 });
 
 test.each([
-  ['Electrical Room', 'Slab', 'concrete'],
-  ['Electrical Room', 'Tidy up', ''],
-  ['Electrical', 'Rough-in', 'electrical'],
-  ['Generator Building', 'Slab', 'concrete electrical'],
-  ['Generator Building', 'Pour slab', 'concrete'],
-  ['Wet utilities', 'Domestic water', 'utilities'],
-  ['Plumbing', 'Domestic water', 'plumbing'],
-  ['Plumbing', 'Water lines', 'plumbing'],
-])('under the branch "%s", "%s" is %s', async (branch, name, expected) => {
+  ['en', 'Electrical Room', 'Slab', 'concrete'],
+  ['en', 'Electrical Room', 'Tidy up', ''],
+  ['en', 'Electrical', 'Rough-in', 'electrical'],
+  ['en', 'Generator Building', 'Slab', 'concrete electrical'],
+  ['en', 'Generator Building', 'Pour slab', 'concrete'],
+  ['en', 'Wet utilities', 'Domestic water', 'utilities'],
+  ['en', 'Plumbing', 'Domestic water', 'plumbing'],
+  ['en', 'Plumbing', 'Water lines', 'plumbing'],
+  ['es', 'Zapatas', 'Solado e=10 cm', 'concrete flooring'],
+  ['es', 'Zapatas', 'Solado para zapatas aisladas', 'concrete'],
+  ['es', 'Obras de concreto simple', 'Solados', 'concrete'],
+  ['es', 'Acabados', 'Solado de gres en baños', 'flooring'],
+  ['es', 'Sótano', 'Placa de contrapiso eje 4', 'concrete'],
+  ['es', 'Acabados', 'Contrapiso de dormitorios', 'flooring'],
+  ['es', 'Concreto armado', 'Acero, tercer nivel', 'concrete'],
+  ['es', 'Estructura metálica', 'Acero, tercer nivel', 'steel'],
+  ['es', 'Torre', 'Acero de columnas', 'concrete'],
+  ['es', 'Bodega', 'Vigas de acero', 'steel'],
+  ['es', 'Bodega', 'Montaje de vigas', 'steel'],
+  ['es', 'Bodega', 'Instalación de pilares eje B', 'steel'],
+  ['es', 'Bodega', 'Montaje de vigas prefabricadas', 'concrete'],
+  ['es', 'Preliminares', 'Instalaciones temporales', ''],
+  ['es', 'Preliminares', 'Cerramiento provisional', ''],
+  ['es', 'Torre', 'Instalaciones planta 2', 'electrical hvac plumbing'],
+  ['pt-BR', 'Térreo', 'Laje de contrapiso', 'concrete'],
+  ['pt-BR', 'Concreto armado', 'Aço do 2º pavimento', 'concrete'],
+  ['pt-BR', 'Galpão', 'Vigas de aço', 'steel'],
+  ['pt-BR', 'Galpão', 'Montagem dos pilares', 'steel'],
+  ['pt-BR', 'Canteiro', 'Instalações provisórias', ''],
+  ['fr', 'Sous-sol', 'Chape de propreté', 'concrete'],
+  ['fr', 'Béton armé', 'Aciers du R+1', 'concrete'],
+  ['fr', 'Halle', 'Poutres métalliques', 'steel'],
+  ['fr', 'Halle', 'Levage des poteaux', 'steel'],
+  ['fr', 'Préparation', 'Sanitaires de chantier', ''],
+  ['it', 'Interrato', 'Sottofondo di fondazione', 'concrete'],
+  ['it', 'Cemento armato', 'Acciaio primo piano', 'concrete'],
+  ['it', 'Capannone', 'Travi in acciaio', 'steel'],
+  ['it', 'Capannone', 'Montaggio pilastri', 'steel'],
+  ['it', 'Avvio', 'Impianti di cantiere', ''],
+])('in %s, under the branch "%s", "%s" is %s', async (language, branch, name, expected) => {
   const job = await project({
     wbs: [node('b', branch), node('y', 'Yard')],
     activities: [activity('A', { name, wbsId: 'b' })],
   });
-  expect(tradesIn(job)).toEqual([expected]);
+  expect(tradesIn(job, { language })).toEqual([expected]);
 });
 
 test.each(LANGUAGES)(
