@@ -56,6 +56,7 @@ export async function buildProject(draft: ProjectDraft, pacer: Pacer): Promise<P
     if (finish !== null && finish > latest) latest = finish;
   });
 
+  draft.externalLinks?.forEach(({ other }) => tidyProgress(other));
   const relations: Relation[] = [];
   await pacer.each(draft.relations, (link) => {
     if (isKnown(link.predecessorId) && isKnown(link.successorId)) relations.push(link);
@@ -79,10 +80,16 @@ export async function buildProject(draft: ProjectDraft, pacer: Pacer): Promise<P
   };
 }
 
-function tidyActivity(activity: Activity, resources: Map<string, Resource>): void {
-  const { percentComplete, resourceIds } = activity;
+/** The work of other projects needs this too, since a link shows its progress. */
+export function tidyProgress(activity: Activity): void {
+  const { percentComplete } = activity;
   activity.percentComplete = percentComplete > 0 ? Math.min(percentComplete, 100) : 0;
   if (activity.isComplete) activity.totalFloatDays = null;
+}
+
+function tidyActivity(activity: Activity, resources: Map<string, Resource>): void {
+  const { resourceIds } = activity;
+  tidyProgress(activity);
   if (!areKnownAndDistinct(resourceIds, resources)) {
     activity.resourceIds = Array.from(new Set(resourceIds)).filter((id) => resources.has(id));
   }

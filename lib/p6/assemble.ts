@@ -1,5 +1,5 @@
 import type { Pacer } from '../io/pacer';
-import { buildProject, type ProjectDraft } from '../model/build-project';
+import { buildProject, tidyProgress, type ProjectDraft } from '../model/build-project';
 import type { Activity, ActivityCode, Project, Relation, Resource } from '../model/schedule';
 import type { WallTime } from '../model/wall-time';
 import { activityOf, finishOf, wbsIdOf } from './activity';
@@ -32,6 +32,7 @@ export async function assembleProjects(records: P6Records, pacer: Pacer): Promis
     await pacer.each(project.activities, (record) =>
       activities.push(activityOf(record, project, calendars.find(record.calendarId) ?? calendars.globalDefault)),
     );
+    await pacer.each(activities, tidyProgress);
     linked.push({ name: project.name, activities, details: project.details });
   }
   await addExternalLinks(linked, pacer);
