@@ -1,6 +1,6 @@
 import type { Pacer } from '../io/pacer';
 import { toHundredths } from '../model/hundredths';
-import type { Activity, Project, Relation } from '../model/schedule';
+import type { Activity, LinkTerms } from '../model/schedule';
 import { dayOf, type WallTime } from '../model/wall-time';
 import { resourcesOf } from '../queries/links';
 import { outlineOf } from '../queries/outline';
@@ -18,15 +18,14 @@ export type Column = { heading: string } & (
 
 export interface Table {
   columns: Column[];
-  /** Those that the activity list shows. */
   activities: Activity[];
 }
 
-/** What CSV and XLSX both hold. */
+/** CSV and XLSX both hold this table, with the activities that the list shows. */
 export async function tableOf(request: ExportRequest, pacer: Pacer): Promise<Table> {
   const { project, referenceDay, wording } = request;
   const { activities } = outlineOf(project, request);
-  const { predecessors, successors } = await linkTextsOf(project, pacer);
+  const { predecessors, successors } = await linkTextsOf(request, pacer);
   const codeTypes = new Set<string>();
   const pauseOf = (activity: Activity): string => pauseText(wording, activity, referenceDay);
   let hasPauses = false;
@@ -91,9 +90,9 @@ function codeColumn(type: string): Column {
   };
 }
 
-/** By activity id: `A1000 FS, A1005 SS+2d`. An elapsed lag is in `ed`, as Project writes it. */
+/** An activity's links read `A1000 FS, A1005 SS+2d, B20 [Mains] FF`, where the last is in another project. */
 async function linkTextsOf(
-  project: Project,
+  { project, wording }: ExportRequest,
   pacer: Pacer,
 ): Promise<Record<'predecessors' | 'successors', Map<string, string>>> {
   const codes = new Map<string, string>();
@@ -110,10 +109,16 @@ async function linkTextsOf(
     add(predecessors, relation.successorId, `${codes.get(relation.predecessorId)} ${kind}`);
     add(successors, relation.predecessorId, `${codes.get(relation.successorId)} ${kind}`);
   });
+  await pacer.each(project.externalLinks, (link) => {
+    const { rowId, role, other, otherProject } = link;
+    const name = `${other.code || other.name} [${otherProject || wording.t('detail.inOtherProject')}]`;
+    add(role === 'predecessor' ? predecessors : successors, rowId, `${name} ${kindOf(link)}`);
+  });
   return { predecessors, successors };
 }
 
-function kindOf({ type, lagDays, isElapsed }: Relation): string {
+/** An elapsed lag is in `ed`, as Project writes it. */
+function kindOf({ type, lagDays, isElapsed }: LinkTerms): string {
   const lag = toHundredths(lagDays);
   return lag === 0 ? type : `${type}${lag > 0 ? '+' : ''}${lag}${isElapsed ? 'ed' : 'd'}`;
 }
