@@ -3,7 +3,7 @@ import { dayOf, type Day } from '../../model/wall-time';
 import { isFiltering } from '../../queries/filter';
 import { outlineOf } from '../../queries/outline';
 import { statusOf } from '../../queries/status';
-import { isNode, spansUnder, type DaySpan, type OutlineRow } from '../../queries/tree';
+import { isNode, type DaySpan, type OutlineRow } from '../../queries/tree';
 import type { Exporter, ExportRequest } from '../exporter';
 import { periodText } from '../scope';
 import { BAR_HEIGHT, down, PLAIN, RULE, type Canvas } from './canvas';
@@ -33,12 +33,9 @@ async function layOutGantt(request: ExportRequest, pacer: Pacer): Promise<PagedR
   const { project, filter, today, wording } = request;
   const outline = outlineOf(project, { ...request, datedOnly: true });
   checkRowCount(outline.rows.length, printLimitOf(request));
-  await pacer.step();
-  // A branch spans only the work that passes the filter, or a week's work would be specks on an axis of years.
-  const spanOf = spansUnder(project, outline.matches);
   const columns = leadingColumns(wording);
-  const cells = { columnCount: columns.length, moreTexts: () => [], marksOf: marksBesideBar, spanOf };
-  const { rows, span } = await outlineRows(request, outline, cells, pacer.part(0, 0.4));
+  const cells = { columnCount: columns.length, textsAfterLeading: () => [], marksOf: marksBesideBar };
+  const { rows, wholeSpan: span, spanOf } = await outlineRows(request, outline, cells, pacer.part(0, 0.4));
   const width = tableWidthFor(wording.region) * CHART_SHARE;
   const axis = fitTimeAxis(span ?? { first: today, last: today }, width, wording);
   const lines = dateLinesOf(request).filter(({ day }) => span && day >= axis.first && day < axis.first + axis.days);

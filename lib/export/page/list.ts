@@ -3,7 +3,6 @@ import type { Activity } from '../../model/schedule';
 import { isFiltering } from '../../queries/filter';
 import { resourcesOf } from '../../queries/links';
 import { outlineOf } from '../../queries/outline';
-import { spanOf, type OutlineRow } from '../../queries/tree';
 import { oneLine } from '../../wording/plain-text';
 import type { Exporter, ExportRequest } from '../exporter';
 import { periodText } from '../scope';
@@ -34,25 +33,18 @@ async function layOutList(request: ExportRequest, pacer: Pacer): Promise<PagedRe
     if (!numbers.has(value)) numbers.set(value, wording.number(value!));
     return numbers.get(value)!;
   };
-  const moreTexts = (activity: Activity): string[] => {
+  const textsAfterLeading = (activity: Activity): string[] => {
     const { percentComplete, durationDays, totalFloatDays } = activity;
     const texts = [wording.percent(percentComplete), numberText(durationDays), numberText(totalFloatDays)];
-    if (hasResources)
-      texts.push(
-        oneLine(
-          resourcesOf(project, activity)
-            .map(({ name }) => name)
-            .join(', '),
-        ),
-      );
-    return texts;
+    const names = resourcesOf(project, activity).map(({ name }) => name);
+    return hasResources ? [...texts, oneLine(names.join(', '))] : texts;
   };
-  const cells = { columnCount: columns.length, moreTexts, marksOf, spanOf: (row: OutlineRow) => spanOf(project, row) };
-  const { rows, span } = await outlineRows(request, outline, cells, pacer.part(0, 0.4));
+  const cells = { columnCount: columns.length, textsAfterLeading, marksOf };
+  const { rows, wholeSpan } = await outlineRows(request, outline, cells, pacer.part(0, 0.4));
 
   const report: Report = {
     title: wording.t('tab.activities'),
-    period: periodText(span, wording),
+    period: periodText(wholeSpan, wording),
     counts: outlineCounts(outline, wording),
     legend: MARKS.map((mark) => ({ label: wording.t(`status.${mark}`), mark })),
     columns,

@@ -4,7 +4,7 @@ import { dayOf, type Day } from '../../model/wall-time';
 import type { Outline } from '../../queries/outline';
 import { pathText } from '../../queries/place';
 import { tagsOf, type StatusTag } from '../../queries/status';
-import { depthOf, isNode, type DaySpan, type OutlineRow } from '../../queries/tree';
+import { depthOf, isNode, spansUnder, type DaySpan, type OutlineRow } from '../../queries/tree';
 import { pauseText } from '../../wording/pause-text';
 import { oneLine } from '../../wording/plain-text';
 import type { MessageKey, Wording } from '../../wording/wording';
@@ -16,14 +16,13 @@ import type { PageColumn, Row } from './table-layout';
 
 const ID_WIDTH = { most: 130, least: 62 };
 const MAX_DATE_WIDTH = 88;
-/** The columns that every report starts with. */
 const LEADING_COUNT = 4;
 
 export function column(wording: Wording, key: MessageKey, align: Align, maxWidth: number): PageColumn {
   return { heading: wording.capitals(wording.t(key)), align, maxWidth };
 }
 
-/** ID, name, start and finish. */
+/** Every report starts with these columns. */
 export function leadingColumns(wording: Wording): PageColumn[] {
   return [
     { ...column(wording, 'field.id', 'start', ID_WIDTH.most), leastWidth: ID_WIDTH.least },
@@ -35,7 +34,6 @@ export function leadingColumns(wording: Wording): PageColumn[] {
 
 export const PERCENT_COLUMN: PageColumn = { heading: '%', align: 'end', maxWidth: 44 };
 
-/** The texts of the leading columns, with the dates as stored. */
 function leadingTexts({ code, name, start, finish }: Activity, dateText: (day: Day) => string): string[] {
   return [
     oneLine(code),
@@ -51,30 +49,28 @@ export function marksOf(activity: Activity, referenceDay: Day): Mark[] {
   return tagsOf(activity, referenceDay).filter(isMark);
 }
 
-/** Beside a chart, where a milestone has its diamond already. */
+/** A chart gives a milestone its diamond already. */
 export function marksBesideBar(activity: Activity, referenceDay: Day): Mark[] {
   return marksOf(activity, referenceDay).filter((mark) => mark !== 'milestone');
 }
 
 interface OutlineRows {
   rows: Row[];
-  /** Of all the rows together. */
-  span: DaySpan | null;
+  wholeSpan: DaySpan | null;
+  spanOf(row: OutlineRow): DaySpan | null;
 }
 
 interface OutlineCells {
   columnCount: number;
-  /** An activity's texts after the leading ones. */
-  moreTexts(activity: Activity): string[];
+  textsAfterLeading(activity: Activity): string[];
   marksOf(activity: Activity, referenceDay: Day): Mark[];
-  spanOf(row: OutlineRow): DaySpan | null;
 }
 
-/** The rows of the Gantt and the list. */
+/** A branch spans only the work that passes the filter, so that no date on the page belongs to other work. */
 export async function outlineRows(
   { project, referenceDay, wording }: ExportRequest,
   outline: Outline,
-  { columnCount, moreTexts, spanOf, ...cells }: OutlineCells,
+  { columnCount, textsAfterLeading, ...cells }: OutlineCells,
   pacer: Pacer,
 ): Promise<OutlineRows> {
   const dateText = (day: Day): string => wording.date(day, 'full');
@@ -82,6 +78,7 @@ export async function outlineRows(
   const rows: Row[] = [];
   const whole = { first: Infinity, last: -Infinity };
   await pacer.step();
+  const spanOf = spansUnder(project, outline.matches);
   await pacer.track(outline.rows, (item) => {
     const span = spanOf(item);
     if (span) {
@@ -92,20 +89,21 @@ export async function outlineRows(
     const placeName = (): string => pathText(project, isNode(item) ? item.parentId : item.wbsId);
     if (isNode(item)) {
       const dates = span ? [dateText(span.first), dateText(span.last)] : ['', ''];
-      const texts = [oneLine(item.code), oneLine(item.name)].concat(dates, blanks);
+      // A WBS number in the ID column could be taken for the activity with that ID.
+      const texts = ['', oneLine(item.name || item.code)].concat(dates, blanks);
       rows.push({ look: 'summary', texts, depth, marks: [], item, placeName });
     } else {
-      const texts = leadingTexts(item, dateText).concat(moreTexts(item));
+      const texts = leadingTexts(item, dateText).concat(textsAfterLeading(item));
       const marks = cells.marksOf(item, referenceDay);
       const isPlain = item.kind === 'task' && item.pauses.length === 0;
       const notes = isPlain ? undefined : [kindText(item, wording), pauseText(wording, item, referenceDay)];
       rows.push({ look: 'activity', texts, depth, marks, item, placeName, notes });
     }
   });
-  return { rows, span: whole.first <= whole.last ? whole : null };
+  return { rows, wholeSpan: whole.first <= whole.last ? whole : null, spanOf };
 }
 
-/** How many activities are listed, and how many more lie in folded branches. */
+/** Folded work is counted too, so that the page is not taken for all of it. */
 export function outlineCounts({ activities, matches }: Outline, wording: Wording): string[] {
   const folded = matches.length - activities.length;
   return [

@@ -36,7 +36,7 @@ test('a look-ahead filtered to one trade holds only that trade', async () => {
 test('the list keeps the WBS and undated work, and the Gantt leaves that work out', async () => {
   const fields = { folds: { expanded: true, toggled: { L2: true } } };
   const [list] = (await print('LIST_PDF', smallJob(), fields)).pages;
-  expect(list).toMatch(/Level 2 +2 Mar 2026 +9 Mar 2026\s+L3 +Level 3/);
+  expect(list).toMatch(/Level 2 +2 Mar 2026 +9 Mar 2026\s+Level 3/);
   expect(list).toContain('5 activities · 3 more are in collapsed branches');
   expect(list).toContain('Snagging');
   const [gantt] = (await print('GANTT_PDF', smallJob(), fields)).pages;
@@ -44,11 +44,14 @@ test('the list keeps the WBS and undated work, and the Gantt leaves that work ou
   expect(gantt).toContain('Today, 4 Mar 2026');
 });
 
-test('a filtered Gantt spans only the listed work', async () => {
-  const [text] = (await print('GANTT_PDF', smallJob(), { filter: { query: 'Strip' } })).pages;
-  expect(text).toContain('26 FEB 2026 – 3 MAR 2026');
-  expect(text).toMatch(/Level 3 +26 Feb 2026 +3 Mar 2026/);
-});
+test.each(['GANTT_PDF', 'LIST_PDF'])(
+  'a filtered %s spans only the listed work, and gives no branch an ID',
+  async (kind) => {
+    const [text] = (await print(kind, smallJob(), { filter: { query: 'Strip' } })).pages;
+    expect(text).toContain('26 FEB 2026 – 3 MAR 2026');
+    expect(text).toMatch(/^ *Level 3 +26 Feb 2026 +3 Mar 2026/m);
+  },
+);
 
 describe.each([
   ['en-GB', 'A4', { width: 842, height: 595 }],
