@@ -14,18 +14,18 @@ type KeysOf<Tree> = {
 
 export type MessageKey = KeysOf<Messages>;
 
-/** All that turns keys, dates and numbers into the user's language. Screens and exports share one. */
+/** Turns keys, dates and numbers into the user's language. Screens and exports share one. */
 export interface Wording {
   language: Language;
   isRightToLeft: boolean;
-  /** The device's country, which picks the paper size. */
+  /** The device's country picks the paper size. */
   region: string | null;
   /** A numeric `count` picks the plural form. */
   t(key: MessageKey, values?: Record<string, string | number>): string;
   date(day: Day, style: DateStyle): string;
-  /** With at most two decimals. */
+  /** Shows at most two decimals. */
   number(value: number): string;
-  /** Whole percent that never rounds unfinished work up to 100, or started work down to 0. */
+  /** Shows a whole percent, and never rounds unfinished work up to 100, or started work down to 0. */
   percent(value: number): string;
   capitals(text: string): string;
 }
@@ -53,10 +53,13 @@ export function createWording(language: Language, messages: object, deviceLocale
   };
 
   // i18n-js would expand "$&" or "%{count}" inside a value, and values come from schedules.
-  i18n.interpolate = (_, message, values) =>
-    message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
+  i18n.interpolate = (_, message, values) => {
+    const text = message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
       name === 'count' ? number(values.count as number) : String(values[name]),
     );
+    // A line takes its direction from its first mark, so a leading signed number would turn the whole message around.
+    return isRightToLeft(language) && text.startsWith('\u200e') ? `\u200f${text}` : text;
+  };
 
   const percents: string[] = [];
   return {
