@@ -13,7 +13,7 @@ import { Panel } from '@/components/ui/panel';
 import { Screen, Stacked } from '@/components/ui/screen';
 import { Tag } from '@/components/ui/tag';
 import { TopBar } from '@/components/ui/top-bar';
-import { useView } from '@/hooks/use-listing';
+import { useFilter } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import type { StackRoutes } from '@/hooks/use-routes';
 import { useWording } from '@/hooks/use-wording';
@@ -81,21 +81,22 @@ function ActivityDescription({ activity }: { activity: Activity }): ReactElement
   const { t } = wording;
   const open = useOpenProject();
   const { comparison, referenceDay, today } = open;
-  const { filter } = useView();
+  const filter = useFilter();
   const { project, who, change } = rowFactsOf(
     open.project,
     { filter, referenceDay, comparison },
     wording.language,
   )(activity);
-  // Of removed work only what was kept to compare by is known, and it can no longer be late.
+  // Removed work can no longer be late, and its progress was not kept.
   const isRemoved = change?.kind === 'removed';
   const tags = isRemoved ? [] : tagsOf(activity, referenceDay);
   const changeTag = changeTagText(wording, change);
+  // Any other answer is one of the resources or codes, which are listed below.
   const isGuessed = whoSourceOf(open.project, filter).kind === 'trade';
   const facts: Fact[] = [
     ...dateFacts(wording, activity),
     ...(comparison ? changeFacts(wording, comparison, activity, today) : []),
-    [t(isGuessed ? 'detail.whoGuessed' : 'detail.who'), who.join('\n')],
+    [t('detail.whoGuessed'), isGuessed ? who.join('\n') : null],
     ...(isRemoved ? [] : progressFacts(wording, activity)),
     ...assignmentFacts(wording, project, activity),
   ];

@@ -54,3 +54,14 @@ test('after an update the detail gives the earlier dates and name, and opens rem
   await expectShown(app.control('heading', 'Lay kerbs'));
   await expectGone(app.text('Percent complete'));
 });
+
+test('the detail names each resource once, and says Who only where that is a guess', async () => {
+  const staffed = await install.open('Activities');
+  await staffed.button(/^Pour slab/).tap();
+  await expectShown(staffed.text('Resources'));
+  expect(await staffed.text('Concrete').count()).toBe(1);
+
+  const unstaffed = await install.open('Activities', { content: xer({ TASK: [task(1, { task_name: 'Paint' })] }) });
+  await unstaffed.button(/^Paint/).tap();
+  await expectShown(unstaffed.text('Who (guessed from the name)'));
+});
