@@ -19,6 +19,7 @@ import { DetailScreen } from './detail';
 import { ExportScreen } from './export';
 import { HomeScreen } from './home';
 import { ImportScreen } from './import';
+import { PrivacyScreen } from './privacy';
 import { ProjectsScreen } from './projects';
 import { SettingsScreen } from './settings';
 import { StartScreen } from './start';
@@ -59,8 +60,10 @@ export function Navigator(): ReactElement {
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Import" component={ImportScreen} options={{ gestureEnabled: false, animation: 'fade' }} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Group screenLayout={({ children }) => <WithOpenProject>{children}</WithOpenProject>}>
-            <Stack.Screen name="Schedule" component={ScheduleTabs} />
+            {/* From iOS 26 a swipe anywhere means Back, which would take the Gantt's drag toward earlier dates. */}
+            <Stack.Screen name="Schedule" component={ScheduleTabs} options={{ fullScreenGestureEnabled: false }} />
             <Stack.Screen name="Projects" component={ProjectsScreen} />
             <Stack.Screen name="Changes" component={ChangesScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />

@@ -68,6 +68,11 @@ export function SettingsScreen(): ReactElement {
           <Label>{t('settings.aboutText')}</Label>
         </Stacked>
         <OptionRow
+          title={t('privacy.title')}
+          mark={{ role: 'button', icon: 'shield-lock' }}
+          onPress={() => routes.navigate('Privacy')}
+        />
+        <OptionRow
           title={t('settings.rate')}
           mark={{ role: 'button', icon: 'star' }}
           onPress={() => void shareText(t('settings.rateMessage', { version }), t('settings.rate'))}

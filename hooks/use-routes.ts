@@ -15,6 +15,7 @@ export type StackRoutes = {
   Home: undefined;
   Import: undefined;
   Settings: undefined;
+  Privacy: undefined;
   Projects: undefined;
   Schedule: NavigatorScreenParams<TabRoutes> | undefined;
   Changes: undefined;

@@ -186,6 +186,16 @@ test('the direction is left to the language chosen in the app', () => {
   expect(readText('android/app/src/main/res/values/strings.xml')).not.toContain('ExpoLocalization_');
 });
 
+test('both builds carry one number from app.json, which a store needs to rise', () => {
+  const { version, android } = JSON.parse(readText('app.json')).expo;
+  expect(android.versionCode).toBeGreaterThan(1);
+  expect(readText('android/app/build.gradle')).toContain(`versionCode ${android.versionCode}\n`);
+  expect(infoPlist).toMatchObject({
+    CFBundleVersion: String(android.versionCode),
+    CFBundleShortVersionString: version,
+  });
+});
+
 test('no updates service or analytics is linked', () => {
   const packages = Object.keys(JSON.parse(readText(path.join(PROJECT, 'package-lock.json'))).packages);
   expect(
