@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { Root } from '@/app/root';
 
@@ -8,7 +9,9 @@ import { phone } from '../fakes/phone';
 const PATIENCE = { timeout: 30_000 };
 const RealDate = Date;
 
-export const find = (role, name) => screen.findByRole(role, { name }, PATIENCE);
+const roleOnPhone = (role) => (role === 'tab' && Platform.OS === 'ios' ? 'button' : role);
+
+export const find = (role, name) => screen.findByRole(roleOnPhone(role), { name }, PATIENCE);
 export const press = async (role, name) => void fireEvent.press(await find(role, name));
 export const until = (check) => waitFor(check, PATIENCE);
 
