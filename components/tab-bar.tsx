@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { BORDER, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
@@ -19,6 +19,9 @@ const TABS: Record<keyof TabRoutes, { title: MessageKey; icon: IconName }> = {
   Gantt: { title: 'tab.gantt', icon: 'chart-gantt' },
   LookAhead: { title: 'tab.lookAhead', icon: 'calendar-week' },
 };
+
+/** iOS has no trait for a tab, so VoiceOver would not say that one can be tapped. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** In a short window it is a rail at the side. The titles ignore the phone's text size, as the platforms' own do. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -46,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Pressable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(title)}
             aria-selected={isOpen}
             onPress={open}

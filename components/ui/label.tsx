@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TYPE_SIZE, WEIGHT } from '@/constants/metrics';
@@ -6,6 +6,7 @@ import type { Ink } from '@/constants/palettes';
 import { useLook } from '@/hooks/use-look';
 import { useWording } from '@/hooks/use-wording';
 
+import { Announcement, InAlertContext } from './announcement';
 import { alignedToStart } from './direction';
 
 interface LabelProps extends TextProps {
@@ -13,7 +14,7 @@ interface LabelProps extends TextProps {
   size?: keyof typeof TYPE_SIZE;
   weight?: keyof typeof WEIGHT;
   ink?: Ink;
-  /** Heavy capitals, for the app's own headings and buttons. Text from a schedule keeps its case. */
+  /** Only the app's own headings and buttons take capitals. Text from a schedule keeps its case. */
   capitals?: boolean;
   centred?: boolean;
 }
@@ -32,14 +33,18 @@ export function Label(props: LabelProps): ReactElement {
     fontWeight: WEIGHT[weight ?? (capitals ? 'heavy' : 'regular')],
   };
   const isSpaced = capitals && !JOINED_SCRIPTS.includes(wording.language);
+  const isAlert = use(InAlertContext) || rest.role === 'alert';
   return (
-    <Text
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-      {...rest}
-      style={[styles.text, own, centred ? styles.centred : alignedToStart(wording), isSpaced && styles.spaced, style]}
-    >
-      {capitals ? wording.capitals(children) : children}
-    </Text>
+    <>
+      <Text
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        {...rest}
+        style={[styles.text, own, centred ? styles.centred : alignedToStart(wording), isSpaced && styles.spaced, style]}
+      >
+        {capitals ? wording.capitals(children) : children}
+      </Text>
+      {(isAlert || rest['aria-live']) && <Announcement text={rest['aria-label'] ?? children} isAlert={isAlert} />}
+    </>
   );
 }
 

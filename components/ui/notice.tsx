@@ -15,13 +15,15 @@ export function Notice({ children, onGone }: { children: string; onGone: () => v
   return (
     <Snackbar
       visible
+      // iOS has no live regions, so the label speaks on both phones.
+      accessibilityLiveRegion="none"
       duration={SHOWN_MS}
       onDismiss={onGone}
       elevation={0}
       wrapperStyle={styles.wrapper}
       style={[styles.notice, { backgroundColor: palette.text }]}
     >
-      <Label size="small" weight="medium" ink="page">
+      <Label role="alert" size="small" weight="medium" ink="page">
         {children}
       </Label>
     </Snackbar>

@@ -7,6 +7,7 @@ import type { Ink } from '@/constants/palettes';
 import { useLook } from '@/hooks/use-look';
 import { withTapGuard } from '@/hooks/use-tap-guard';
 
+import { InAlertContext } from './announcement';
 import { frameStyle } from './frame';
 
 interface PanelProps {
@@ -20,7 +21,7 @@ export function Panel({ children, ink = 'frame', role, style }: PanelProps): Rea
   const { palette } = useLook();
   return (
     <Surface mode="flat" role={role} style={[styles.panel, frameStyle(palette[ink]), style]}>
-      {children}
+      <InAlertContext value={role === 'alert'}>{children}</InAlertContext>
     </Surface>
   );
 }

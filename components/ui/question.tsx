@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
@@ -10,18 +10,23 @@ import { Button } from './button';
 import { Label } from './label';
 import { Panel } from './panel';
 
+const WIDEST = COLUMN_WIDTH * 0.7;
+
 interface QuestionProps {
   title: string;
   detail: string;
   onCancel: () => void;
-  /** The answers, as buttons. Cancel follows them. */
+  /** The children are the answers' buttons. Cancel follows them. */
   children: ReactNode;
 }
 
-/** On Paper's Modal, since its Dialog names the backdrop in English whatever the language. */
+/** Builds on Paper's Modal, since its Dialog names the backdrop in English whatever the language. */
 export function Question({ title, detail, onCancel, children }: QuestionProps): ReactElement {
   const { t } = useWording();
+  // On iOS, Paper would put a `maxWidth` on another view than the one that it centres.
+  const width = Math.min(useWindowDimensions().width, WIDEST);
   useLayoutEffect(() => {
+    Keyboard.dismiss();
     guardAgainstDoubleTap();
     return guardAgainstDoubleTap;
   }, []);
@@ -31,7 +36,7 @@ export function Question({ title, detail, onCancel, children }: QuestionProps): 
         visible
         onDismiss={onCancel}
         overlayAccessibilityLabel={t('action.close')}
-        contentContainerStyle={styles.modal}
+        contentContainerStyle={[styles.modal, { width }]}
       >
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <Panel style={styles.panel}>
@@ -49,7 +54,7 @@ export function Question({ title, detail, onCancel, children }: QuestionProps): 
 }
 
 const styles = StyleSheet.create({
-  modal: { width: '100%', maxWidth: COLUMN_WIDTH * 0.7, maxHeight: '100%', alignSelf: 'center', boxShadow: 'none' },
+  modal: { maxHeight: '100%', alignSelf: 'center', boxShadow: 'none' },
   content: { padding: SPACE.md },
   panel: { padding: SPACE.md, gap: SPACE.md },
 });

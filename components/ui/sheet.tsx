@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER, COLUMN_WIDTH, RADIUS, SPACE } from '@/constants/metrics';
@@ -21,6 +21,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { palette } = useLook();
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
+  // Android leaves a search's keyboard up, where it would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <View style={[styles.scrim, { backgroundColor: palette.scrim }]}>
       <Pressable
