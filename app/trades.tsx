@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { TradeOptionRow } from '@/components/trade-option-row';
@@ -15,12 +15,14 @@ import { SPACE } from '@/constants/metrics';
 import { useView } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes, type StackRoutes } from '@/hooks/use-routes';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { pickableRows, searchedOffers, tradeSectionsOf } from '@/lib/queries/trade-options';
 import { tradeNamed, type TradeEdit } from '@/lib/trades/edits';
 import { hasWords } from '@/lib/trades/word-finder';
 import { ownTrade } from '@/lib/trades/word-lists';
+import { tradesChosen } from '@/store/filter-slice';
+import { selectChoices } from '@/store/open-slice';
 import { addOwnTrade, clearChoices } from '@/store/trades';
 
 export function TradesScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Trades'>): ReactElement {
@@ -32,22 +34,29 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
   const [query, setQuery] = useState('');
   const wanted = useDeferredValue(query).trim();
 
+  // A card's list leaves the job's trade aside until it is changed or confirmed here.
+  const choices = useAppSelector((state) => selectChoices(state).trades.choices);
+  const [choicesOnArrival] = useState(choices);
+  useEffect(() => {
+    if (choices !== choicesOnArrival) dispatch(tradesChosen());
+  }, [dispatch, choices, choicesOnArrival]);
+  const confirm = (): void => {
+    dispatch(tradesChosen());
+    navigation.goBack();
+  };
+
   const offered = useMemo(
-    () => tradeSectionsOf(project, pickableRows(project, view, countsLookAhead), view.filter),
-    [project, view, countsLookAhead],
+    () => tradeSectionsOf(project, pickableRows(project, view, countsLookAhead), { ...view.filter, choices }),
+    [project, view, choices, countsLookAhead],
   );
   const sections = useMemo(
     () =>
       offered
-        .map(({ kind, codeType, offers, optionOf }) => {
-          return {
-            key: `${kind} ${codeType}`,
-            kind,
-            codeType,
-            optionOf,
-            data: searchedOffers(offers, wanted, language),
-          };
-        })
+        .map((section) => ({
+          ...section,
+          key: `${section.kind} ${section.codeType}`,
+          data: searchedOffers(section.offers, wanted, language),
+        }))
         .filter(({ data }) => data.length > 0),
     [offered, wanted, language],
   );
@@ -82,13 +91,13 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
       />
       <Footer>
         <Line style={styles.answers}>
-          {view.filter.choices.length > 0 && (
+          {choices.length > 0 && (
             <Fill>
               <Button variant="plain" title={t('action.clear')} onPress={() => dispatch(clearChoices())} />
             </Fill>
           )}
           <Fill>
-            <Button title={t('action.done')} onPress={navigation.goBack} />
+            <Button title={t('action.done')} onPress={confirm} />
           </Fill>
         </Line>
       </Footer>

@@ -1,11 +1,12 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/metrics';
 import { useFilter } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { missingFrom } from '@/lib/queries/choice-tests';
 import { choiceName, shortChoiceName } from '@/lib/queries/choices';
@@ -21,17 +22,17 @@ import { Panel } from './ui/panel';
 
 /** Only a card of Overview sets these, so their chips show only while they are on. */
 const CARD_FLAGS: FilterFlag[] = ['dueThisWeekOnly', 'inProgressOnly'];
-/** Of a trade's name, so that the other chips stay in view. The header has more of it. */
+/** A trade's name is cut to this, so that the other chips stay in view. The header has more of it. */
 const LONGEST_TITLE = 18;
 
 interface FilterBarProps {
   /** The trade picker then counts the three weeks, and not the whole project. */
   countsLookAhead?: boolean;
-  /** Buttons before the chips. */
+  /** The children stand before the chips. */
   children?: ReactNode;
 }
 
-/** One row that scrolls sideways. */
+/** The row scrolls sideways, so the chips that are on when the user arrives lead it, where they can be seen. */
 export function FilterBar({ countsLookAhead = false, children }: FilterBarProps): ReactElement {
   const wording = useWording();
   const { t } = wording;
@@ -39,7 +40,6 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
   const routes = useRoutes();
   const { earlier } = useOpenProject();
   const filter = useFilter();
-  const card = useAppSelector((state) => state.filter.card);
   const names = chosenTradeNames(wording, filter.choices);
   const hasTrade = names.length > 0;
   const flags: FilterFlag[] = [
@@ -48,9 +48,8 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
     ...(earlier || filter.changedOnly ? ['changedOnly' as const] : []),
     'milestonesOnly',
   ];
-  // A card's chip must be in view on arrival, since nothing else says why the list is short.
-  const isLeading = (flag: FilterFlag): boolean => card?.flag === flag;
   const chips = [...flags, ...CARD_FLAGS.filter((flag) => filter[flag])];
+  const leading = useOnArrival(chips.filter((flag) => filter[flag]));
   const chipOf = (flag: FilterFlag): ReactElement => (
     <Chip
       key={flag}
@@ -64,7 +63,9 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
 
   return (
     <>
+      {/* A new order starts the row at its beginning. */}
       <ScrollView
+        key={leading.join()}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -72,7 +73,7 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
         contentContainerStyle={styles.chips}
       >
         {children}
-        {chips.filter(isLeading).map(chipOf)}
+        {chips.filter((flag) => leading.includes(flag)).map(chipOf)}
         <Chip
           role="button"
           icon="menu-down"
@@ -85,11 +86,19 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
             routes.navigate('Trades', { countsLookAhead });
           }}
         />
-        {chips.filter((flag) => !isLeading(flag)).map(chipOf)}
+        {chips.filter((flag) => !leading.includes(flag)).map(chipOf)}
       </ScrollView>
       <MissingNotice />
     </>
   );
+}
+
+/** Holds a value as it was when the tab came to the front, so that no chip moves away under the finger. */
+function useOnArrival<Value>(value: Value): Value {
+  const isFocused = useIsFocused();
+  const [held, setHeld] = useState({ isFocused, value });
+  if (held.isFocused !== isFocused) setHeld({ isFocused, value: isFocused ? value : held.value });
+  return held.value;
 }
 
 function shortTitle([first, ...others]: string[]): string {
@@ -120,7 +129,7 @@ function MissingNotice(): ReactElement | null {
   );
 }
 
-/** For an empty list. The trade has its own button, since a search that finds nothing is no reason to lose it. */
+/** An empty list shows these. The trade has its own button, since a search that finds nothing is no reason to lose it. */
 export function ClearFilterButtons({ hasDay = false }: { hasDay?: boolean }): ReactElement {
   const { t } = useWording();
   const dispatch = useAppDispatch();

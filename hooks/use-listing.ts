@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import type { ActivityFilter } from '@/lib/queries/filter';
 import { lookAheadOf, type LookAhead, type LookAheadOptions } from '@/lib/queries/look-ahead';
 import { outlineOf, type Folds, type Outline } from '@/lib/queries/outline';
-import { foldsKeyOf } from '@/store/filter-slice';
+import { foldsOf } from '@/store/filter-slice';
 import { selectChoices } from '@/store/open-slice';
 
 import { useOpenProject } from './use-open-project';
@@ -23,13 +23,13 @@ function useFilterOf(followsCard: boolean): ActivityFilter {
   );
 }
 
-/** The filter of the tab in front. */
+/** Gives the filter of the tab in front. */
 export function useFilter(): ActivityFilter {
   return useFilterOf(true);
 }
 
-function useFolds(filter: ActivityFilter): Folds {
-  return useAppSelector((state) => state.filter[foldsKeyOf(filter)]);
+function useFoldsOf(followsCard: boolean): Folds {
+  return useAppSelector(({ filter }) => foldsOf((followsCard && filter.card) || filter));
 }
 
 function useOptions(filter: ActivityFilter): LookAheadOptions {
@@ -44,16 +44,20 @@ function useOptions(filter: ActivityFilter): LookAheadOptions {
   );
 }
 
-/** Deferred, so that a chip or a keystroke shows at once and the rows follow. */
-export function useOutline(datedOnly: boolean): { outline: Outline; filter: ActivityFilter; folds: Folds } {
-  const { project, referenceDay, comparison } = useOpenProject();
-  const current = useFilterOf(!datedOnly);
-  const filter = useDeferredValue(current);
-  const folds = useDeferredValue(useFolds(current));
-  return useMemo(
-    () => ({ outline: outlineOf(project, { filter, referenceDay, comparison, folds, datedOnly }), filter, folds }),
-    [project, filter, referenceDay, comparison, folds, datedOnly],
+/** The rows are deferred, so that a chip or a keystroke shows at once and they follow. */
+export function useOutline(tab: 'list' | 'gantt'): { outline: Outline; folds: Folds; isFromCard: boolean } {
+  const { project, referenceDay, comparison: latest } = useOpenProject();
+  const isList = tab === 'list';
+  const filter = useDeferredValue(useFilterOf(isList));
+  const folds = useDeferredValue(useFoldsOf(isList));
+  const isFromCard = useDeferredValue(useAppSelector((state) => isList && state.filter.card !== null));
+  // The comparison arrives by itself, and new rows would stop a list that is being scrolled.
+  const comparison = filter.changedOnly ? latest : null;
+  const outline = useMemo(
+    () => outlineOf(project, { filter, referenceDay, comparison, folds, datedOnly: !isList }),
+    [project, filter, referenceDay, comparison, folds, isList],
   );
+  return { outline, folds, isFromCard };
 }
 
 export function useLookAhead(): { lookAhead: LookAhead; options: LookAheadOptions } {
@@ -66,9 +70,9 @@ export function useLookAhead(): { lookAhead: LookAhead; options: LookAheadOption
   }, [project, chosen, comparison]);
 }
 
-/** All that decides the rows of the screens, and so of their exports. */
+/** Gives all that decides the rows of the screens, and so of their exports. */
 export function useView(): LookAheadOptions & { folds: Folds } {
   const options = useOptions(useFilter());
-  const folds = useFolds(options.filter);
+  const folds = useFoldsOf(true);
   return useMemo(() => ({ ...options, folds }), [options, folds]);
 }

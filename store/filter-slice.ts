@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type Draft, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Day } from '@/lib/model/wall-time';
 import { NO_CHIPS, type Chips, type FilterFlag, type StatusFlag } from '@/lib/queries/filter';
@@ -7,27 +7,30 @@ import { ALL_EXPANDED, type Folds } from '@/lib/queries/outline';
 
 import { projectOpened, startModeChosen } from './open-slice';
 
-/** What the list, the Gantt and the look-ahead show, apart from the trade, which belongs to the job. */
-export interface FilterState extends Pick<
-  LookAheadOptions,
-  'shiftWeeks' | 'onlyDay' | 'isOverdueOpen' | 'isMovedOutOpen'
-> {
+interface Listing {
   chips: Chips;
-  /** While the list is open from a card of Overview, it has chips of its own, and at first no trade. */
-  card: { flag: StatusFlag | null; chips: Chips; showsAllTrades: boolean } | null;
-  /** By week, from 0. */
-  foldedWeeks: boolean[];
-  /** A long list cannot scroll to rows that it has not measured, so a jump to Moved out hides what lies above it. */
-  showsOnlyMovedOut: boolean;
   folds: Folds;
   /** A search opens every branch, and leaves `folds` as they were for when it ends. */
   searchFolds: Folds;
 }
 
+/** Decides what the list, the Gantt and the look-ahead show, apart from the trade, which belongs to the job. */
+export interface FilterState
+  extends Listing, Pick<LookAheadOptions, 'shiftWeeks' | 'onlyDay' | 'isOverdueOpen' | 'isMovedOutOpen'> {
+  /** While the list is open from a card of Overview, it has chips and folds of its own, and at first no trade. */
+  card: (Listing & { showsAllTrades: boolean }) | null;
+  /** The weeks count from 0. */
+  foldedWeeks: boolean[];
+  /** A long list cannot scroll to rows that it has not measured, so a jump to Moved out hides what lies above it. */
+  showsOnlyMovedOut: boolean;
+}
+
+const WHOLE_LISTING: Listing = { chips: NO_CHIPS, folds: ALL_EXPANDED, searchFolds: ALL_EXPANDED };
+
 const everyWeek = (isFolded: boolean): boolean[] => new Array<boolean>(LOOK_AHEAD_WEEKS).fill(isFolded);
 
 const initialState: FilterState = {
-  chips: NO_CHIPS,
+  ...WHOLE_LISTING,
   card: null,
   shiftWeeks: DEFAULT_VIEW.shiftWeeks,
   onlyDay: DEFAULT_VIEW.onlyDay,
@@ -35,21 +38,21 @@ const initialState: FilterState = {
   isMovedOutOpen: DEFAULT_VIEW.isMovedOutOpen,
   foldedWeeks: everyWeek(false),
   showsOnlyMovedOut: false,
-  folds: ALL_EXPANDED,
-  searchFolds: ALL_EXPANDED,
 };
 
-export function foldsKeyOf({ query }: Chips): 'folds' | 'searchFolds' {
-  return query.trim() === '' ? 'folds' : 'searchFolds';
+function foldsKeyOf({ chips }: Listing): 'folds' | 'searchFolds' {
+  return chips.query.trim() === '' ? 'folds' : 'searchFolds';
 }
 
-const chipsOf = (state: FilterState): Chips => (state.card ?? state).chips;
+export const foldsOf = (listing: Listing): Folds => listing[foldsKeyOf(listing)];
+
+const inFront = (state: FilterState): Draft<Listing> => state.card ?? state;
 
 /** Whoever asks for late work, or searches, must see what is found, so the blocks that could hide it open. */
 function changeChips(state: FilterState, change: Partial<Chips>): void {
-  const before = chipsOf(state);
-  const chips = { ...before, ...change };
-  (state.card ?? state).chips = chips;
+  const before = { ...inFront(state).chips };
+  // Chips that are set to what they were stay the same object, and so no list moves.
+  const chips = Object.assign(inFront(state).chips, change);
   if (state.card) return;
   state.showsOnlyMovedOut = false;
   const wantsOverdue = ({ lateOnly, query }: Chips): boolean => lateOnly || query.trim() !== '';
@@ -67,10 +70,10 @@ const filterSlice = createSlice({
   initialState,
   reducers: {
     flagToggled: (state, { payload: flag }: PayloadAction<FilterFlag>) =>
-      changeChips(state, { [flag]: !chipsOf(state)[flag] }),
+      changeChips(state, { [flag]: !inFront(state).chips[flag] }),
     queryTyped: (state, { payload: query }: PayloadAction<string>) => {
       changeChips(state, { query });
-      state.searchFolds = ALL_EXPANDED;
+      inFront(state).searchFolds = ALL_EXPANDED;
     },
     filterCleared: (state) => {
       changeChips(state, NO_CHIPS);
@@ -78,14 +81,15 @@ const filterSlice = createSlice({
     },
     /** The list must then show exactly the card's count, so no other filter or fold applies. */
     cardOpened: (state, { payload: flag }: PayloadAction<StatusFlag | null>) => {
-      state.card = { flag, chips: flag ? { ...NO_CHIPS, [flag]: true } : NO_CHIPS, showsAllTrades: true };
-      state.folds = ALL_EXPANDED;
+      state.card = { ...WHOLE_LISTING, chips: flag ? { ...NO_CHIPS, [flag]: true } : NO_CHIPS, showsAllTrades: true };
     },
     cardClosed: (state) => {
       state.card = null;
     },
     pickerOpened: (state) => {
       state.showsOnlyMovedOut = false;
+    },
+    tradesChosen: (state) => {
       if (state.card) state.card.showsAllTrades = false;
     },
     weeksShifted: (state, { payload: shiftWeeks }: PayloadAction<number>) => shiftTo(state, shiftWeeks),
@@ -108,11 +112,11 @@ const filterSlice = createSlice({
       state.showsOnlyMovedOut = false;
     },
     branchToggled: (state, { payload: nodeId }: PayloadAction<string>) => {
-      const { toggled } = state[foldsKeyOf(chipsOf(state))];
+      const { toggled } = inFront(state)[foldsKeyOf(inFront(state))];
       toggled[nodeId] = toggled[nodeId] !== true;
     },
     allBranchesSet: (state, { payload: expanded }: PayloadAction<boolean>) => {
-      state[foldsKeyOf(chipsOf(state))] = { expanded, toggled: {} };
+      inFront(state)[foldsKeyOf(inFront(state))] = { expanded, toggled: {} };
     },
   },
   extraReducers: (builder) =>
@@ -126,6 +130,7 @@ export const {
   cardOpened,
   cardClosed,
   pickerOpened,
+  tradesChosen,
   weeksShifted,
   dayChosen,
   weekToggled,

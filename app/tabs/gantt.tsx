@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { FilterBar } from '@/components/filter-bar';
 import { GanttChart } from '@/components/gantt/chart';
-import { FoldButtons, NoRows } from '@/components/outline-controls';
+import { FoldButtons } from '@/components/outline-controls';
 import { ExportButton, ProjectBar } from '@/components/project-bar';
 import { Screen } from '@/components/ui/screen';
 import { useOutline } from '@/hooks/use-listing';
@@ -11,16 +11,15 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { ganttRowsOf } from '@/lib/queries/gantt-view';
 
 export function GanttScreen(): ReactElement {
-  const { outline, folds, filter } = useOutline(true);
+  const { outline, folds } = useOutline('gantt');
   const { project } = useOpenProject();
   const gantt = useMemo(() => ganttRowsOf(project, outline, folds), [project, outline, folds]);
   const [size, setSize] = useState<LayoutRectangle | null>(null);
-  const isEmpty = outline.rows.length === 0;
 
   return (
     <Screen isTab>
       <ProjectBar>
-        <ExportButton source="gantt" disabled={isEmpty} />
+        <ExportButton source="gantt" disabled={outline.rows.length === 0} />
       </ProjectBar>
       <FilterBar>
         <FoldButtons />
@@ -31,7 +30,7 @@ export function GanttScreen(): ReactElement {
         style={styles.area}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
       >
-        {isEmpty ? <NoRows /> : size && <GanttChart {...{ gantt, filter, size }} />}
+        {size && <GanttChart gantt={gantt} size={size} />}
       </View>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { FlatList, Platform, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { BORDER, SPACE } from '@/constants/metrics';
@@ -11,10 +11,10 @@ import { useIsShortWindow } from '@/hooks/use-short-window';
 import { useTimeline } from '@/hooks/use-timeline';
 import { useWording } from '@/hooks/use-wording';
 import type { Day } from '@/lib/model/wall-time';
-import type { ActivityFilter } from '@/lib/queries/filter';
 import { ganttOpeningDay, ganttRange, placeOfWork, type GanttPlace, type GanttRows } from '@/lib/queries/gantt-view';
-import { isNode, type OutlineRow } from '@/lib/queries/tree';
+import type { OutlineRow } from '@/lib/queries/tree';
 
+import { NoRows } from '../outline-controls';
 import { LIST_SETTINGS } from '../ui/list-settings';
 import { Notice } from '../ui/notice';
 import { GanttControls } from './controls';
@@ -24,15 +24,16 @@ import { AXIS_HEIGHT, TimeAxis } from './time-axis';
 const BLOCK_ROWS = 6;
 const NAME_SHARE = 0.38;
 const WIDEST_NAMES = 260;
+/** A browser's scroller does not inherit the gesture's `touchAction`, and would cancel a sideways drag. */
+const ROWS_STYLE = Platform.select<object>({ web: { touchAction: 'pan-y' } });
 
 interface GanttChartProps {
   gantt: GanttRows;
-  filter: ActivityFilter;
-  /** Of the chart with its controls. */
+  /** The controls share this room with the chart. */
   size: Pick<LayoutRectangle, 'width' | 'height'>;
 }
 
-export function GanttChart({ gantt, filter, size }: GanttChartProps): ReactElement {
+export function GanttChart({ gantt, size }: GanttChartProps): ReactElement {
   const { t, date, isRightToLeft } = useWording();
   const { project, today } = useOpenProject();
   const isShort = useIsShortWindow();
@@ -48,22 +49,20 @@ export function GanttChart({ gantt, filter, size }: GanttChartProps): ReactEleme
   });
   const { viewport, drawn, zoomIn, zoomOut, wasJustDragged } = timeline;
   const list = useRef<FlatList<OutlineRow[]>>(null);
-  const { listKey, listEvents, holdRows, goTo } = useGanttPlace({
+  const { start, listEvents, holdRows, goTo } = useGanttPlace({
     gantt,
-    filter,
     timeline,
     list,
+    openingRow: opening.topRow,
     home,
     rowHeight,
     rowCount,
   });
   const [dayInPlaceOfToday, setDayInPlaceOfToday] = useState<Day | null>(null);
 
-  const pressRow = useRowPress();
+  const pressRow = useRowPress(holdRows);
   const onPress = (row: OutlineRow): void => {
-    if (wasJustDragged()) return;
-    if (isNode(row)) holdRows();
-    pressRow(row);
+    if (!wasJustDragged()) pressRow(row);
   };
   const blocks = useMemo(() => blocksOf(gantt.rows), [gantt]);
 
@@ -73,11 +72,12 @@ export function GanttChart({ gantt, filter, size }: GanttChartProps): ReactEleme
         <View testID="gantt-chart" collapsable={false} style={styles.fill}>
           <TimeAxis viewport={viewport} drawn={drawn} nameWidth={nameWidth} />
           <FlatList
-            key={listKey}
+            key={start.listKey}
             ref={list}
             {...LIST_SETTINGS}
             {...listEvents}
             testID="gantt-rows"
+            style={ROWS_STYLE}
             initialNumToRender={2}
             maxToRenderPerBatch={1}
             windowSize={3}
@@ -91,6 +91,7 @@ export function GanttChart({ gantt, filter, size }: GanttChartProps): ReactEleme
             renderItem={({ item }) => (
               <RowBlock rows={item} {...{ gantt, rowHeight, nameWidth, nameLines, viewport, drawn, onPress }} />
             )}
+            ListEmptyComponent={NoRows}
           />
           {dayInPlaceOfToday !== null && (
             <Notice onGone={() => setDayInPlaceOfToday(null)}>

@@ -1,10 +1,8 @@
-import type { Comparison } from '../jobs/comparison';
 import type { Activity, Project } from '../model/schedule';
-import type { Day } from '../model/wall-time';
-import { filterActivities, isFiltering, type ActivityFilter } from './filter';
+import { filterActivities, isFiltering, type FilterOptions } from './filter';
 import { countPerRow, isNode, treeOf, type OutlineRow } from './tree';
 
-/** Which branches are open: all or none, apart from those that the user has toggled since. */
+/** All branches are open or all are folded, apart from those that the user has toggled since. */
 export interface Folds {
   expanded: boolean;
   toggled: Readonly<Record<string, boolean>>;
@@ -16,22 +14,18 @@ export function isExpanded(folds: Folds, nodeId: string): boolean {
   return folds.expanded !== (folds.toggled[nodeId] === true);
 }
 
-/** What the activity list or the Gantt shows, and so what their exports hold. */
+/** The activity list and the Gantt show an outline, and their exports hold the same one. */
 export interface Outline {
   rows: OutlineRow[];
-  /** The activities among the rows. */
+  /** These are the rows without the branches. */
   activities: Activity[];
-  /** Those that pass the filter, folded away or not. */
+  /** These pass the filter, whether or not they are folded away. */
   matches: readonly Activity[];
-  /** By `sortOrder`, how many matches lie under each node. */
+  /** At a node's `sortOrder` stands the number of matches under it. */
   matchesPerRow: Int32Array;
 }
 
-export interface OutlineOptions {
-  filter: ActivityFilter;
-  referenceDay: Day;
-  /** What the Changed chip goes by. */
-  comparison: Comparison | null;
+export interface OutlineOptions extends FilterOptions {
   folds: Folds;
   /** The Gantt has no place for an activity without dates. */
   datedOnly?: boolean;
@@ -56,4 +50,27 @@ export function outlineOf(project: Project, options: OutlineOptions): Outline {
     else if (isExpanded(folds, row.id)) isOpen[i] = 1;
   }
   return { rows, activities, matches, matchesPerRow };
+}
+
+export interface RowsView {
+  topRow: number;
+  rowCount: number;
+}
+
+/** The last screenful also shows rows above `topRow`. They come last, since the list did not go there for them. */
+export function rowsInView(rows: readonly OutlineRow[], { topRow, rowCount }: RowsView): OutlineRow[] {
+  return [...rows.slice(topRow, topRow + rowCount), ...rows.slice(Math.max(0, rows.length - rowCount), topRow)];
+}
+
+/** Puts the first wanted row that was seen and is still listed at the top, under the headings that were seen with it. */
+export function keptTopRow(
+  rows: readonly OutlineRow[],
+  seen: readonly OutlineRow[],
+  isWanted: (row: OutlineRow) => boolean,
+): number | null {
+  const kept = seen.find((row) => isWanted(row) && rows.includes(row));
+  if (!kept) return null;
+  let top = rows.indexOf(kept);
+  while (top > 0 && isNode(rows[top - 1]) && seen.includes(rows[top - 1])) top--;
+  return top;
 }

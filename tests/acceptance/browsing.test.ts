@@ -1,5 +1,14 @@
+import { fifthsCritical, longJob } from '../builders/long-job';
 import { largeJob } from '../builders/site-job';
-import { eachFreshInstall, eventually, expectGone, expectRows, expectShown } from '../support/each-fresh-install';
+import {
+  eachFreshInstall,
+  eventually,
+  expectGone,
+  expectRows,
+  expectShown,
+  scrollListTo,
+  topRowOf,
+} from '../support/each-fresh-install';
 
 const install = eachFreshInstall();
 
@@ -93,4 +102,88 @@ test('with 16,000 activities the list and the Gantt mount only rows near the vie
     });
     expect((await app.rows(list)).length).toBeLessThan(120);
   }
+});
+
+describe('from a card, with a trade picked', () => {
+  async function openPickerFromCard() {
+    const app = await install.open('Activities');
+    await app.button('Trade').tap();
+    await app
+      .control('checkbox', /^Electrical, 3/)
+      .last()
+      .tap();
+    await app.button('Done').tap();
+    await app.tab('Overview');
+    await app.button(/^Complete/).tap();
+    await expectShown(app.text('6 activities'));
+    await app.button('Trade').tap();
+    await expectShown(app.page.getByRole('checkbox', { name: /^Electrical/, checked: true }));
+    return app;
+  }
+
+  test('a look at the picker leaves the count, and Done applies the trade', async () => {
+    const app = await openPickerFromCard();
+    await app.button('Back').last().tap();
+    await expectShown(app.text('6 activities'));
+    await app.button('Trade').tap();
+    await app.button('Done').tap();
+    await expectShown(app.text('3 activities'));
+  });
+
+  test('a change in the picker applies, also after Back', async () => {
+    const app = await openPickerFromCard();
+    await app.control('checkbox', /^Level 2/).tap();
+    await app.button('Back').last().tap();
+    await expectRows(app, 'activity-list', ['Level 2', 'Pull cable']);
+  });
+});
+
+describe('the list keeps its place', () => {
+  const longNames = (number) => ({
+    ...fifthsCritical(number),
+    task_name: `Work ${number}, ${'and more '.repeat(4 * (number % 4))}`,
+  });
+
+  const expectTopRow = (app, name) => eventually(async () => expect(await topRowOf(app)).toBe(name));
+
+  async function openAtWork124() {
+    const app = await install.open('Activities', { content: longJob(longNames) });
+    await scrollListTo(app, 'Work 124');
+    return app;
+  }
+
+  test('through the magnifier, a chip and a search with no match, among rows of any height', async () => {
+    const app = await openAtWork124();
+    await app.button('Search').tap();
+    await app.page.getByRole('searchbox').waitFor();
+    await expectTopRow(app, 'Work 124');
+    for (const count of [40, 200]) {
+      await app.control('checkbox', 'Critical').tap();
+      await expectShown(app.text(`${count} activities`));
+      await expectTopRow(app, 'Work 125');
+    }
+    await app.page.getByRole('searchbox').fill('no such work');
+    await app.button('Clear filters').tap();
+    await expectTopRow(app, 'Work 125');
+  });
+
+  test('at a row that a search found, far from any that were drawn', async () => {
+    const app = await install.open('Activities', { content: largeJob(16_000) });
+    await app.button('Search').tap();
+    await app.page.getByRole('searchbox').fill('12345');
+    await expectRows(app, 'activity-list', ['Work 12345']);
+    await app.button('Close search').tap();
+    await expectShown(app.button(/^Work 12330,/));
+    await expectTopRow(app, 'Work 12345');
+  });
+
+  test('unless no row in view is left, or a card opens', async () => {
+    const app = await openAtWork124();
+    await app.control('checkbox', 'Late').tap();
+    await expectTopRow(app, 'Area 1');
+    const again = await openAtWork124();
+    await again.tab('Overview');
+    await again.button('Critical: 40').tap();
+    await expectTopRow(again, 'Area 1');
+  });
 });

@@ -1,30 +1,11 @@
 import { messagesOf } from '@/data/locales';
 
+import { fifthsCritical, longJob } from '../builders/long-job';
 import { task, xer } from '../builders/xer';
-import { eachFreshInstall, eventually, expectShown } from '../support/each-fresh-install';
+import { eachFreshInstall, eventually, expectRows, expectShown, scrollListTo } from '../support/each-fresh-install';
 
 const install = eachFreshInstall();
 const middleOf = async (locator) => locator.boundingBox().then(({ x, width }) => x + width / 2);
-
-/** 20 areas of 10 activities, one after the other, a week each. "Work 101" is in the week of 2 March 2026. */
-function longJob() {
-  const dateAt = (days) => new Date(Date.UTC(2026, 2, 2 + days)).toISOString().slice(0, 10);
-  const areas = Array.from({ length: 20 }, (_, i) => ({
-    wbs_id: i + 1,
-    proj_id: 1,
-    seq_num: i,
-    wbs_name: `Area ${i + 1}`,
-  }));
-  const tasks = Array.from({ length: 200 }, (_, i) =>
-    task(i + 1, {
-      wbs_id: Math.floor(i / 10) + 1,
-      early_start_date: `${dateAt(7 * (i - 100))} 08:00`,
-      early_end_date: `${dateAt(7 * (i - 100) + 4)} 16:00`,
-    }),
-  );
-  const project = { proj_id: 1, export_flag: 'Y', last_recalc_date: '2026-02-23 00:00' };
-  return xer({ PROJECT: [project], PROJWBS: areas, TASK: tasks });
-}
 
 /** The names of the rows that are whole on the screen, and of those among them whose bar can be seen. */
 function inSight(app) {
@@ -177,12 +158,63 @@ test('a filter changed on another tab leaves the chart drawn', async () => {
   await expectBar(app, 'Work 101');
 });
 
+describe('with a later month in view', () => {
+  const datesOf = async (app) => (await app.page.getByTestId('today-line').first().boundingBox()).x;
+
+  /** A search is the exact way there, since a drag ends in a fling. */
+  async function openAtWork150() {
+    const app = await openLongJob({ content: longJob(fifthsCritical) });
+    await app.button('Search').tap();
+    await app.page.getByRole('searchbox').fill('Work 150');
+    await eventually(async () => expect((await inSight(app)).rows).toEqual(['Area 15', 'Work 150']));
+    await expectBar(app, 'Work 150');
+    await app.button('Close search').tap();
+    await expectBar(app, 'Work 151');
+    return app;
+  }
+
+  test('Critical, on and off, keeps the row and the dates', async () => {
+    const app = await openAtWork150();
+    const dates = await datesOf(app);
+    for (const next of ['Work 155', 'Work 151']) {
+      await app.control('checkbox', 'Critical').tap();
+      await eventually(async () =>
+        expect((await inSight(app)).rows.slice(0, 3)).toEqual(['Work 150', 'Area 16', next]),
+      );
+      await expectBar(app, 'Work 150');
+      expect(await datesOf(app)).toBe(dates);
+    }
+  });
+
+  test('the magnifier and a search with no match keep the row, the dates and the zoom', async () => {
+    const app = await openAtWork150();
+    await app.button('Zoom out').tap();
+    await expectShown(app.page.getByLabel('Scale: Months'));
+    const dates = await datesOf(app);
+    await app.button('Search').tap();
+    await app.page.getByRole('searchbox').fill('no such work');
+    await app.button('Clear filters').tap();
+    await expectBar(app, 'Work 150');
+    expect((await inSight(app)).rows[0]).toBe('Work 150');
+    expect(await app.page.getByLabel('Scale: Months').count()).toBe(1);
+    expect(await datesOf(app)).toBe(dates);
+  });
+});
+
+test("a card's list has folds of its own", async () => {
+  const app = await install.open('Gantt');
+  await app.button('Collapse all').tap();
+  await app.tab('Overview');
+  await app.button('Critical: 1').tap();
+  await app.button(/^Structure, 1 activity/).tap();
+  await expectRows(app, 'activity-list', ['Level 1', 'Structure']);
+  await app.tab('Gantt');
+  await expectRows(app, 'gantt-rows', ['Level 1', 'Level 2']);
+});
+
 test('a list filtered from the Gantt while it was scrolled comes back drawn', async () => {
   const app = await install.open('Activities', { content: longJob() });
-  await eventually(async () => {
-    await app.page.getByTestId('activity-list').evaluate((list) => list.scrollBy(0, 1500));
-    expect(await app.button(/^Work 150,/).count()).toBe(1);
-  });
+  await scrollListTo(app, 'Work 150');
   await app.tab('Gantt');
   await app.control('checkbox', 'Late').tap();
   await app.tab('Activities');

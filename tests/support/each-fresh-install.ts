@@ -51,3 +51,27 @@ export const expectGone = (locator) => eventually(async () => expect(await locat
 export function expectRows(app, testId, names) {
   return eventually(async () => expect((await app.rows(testId)).map((label) => label.split(',')[0])).toEqual(names));
 }
+
+/** Scrolls the activity list down to a row. It goes on only once the view is drawn, so that it cannot pass the row. */
+export function scrollListTo(app, name) {
+  const step = (list, label) => {
+    const row = list.querySelector(`[aria-label^="${label},"]`);
+    if (row) row.scrollIntoView();
+    else if (document.elementFromPoint(50, 700).closest('[role=button]')) list.scrollBy(0, 1000);
+  };
+  return eventually(async () => {
+    await app.page.getByTestId('activity-list').evaluate(step, name);
+    expect(await topRowOf(app)).toBe(name);
+  });
+}
+
+/** Gives the name of the activity list's first row that is mostly on the screen. */
+export function topRowOf(app) {
+  return app.page.getByTestId('activity-list').evaluate((list) => {
+    const { left, top } = list.getBoundingClientRect();
+    return document
+      .elementFromPoint(left + 50, top + 20)
+      .closest('[role=button]')
+      ?.ariaLabel.split(',')[0];
+  });
+}

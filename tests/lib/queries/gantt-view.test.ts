@@ -41,3 +41,22 @@ test('work with no finish is in sight in any later week', async () => {
     showsWork(gantt, { topRow: 0, rowCount: 6, days: { first: day(first), last: day(first) + 20 } });
   expect(['2025-06-02', '2026-06-01'].map(sees)).toEqual([false, true]);
 });
+
+describe('paused work', () => {
+  const pauses = [{ from: '2026-02-16', to: '2026-03-09' }];
+  const paused = activity('A1', { start: '2026-02-02', finish: '2026-03-20 16:00', pauses });
+  const jobWith = async (...others) => ganttOf(await project({ activities: [{ ...paused }, ...others] }));
+
+  test.each(['2026-03-06 16:00', '2026-12-18 16:00'])('gives way to a bar on the day, up to %s', async (finish) => {
+    const gantt = await jobWith(activity('A2', { start: '2026-03-02', finish }));
+    expect(placeOfWork(gantt, day('2026-03-04'), 1)).toEqual({ topRow: 1, day: day('2026-03-04') });
+  });
+
+  test('is found where it resumes, and is not in sight during its pause', async () => {
+    const gantt = await jobWith();
+    expect(placeOfWork(gantt, day('2026-03-04'), 1).day).toBe(day('2026-03-09'));
+    const sees = (last) =>
+      showsWork(gantt, { topRow: 0, rowCount: 6, days: { first: day('2026-02-18'), last: day(last) } });
+    expect(['2026-03-06', '2026-03-09'].map(sees)).toEqual([false, true]);
+  });
+});
