@@ -9,6 +9,7 @@ import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import type { ExportSource } from '@/lib/export/catalogue';
+import { FILTER_FLAGS } from '@/lib/queries/filter';
 import { chosenTradeNames } from '@/lib/wording/look-ahead';
 import { joinParts } from '@/lib/wording/plain-text';
 import { queryTyped } from '@/store/filter-slice';
@@ -77,10 +78,12 @@ function ProjectTitle({ isComplete, period }: { isComplete: boolean; period: str
   const { target } = useLook();
   const routes = useRoutes();
   const { schedule, project, fileName } = useOpenProject();
-  const { choices } = useFilter();
+  const filter = useFilter();
   const total = schedule.projects.length;
   const position = total > 1 ? t('project.position', { number: schedule.projects.indexOf(project) + 1, total }) : '';
-  const trade = isComplete ? '' : chosenTradeNames(wording, choices).join(', ');
+  // Chips can lie outside the screen, so the header names those that are on.
+  const flags = FILTER_FLAGS.filter((flag) => filter[flag]).map((flag) => t(`flag.${flag}`));
+  const scope = isComplete ? '' : [...flags, ...chosenTradeNames(wording, filter.choices)].join(', ');
   const name = project.name || t('project.unnamed');
   const fit = { numberOfLines: isComplete ? 3 : 1, maxFontSizeMultiplier: 1.3 };
   const lines = (
@@ -88,8 +91,8 @@ function ProjectTitle({ isComplete, period }: { isComplete: boolean; period: str
       <Label role="heading" weight="heavy" {...fit}>
         {name}
       </Label>
-      <Label size="small" weight={trade ? 'heavy' : 'medium'} ink={trade ? 'normal' : 'text'} {...fit}>
-        {joinParts([period, trade, position, fileName], wording.isRightToLeft)}
+      <Label size="small" weight={scope ? 'heavy' : 'medium'} ink={scope ? 'normal' : 'text'} {...fit}>
+        {joinParts([period, scope, position, fileName], wording.isRightToLeft)}
       </Label>
     </>
   );
