@@ -20,8 +20,8 @@ const INKS: Record<StatusFlag, Ink> = {
   milestonesOnly: 'milestone',
 };
 
-/** A heavy, spaced capital, in font sizes. */
-const LETTER_WIDTH = 0.72;
+/** A heavy, spaced capital is about this many font sizes wide. */
+const LETTER_WIDTH = 0.75;
 
 export function StatusCards({ onOpen }: { onOpen: (flag: StatusFlag) => void }): ReactElement {
   const { t, number } = useWording();
@@ -30,7 +30,7 @@ export function StatusCards({ onOpen }: { onOpen: (flag: StatusFlag) => void }):
   const { project, referenceDay } = useOpenProject();
   const counts = useMemo(() => countStatuses(project, referenceDay), [project, referenceDay]);
 
-  // Two to a row, unless a long word or large text would then have to break.
+  // Two cards share a row, unless a long word or large text would then have to break.
   const halfRow = Math.floor((Math.min(width, COLUMN_WIDTH) - 3 * SPACE.md) / 2);
   const words = STATUS_FLAGS.flatMap((flag) => t(`flag.${flag}`).split(' '));
   const letter = LETTER_WIDTH * Math.max(TYPE_SIZE.small, smallestText) * fontScale;

@@ -56,6 +56,10 @@ test.each(LANGUAGES)(
     await app.button(words.settings.title).tap();
     await app.control('radio', words.settings.themes.SITE).tap();
     await checkWith(app.button(words.settings.rate));
+    await app.button(words.privacy.title).tap();
+    await checkWith(app.text(words.privacy.shared.text));
+    await app.button(words.action.back).tap();
+    await app.button(words.settings.rate).waitFor();
     await app.button(words.action.back).tap();
     await checkWith(app.button(words.home.openFile));
     await app.pick('depot.xer', siteJob(), app.button(words.home.openFile));
@@ -108,6 +112,43 @@ test('in Arabic, a minus stays on the left of its number, and an ID keeps its or
     );
     expect(lefts).toEqual([...lefts].sort((a, b) => a - b));
   }
+});
+
+test('in Arabic, a negative float reads from the right, as a positive one does', async () => {
+  const words = messagesOf('ar');
+  const app = await install.start({ locale: 'ar-EG' });
+  await app.pick('late.xer', xer({ TASK: [task(1, { total_float_hr_cnt: -24 })] }), app.button(words.home.openFile));
+  await app.tab(words.tab.activities);
+  await app.button(/^Work 1,/).tap();
+  const [minus, digit, unit] = await app.text(/-3/).evaluate(({ firstChild }) =>
+    [/-/, /3/, /\p{L}/u].map((character) => {
+      const range = new Range();
+      range.setStart(firstChild, firstChild.data.search(character));
+      range.setEnd(firstChild, range.startOffset + 1);
+      return range.getBoundingClientRect().left;
+    }),
+  );
+  expect(unit).toBeLessThan(minus);
+  expect(minus).toBeLessThan(digit);
+});
+
+test('in Site and German at 360 dp, the Gantt shows and names a chip that was set on another tab', async () => {
+  const words = messagesOf('de');
+  const app = await install.start({ locale: 'de', viewport: { width: 360, height: 640 } });
+  await app.button(words.settings.title).tap();
+  await app.control('radio', words.settings.themes.SITE).tap();
+  await app.button(words.action.back).tap();
+  await app.pick('depot.xer', siteJob(), app.button(words.home.openFile));
+  await app.tab(words.tab.gantt);
+  await app.tab(words.tab.activities);
+  const chip = app.control('checkbox', words.flag.milestonesOnly);
+  await chip.tap();
+  await app.tab(words.tab.gantt);
+  await expectShown(app.text(`${words.flag.milestonesOnly} · depot.xer`));
+  await eventually(async () => {
+    const { x, width } = await chip.boundingBox();
+    expect([x >= 0, x + width <= 360]).toEqual([true, true]);
+  });
 });
 
 test("a search box's magnifier is no dead control: it puts the cursor in the box", async () => {
