@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
-/** From one touch to the next. The platforms allow 300 ms between a lift and a touch, and gloves are slower. */
-const DOUBLE_TAP_MS = 500;
+/** The platforms allow 300 ms from a lift to the next touch. This counts from touch to touch, and gloves are slower. */
+export const DOUBLE_TAP_MS = 500;
 
 interface Touch {
   x: number;
@@ -24,7 +24,7 @@ function subscribe(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-/** For the root's `onStartShouldSetResponderCapture`, which sees every touch. It takes none. */
+/** The root's `onStartShouldSetResponderCapture` calls this for every touch. It takes none. */
 export function noteTouch({ nativeEvent }: GestureResponderEvent): false {
   lastTouch = { x: nativeEvent.pageX, y: nativeEvent.pageY, at: performance.now() };
   return false;
@@ -39,12 +39,12 @@ export function guardAgainstDoubleTap(): void {
   setTimeout(() => guarded === touch && setGuarded(null), remaining);
 }
 
-/** Where a second tap is to be ignored just now. */
+/** Tells where a second tap is to be ignored just now. */
 export function useGuardedSpot(): Touch | null {
   return useSyncExternalStore(subscribe, () => guarded);
 }
 
-/** For a control that replaces itself or opens something. */
+/** A control that replaces itself or opens something needs this. */
 export function withTapGuard(onPress: () => void): () => void {
   return () => {
     guardAgainstDoubleTap();

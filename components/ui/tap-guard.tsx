@@ -5,7 +5,7 @@ import { useGuardedSpot } from '@/hooks/use-tap-guard';
 
 import { Directed } from './direction';
 
-/** How far from the first tap the second may land. */
+/** The second tap may land this far from the first. */
 const REACH = 40;
 
 /** Catches the second tap of a double tap. It goes last in a view that fills the window. */
@@ -14,7 +14,11 @@ export function TapGuard(): ReactElement | null {
   if (!spot) return null;
   return (
     <Directed direction="ltr" style={styles.window}>
-      <View collapsable={false} style={[styles.patch, { left: spot.x - REACH, top: spot.y - REACH }]} />
+      <View
+        testID="tap-guard"
+        collapsable={false}
+        style={[styles.patch, { left: spot.x - REACH, top: spot.y - REACH }]}
+      />
     </Directed>
   );
 }

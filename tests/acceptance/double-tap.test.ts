@@ -1,5 +1,7 @@
+import { DOUBLE_TAP_MS } from '@/hooks/use-tap-guard';
+
 import { siteJob } from '../builders/site-job';
-import { eachFreshInstall, expectShown } from '../support/each-fresh-install';
+import { eachFreshInstall, eventually, expectGone, expectShown } from '../support/each-fresh-install';
 
 const install = eachFreshInstall();
 
@@ -8,26 +10,38 @@ async function centreOf(locator) {
   return [x + width / 2, y + height / 2];
 }
 
-/** The second tap comes once `opened` is on the screen. The app's clock stands still between them, as if they were quick. */
+/**
+ * The second tap comes once `opened` is on the screen. The app's clock stands still between the two, and no timer as
+ * long as the guard's runs out, so they are a double tap however slow the machine is.
+ */
 async function doubleTap(app, point, opened) {
-  await app.page.evaluate(() => {
-    const now = performance.now();
+  const guard = app.page.getByTestId('tap-guard');
+  await expectGone(guard);
+  await app.page.evaluate((guardMs) => {
+    // A whole number leaves no rounding error in the time that the guard has left.
+    const now = Math.ceil(performance.now());
     const [realNow, realTimeout] = [performance.now, setTimeout];
     const held = [];
     performance.now = () => now;
-    window.setTimeout = (run, delay, ...rest) => (delay === 500 ? -held.push(run) : realTimeout(run, delay, ...rest));
+    window.setTimeout = (run, delay, ...rest) =>
+      delay === guardMs ? -held.push(run) : realTimeout(run, delay, ...rest);
     window.resumeClock = () => {
       Object.assign(performance, { now: realNow });
       window.setTimeout = realTimeout;
       held.forEach((run) => run());
     };
-  });
+    window.clicked = [];
+    document.addEventListener('click', ({ target }) => window.clicked.push(target.dataset.testid), true);
+  }, DOUBLE_TAP_MS);
+  const clicked = () => app.page.evaluate(() => window.clicked);
   await app.page.touchscreen.tap(...point);
   await opened.waitFor();
+  await expectShown(guard);
   await app.page.touchscreen.tap(...point);
+  await eventually(async () => expect(await clicked()).toHaveLength(2));
+  expect((await clicked())[1]).toBe('tap-guard');
   await app.page.evaluate(() => window.resumeClock());
-  // Long enough for whatever the second tap did to show.
-  await app.page.waitForTimeout(1000);
+  await expectGone(guard);
 }
 
 async function homeWithRecent(options) {
