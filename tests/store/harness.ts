@@ -44,26 +44,34 @@ export function xer({ projects = ['Depot'], dataDate = '2026-03-02', firstId = 1
   ].join('\r\n');
 }
 
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve, 0));
+const realTimeout = setTimeout;
+const nextTurn = () => new Promise((resolve) => realTimeout(resolve, 0));
+
+// The fakes answer in microtasks, so work that outlasts a turn has yielded by a timer of no delay. Those are counted.
+let yielded = 0;
+globalThis.setTimeout = (run, delay, ...rest) => {
+  if (delay !== 0) return realTimeout(run, delay, ...rest);
+  yielded++;
+  return realTimeout(() => {
+    yielded--;
+    run(...rest);
+  }, 0);
+};
 
 export async function until(isTrue) {
   while (!isTrue()) await nextTurn();
 }
 
-/** Waits until the import and what follows it have come to rest, or the process has crashed. */
-export async function untilAtRest(store) {
-  const isBusy = ({ import: { phase }, open }) => phase === 'reading' || open?.eventKeys === null;
-  for (let steps = -1; steps !== disk.steps.length;) {
-    await until(() => disk.hasCrashed || !isBusy(store.getState()));
-    steps = disk.steps.length;
-    for (let turn = 0; turn < 5; turn++) await nextTurn();
-  }
+/** Waits until the app has nothing left to do but wait for the user, or the process has crashed. */
+export async function untilAtRest() {
+  await nextTurn();
+  await until(() => yielded === 0);
 }
 
 export async function launch(services) {
   const store = createAppStore(services);
   await store.dispatch(startUp());
-  await untilAtRest(store);
+  await untilAtRest();
   return store;
 }
 
@@ -74,18 +82,18 @@ export function relaunch(services) {
 
 export async function receive(store, name, content = xer(), options) {
   const uri = phone.openWith(name, content, options);
-  await untilAtRest(store);
+  await untilAtRest();
   return uri;
 }
 
 export async function answer(store, given) {
   store.dispatch(answerQuestion(given));
-  await untilAtRest(store);
+  await untilAtRest();
 }
 
 export async function reopen(store, name) {
   void store.dispatch(openRecent(recentsOf(store).find((row) => row.displayName === name).id));
-  await untilAtRest(store);
+  await untilAtRest();
 }
 
 /** Puts on the phone what commit ef0ecb9 stored there: two updates, a chosen project, a code page and a theme. */
