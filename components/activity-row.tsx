@@ -20,7 +20,6 @@ interface ActivityRowProps {
   indent: number;
 }
 
-/** A row of the activity list. */
 export const ActivityRow = memo(function ActivityRow({ activity, onPress, indent }: ActivityRowProps): ReactElement {
   const wording = useWording();
   const { referenceDay, today, comparison } = useOpenProject();

@@ -8,7 +8,7 @@ import type { Fact } from '@/lib/wording/activity-facts';
 import { Label } from './ui/label';
 import { Line } from './ui/line';
 
-/** Every field that the file holds, and none that it lacks. */
+/** A field that the file lacks is hidden. */
 export function FactList({ facts }: { facts: Fact[] }): ReactElement[] {
   const { palette } = useLook();
   return facts

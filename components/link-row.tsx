@@ -21,7 +21,7 @@ import { Label } from './ui/label';
 import { Fill, Line } from './ui/line';
 import { ListRow } from './ui/list-row';
 
-/** A predecessor or successor. One in another project has no detail here, and so takes no tap. */
+/** Work in another project has no detail here, so its row takes no tap. */
 export function LinkRow({ link, onOpen }: { link: LinkedRow; onOpen: (rowId: string) => void }): ReactElement {
   const wording = useWording();
   const { t } = wording;

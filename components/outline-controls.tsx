@@ -32,7 +32,7 @@ export function FoldButtons(): ReactElement {
   );
 }
 
-/** Why the list or the Gantt has no rows. */
+/** Says why the list or the Gantt has no rows. */
 export function NoRows(): ReactElement {
   const { t } = useWording();
   const { project } = useOpenProject();

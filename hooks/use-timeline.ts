@@ -14,13 +14,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Day } from '@/lib/model/wall-time';
 import type { DaySpan } from '@/lib/queries/tree';
 
-/** Widths of one day, at which the zoom buttons stop: months, weeks and days. */
+/** The zoom buttons stop at these widths of one day, which show months, weeks and days. */
 const ZOOM_STOPS = [2, 8, 24];
 const NARROWEST_DAY = 1.5;
 const WIDEST_DAY = 48;
-/** How much is drawn on each side of the view, as a share of its width. */
+/** This share of the view's width is drawn on each side of it. */
 const OVERSCAN = 0.75;
-/** Where in the view a day lands when the chart jumps to it. */
+/** A day that the chart jumps to lands at this share of the view's width. */
 const LANDING = 0.3;
 /** A pinch stretches the drawing by at most this before it is drawn afresh. */
 const MOST_STRETCH = 2;
@@ -34,16 +34,16 @@ export function scaleOf(dayWidth: number): Scale {
   return dayWidth >= 4 ? 'week' : 'month';
 }
 
-/** The stretch of time that is drawn. The fingers move and stretch that drawing until it runs out. */
+/** Only this stretch of time is drawn. The fingers move and stretch that drawing until it runs out. */
 export interface Drawn {
   first: Day;
   days: number;
   dayWidth: number;
 }
 
-/** Where the view is, frame by frame. */
+/** These values change with every frame, without a render. */
 export interface Viewport {
-  /** The day at the left edge, with its fraction. */
+  /** This is the day at the left edge, with its fraction. */
   left: SharedValue<number>;
   dayWidth: SharedValue<number>;
   /** Offsets count from here, so that they stay small enough for a transform's precision. */
@@ -57,13 +57,12 @@ export interface Timeline {
   /** A mouse ends a drag with a click, which must not open the row under it. */
   wasJustDragged(): boolean;
   jumpTo(day: Day): void;
-  /** The whole days on the screen. */
   daysInView(): DaySpan;
-  /** Those that a jump to `day` would bring there. */
+  /** Gives the days that a jump to `day` would bring into view. */
   daysAround(day: Day): DaySpan;
-  /** The day that stands where a jump lands. */
+  /** Gives the day that stands where a jump lands. */
   dayInView(): Day;
-  /** Null at the last stop. */
+  /** Each is null at its last stop. */
   zoomIn: (() => void) | null;
   zoomOut: (() => void) | null;
 }
@@ -71,8 +70,8 @@ export interface Timeline {
 interface TimelineOptions {
   range: DaySpan;
   openingDay: Day;
-  /** Of the chart, and where it begins within the view that takes the gesture. */
   width: number;
+  /** The chart begins this far inside the view that takes the gesture. */
   offset: number;
 }
 

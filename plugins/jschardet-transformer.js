@@ -7,7 +7,7 @@ const { inflateSync } = require('node:zlib');
 
 const expoTransformer = require('@expo/metro-config/babel-transformer');
 
-/** The library as separate modules. Its other builds are single files, with the models inside. */
+/** This entry has the library as separate modules. Its other builds are single files, with the models inside. */
 const JSCHARDET_ENTRY = path.join(path.dirname(require.resolve('jschardet')), 'index.js');
 /** jschardet tests its candidates with the global decoder, and Expo's knows only UTF-8. */
 const FULL_DECODER = "import { TextDecoder } from '@exodus/bytes/encoding.js';";
@@ -22,7 +22,7 @@ const TABLES = new Map([
   ['idf.bin.js', () => inflateSync(dataOf('idf.bin.js'))],
 ]);
 
-/** The source to bundle for a file. Any file outside jschardet keeps its own. */
+/** Any file outside jschardet keeps its own source. */
 function bundledSource(file, source) {
   const name = file.replaceAll('\\', '/');
   if (!name.includes('/jschardet/build/')) return source;

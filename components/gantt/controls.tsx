@@ -16,7 +16,7 @@ interface GanttControlsProps extends Pick<Timeline, 'drawn' | 'zoomIn' | 'zoomOu
   onToday: () => void;
 }
 
-/** Under the chart, or beside it in a short window. */
+/** A short window has no height to spare, so there the controls stand beside the chart. */
 export function GanttControls({ drawn, zoomIn, zoomOut, onToday }: GanttControlsProps): ReactElement {
   const { t } = useWording();
   const { palette, hasLargeText } = useLook();

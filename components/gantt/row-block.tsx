@@ -30,7 +30,6 @@ export const LARGEST_NAME_SCALE = 1.5;
 
 interface Rows {
   gantt: GanttRows;
-  /** This block's share of them. */
   rows: OutlineRow[];
   rowHeight: number;
 }
@@ -45,7 +44,7 @@ interface BarsProps extends Rows {
   drawn: Drawn;
 }
 
-/** A few rows over one drawing: Android keeps a bitmap for each, so one drawing of all rows would not fit. */
+/** A few rows share one drawing. Android keeps a bitmap for each, so one drawing of all rows would not fit. */
 export function RowBlock({ viewport, drawn, ...names }: NamesProps & BarsProps & { viewport: Viewport }): ReactElement {
   return (
     <View>

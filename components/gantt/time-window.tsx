@@ -10,7 +10,7 @@ interface TimeWindowProps {
   viewport: Viewport;
   drawn: Drawn;
   style: StyleProp<ViewStyle>;
-  /** Laid out at `drawn.dayWidth` a day, from `drawn.first`. */
+  /** The children are laid out at `drawn.dayWidth` a day, from `drawn.first`. */
   children: ReactNode;
 }
 

@@ -17,9 +17,9 @@ interface ChipProps {
   isOn: boolean;
   onPress: () => void;
   role: 'checkbox' | 'radio' | 'button';
-  /** For screen readers, where the title alone does not say what the chip is. */
+  /** Screen readers say this where the title alone does not tell what the chip is. */
   label?: string;
-  /** For a title that is a name, and not a word of the app's own. */
+  /** A title that is a name keeps its case, unlike the app's own words. */
   keepsCase?: boolean;
   icon?: IconName;
   disabled?: boolean;

@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 import { BORDER, SHADOW_OFFSET } from '@/constants/metrics';
 
-/** The thick border and hard shadow. A pressed frame sinks onto its shadow. */
+/** A pressed frame sinks onto its shadow. */
 export function frameStyle(colour: string, isPressed = false): ViewStyle {
   const border = { borderWidth: BORDER.frame, borderColor: colour };
   return isPressed

@@ -8,11 +8,10 @@ import { Label } from './label';
 
 interface HeadingProps {
   children: string;
-  /** For a heading that is text from the schedule. */
+  /** Text from the schedule keeps its case. */
   keepsCase?: boolean;
 }
 
-/** Heads a run of list rows. */
 export function Heading({ children, keepsCase }: HeadingProps): ReactElement {
   const { palette } = useLook();
   return (

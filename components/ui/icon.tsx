@@ -19,7 +19,7 @@ interface IconProps {
   size?: number;
 }
 
-/** Decoration only: the control around it carries the label. */
+/** Screen readers skip an icon, since the control around it carries the label. */
 export function Icon({ name, ink = 'text', size = 24 }: IconProps): ReactElement {
   const { palette } = useLook();
   const { isRightToLeft } = useWording();

@@ -4,13 +4,12 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/constants/metrics';
 
 interface LineProps extends ViewProps {
-  /** Goes on below when the width runs out, as it does with long words and large text. */
+  /** Long words and large text may need a second line. */
   wraps?: boolean;
-  /** Pushes the first and last child to the ends. */
+  /** The first and last child then stand at the ends. */
   spread?: boolean;
 }
 
-/** Children side by side. */
 export function Line({ wraps, spread, style, ...rest }: LineProps): ReactElement {
   return <View {...rest} style={[styles.line, wraps && styles.wraps, spread && styles.spread, style]} />;
 }

@@ -7,12 +7,11 @@ import { useLook } from '@/hooks/use-look';
 interface ListRowProps extends Omit<PressableProps, 'style' | 'children'> {
   children: ReactNode;
   label: string;
-  /** A band, for rows that head others. */
+  /** A row that heads others is a band. */
   isBand?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A row that can be tapped, with a rule below it and no shadow. */
 export function ListRow({ children, label, isBand = false, style, ...rest }: ListRowProps): ReactElement {
   const { palette, target } = useLook();
   return (

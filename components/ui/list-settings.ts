@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-/** For every long list: rows mount a few at a time and only near the viewport, and a tap works with the keyboard up. */
+/** In every long list, rows mount a few at a time and only near the view, and a tap works with the keyboard up. */
 export const LIST_SETTINGS = {
   initialNumToRender: 10,
   maxToRenderPerBatch: 4,

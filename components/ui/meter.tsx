@@ -7,7 +7,7 @@ import { useLook } from '@/hooks/use-look';
 
 interface MeterProps {
   label: string;
-  /** From 0 to 1, or null while the end is unknown. */
+  /** This runs from 0 to 1, and is null while the end is unknown. */
   fraction: number | null;
 }
 

@@ -14,10 +14,9 @@ import { SwitchMark } from './switch-mark';
 interface OptionRowProps {
   title: string;
   hint?: string;
-  /** A count or the like, at the row's end. */
   trailing?: string;
   onPress: () => void;
-  /** A second control, beside the row's own target. */
+  /** This second control stands outside the row's own target. */
   action?: ReactNode;
   /** A checkbox, radio or switch draws its own mark, and a plain action brings an icon. */
   mark: { role: 'checkbox' | 'radio' | 'switch'; isOn: boolean } | { role: 'button'; icon: IconName };

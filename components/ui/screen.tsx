@@ -33,12 +33,11 @@ export function Screen({ children, isTab }: ScreenProps): ReactElement {
   );
 }
 
-/** Scrolls, and stays a readable width. */
 export function ScrollColumn({ children }: { children: ReactNode }): ReactElement {
   return <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>;
 }
 
-/** Panels and buttons, inside the screen's margins. */
+/** Keeps panels and buttons inside the screen's margins. */
 export function Stacked({ style, ...rest }: ViewProps): ReactElement {
   return <View {...rest} style={[styles.stacked, style]} />;
 }

@@ -10,11 +10,10 @@ import { IconButton } from './icon-button';
 
 interface SearchBoxProps {
   label: string;
-  /** Shorter than the label, where the box shares its line. */
+  /** A box that shares its line has no room for the whole label. */
   placeholder?: string;
   value: string;
   onChange: (text: string) => void;
-  /** For a box that a tap has just opened. */
   autoFocus?: boolean;
 }
 
@@ -22,7 +21,7 @@ export function SearchBox({ label, placeholder = label, value, onChange, autoFoc
   const { palette, target } = useLook();
   const { t, isRightToLeft } = useWording();
   const input = useRef<TextInput>(null);
-  // In place of Paper's own, which is too small for a glove.
+  // Paper's own button is too small for a glove.
   const clearButton = (): ReactElement | false =>
     value !== '' && (
       <View style={styles.overBorder}>

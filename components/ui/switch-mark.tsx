@@ -5,7 +5,7 @@ import { Switch } from 'react-native-paper';
 import { BORDER, SPACE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
 
-/** Decoration only: the row around it takes the touch and carries the state. */
+/** This is only a picture of a switch. The row around it takes the touch and carries the state. */
 export function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
   const { palette } = useLook();
   return (

@@ -9,10 +9,9 @@ import { IconButton } from './icon-button';
 import { Label } from './label';
 
 interface TopBarProps {
-  /** A heading of the app's own, or any other content. */
   title: string | ReactElement;
   onBack?: () => void;
-  /** Buttons at the end. */
+  /** The children stand after the title. */
   children?: ReactNode;
 }
 

@@ -23,7 +23,7 @@ export function resourcesOf(project: Project, activity: Activity): Resource[] {
 export interface LinkedRow {
   terms: LinkTerms;
   row: OutlineRow;
-  /** Null for a row of this project, and empty for a project that the file does not name. */
+  /** This is null for a row of this project, and empty for a project that the file does not name. */
   otherProject: string | null;
 }
 

@@ -10,7 +10,7 @@ export function isNode(row: OutlineRow): row is WbsNode {
   return 'depth' in row;
 }
 
-/** Indexed by `sortOrder`. A parent of -1 is the top. */
+/** Both arrays are indexed by `sortOrder`. A parent of -1 is the top. */
 export const treeOf = oncePer((project: Project): { rows: OutlineRow[]; parents: Int32Array } => {
   const nodes = nodesById(project);
   const rows = new Array<OutlineRow>(project.wbs.length + project.activities.length);
@@ -29,13 +29,12 @@ export const treeOf = oncePer((project: Project): { rows: OutlineRow[]; parents:
   return { rows, parents };
 });
 
-/** How far a row is indented. */
 export function depthOf(project: Project, row: OutlineRow): number {
   if (isNode(row)) return row.depth;
   return row.wbsId === null ? 0 : nodesById(project).get(row.wbsId)!.depth + 1;
 }
 
-/** By `sortOrder`: 1 for each of these activities, and for a node how many of them lie under it. */
+/** Gives, by `sortOrder`, 1 for each of these activities, and for a node how many of them lie under it. */
 export function countPerRow(project: Project, activities: readonly Activity[]): Int32Array {
   const { parents } = treeOf(project);
   const counts = new Int32Array(parents.length);
@@ -46,11 +45,11 @@ export function countPerRow(project: Project, activities: readonly Activity[]): 
 
 export interface DaySpan {
   first: Day;
-  /** Inclusive. */
+  /** The last day is included. */
   last: Day;
 }
 
-/** The days of each of these activities, and for a node the days of those that lie under it. Null without dates. */
+/** A node spans those of these activities that lie under it. A row without dates has no span. */
 export function spansUnder(project: Project, activities: readonly Activity[]): (row: OutlineRow) => DaySpan | null {
   const { parents } = treeOf(project);
   const firsts = new Float64Array(parents.length).fill(Infinity);
@@ -70,7 +69,7 @@ export function spansUnder(project: Project, activities: readonly Activity[]): (
 
 const spansOf = oncePer((project: Project) => spansUnder(project, project.activities));
 
-/** The days of an activity, or of all the work under a node. Null without dates. */
+/** A node spans all the work under it. */
 export function spanOf(project: Project, row: OutlineRow): DaySpan | null {
   return spansOf(project)(row);
 }

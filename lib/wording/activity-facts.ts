@@ -9,7 +9,7 @@ import { spanOf } from '../queries/tree';
 import { activityDatesText, daysText } from './spans';
 import type { Wording } from './wording';
 
-/** A name and a value. Without a value, the file lacks that field. */
+/** A field that the file lacks has no value. */
 export type Fact = [string, string | null];
 
 export function branchFacts({ t, date }: Wording, project: Project, node: WbsNode): Fact[] {
@@ -21,7 +21,6 @@ export function branchFacts({ t, date }: Wording, project: Project, node: WbsNod
   ];
 }
 
-/** What the update changed. */
 export function changeFacts(wording: Wording, comparison: Comparison, activity: Activity, today: Day): Fact[] {
   const { t } = wording;
   const earlier = comparison.changeOf(activity)?.kind === 'moved' ? comparison.earlierOf(activity) : null;

@@ -13,29 +13,27 @@ import { widestWord } from './text-width';
 import { wrapAtSpaces } from './wrap';
 
 const MAX_HEADING_LINES = 4;
-/** Room for a pen. */
+/** A row to write in needs room for a pen. */
 const WRITE_IN_HEIGHT = 25;
-/** Of the first page. */
 const MAX_LEAD_SHARE = 0.5;
 
-/** What the look-ahead, the Gantt and the list each put on their pages. */
+/** The look-ahead, the Gantt and the list all describe their pages in this way. */
 export interface Report extends FrameContent {
   columns: PageColumn[];
-  /** Stands before `rows` while it leaves them half of the first page, and otherwise after them. */
+  /** These stand before `rows` while they leave them half of the first page, and otherwise after them. */
   lead?: Row[];
   rows: Row[];
   tail?: Row[];
   chart: Chart | null;
-  /** After the chart. */
+  /** These stand after the chart. */
   blanks?: BlankColumn[];
-  /** Shown where there are no rows. */
   emptyText: string;
 }
 
 export interface PagedReport {
   title: string;
   pageCount: number;
-  /** Of activities. */
+  /** Only activities count, and not their headings. */
   countOnFirstPage: number;
   draw(index: number, notice?: string): Page;
 }

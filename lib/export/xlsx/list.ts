@@ -6,7 +6,7 @@ import { draftWorkbook } from './workbook';
 
 /** Compressing takes the rest of the time. */
 const WRITING_SHARE = 0.3;
-/** In characters. A heading needs room for its filter button too. */
+/** Widths count characters. A heading needs room for its filter button too. */
 const WIDTH = { least: 12, most: 60, margin: 2, button: 3 };
 
 export const exportXlsx: Exporter = async (request, pacer) => {
