@@ -1,6 +1,7 @@
 import { WORD_LISTS } from '@/data/trades';
 import { searchForm } from '@/lib/model/search-form';
-import { COMMON_TRADES, splitList } from '@/lib/trades/word-lists';
+import { WordFinder } from '@/lib/trades/word-finder';
+import { COMMON_TRADES, splitList, wordListsFor } from '@/lib/trades/word-lists';
 import { LANGUAGES } from '@/lib/wording/languages';
 
 test.each(LANGUAGES)('in %s, each trade has workers, and no list holds a blank or repeated term', (language) => {
@@ -33,4 +34,46 @@ test.each([
   [electrical, plumbing, fire, lifts].forEach(({ workers }, index) =>
     expect(searchForm(workers)).toContain(searchForm(typed[index])),
   );
+});
+
+describe('the paperwork terms', () => {
+  function holdsTerm(field: 'paperwork' | 'notPaperwork', language: string, branch: string): boolean {
+    const terms = wordListsFor(language).flatMap((list) =>
+      splitList(list[field]).map((text) => ({
+        text,
+        isWholeWord: text === text.toUpperCase() && text !== text.toLowerCase(),
+        matchesInside: list.joinsWords,
+      })),
+    );
+    return new WordFinder(terms).find(searchForm(branch)).length > 0;
+  }
+  const isPaperwork = (language: string, branch: string): boolean =>
+    holdsTerm('paperwork', language, branch) && !holdsTerm('notPaperwork', language, branch);
+
+  test.each(LANGUAGES)('of %s are not cancelled by a term for site work', (language) => {
+    const terms = splitList(WORD_LISTS[language].paperwork);
+    expect(terms.length).toBeGreaterThan(5);
+    expect(terms.filter((term) => !isPaperwork(language, term))).toEqual([]);
+  });
+
+  test.each([
+    ['en', 'Long-lead equipment', 'Procurement and Construction', 'Preconstruction'],
+    ['en', 'Submittals & approvals', 'Procure and install', 'Steel fabrication'],
+    ['es', 'Compras y contratos', 'Procura y construcción', 'Suministro de agua'],
+    ['pt-BR', 'Suprimentos', 'Compras e montagem', 'Suprimento de água'],
+    ['fr', 'Approvisionnements', 'Achats et travaux', 'Approvisionnement en eau'],
+    ['de', 'Materialbeschaffung', 'Vergabe und Ausführung', 'Einkaufszentrum'],
+    ['it', 'Approvvigionamenti', 'Acquisti e posa', 'Approvvigionamento idrico'],
+    ['nl', 'Inkoop', 'Inkoop en uitvoering', 'Oplevering'],
+    ['pl', 'Zakupy', 'Zakupy i montaż', 'Roboty Zamawiającego'],
+    ['tr', 'Satın alma', 'Tedarik ve montaj', 'Tedarikçi girişi'],
+    ['ru', 'Закупки', 'Закупка и монтаж', 'Работы заказчика'],
+    ['ar', 'المشتريات', 'المشتريات والتركيب', 'توريد المياه'],
+    ['hi', 'सामग्री खरीद', 'खरीद और निर्माण', 'जल आपूर्ति'],
+    ['zh-Hans', '材料采购', '采购与施工', '采光顶'],
+    ['ja', '施工図', '調達・施工', '発注者検査'],
+    ['ko', '자재 구매', '조달 및 시공', '배수구매설'],
+  ])('in %s take "%s", but not "%s" or "%s"', (language, ...branches) => {
+    expect(branches.map((branch) => isPaperwork(language, branch))).toEqual([true, false, false]);
+  });
 });
