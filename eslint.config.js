@@ -5,16 +5,18 @@ const globals = require('globals');
 /** Each layer may import only those after it. */
 const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'device', 'lib'];
 const LIB_MAY_IMPORT = {
-  export: ['formats', 'writing', 'drawing', 'queries', 'trades', 'jobs', 'wording', 'model', 'io'],
+  export: ['formats', 'writing', 'drawing', 'wording', 'library', 'queries', 'trades', 'changes', 'model', 'io'],
   drawing: ['queries', 'model'],
   formats: ['p6', 'msproject', 'writing', 'model', 'io'],
   p6: ['model', 'io'],
   msproject: ['writing', 'model', 'io'],
   writing: ['model', 'io'],
-  queries: ['trades', 'jobs', 'model', 'io'],
-  trades: ['model', 'io'],
-  jobs: ['model', 'io'],
-  wording: ['queries', 'trades', 'jobs', 'model', 'io'],
+  wording: ['library', 'queries', 'trades', 'changes', 'model', 'io'],
+  picker: ['queries', 'trades', 'changes', 'model'],
+  library: ['queries', 'trades', 'changes', 'model', 'io'],
+  queries: ['trades', 'changes', 'model', 'io'],
+  trades: ['changes', 'model'],
+  changes: ['model', 'io'],
   model: ['io'],
   io: [],
 };

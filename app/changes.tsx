@@ -1,101 +1,99 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
-import { ChangeRow } from '@/components/change-row';
-import { Button } from '@/components/ui/button';
+import { BlockHeading } from '@/components/block-heading';
+import { ChangeRow } from '@/components/overview/change-row';
 import { Heading } from '@/components/ui/heading';
 import { Label } from '@/components/ui/label';
 import { LIST_SETTINGS } from '@/components/ui/list-settings';
-import { Question } from '@/components/ui/question';
+import { OptionRow } from '@/components/ui/option-row';
 import { Screen, Stacked } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
-import { useJobStanding } from '@/hooks/use-job-standing';
+import { useFilter } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useRowPress } from '@/hooks/use-row-press';
 import { useWording } from '@/hooks/use-wording';
-import { changeGroupsOf } from '@/lib/queries/change-list';
-import { dataDateText, factsText, finishMovedText } from '@/lib/wording/file-facts';
-import { moveToJob } from '@/store/open-recent';
+import type { Activity } from '@/lib/model/schedule';
+import { changePartsOf, type ChangePart } from '@/lib/wording/change-parts';
+import { fileDayText } from '@/lib/wording/file-facts';
+import { joinParts } from '@/lib/wording/plain-text';
+
+interface Section {
+  key: string;
+  heading: ReactElement | null;
+  data: Activity[];
+}
+
+const OPEN_AT_FIRST = { milestones: true, heads: true };
 
 export function ChangesScreen(): ReactElement {
-  const { t, number } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const routes = useRoutes();
-  const { project, comparison } = useOpenProject();
-  const sections = useMemo(
-    () =>
-      (comparison ? changeGroupsOf(project, comparison) : []).map(({ kind, activities }) => ({
-        key: kind,
-        kind,
-        data: activities,
-      })),
-    [project, comparison],
+  const onPress = useRowPress();
+  const filter = useFilter();
+  const { project, jobId, earlier, outcome, comparison, slippage, today } = useOpenProject();
+  const [open, setOpen] = useState<Record<string, boolean>>(OPEN_AT_FIRST);
+  const changes = useMemo(
+    () => slippage && changePartsOf(project, slippage, { comparison, filter, today }, wording),
+    [project, slippage, comparison, filter, today, wording],
   );
+
+  const folding = (key: string): { isOpen: boolean; onPress(): void } => ({
+    isOpen: open[key] === true,
+    onPress: () => setOpen({ ...open, [key]: !open[key] }),
+  });
+  const sectionsOf = ({ kind, title, count, groups }: ChangePart): Section[] => [
+    {
+      key: kind,
+      heading: <BlockHeading title={title} count={kind === 'heads' ? undefined : count} {...folding(kind)} />,
+      data: [],
+    },
+    ...(open[kind] ? groups : []).map(({ heading, activities }, index): Section => {
+      const key = `${kind} ${index}`;
+      if (kind !== 'heads')
+        return { key, heading: heading === '' ? null : <Heading keepsCase>{heading}</Heading>, data: activities };
+      return {
+        key,
+        heading: <BlockHeading isInner title={heading} {...folding(key)} />,
+        data: open[key] ? activities : [],
+      };
+    }),
+  ];
+  const compared =
+    earlier && joinParts([earlier.displayName, fileDayText(wording, earlier.facts)], wording.isRightToLeft);
+
   return (
     <Screen>
       <TopBar title={t('changes.title')} onBack={routes.goBack} />
-      <SectionList
+      <SectionList<Activity, Section>
         {...LIST_SETTINGS}
         testID="change-list"
-        sections={sections}
+        sections={changes?.parts.flatMap(sectionsOf) ?? []}
         stickySectionHeadersEnabled={false}
         keyExtractor={({ id }) => id}
-        ListHeaderComponent={<ComparedWith hasChanges={sections.length > 0} />}
-        renderSectionHeader={({ section: { kind, data } }) => (
-          <Heading>
-            {factsText(t(kind === 'milestones' ? 'flag.milestonesOnly' : `changes.kind.${kind}`), number(data.length))}
-          </Heading>
-        )}
-        renderItem={({ item }) => <ChangeRow activity={item} comparison={comparison!} />}
+        ListHeaderComponent={
+          <Stacked>
+            <Label size="small">
+              {outcome === 'compared'
+                ? t('changes.comparedWith', { earlier: compared! })
+                : t(`changes.outcome.${outcome}`)}
+            </Label>
+            {comparison?.areBothWhole === false && <Label size="small">{t('changes.partial')}</Label>}
+            {changes?.parts.length === 0 && <Label weight="bold">{t('changes.none')}</Label>}
+          </Stacked>
+        }
+        renderSectionHeader={({ section }) => section.heading}
+        renderItem={({ item }) => <ChangeRow text={changes!.rowOf(item)} onPress={() => onPress(item)} />}
+        ListFooterComponent={
+          <OptionRow
+            title={t('files.link')}
+            mark={{ role: 'button', icon: 'file-multiple-outline' }}
+            onPress={() => routes.navigate('Files', { jobId })}
+          />
+        }
       />
     </Screen>
-  );
-}
-
-/** Names the earlier version, and lets the user take back the answer to "An update, or another job?". */
-function ComparedWith({ hasChanges }: { hasChanges: boolean }): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
-  const dispatch = useAppDispatch();
-  const { earlier, comparison } = useOpenProject();
-  const { hasOtherVersions, similarJob } = useJobStanding();
-  const [isSeparating, setIsSeparating] = useState(false);
-  const finish = finishMovedText(wording, comparison?.finishDays ?? null);
-  const separate = (): void => {
-    setIsSeparating(false);
-    void dispatch(moveToJob(null));
-  };
-  return (
-    <Stacked>
-      <Label>
-        {earlier
-          ? t('changes.comparedWith', { earlier: factsText(earlier.fileName, dataDateText(wording, earlier.dataDate)) })
-          : t('changes.noEarlier')}
-      </Label>
-      {earlier && !comparison && <Label weight="bold">{t('changes.comparing')}</Label>}
-      {comparison && (!hasChanges || finish !== '') && (
-        <Label size="lead" weight="heavy">
-          {hasChanges ? finish : t('changes.none')}
-        </Label>
-      )}
-      {hasOtherVersions && (
-        <Button variant="plain" title={t('changes.separateQuestion')} onPress={() => setIsSeparating(true)} />
-      )}
-      {similarJob && (
-        <>
-          <Label>{t('changes.keptApart', { job: similarJob.name })}</Label>
-          <Button variant="plain" title={t('changes.join')} onPress={() => dispatch(moveToJob(similarJob.id))} />
-        </>
-      )}
-      {isSeparating && (
-        <Question
-          title={t('changes.separateQuestion')}
-          detail={t('changes.separateDetail')}
-          onCancel={() => setIsSeparating(false)}
-        >
-          <Button title={t('import.otherJob')} onPress={separate} />
-        </Question>
-      )}
-    </Stacked>
   );
 }

@@ -9,7 +9,7 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { CODE_PAGES } from '@/lib/io/text/code-pages';
 import { codePageName } from '@/lib/wording/code-page-names';
-import { reopenWithEncoding } from '@/store/open-recent';
+import { reopenWithEncoding } from '@/store/import/open';
 
 export function CodePageScreen(): ReactElement {
   const wording = useWording();

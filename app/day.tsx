@@ -19,7 +19,15 @@ export function DayScreen({ route, navigation }: NativeStackScreenProps<StackRou
   const dispatch = useAppDispatch();
   const { project, today } = useOpenProject();
   const view = useView();
-  const counts = useMemo(() => countPerDay(project, view, monday), [project, view, monday]);
+  const counts = useMemo(
+    () =>
+      countPerDay(
+        project,
+        view,
+        [0, 1, 2, 3, 4, 5, 6].map((weekday) => monday + weekday),
+      ),
+    [project, view, monday],
+  );
   const choosing = (day: Day | null): Pick<Parameters<typeof OptionRow>[0], 'mark' | 'onPress'> => ({
     mark: { role: 'radio', isOn: view.onlyDay === day },
     onPress: () => {

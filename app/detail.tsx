@@ -18,12 +18,12 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import type { StackRoutes } from '@/hooks/use-routes';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity, WbsNode } from '@/lib/model/schedule';
-import { findRow, linksOf } from '@/lib/queries/links';
+import { linksOf } from '@/lib/queries/links';
 import { pathText } from '@/lib/queries/place';
 import { rowFactsOf } from '@/lib/queries/row-facts';
-import { tagsOf } from '@/lib/queries/status';
-import { isNode, type OutlineRow } from '@/lib/queries/tree';
-import { whoSourceOf } from '@/lib/queries/who';
+import { tagsOf } from '@/lib/model/status';
+import { findRow, isNode, type OutlineRow } from '@/lib/model/tree';
+import { whoSourceOf } from '@/lib/trades/who';
 import {
   assignmentFacts,
   branchFacts,
@@ -32,22 +32,23 @@ import {
   progressFacts,
   type Fact,
 } from '@/lib/wording/activity-facts';
-import { changeTagText } from '@/lib/wording/look-ahead';
+import { nameIn, rowChangeOf } from '@/lib/wording/changes';
 
 export function DetailScreen({
   route,
   navigation,
 }: NativeStackScreenProps<StackRoutes, 'Detail'>): ReactElement | null {
-  const { rowId } = route.params;
+  const { rowId, isRemoved } = route.params;
   const { t } = useWording();
   const { project, comparison } = useOpenProject();
   const sections = useMemo(() => {
+    if (isRemoved) return [];
     const links = linksOf(project, rowId);
     return (['predecessors', 'successors'] as const)
       .map((key) => ({ key, data: links[key] }))
       .filter(({ data }) => data.length > 0);
-  }, [project, rowId]);
-  const row = findRow(project, rowId) ?? comparison?.removed.find(({ id }) => id === rowId);
+  }, [project, rowId, isRemoved]);
+  const row = findRow(isRemoved && comparison ? comparison.earlier : project, rowId);
   if (!row) return null;
 
   return (
@@ -85,17 +86,19 @@ function ActivityDescription({ activity }: { activity: Activity }): ReactElement
   const { project, who, change } = rowFactsOf(
     open.project,
     { filter, referenceDay, comparison },
-    wording.language,
+    wording.dialect,
   )(activity);
-  // Removed work can no longer be late, and its progress was not kept.
+  // Removed work can no longer be late, or in progress.
   const isRemoved = change?.kind === 'removed';
   const tags = isRemoved ? [] : tagsOf(activity, referenceDay);
-  const changeTag = changeTagText(wording, change);
+  const { tag, moved } = rowChangeOf(wording, change, activity);
+  const head = open.slippage?.heads.find(({ followers }) => followers.includes(activity));
   // Any other answer is one of the resources or codes, which are listed below.
   const isGuessed = whoSourceOf(open.project, filter).kind === 'trade';
   const facts: Fact[] = [
     ...dateFacts(wording, activity),
     ...(comparison ? changeFacts(wording, comparison, activity, today) : []),
+    [t('detail.head'), head ? nameIn(project, head.activity) : null],
     [t('detail.whoGuessed'), isGuessed ? who.join('\n') : null],
     ...(isRemoved ? [] : progressFacts(wording, activity)),
     ...assignmentFacts(wording, project, activity),
@@ -103,10 +106,11 @@ function ActivityDescription({ activity }: { activity: Activity }): ReactElement
   return (
     <>
       <Title row={activity} path={pathText(project, activity.wbsId)}>
-        {(tags.length > 0 || changeTag !== '') && (
+        {(tags.length > 0 || tag + moved !== '') && (
           <Line wraps>
             <StatusTags tags={tags} />
-            {changeTag !== '' && <Tag ink="normal">{changeTag}</Tag>}
+            {tag !== '' && <Tag ink="normal">{tag}</Tag>}
+            {moved !== '' && <Label weight="medium">{moved}</Label>}
           </Line>
         )}
       </Title>

@@ -4,7 +4,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { JobProgress, Working } from '@/components/export/job-progress';
 import { ListingMenu } from '@/components/export/listing-menu';
 import { LookAheadMenu } from '@/components/export/look-ahead-menu';
-import { PageSnapshot } from '@/components/page-snapshot';
+import { PageSnapshot } from '@/components/export/page-snapshot';
+import { OlderUpdateBar } from '@/components/stale-bars';
+import { Button } from '@/components/ui/button';
 import { Label } from '@/components/ui/label';
 import { Panel } from '@/components/ui/panel';
 import { Stacked } from '@/components/ui/screen';
@@ -44,7 +46,8 @@ function ExportSheet({ source, request, onClose }: ExportSheetProps): ReactEleme
       setSnapshot(null),
     ),
   );
-  const isDone = job?.status === 'DONE';
+  const hasNextCard = job?.status === 'DONE' && job.cardNumber < job.cardCount;
+  const isDone = job?.status === 'DONE' && !hasNextCard;
   useEffect(() => {
     if (isDone) onClose();
   }, [isDone, onClose]);
@@ -67,10 +70,24 @@ function ExportSheet({ source, request, onClose }: ExportSheetProps): ReactEleme
             </Panel>
           </Stacked>
         )}
-        {isRunning ? (
+        {!isRunning && <OlderUpdateBar />}
+        {hasNextCard ? (
+          <Stacked>
+            <Button
+              icon="share-variant"
+              title={t('export.nextCard', { number: job.cardNumber + 1, total: job.cardCount })}
+              onPress={() => start(job.kind, { ...forCrew.request, cardNumber: job.cardNumber + 1 })}
+            />
+            <Button
+              variant="plain"
+              title={t('export.sameCard', { number: job.cardNumber })}
+              onPress={() => start(job.kind, { ...forCrew.request, cardNumber: job.cardNumber })}
+            />
+          </Stacked>
+        ) : isRunning ? (
           <JobProgress job={job} onAccept={acceptWarnings} onCancel={cancel} />
         ) : source === 'lookAhead' ? (
-          <LookAheadMenu {...forCrew} onPick={start} />
+          <LookAheadMenu crew={forCrew} onPick={start} />
         ) : (
           <ListingMenu source={source} request={request} onPick={start} />
         )}

@@ -1,31 +1,30 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { ErrorCard } from '@/components/error-card';
-import { RecentCard } from '@/components/recent-card';
+import { RemoveJobQuestion } from '@/components/home/remove-job-question';
+import { ErrorCard } from '@/components/import/error-card';
+import { JobCard } from '@/components/home/job-card';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Label } from '@/components/ui/label';
-import { Question } from '@/components/ui/question';
 import { Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
-import type { RecentFile } from '@/device/recent-file';
+import { SPACE } from '@/constants/metrics';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { importSample, pickAndImport } from '@/store/import-file';
+import type { Job } from '@/lib/library/job';
+import { jobsOnHome } from '@/lib/library/limits';
 import { failureDismissed } from '@/store/import-slice';
-import { removeRecent } from '@/store/library';
-import { openRecent } from '@/store/open-recent';
-import { listedRecents, newerCopyOf } from '@/store/recent-rules';
+import { openSample, pickAndImport } from '@/store/import/open';
 
 export function HomeScreen(): ReactElement {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
-  const library = useAppSelector((state) => state.library);
-  const recents = listedRecents(library);
+  const jobs = jobsOnHome(useAppSelector((state) => state.library));
   const failure = useAppSelector((state) => (state.import.phase === 'failed' ? state.import : null));
-  const [removing, setRemoving] = useState<RecentFile | null>(null);
+  const [removing, setRemoving] = useState<Job | null>(null);
 
   return (
     <Screen>
@@ -34,11 +33,11 @@ export function HomeScreen(): ReactElement {
       </TopBar>
       {/* The key brings a scrolled list back to the top, where the error is. */}
       <ScrollColumn key={String(failure !== null)}>
-        <Stacked>
+        <Stacked style={styles.list}>
           {failure && <ErrorCard failure={failure} onClose={() => dispatch(failureDismissed())} />}
-          <Label weight="medium">{t('home.tagline')}</Label>
+          {jobs.length === 0 && <Label weight="medium">{t('home.tagline')}</Label>}
           <Button
-            size="large"
+            size={jobs.length === 0 ? 'large' : 'regular'}
             icon="folder-open"
             title={t('home.openFile')}
             onPress={() => dispatch(pickAndImport())}
@@ -46,37 +45,19 @@ export function HomeScreen(): ReactElement {
           <Label centred size="small" weight="medium" ink="muted">
             {t('home.formats')}
           </Label>
-          <Label role="heading" capitals size="lead">
-            {t('home.recent')}
-          </Label>
-          {recents.length === 0 && <Label>{t('home.empty')}</Label>}
-          {recents.map((recent) => (
-            <RecentCard
-              key={recent.id}
-              recent={recent}
-              isOlder={newerCopyOf(library, recent, recent.lastProjectId) !== null}
-              onOpen={() => dispatch(openRecent(recent.id))}
-              onRemove={() => setRemoving(recent)}
-            />
+          {jobs.length === 0 && <Label>{t('home.empty')}</Label>}
+          {jobs.map((job) => (
+            <JobCard key={job.id} job={job} onRemove={() => setRemoving(job)} />
           ))}
-          <Button variant="plain" title={t('home.sample')} onPress={() => dispatch(importSample())} />
+          <Button variant="plain" title={t('home.sample')} onPress={() => dispatch(openSample())} />
         </Stacked>
       </ScrollColumn>
-      {removing && (
-        <Question
-          title={t('home.removeQuestion')}
-          detail={t('home.removeDetail', { file: removing.displayName })}
-          onCancel={() => setRemoving(null)}
-        >
-          <Button
-            title={t('action.remove')}
-            onPress={() => {
-              void dispatch(removeRecent(removing));
-              setRemoving(null);
-            }}
-          />
-        </Question>
-      )}
+      {removing && <RemoveJobQuestion job={removing} onClose={() => setRemoving(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The cards stand close, so that five jobs fit one screen.
+  list: { gap: SPACE.sm + SPACE.xs, paddingTop: SPACE.sm },
+});

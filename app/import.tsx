@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { CodePageQuestion } from '@/components/code-page-question';
-import { FilingQuestionPanel } from '@/components/filing-question';
-import { ProjectList } from '@/components/project-list';
+import { CodePageQuestion } from '@/components/import/code-page-question';
+import { JobQuestionPanel } from '@/components/import/job-question';
+import { ProjectList } from '@/components/import/project-list';
 import { Button } from '@/components/ui/button';
 import { Label } from '@/components/ui/label';
 import { Meter } from '@/components/ui/meter';
@@ -14,8 +14,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { guardAgainstDoubleTap } from '@/hooks/use-tap-guard';
 import { useWording } from '@/hooks/use-wording';
 import { sizeText } from '@/lib/wording/file-facts';
-import { answerQuestion, cancelImport } from '@/store/import-steps';
-import type { Question } from '@/store/questions';
+import { answerQuestion, cancelImport } from '@/store/import/open';
+import type { Question } from '@/store/import/questions';
 
 export function ImportScreen(): ReactElement {
   const { t } = useWording();
@@ -64,8 +64,8 @@ function AskedQuestion({ fileName, question }: { fileName: string; question: Que
       return <CodePageQuestion readings={question.readings} onPick={answer} />;
     case 'project':
       return <ProjectList fileName={fileName} projects={question.projects} currentId={null} onChoose={answer} />;
-    case 'filing':
-      return <FilingQuestionPanel question={question} onAnswer={answer} />;
+    case 'job':
+      return <JobQuestionPanel question={question} onAnswer={answer} />;
     case 'zip':
       return (
         <>

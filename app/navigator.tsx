@@ -17,6 +17,7 @@ import { CodePageScreen } from './code-page';
 import { DayScreen } from './day';
 import { DetailScreen } from './detail';
 import { ExportScreen } from './export';
+import { FilesScreen } from './files';
 import { HomeScreen } from './home';
 import { ImportScreen } from './import';
 import { PrivacyScreen } from './privacy';
@@ -59,6 +60,7 @@ export function Navigator(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Import" component={ImportScreen} options={{ gestureEnabled: false, animation: 'fade' }} />
+          <Stack.Screen name="Files" component={FilesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Group screenLayout={({ children }) => <WithOpenProject>{children}</WithOpenProject>}>

@@ -9,7 +9,7 @@ import { OptionRow } from '@/components/ui/option-row';
 import { Footer, Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
 import { THEMES } from '@/constants/palettes';
-import { shareText } from '@/device/share-text';
+import { shareText } from '@/device/outgoing/share-text';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { TradeWords } from '@/components/trade-words';
+import { TradeWords } from '@/components/trades/trade-words';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -24,7 +24,7 @@ import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
 import { placeOfActivity } from '@/lib/queries/place';
 import { queryMatcher } from '@/lib/queries/search';
-import { matchesOfTrade, withActivityToggled } from '@/lib/queries/trade-matches';
+import { matchesOfTrade, withActivityToggled } from '@/lib/picker/trade-matches';
 import { withWordAdded } from '@/lib/trades/edits';
 import { hasWords } from '@/lib/trades/word-finder';
 import { isOwnTrade, OTHER_WORK, tradeName, type TradeId } from '@/lib/trades/word-lists';
@@ -36,9 +36,9 @@ import { editTrade, removeOwnTrade } from '@/store/trades';
 export function TradeScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Trade'>): ReactElement {
   const { trade } = route.params;
   const wording = useWording();
-  const { t, language } = wording;
+  const { t, dialect } = wording;
   const dispatch = useAppDispatch();
-  const { project, today } = useOpenProject();
+  const { project, today, rowFinder } = useOpenProject();
   const view = useView();
   const [showsOtherWork, setShowsOtherWork] = useState(route.params.showsOtherWork ?? false);
   const [query, setQuery] = useState('');
@@ -73,7 +73,7 @@ export function TradeScreen({ route, navigation }: NativeStackScreenProps<StackR
       {typed === '' && (
         <Line wraps role="radiogroup" aria-label={t('tab.activities')}>
           {tab(t('trades.matches'), false)}
-          {tab(tradeName(OTHER_WORK, language), true)}
+          {tab(tradeName(OTHER_WORK, dialect), true)}
         </Line>
       )}
     </Stacked>
@@ -81,7 +81,7 @@ export function TradeScreen({ route, navigation }: NativeStackScreenProps<StackR
 
   return (
     <Screen>
-      <TopBar title={tradeName(trade, language)} onBack={navigation.goBack}>
+      <TopBar title={tradeName(trade, dialect)} onBack={navigation.goBack}>
         {isOwnTrade(trade) && <RemoveTrade trade={trade} />}
       </TopBar>
       <Line style={styles.search}>
@@ -104,7 +104,9 @@ export function TradeScreen({ route, navigation }: NativeStackScreenProps<StackR
               wording.isRightToLeft,
             )}
             mark={{ role: 'checkbox', isOn: matches.isInTrade(activity) }}
-            onPress={() => dispatch(editTrade(trade, (edit) => withActivityToggled(project, edit, activity, matches)))}
+            onPress={() =>
+              dispatch(editTrade(trade, (edit) => withActivityToggled(rowFinder, edit, activity, matches)))
+            }
           />
         )}
       />
@@ -113,7 +115,7 @@ export function TradeScreen({ route, navigation }: NativeStackScreenProps<StackR
 }
 
 function RemoveTrade({ trade }: { trade: TradeId }): ReactElement {
-  const { t, language } = useWording();
+  const { t, dialect } = useWording();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const [isAsking, setIsAsking] = useState(false);
@@ -128,7 +130,7 @@ function RemoveTrade({ trade }: { trade: TradeId }): ReactElement {
       {isAsking && (
         <Question
           title={t('trades.remove')}
-          detail={t('trades.removeDetail', { name: tradeName(trade, language) })}
+          detail={t('trades.removeDetail', { name: tradeName(trade, dialect) })}
           onCancel={() => setIsAsking(false)}
         >
           <Button title={t('action.remove')} onPress={remove} />

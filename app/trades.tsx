@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { TradeOptionRow } from '@/components/trade-option-row';
+import { TradeOptionRow } from '@/components/trades/trade-option-row';
 import { Button } from '@/components/ui/button';
 import { Heading } from '@/components/ui/heading';
 import { Label } from '@/components/ui/label';
@@ -17,7 +17,8 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes, type StackRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { pickableRows, searchedOffers, tradeSectionsOf } from '@/lib/queries/trade-options';
+import { lastPickedTrades } from '@/lib/library/job';
+import { pickableRows, searchedEntries, tradeSectionsOf } from '@/lib/picker/sections';
 import { tradeNamed, type TradeEdit } from '@/lib/trades/edits';
 import { hasWords } from '@/lib/trades/word-finder';
 import { ownTrade } from '@/lib/trades/word-lists';
@@ -27,7 +28,7 @@ import { addOwnTrade, clearChoices } from '@/store/trades';
 
 export function TradesScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Trades'>): ReactElement {
   const { countsLookAhead } = route.params;
-  const { t, language } = useWording();
+  const { t, dialect } = useWording();
   const dispatch = useAppDispatch();
   const { project } = useOpenProject();
   const view = useView();
@@ -37,6 +38,8 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
   // A card's list leaves the job's trade aside until it is changed or confirmed here.
   const choices = useAppSelector((state) => selectChoices(state).trades.choices);
   const [choicesOnArrival] = useState(choices);
+  const library = useAppSelector((state) => state.library);
+  const [lastPicked] = useState(() => (choices.length === 0 ? lastPickedTrades(library) : []));
   useEffect(() => {
     if (choices !== choicesOnArrival) dispatch(tradesChosen());
   }, [dispatch, choices, choicesOnArrival]);
@@ -46,8 +49,14 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
   };
 
   const offered = useMemo(
-    () => tradeSectionsOf(project, pickableRows(project, view, countsLookAhead), { ...view.filter, choices }),
-    [project, view, choices, countsLookAhead],
+    () =>
+      tradeSectionsOf(
+        project,
+        pickableRows(project, view, countsLookAhead),
+        { ...view.filter, choices },
+        { dialect, lastPicked },
+      ),
+    [project, view, choices, countsLookAhead, dialect, lastPicked],
   );
   const sections = useMemo(
     () =>
@@ -55,10 +64,10 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
         .map((section) => ({
           ...section,
           key: `${section.kind} ${section.codeType}`,
-          data: searchedOffers(section.offers, wanted, language),
+          data: searchedEntries(section.entries, wanted, dialect),
         }))
         .filter(({ data }) => data.length > 0),
-    [offered, wanted, language],
+    [offered, wanted, dialect],
   );
 
   return (
@@ -75,7 +84,7 @@ export function TradesScreen({ route, navigation }: NativeStackScreenProps<Stack
         testID="trade-list"
         sections={sections}
         stickySectionHeadersEnabled={false}
-        keyExtractor={({ index }) => String(index)}
+        keyExtractor={({ position }) => String(position)}
         renderSectionHeader={({ section: { kind, codeType } }) => (
           <>
             <Heading keepsCase={kind === 'code'}>{kind === 'code' ? codeType : t(`trades.section.${kind}`)}</Heading>
@@ -116,10 +125,10 @@ function Note({ children, isInset }: { children: string; isInset?: boolean }): R
 /** What was searched for becomes a trade, unless there is one of that name. */
 function AddTrade(props: { name: string; edits: TradeEdit[]; onAdded: () => void }): ReactElement | null {
   const { name, edits, onAdded } = props;
-  const { t, language } = useWording();
+  const { t, dialect } = useWording();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
-  if (!hasWords(name) || tradeNamed(edits, name, language)) return null;
+  if (!hasWords(name) || tradeNamed(edits, name, dialect)) return null;
   const add = (): void => {
     dispatch(addOwnTrade(name));
     onAdded();

@@ -22,6 +22,7 @@ const OPTIONS = {
   entry: { type: 'string' },
   since: { type: 'string' },
   job: { type: 'string' },
+  card: { type: 'string' },
   by: { type: 'string' },
   'write-in': { type: 'boolean' },
   json: { type: 'boolean' },
@@ -55,4 +56,9 @@ export function encodingOf({ encoding }: Options): string | null {
   const label = normalizeEncoding(encoding);
   if (label !== null && CODE_PAGES.includes(label)) return label;
   throw usageFailure(`Unknown --encoding "${encoding}". Use one of: ${CODE_PAGES.join(', ')}.`);
+}
+
+export function refuseOtherOptions(command: string, options: Options, taken: (keyof Options)[]): void {
+  const stray = (Object.keys(options) as (keyof Options)[]).find((name) => !taken.includes(name));
+  if (stray) throw usageFailure(`${command} takes no --${stray}.`);
 }

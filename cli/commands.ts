@@ -3,11 +3,12 @@ import { handoutOf } from '@/lib/export/handout';
 import { refusalText } from '@/lib/export/refusal';
 import { Pacer } from '@/lib/io/pacer';
 import { isFiltering } from '@/lib/queries/filter';
-import { lookAheadOf, type LookAhead } from '@/lib/queries/look-ahead';
+import { hasPassedWeekOne, lookAheadOf, type LookAhead } from '@/lib/queries/look-ahead';
 import { causeOfNoWork, nearestWork } from '@/lib/queries/nearest-work';
 import { noWorkText } from '@/lib/wording/look-ahead';
 
 import type { Options } from './arguments';
+import { withCalendar } from './calendar';
 import { Failure, usageFailure } from './failure';
 import { lookAheadJson } from './look-ahead-json';
 import { refuseToOverwrite, writeWhole } from './output-file';
@@ -20,7 +21,7 @@ const KINDS = new Map(
 );
 
 /** Options that would do nothing elsewhere, and where each belongs. */
-const ONLY_FOR = { json: 'lookahead', by: 'la-pdf', 'write-in': 'la-pdf' };
+const ONLY_FOR = { json: 'lookahead', by: 'la-pdf', 'write-in': 'la-pdf', card: 'la-card' };
 
 function refuseStrayOptions(target: string, options: Options): void {
   for (const [option, home] of Object.entries(ONLY_FOR)) {
@@ -33,7 +34,7 @@ export async function printLookAhead(operands: string[], options: Options, termi
   if (options.out !== undefined) throw usageFailure('lookahead takes no --out. Use export la-text.');
   refuseStrayOptions('lookahead', options);
   const request = await requestOf(operands[0], options, terminal);
-  if (options.json) return terminal.print(`${lookAheadJson(request, request.sameJob)}\n`);
+  if (options.json) return terminal.print(`${lookAheadJson(request)}\n`);
 
   // Standard output holds one activity per line and nothing else, for scripts.
   const { heading, lines } = (await outputOf('LA_TEXT', request, terminal)) as ExportOutput & { type: 'text' };
@@ -50,13 +51,19 @@ export async function writeExport(operands: string[], options: Options, terminal
   if (!kind) throw usageFailure(`Unknown kind "${kindName}". Use one of: ${[...KINDS.keys()].join(', ')}.`);
   if (!out) throw usageFailure('export needs --out PATH.');
   refuseStrayOptions(kindName, options);
+  if (kind === 'LA_ICS' && since !== undefined && options.job === undefined) {
+    throw usageFailure(
+      'la-ics with --since needs --job NAME, the same for every update. The command stores nothing, so only that name lets a calendar know the events of the last update and correct them.',
+    );
+  }
   for (const input of since === undefined ? [file] : [file, since]) refuseToOverwrite(input, out);
   const { source, extension } = EXPORTS[kind];
   const isNamedPdf = /\.pdf$/i.test(out);
   if (isNamedPdf && extension !== 'pdf') throw usageFailure(`${kindName} is not a PDF. Give --out another ending.`);
   const printer = isNamedPdf ? createPdfPrinter() : null;
 
-  const request = await requestOf(file, options, terminal);
+  let request = await requestOf(file, options, terminal);
+  if (kind === 'LA_ICS') request = await withCalendar(request, options.job);
   if (source === 'lookAhead') warnOfUnlisted(request, terminal);
   if (source === 'schedule') {
     if (isFiltering(request.filter))
@@ -68,9 +75,14 @@ export async function writeExport(operands: string[], options: Options, terminal
 }
 
 function warnOfUnlisted(request: ExportRequest, terminal: Terminal): void {
-  const lookAhead = lookAheadOf(request.project, request);
-  if (lookAhead.listed.length === 0) warnOfNoWork(lookAhead, request, terminal);
-  handoutOf(lookAhead, request.wording).leftOut.forEach((count) => terminal.warn(`${count} (--overdue)`));
+  const { project, today, wording } = request;
+  if (hasPassedWeekOne(project, request)) {
+    terminal.warn(`${wording.t('lookAhead.todayIs', { date: wording.date(today, 'withWeekday') })} (--start today)`);
+  }
+  const lookAhead = lookAheadOf(project, request);
+  const { work, leftOut } = handoutOf(request, lookAhead);
+  if (work.length === 0) warnOfNoWork(lookAhead, request, terminal);
+  leftOut.forEach((count) => terminal.warn(`${count} (--overdue)`));
 }
 
 /** Says where the nearest work is, as the app does. */
@@ -86,7 +98,11 @@ function warnOfNoWork(lookAhead: LookAhead, request: ExportRequest, terminal: Te
 
 async function outputOf(kind: ExportKind, request: ExportRequest, terminal: Terminal): Promise<ExportOutput> {
   try {
-    const { warnings, render } = await prepareExport(kind, request, new Pacer({ sliceMs: Infinity }));
+    const { warnings, render, cardCount } = await prepareExport(kind, request, new Pacer({ sliceMs: Infinity }));
+    const { cardNumber = 1 } = request;
+    if (cardCount && cardNumber > cardCount)
+      throw new Failure(`There is no card ${cardNumber}. The last is ${cardCount}.`);
+    if (cardCount) terminal.warn(`Card ${cardNumber} of ${cardCount}`);
     warnings.forEach((warning) => terminal.warn(warning));
     return await render();
   } catch (error) {

@@ -2,12 +2,13 @@ export const HELP = `Reads MPP, MPX, XER, Project XML and P6 XML schedules, and 
 
 Usage:
   schedule-viewer lookahead FILE [OPTIONS]               Print the look-ahead as text
+  schedule-viewer changes FILE --since FILE [--json]     Print what an update changed
   schedule-viewer export KIND FILE --out PATH [OPTIONS]  Write an export
   schedule-viewer dump FILE... [--encoding NAME]         Print one line of JSON per file
 
 Kinds:
   la-pdf gantt-pdf list-pdf   Pages as HTML, or as a PDF where PATH ends in .pdf (needs Chrome or Chromium)
-  la-card la-image            The crew card, or the look-ahead's first page, as SVG
+  la-card la-image            A crew card, or the look-ahead's first page, as SVG
   la-xlsx                     The look-ahead as a spreadsheet with 21 day columns
   la-text la-ics              The look-ahead as text, or as calendar events
   xlsx csv                    The activity list as a table
@@ -33,10 +34,11 @@ Options:
   --overdue                   List overdue work too
   --since FILE                Compare with this earlier update, and list what moved out
   --changed                   Only work that changed since then
-  --json                      lookahead: print JSON
+  --json                      lookahead, changes: print JSON
+  --card N                    la-card: which of the cards, from 1
   --by KIND                   la-pdf: a section per trade, resource, group or code:TYPE
   --write-in                  la-pdf: add blank columns to write in
-  --job NAME                  la-ics: keeps the events' UIDs from one update to the next
+  --job NAME                  la-ics: keeps the events' UIDs from update to update. --since needs it
   -h, --help                  Show this help
   -v, --version               Show the version
 `;

@@ -1,22 +1,24 @@
-import type { ExportRequest } from '@/lib/export/catalogue';
-import type { Change } from '@/lib/jobs/comparison';
-import type { Verdict } from '@/lib/jobs/recognition';
+import type { Change } from '@/lib/changes/comparison';
 import type { Activity } from '@/lib/model/schedule';
-import { lookAheadDatesOf } from '@/lib/model/span';
+import { lastDayOf, lookAheadDatesOf } from '@/lib/model/span';
+import { isLate, statusDayOf } from '@/lib/model/status';
 import { isoDay, type Day } from '@/lib/model/wall-time';
 import { dayMarksOf, type DayMark } from '@/lib/queries/day-marks';
-import { LOOK_AHEAD_DAYS, lookAheadOf } from '@/lib/queries/look-ahead';
+import { LOOK_AHEAD_DAYS, lookAheadOf, rowsIn } from '@/lib/queries/look-ahead';
 import { rowFactsOf } from '@/lib/queries/row-facts';
+import { paperworkTest } from '@/lib/trades/paperwork';
+
+import type { CommandRequest } from './request';
 
 const SIGNS: Record<DayMark, string> = { work: '#', idle: '.', milestone: '*', none: '-' };
 
 /** `sameJob` is left out where there is no earlier file. */
-export function lookAheadJson(request: ExportRequest, sameJob: Verdict | undefined): string {
-  const { project, wording } = request;
-  const { firstDay, listed, overdue, movedOut } = lookAheadOf(project, { ...request, isOverdueOpen: false });
-  const factsOf = rowFactsOf(project, request, wording.language);
+export function lookAheadJson(request: CommandRequest): string {
+  const { project, sameJob, referenceDay, filter, wording } = request;
+  const { firstDay, inWeeks, carriedOver, overdue, movedOut } = lookAheadOf(project, request);
+  const factsOf = rowFactsOf(project, request, wording.dialect);
   const rowOf = (activity: Activity): object => {
-    const { place, who, after, change } = factsOf(activity);
+    const { project: owner, place, who, after, change } = factsOf(activity);
     const { start, finish } = lookAheadDatesOf(activity);
     const marks = change?.kind === 'removed' ? [] : dayMarksOf(activity, firstDay, LOOK_AHEAD_DAYS);
     return {
@@ -32,18 +34,30 @@ export function lookAheadJson(request: ExportRequest, sameJob: Verdict | undefin
         .padEnd(LOOK_AHEAD_DAYS, SIGNS.none),
       who,
       after: after?.activity.code ?? null,
-      change: change && changeOf(change),
+      change: change && changeJson(change),
+      isPaperwork: paperworkTest(owner, filter.language)(activity),
     };
   };
-  const blocks = { rows: listed.map(rowOf), overdue: overdue.map(rowOf), movedOut: movedOut.map(rowOf) };
-  return JSON.stringify({ firstDay: isoDay(firstDay), sameJob, ...blocks });
+  // `overdue` is all late work that ended before week 1, whether it is carried over or not.
+  const late = rowsIn(overdue)
+    .concat(rowsIn(carriedOver).filter((activity) => isLate(activity, referenceDay)))
+    .sort((a, b) => lastDayOf(a)! - lastDayOf(b)! || a.sortOrder - b.sortOrder);
+  return JSON.stringify({
+    firstDay: isoDay(firstDay),
+    statusDay: dateOf(statusDayOf(project)),
+    sameJob,
+    rows: rowsIn(inWeeks).map(rowOf),
+    carriedOver: rowsIn(carriedOver).map(rowOf),
+    overdue: late.map(rowOf),
+    movedOut: rowsIn(movedOut).map(rowOf),
+  });
 }
 
 function dateOf(day: Day | null): string | null {
   return day === null ? null : isoDay(day);
 }
 
-function changeOf(change: Change): object {
+export function changeJson(change: Change): object {
   if (change.kind !== 'moved') return change;
   const { kind, startDays, finishDays } = change;
   return { kind, startDays, finishDays };

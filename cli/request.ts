@@ -1,28 +1,30 @@
 import { PRINT_PALETTE } from '@/constants/palettes';
 import type { ExportRequest } from '@/lib/export/catalogue';
-import type { Verdict } from '@/lib/jobs/recognition';
+import { NO_CALENDAR } from '@/lib/library/calendar';
+import type { Verdict } from '@/lib/library/recognition';
 import { dayOf, localDayOf, parseWallTime, type Day } from '@/lib/model/wall-time';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED } from '@/lib/queries/outline';
-import { defaultStartMode, referenceDayOf, type StartMode } from '@/lib/queries/reference-day';
+import { referenceDayOf, startModeOf, type StartMode } from '@/lib/queries/reference-day';
 import { findLanguage, LANGUAGES } from '@/lib/wording/languages';
 import { lossNotices } from '@/lib/wording/loss-notices';
+import { oneLine } from '@/lib/wording/plain-text';
 import { createWording, type Wording } from '@/lib/wording/wording';
 
 import { encodingOf, type Options } from './arguments';
 import { Failure, usageFailure } from './failure';
 import { chooseProject, openOneOfTwo, openSchedule } from './open-project';
-import { firstVersion, historySince } from './since';
+import { compareSince } from './since';
 import type { Terminal } from './terminal';
 import { tradeChoicesOf, whoSourceNamed } from './trade-names';
 
 export interface CommandRequest extends ExportRequest {
-  /** With `--since`: whether the two files are versions of one job. */
+  /** With `--since`, it says whether the two files are of one job. */
   sameJob?: Verdict;
 }
 
-/** A century either way. */
+/** That is a century either way. */
 const MAX_SHIFT_WEEKS = 5200;
 
 /** What the app's screens would hold after these choices. Every option is checked before the file is read. */
@@ -30,9 +32,10 @@ export async function requestOf(file: string, options: Options, terminal: Termin
   const now = new Date();
   const wording = await wordingOf(options.language ?? 'en');
   const today = options.today === undefined ? localDayOf(now) : todayOf(options.today);
-  const startMode = options.start === undefined ? null : startModeOf(options.start);
+  const startMode = options.start === undefined ? null : startNamed(options.start);
   const shiftWeeks = wholeNumberOf('shift', options.shift ?? '0', -MAX_SHIFT_WEEKS, MAX_SHIFT_WEEKS);
   const projectNumber = options.project === undefined ? null : wholeNumberOf('project', options.project, 1);
+  const cardNumber = wholeNumberOf('card', options.card ?? '1', 1);
   if (options.changed && options.since === undefined) throw usageFailure('--changed needs --since FILE.');
 
   const reading = { encoding: encodingOf(options), locale: options.language };
@@ -43,7 +46,6 @@ export async function requestOf(file: string, options: Options, terminal: Termin
   lossNotices(wording, schedule.warnings, project).forEach((notice) => terminal.warn(notice));
   const trades = tradeChoicesOf(project, options, wording.language);
 
-  const current = { project, fileName: schedule.fileId };
   const earlier = options.since === undefined ? null : await open(options.since, reading, wording);
   // Work that the earlier file lacks shows as new.
   if (earlier) {
@@ -55,10 +57,16 @@ export async function requestOf(file: string, options: Options, terminal: Termin
   const chips = { lateOnly: late, criticalOnly: critical, milestonesOnly: milestones, changedOnly: changed };
   return {
     ...DEFAULT_VIEW,
-    ...current,
-    ...(earlier ? await historySince(earlier, current, options.job, terminal) : firstVersion(current, options.job)),
+    ...(earlier && (await compareSince(earlier, schedule, project, terminal))),
+    project,
+    jobName: oneLine(project.name) || oneLine(schedule.fileId),
+    hasOwnName: false,
+    fileId: file,
+    fileName: schedule.fileId,
+    calendar: NO_CALENDAR,
+    cardNumber,
     filter: { ...NO_FILTER, ...trades, ...chips, query },
-    referenceDay: referenceDayOf(project, startMode ?? defaultStartMode(project, today, 'TODAY'), today),
+    referenceDay: referenceDayOf(project, startModeOf(project, today, startMode), today),
     shiftWeeks,
     isOverdueOpen: late || options.overdue === true,
     sectionsBy: options.by === undefined ? undefined : whoSourceNamed(project, options.by),
@@ -85,7 +93,7 @@ function todayOf(text: string): Day {
   return dayOf(time);
 }
 
-function startModeOf(text: string): StartMode {
+function startNamed(text: string): StartMode {
   if (text === 'today') return 'TODAY';
   if (text === 'data-date') return 'DATA_DATE';
   throw usageFailure(`--start takes today or data-date, not "${text}".`);

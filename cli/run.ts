@@ -1,6 +1,6 @@
 import { version } from '@/package.json';
 
-import { encodingOf, parseArguments, type Options } from './arguments';
+import { encodingOf, parseArguments, refuseOtherOptions, type Options } from './arguments';
 import { dumpLine } from './dump';
 import { Failure, usageFailure } from './failure';
 import { HELP } from './help';
@@ -16,15 +16,16 @@ export async function run(args: readonly string[], terminal: Terminal): Promise<
     else if (command === 'dump') return dump(operands, options, terminal);
     else if (command === 'lookahead') await (await import('./commands')).printLookAhead(operands, options, terminal);
     else if (command === 'export') await (await import('./commands')).writeExport(operands, options, terminal);
-    else throw usageFailure(`${command ? `Unknown command "${command}". ` : ''}Use lookahead, export or dump.`);
+    else if (command === 'changes') await (await import('./changes')).printChanges(operands, options, terminal);
+    else
+      throw usageFailure(`${command ? `Unknown command "${command}". ` : ''}Use lookahead, changes, export or dump.`);
     return 0;
   });
 }
 
 /** A file that cannot be opened does not stop the others. */
 async function dump(files: string[], options: Options, terminal: Terminal): Promise<number> {
-  const stray = Object.keys(options).find((name) => name !== 'encoding' && name !== 'entry');
-  if (stray) throw usageFailure(`dump takes no --${stray}.`);
+  refuseOtherOptions('dump', options, ['encoding', 'entry']);
   if (files.length === 0) throw usageFailure('dump needs at least one FILE.');
   const reading = { encoding: encodingOf(options), entry: options.entry };
   let worst = 0;

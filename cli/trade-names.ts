@@ -1,5 +1,6 @@
 import type { Project } from '@/lib/model/schedule';
 import { searchForm } from '@/lib/model/search-form';
+import { PATH_SEPARATOR } from '@/lib/model/wbs-path';
 import {
   keyOfChoice,
   NO_TRADES,
@@ -7,10 +8,9 @@ import {
   type TradeChoice,
   type TradeChoices,
   type WhoSource,
-} from '@/lib/queries/choices';
+} from '@/lib/trades/choices';
 import { NO_FILTER } from '@/lib/queries/filter';
-import { fieldOf } from '@/lib/queries/offers';
-import { PATH_SEPARATOR } from '@/lib/queries/place';
+import { choiceIndexOf } from '@/lib/trades/choice-index';
 import { editOf, withEdit, withWordAdded } from '@/lib/trades/edits';
 import { hasWords, wordsIn } from '@/lib/trades/word-finder';
 import { COMMON_TRADES, OTHER_WORK, ownTrade, splitList, tradeName, type TradeId } from '@/lib/trades/word-lists';
@@ -46,7 +46,7 @@ interface Candidate<Meaning = TradeChoice> {
 }
 
 const choicesOf = (project: Project, kind: TradeChoice['kind']): TradeChoice[] =>
-  fieldOf(project, kind, NO_FILTER).offers.map(({ choice }) => choice);
+  choiceIndexOf(project, kind, NO_FILTER).entries.map(({ choice }) => choice);
 
 /** The last name of a path, then each longer end of it. */
 const endsOf = (path: string[]): string[] => path.map((_, i) => path.slice(-1 - i).join(PATH_SEPARATOR));

@@ -4,8 +4,8 @@ import { SPACE } from '@/constants/metrics';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
-import { tagsOf } from '@/lib/queries/status';
-import { changeTagText } from '@/lib/wording/look-ahead';
+import { tagsOf } from '@/lib/model/status';
+import { rowChangeOf } from '@/lib/wording/changes';
 import { pauseText } from '@/lib/wording/pause-text';
 import { joinParts } from '@/lib/wording/plain-text';
 import { activityDatesText } from '@/lib/wording/spans';
@@ -24,15 +24,15 @@ export const ActivityRow = memo(function ActivityRow({ activity, onPress, indent
   const wording = useWording();
   const { referenceDay, today, comparison } = useOpenProject();
   const tags = tagsOf(activity, referenceDay);
-  const change = comparison?.changeOf(activity) ?? null;
+  const { tag, moved } = rowChangeOf(wording, comparison?.changeOf(activity) ?? null, activity);
   const facts = [
     activity.code,
     activityDatesText(wording, activity, today),
+    moved,
     wording.percent(activity.percentComplete),
     pauseText(wording, activity, referenceDay),
   ];
-  const changed = changeTagText(wording, change);
-  const spoken = [activity.name, ...facts, changed, ...tags.map((tag) => wording.t(`status.${tag}`))];
+  const spoken = [activity.name, ...facts, tag, ...tags.map((status) => wording.t(`status.${status}`))];
 
   return (
     <ListRow
@@ -40,7 +40,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, onPress, indent
       onPress={() => onPress(activity)}
       style={{ paddingStart: SPACE.md + indent }}
     >
-      <ActivityTitle activity={activity} tags={tags} change={change} />
+      <ActivityTitle activity={activity} tags={tags} changeTag={tag} />
       <Label size="small" ink="muted">
         {joinParts(facts, wording.isRightToLeft)}
       </Label>

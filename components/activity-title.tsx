@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/metrics';
-import { useWording } from '@/hooks/use-wording';
-import type { Change } from '@/lib/jobs/comparison';
 import type { Activity } from '@/lib/model/schedule';
-import type { StatusTag } from '@/lib/queries/status';
-import { changeTagText } from '@/lib/wording/look-ahead';
+import type { StatusTag } from '@/lib/model/status';
 
 import { StatusTags } from './status-tags';
 import { Label } from './ui/label';
@@ -16,23 +13,20 @@ import { Tag } from './ui/tag';
 interface ActivityTitleProps {
   activity: Activity;
   tags: StatusTag[];
-  change: Change | null;
+  /** It is framed, unless it is empty. */
+  changeTag: string;
+  isRemoved?: boolean;
 }
 
 /** A row's first line: the name, with its tags after it. */
-export function ActivityTitle({ activity, tags, change }: ActivityTitleProps): ReactElement {
-  const changed = changeTagText(useWording(), change);
+export function ActivityTitle({ activity, tags, changeTag, isRemoved }: ActivityTitleProps): ReactElement {
   return (
     <Line wraps style={styles.title}>
-      <Label
-        weight="medium"
-        ink={activity.isComplete ? 'muted' : 'text'}
-        style={change?.kind === 'removed' && styles.removed}
-      >
+      <Label weight="medium" ink={activity.isComplete ? 'muted' : 'text'} style={isRemoved && styles.removed}>
         {activity.name}
       </Label>
       <StatusTags tags={tags} />
-      {changed !== '' && <Tag ink="normal">{changed}</Tag>}
+      {changeTag !== '' && <Tag ink="normal">{changeTag}</Tag>}
     </Line>
   );
 }

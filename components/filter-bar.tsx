@@ -8,18 +8,19 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { missingFrom } from '@/lib/queries/choice-tests';
-import { choiceName, shortChoiceName } from '@/lib/queries/choices';
+import { missingChoices } from '@/lib/trades/chosen-work';
+import { choiceName, isTradePicked, shortChoiceName } from '@/lib/trades/choices';
 import { hasChips, type FilterFlag } from '@/lib/queries/filter';
 import { chosenTradeNames } from '@/lib/wording/look-ahead';
-import { filterCleared, flagToggled, pickerOpened } from '@/store/filter-slice';
-import { clearChoices, forgetMissing } from '@/store/trades';
+import { filterCleared, flagToggled } from '@/store/filter-slice';
+import { clearChoices, showEveryTrade } from '@/store/trades';
 
 import { Button } from './ui/button';
 import { Chip } from './ui/chip';
 import { Label } from './ui/label';
 import { Panel } from './ui/panel';
 
+const FLAGS: FilterFlag[] = ['lateOnly', 'criticalOnly', 'milestonesOnly'];
 /** Only a card of Overview sets these, so their chips show only while they are on. */
 const CARD_FLAGS: FilterFlag[] = ['dueThisWeekOnly', 'inProgressOnly'];
 /** A trade's name is cut to this, so that the other chips stay in view. The header has more of it. */
@@ -38,17 +39,10 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
   const { t } = wording;
   const dispatch = useAppDispatch();
   const routes = useRoutes();
-  const { earlier } = useOpenProject();
   const filter = useFilter();
   const names = chosenTradeNames(wording, filter.choices);
   const hasTrade = names.length > 0;
-  const flags: FilterFlag[] = [
-    'lateOnly',
-    'criticalOnly',
-    ...(earlier || filter.changedOnly ? ['changedOnly' as const] : []),
-    'milestonesOnly',
-  ];
-  const chips = [...flags, ...CARD_FLAGS.filter((flag) => filter[flag])];
+  const chips = [...FLAGS, ...CARD_FLAGS.filter((flag) => filter[flag])];
   const leading = useOnArrival(chips.filter((flag) => filter[flag]));
   const chipOf = (flag: FilterFlag): ReactElement => (
     <Chip
@@ -81,10 +75,7 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
           label={hasTrade ? `${t('filter.trade')}: ${names.join(', ')}` : undefined}
           keepsCase={hasTrade}
           isOn={hasTrade}
-          onPress={() => {
-            dispatch(pickerOpened());
-            routes.navigate('Trades', { countsLookAhead });
-          }}
+          onPress={() => routes.navigate('Trades', { countsLookAhead })}
         />
         {chips.filter((flag) => !leading.includes(flag)).map(chipOf)}
       </ScrollView>
@@ -109,38 +100,35 @@ function shortTitle([first, ...others]: string[]): string {
 
 /** Names what the job remembers and this update lacks, so that a list never widens or empties in silence. */
 function MissingNotice(): ReactElement | null {
-  const { t, language } = useWording();
+  const { t, dialect } = useWording();
   const dispatch = useAppDispatch();
   const { project } = useOpenProject();
-  const { choices, edits } = useFilter();
-  const missing = useMemo(
-    () => missingFrom(project, { choices, edits, language }),
-    [project, choices, edits, language],
-  );
-  const names = [...missing.choices.map((one) => choiceName(one, language)), ...missing.ticks.map(({ name }) => name)];
+  const filter = useFilter();
+  const missing = useMemo(() => missingChoices(project, filter), [project, filter]);
+  const names = missing.map((one) => choiceName(one, dialect));
   if (names.length === 0) return null;
   return (
     <Panel role="alert" ink="late" style={styles.notice}>
       <Label size="small" weight="medium" numberOfLines={5}>
         {t('trades.missing', { names: names.join(', ') })}
       </Label>
-      <Button variant="plain" title={t('trades.forget')} onPress={() => dispatch(forgetMissing(missing))} />
+      <Button variant="plain" title={t('trades.forget')} onPress={() => dispatch(clearChoices(missing))} />
     </Panel>
   );
 }
 
 /** An empty list shows these. The trade has its own button, since a search that finds nothing is no reason to lose it. */
-export function ClearFilterButtons({ hasDay = false }: { hasDay?: boolean }): ReactElement {
+export function ClearFilterButtons(): ReactElement {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const filter = useFilter();
   return (
     <>
-      {(hasDay || hasChips(filter)) && (
+      {hasChips(filter) && (
         <Button variant="plain" title={t('filter.clear')} onPress={() => dispatch(filterCleared())} />
       )}
-      {filter.choices.length > 0 && (
-        <Button variant="plain" title={t('trades.showAll')} onPress={() => dispatch(clearChoices())} />
+      {isTradePicked(filter) && (
+        <Button variant="plain" title={t('trades.showAll')} onPress={() => dispatch(showEveryTrade())} />
       )}
     </>
   );

@@ -13,8 +13,6 @@ import { Label } from './ui/label';
 import { Fill, Line } from './ui/line';
 import { Panel } from './ui/panel';
 
-const MESSAGES = { choiceNotSaved: 'settings.notSaved', changesUnknown: 'changes.unknown' } as const;
-
 /** Stays over the top of any screen until it is closed. */
 export function NoticeBar(): ReactElement | null {
   const { t } = useWording();
@@ -27,7 +25,7 @@ export function NoticeBar(): ReactElement | null {
       <Panel role="alert" ink="late">
         <Line>
           <Fill>
-            <Label weight="medium">{t(MESSAGES[notice])}</Label>
+            <Label weight="medium">{t(notice.key, { job: notice.job ?? '' })}</Label>
           </Fill>
           <IconButton
             icon="close"

@@ -14,6 +14,7 @@ import { chosenTradeNames } from '@/lib/wording/look-ahead';
 import { joinParts } from '@/lib/wording/plain-text';
 import { queryTyped } from '@/store/filter-slice';
 
+import { OlderUpdateBar } from './stale-bars';
 import { DIMMED } from './ui/frame';
 import { Icon } from './ui/icon';
 import { IconButton } from './ui/icon-button';
@@ -25,9 +26,8 @@ import { TopBar } from './ui/top-bar';
 interface ProjectBarProps {
   /** Overview spells everything out. The other tabs keep to a line each, name the trade and have the search. */
   isComplete?: boolean;
-  /** The month and year in view, so that an old schedule never looks current. */
+  /** The month and year stay in view, so that an old schedule never looks current. */
   period?: string;
-  /** Buttons at the end. */
   children?: ReactNode;
 }
 
@@ -57,6 +57,7 @@ export function ProjectBar({ isComplete = false, period = '', children }: Projec
         )}
         {children}
       </TopBar>
+      <OlderUpdateBar />
       {showsSearch && (
         <Line style={styles.search}>
           <SearchBox
@@ -77,14 +78,15 @@ function ProjectTitle({ isComplete, period }: { isComplete: boolean; period: str
   const { t } = wording;
   const { target } = useLook();
   const routes = useRoutes();
-  const { schedule, project, fileName } = useOpenProject();
+  const { schedule, project, file, ownName } = useOpenProject();
   const filter = useFilter();
   const total = schedule.projects.length;
   const position = total > 1 ? t('project.position', { number: schedule.projects.indexOf(project) + 1, total }) : '';
   // Chips can lie outside the screen, so the header names those that are on.
   const flags = FILTER_FLAGS.filter((flag) => filter[flag]).map((flag) => t(`flag.${flag}`));
   const scope = isComplete ? '' : [...flags, ...chosenTradeNames(wording, filter.choices)].join(', ');
-  const name = project.name || t('project.unnamed');
+  const names = ownName === null || total > 1 ? [ownName ?? '', project.name || t('project.unnamed')] : [ownName];
+  const name = joinParts(names, wording.isRightToLeft);
   const fit = { numberOfLines: isComplete ? 3 : 1, maxFontSizeMultiplier: 1.3 };
   const lines = (
     <>
@@ -92,7 +94,7 @@ function ProjectTitle({ isComplete, period }: { isComplete: boolean; period: str
         {name}
       </Label>
       <Label size="small" weight={scope ? 'heavy' : 'medium'} ink={scope ? 'normal' : 'text'} {...fit}>
-        {joinParts([period, scope, position, fileName], wording.isRightToLeft)}
+        {joinParts([period, scope, position, file.displayName], wording.isRightToLeft)}
       </Label>
     </>
   );

@@ -7,8 +7,8 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { dayOf, type Day } from '@/lib/model/wall-time';
 import type { StartMode } from '@/lib/queries/reference-day';
+import { statusAgeText } from '@/lib/wording/look-ahead';
 import { dayText } from '@/lib/wording/spans';
-import type { Wording } from '@/lib/wording/wording';
 import { chooseStartMode } from '@/store/choices';
 
 import { Chip } from './ui/chip';
@@ -20,7 +20,7 @@ export function StartSelector({ onChosen }: { onChosen?: () => void }): ReactEle
   const wording = useWording();
   const { t } = wording;
   const dispatch = useAppDispatch();
-  const { project, today, startMode } = useOpenProject();
+  const { project, file, today, startMode } = useOpenProject();
   const dataDay = project.dataDate === null ? null : dayOf(project.dataDate);
 
   const choice = (mode: StartMode, name: string, day: Day | null): ReactElement => (
@@ -30,7 +30,7 @@ export function StartSelector({ onChosen }: { onChosen?: () => void }): ReactEle
       isOn={startMode === mode}
       disabled={day === null}
       onPress={() => {
-        void dispatch(chooseStartMode(mode, today));
+        void dispatch(chooseStartMode(mode));
         onChosen?.();
       }}
     />
@@ -42,17 +42,12 @@ export function StartSelector({ onChosen }: { onChosen?: () => void }): ReactEle
         {choice('DATA_DATE', t('field.dataDate'), dataDay)}
       </Line>
       <Label size="small" ink="muted">
-        {statusAgeText(wording, dataDay, today)}
+        {[dataDay === null && t('reference.noDataDate'), statusAgeText(wording, file.facts, today)]
+          .filter(Boolean)
+          .join(' ')}
       </Label>
     </View>
   );
-}
-
-function statusAgeText({ t, date }: Wording, dataDay: Day | null, today: Day): string {
-  if (dataDay === null) return t('reference.noDataDate');
-  const values = { date: date(dataDay, 'full'), count: Math.abs(today - dataDay) };
-  if (dataDay === today) return t('reference.statusToday', values);
-  return t(dataDay < today ? 'reference.statusAgo' : 'reference.statusAhead', values);
 }
 
 const styles = StyleSheet.create({

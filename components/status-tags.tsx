@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Ink } from '@/constants/palettes';
 import { useWording } from '@/hooks/use-wording';
-import type { StatusTag } from '@/lib/queries/status';
+import type { StatusTag } from '@/lib/model/status';
 
 import { Tag } from './ui/tag';
 

@@ -1,8 +1,8 @@
 import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
 
-import { forget, loadSaved, save } from '@/device/saved-state';
-import { bestEffort } from '@/device/storage-error';
+import { forget, loadSaved, save } from '@/device/storage/saved-state';
+import { bestEffort } from '@/device/storage/storage-error';
 import { isRightToLeft } from '@/lib/wording/languages';
 
 /** React Native fixes the direction at load, so a change takes a reload. Tells whether one is on its way. */

@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-import { bestEffort } from '@/device/storage-error';
+import { bestEffort } from '@/device/storage/storage-error';
 
 export function tapLightly(): void {
   void bestEffort(impactAsync(ImpactFeedbackStyle.Light));

@@ -2,7 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { keepHistoryDeep, listenForBrowserBack } from '@/device/browser-history';
-import { cancelImport } from '@/store/import-steps';
+import { cancelImport } from '@/store/import/open';
 
 import type { StackRoutes } from './use-routes';
 import { useAppDispatch } from './use-store';

@@ -12,11 +12,12 @@ export function useImportRouting(container: NavigationContainerRef<StackRoutes>,
   const shownId = useRef<string>(undefined);
 
   const route = useEffectEvent(() => {
-    const routes: { key?: string; name: keyof StackRoutes }[] = [
-      { key: container.getRootState()?.routes[0].key, name: 'Home' },
-    ];
+    const before = container.getRootState()?.routes ?? [];
+    const routes: { key?: string; name: string; params?: object }[] = [{ key: before[0]?.key, name: 'Home' }];
     if (isImporting) routes.push({ name: 'Import' });
     else if (openingId && openingId !== shownId.current) routes.push({ name: 'Schedule' });
+    // A correction closes the open project, and the user may have more to make.
+    else if (!hasFailed) routes.push(...before.filter(({ name }) => name === 'Files'));
     if (!isImporting) shownId.current = openingId;
     container.resetRoot({ index: routes.length - 1, routes });
   });

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObjec
 import type { FlatList, FlatListProps } from 'react-native';
 
 import type { RowOffsets } from '@/lib/drawing/row-offsets';
-import type { OutlineRow } from '@/lib/queries/tree';
+import type { OutlineRow } from '@/lib/model/tree';
 
 export type ListRef = RefObject<Pick<FlatList, 'scrollToOffset'> | null>;
 

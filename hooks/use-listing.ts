@@ -1,7 +1,13 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import type { ActivityFilter } from '@/lib/queries/filter';
-import { lookAheadOf, type LookAhead, type LookAheadOptions } from '@/lib/queries/look-ahead';
+import {
+  firstMondayOf,
+  lookAheadOf,
+  lookAheadSpan,
+  type LookAhead,
+  type LookAheadOptions,
+} from '@/lib/queries/look-ahead';
 import { outlineOf, type Folds, type Outline } from '@/lib/queries/outline';
 import { foldsOf } from '@/store/filter-slice';
 import { selectChoices } from '@/store/open-slice';
@@ -16,10 +22,14 @@ function useFilterOf(followsCard: boolean): ActivityFilter {
   const card = useAppSelector(({ filter }) => (followsCard ? filter.card : null));
   const chips = useAppSelector(({ filter }) => (card ?? filter).chips);
   const trades = useAppSelector((state) => selectChoices(state).trades);
+  // The finder changes when the comparison arrives, and new rows would stop a list that is being scrolled.
+  const rowFinder = useAppSelector(({ open }) =>
+    trades.edits.some(({ ticks }) => ticks.length > 0) ? open?.rowFinder : undefined,
+  );
   const showsAllTrades = card?.showsAllTrades;
   return useMemo(
-    () => ({ ...chips, ...trades, language, ...(showsAllTrades && { choices: [] }) }),
-    [chips, trades, language, showsAllTrades],
+    () => ({ ...chips, ...trades, language, rowFinder, ...(showsAllTrades && { choices: [] }) }),
+    [chips, trades, language, rowFinder, showsAllTrades],
   );
 }
 
@@ -33,29 +43,31 @@ function useFoldsOf(followsCard: boolean): Folds {
 }
 
 function useOptions(filter: ActivityFilter): LookAheadOptions {
-  const { referenceDay, comparison } = useOpenProject();
+  const { referenceDay, today, comparison } = useOpenProject();
   const shiftWeeks = useAppSelector((state) => state.filter.shiftWeeks);
-  const onlyDay = useAppSelector((state) => state.filter.onlyDay);
+  // The weeks also change by themselves, when a new week begins.
+  const { first, last } = lookAheadSpan(firstMondayOf(referenceDay, shiftWeeks));
+  const onlyDay = useAppSelector(({ filter: { onlyDay: day } }) =>
+    day !== null && day >= first && day <= last ? day : null,
+  );
   const isOverdueOpen = useAppSelector((state) => state.filter.isOverdueOpen);
   const isMovedOutOpen = useAppSelector((state) => state.filter.isMovedOutOpen);
   return useMemo(
-    () => ({ filter, referenceDay, comparison, shiftWeeks, onlyDay, isOverdueOpen, isMovedOutOpen }),
-    [filter, referenceDay, comparison, shiftWeeks, onlyDay, isOverdueOpen, isMovedOutOpen],
+    () => ({ filter, referenceDay, today, comparison, shiftWeeks, onlyDay, isOverdueOpen, isMovedOutOpen }),
+    [filter, referenceDay, today, comparison, shiftWeeks, onlyDay, isOverdueOpen, isMovedOutOpen],
   );
 }
 
 /** The rows are deferred, so that a chip or a keystroke shows at once and they follow. */
 export function useOutline(tab: 'list' | 'gantt'): { outline: Outline; folds: Folds; isFromCard: boolean } {
-  const { project, referenceDay, comparison: latest } = useOpenProject();
+  const { project, referenceDay } = useOpenProject();
   const isList = tab === 'list';
   const filter = useDeferredValue(useFilterOf(isList));
   const folds = useDeferredValue(useFoldsOf(isList));
   const isFromCard = useDeferredValue(useAppSelector((state) => isList && state.filter.card !== null));
-  // The comparison arrives by itself, and new rows would stop a list that is being scrolled.
-  const comparison = filter.changedOnly ? latest : null;
   const outline = useMemo(
-    () => outlineOf(project, { filter, referenceDay, comparison, folds, datedOnly: !isList }),
-    [project, filter, referenceDay, comparison, folds, isList],
+    () => outlineOf(project, { filter, referenceDay, comparison: null, folds, datedOnly: !isList }),
+    [project, filter, referenceDay, folds, isList],
   );
   return { outline, folds, isFromCard };
 }

@@ -19,7 +19,9 @@ export type StackRoutes = {
   Projects: undefined;
   Schedule: NavigatorScreenParams<TabRoutes> | undefined;
   Changes: undefined;
-  Detail: { rowId: string };
+  Files: { jobId: string };
+  /** A removed activity's id is one of the earlier file, and may be another's in the open one. */
+  Detail: { rowId: string; isRemoved?: boolean };
   Trades: { countsLookAhead: boolean };
   Trade: { trade: string; showsOtherWork?: boolean };
   Start: undefined;

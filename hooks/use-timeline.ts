@@ -12,7 +12,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Day } from '@/lib/model/wall-time';
-import type { DaySpan } from '@/lib/queries/tree';
+import type { DaySpan } from '@/lib/model/span';
 
 /** The zoom buttons stop at these widths of one day, which show months, weeks and days. */
 const ZOOM_STOPS = [2, 8, 24];

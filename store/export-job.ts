@@ -1,6 +1,7 @@
-import { saveExport, shareExport, type SavedExport } from '@/device/export-files';
-import { PRINT_LIMIT, printExport } from '@/device/print';
-import { shareText } from '@/device/share-text';
+import { saveExport, shareExport, type SavedExport } from '@/device/outgoing/export-files';
+import { PRINT_LIMIT, printExport } from '@/device/outgoing/print';
+import { shareText } from '@/device/outgoing/share-text';
+import { StorageError } from '@/device/storage/storage-error';
 import { EXPORTS, prepareExport, type ExportKind, type ExportOutput, type ExportRequest } from '@/lib/export/catalogue';
 import type { Page } from '@/lib/export/page/page';
 import { refusalText } from '@/lib/export/refusal';
@@ -8,12 +9,13 @@ import { CancelledError, Pacer } from '@/lib/io/pacer';
 import type { MessageKey, Wording } from '@/lib/wording/wording';
 import type { AppThunk } from '@/store';
 
+import { openCalendar, recordExport } from './calendar';
 import { exportChanged, exportStarted, type ExportJob } from './export-slice';
 
 /** What only the export sheet can do. */
 export interface ExportSheet {
   signal: AbortSignal;
-  /** For warnings and errors. The request's may be the crew's. */
+  /** Warnings and errors are in the user's language, while the request's may be the crew's. */
   wording: Wording;
   /** Resolves when the user accepts the warnings. */
   awaitConsent(): Promise<void>;
@@ -23,11 +25,12 @@ export interface ExportSheet {
 /** Android passes shared text in a parcel of at most 1 MB, so a longer look-ahead goes as a text file. */
 const LONGEST_SHARED_TEXT = 100_000;
 
-/** Of the progress bar. Writing the file takes the rest. */
+/** The progress bar gets this far with making the export, and writing the file takes the rest. */
 const MAKING_SHARE = 0.8;
 
 export function runExport(kind: ExportKind, request: ExportRequest, sheet: ExportSheet): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const open = getState().open!;
     const { signal, wording } = sheet;
     // A cancelled job must not touch the one that follows it.
     const change = (fields: Partial<ExportJob>): void => {
@@ -38,8 +41,14 @@ export function runExport(kind: ExportKind, request: ExportRequest, sheet: Expor
     let failure: MessageKey = 'export.fault';
     dispatch(exportStarted(kind));
     try {
-      const limited = { ...request, printLimit: PRINT_LIMIT, warningWording: wording };
-      const { fileName, warnings, render } = await prepareExport(kind, limited, pacer.part(0, MAKING_SHARE));
+      const calendar = kind === 'LA_ICS' ? await dispatch(openCalendar()) : request.calendar;
+      const limited = { ...request, calendar, printLimit: PRINT_LIMIT, warningWording: wording };
+      const {
+        fileName,
+        warnings,
+        render,
+        cardCount = 0,
+      } = await prepareExport(kind, limited, pacer.part(0, MAKING_SHARE));
       if (warnings.length > 0) {
         change({ warnings });
         await sheet.awaitConsent();
@@ -58,12 +67,16 @@ export function runExport(kind: ExportKind, request: ExportRequest, sheet: Expor
       failure = 'export.failed';
       const saved = await save(output, fileName, pacer.part(MAKING_SHARE, 1), sheet);
       await pacer.step(1);
+      // The share may never return, so the events are recorded first. One that was recorded and not sent does no harm.
+      if (output.type === 'file' && output.events)
+        await dispatch(recordExport(open, output.events, calendar.sequence, pacer));
       failure = 'export.notShared';
       if (saved) await shareExport(saved, EXPORTS[kind].mimeType);
-      change({ status: 'DONE', outputPath: saved?.path ?? null });
+      change({ status: 'DONE', outputPath: saved?.path ?? null, cardNumber: request.cardNumber ?? 1, cardCount });
     } catch (error) {
       if (error instanceof CancelledError) return;
       const refusal = refusalText(error, wording);
+      if (error instanceof StorageError) failure = 'export.failed';
       change({ status: 'FAILED', error: refusal ?? wording.t(failure), cause: refusal ? null : String(error) });
     }
   };

@@ -7,11 +7,14 @@ export interface ExportJob {
   status: 'PENDING' | 'DONE' | 'FAILED';
   outputPath: string | null;
   error: string | null;
-  /** The error as it was thrown, for whoever is asked to help. */
+  /** Whoever is asked to help needs the error as it was thrown. */
   cause: string | null;
   progress: number | null;
-  /** What the user must accept before the file is written. */
+  /** The user must accept these before the file is written. */
   warnings: string[];
+  /** Once a crew card is shared, these say whether another follows. */
+  cardNumber: number;
+  cardCount: number;
 }
 
 const exportSlice = createSlice({
@@ -26,6 +29,8 @@ const exportSlice = createSlice({
       cause: null,
       progress: null,
       warnings: [],
+      cardNumber: 0,
+      cardCount: 0,
     }),
     exportChanged: (job, { payload }: PayloadAction<Partial<ExportJob>>) => job && { ...job, ...payload },
     exportDismissed: () => null,

@@ -2,7 +2,7 @@ import { createSlice, type Draft, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Day } from '@/lib/model/wall-time';
 import { NO_CHIPS, type Chips, type FilterFlag, type StatusFlag } from '@/lib/queries/filter';
-import { DEFAULT_VIEW, LOOK_AHEAD_WEEKS, type LookAheadOptions } from '@/lib/queries/look-ahead';
+import { DEFAULT_VIEW, type LookAheadOptions } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED, type Folds } from '@/lib/queries/outline';
 
 import { projectOpened, startModeChosen } from './open-slice';
@@ -19,15 +19,11 @@ export interface FilterState
   extends Listing, Pick<LookAheadOptions, 'shiftWeeks' | 'onlyDay' | 'isOverdueOpen' | 'isMovedOutOpen'> {
   /** While the list is open from a card of Overview, it has chips and folds of its own, and at first no trade. */
   card: (Listing & { showsAllTrades: boolean }) | null;
-  /** The weeks count from 0. */
-  foldedWeeks: boolean[];
-  /** A long list cannot scroll to rows that it has not measured, so a jump to Moved out hides what lies above it. */
-  showsOnlyMovedOut: boolean;
+  /** By its key, whether the user has opened or folded any other block of the look-ahead. */
+  openBlocks: Record<string, boolean>;
 }
 
 const WHOLE_LISTING: Listing = { chips: NO_CHIPS, folds: ALL_EXPANDED, searchFolds: ALL_EXPANDED };
-
-const everyWeek = (isFolded: boolean): boolean[] => new Array<boolean>(LOOK_AHEAD_WEEKS).fill(isFolded);
 
 const initialState: FilterState = {
   ...WHOLE_LISTING,
@@ -36,8 +32,7 @@ const initialState: FilterState = {
   onlyDay: DEFAULT_VIEW.onlyDay,
   isOverdueOpen: DEFAULT_VIEW.isOverdueOpen,
   isMovedOutOpen: DEFAULT_VIEW.isMovedOutOpen,
-  foldedWeeks: everyWeek(false),
-  showsOnlyMovedOut: false,
+  openBlocks: {},
 };
 
 function foldsKeyOf({ chips }: Listing): 'folds' | 'searchFolds' {
@@ -54,15 +49,14 @@ function changeChips(state: FilterState, change: Partial<Chips>): void {
   // Chips that are set to what they were stay the same object, and so no list moves.
   const chips = Object.assign(inFront(state).chips, change);
   if (state.card) return;
-  state.showsOnlyMovedOut = false;
+  state.openBlocks = {};
   const wantsOverdue = ({ lateOnly, query }: Chips): boolean => lateOnly || query.trim() !== '';
   if (wantsOverdue(chips) === wantsOverdue(before) && chips.lateOnly === before.lateOnly) return;
   state.isOverdueOpen = wantsOverdue(chips);
-  state.foldedWeeks = everyWeek(false);
 }
 
 function shiftTo(state: FilterState, shiftWeeks: number): void {
-  Object.assign(state, { shiftWeeks, onlyDay: null, foldedWeeks: everyWeek(false), showsOnlyMovedOut: false });
+  Object.assign(state, { shiftWeeks, onlyDay: null, openBlocks: {} });
 }
 
 const filterSlice = createSlice({
@@ -75,10 +69,7 @@ const filterSlice = createSlice({
       changeChips(state, { query });
       inFront(state).searchFolds = ALL_EXPANDED;
     },
-    filterCleared: (state) => {
-      changeChips(state, NO_CHIPS);
-      state.onlyDay = null;
-    },
+    filterCleared: (state) => changeChips(state, NO_CHIPS),
     /** The list must then show exactly the card's count, so no other filter or fold applies. */
     cardOpened: (state, { payload: flag }: PayloadAction<StatusFlag | null>) => {
       state.card = { ...WHOLE_LISTING, chips: flag ? { ...NO_CHIPS, [flag]: true } : NO_CHIPS, showsAllTrades: true };
@@ -86,30 +77,17 @@ const filterSlice = createSlice({
     cardClosed: (state) => {
       state.card = null;
     },
-    pickerOpened: (state) => {
-      state.showsOnlyMovedOut = false;
-    },
     tradesChosen: (state) => {
       if (state.card) state.card.showsAllTrades = false;
     },
     weeksShifted: (state, { payload: shiftWeeks }: PayloadAction<number>) => shiftTo(state, shiftWeeks),
     dayChosen: (state, { payload: day }: PayloadAction<Day | null>) => {
-      Object.assign(state, { onlyDay: day, foldedWeeks: everyWeek(false), showsOnlyMovedOut: false });
+      Object.assign(state, { onlyDay: day, openBlocks: {} });
     },
-    weekToggled: (state, { payload: week }: PayloadAction<number>) => {
-      state.foldedWeeks[week] = !state.foldedWeeks[week];
-    },
-    overdueToggled: (state) => {
-      state.isOverdueOpen = !state.isOverdueOpen;
-    },
-    movedOutToggled: (state) => {
-      state.isMovedOutOpen = !state.isMovedOutOpen;
-    },
-    movedOutJumped: (state) => {
-      Object.assign(state, { showsOnlyMovedOut: true, isMovedOutOpen: true });
-    },
-    weeksReturnedTo: (state) => {
-      state.showsOnlyMovedOut = false;
+    blockSet: (state, { payload: { key, isOpen } }: PayloadAction<{ key: string; isOpen: boolean }>) => {
+      if (key === 'overdue') state.isOverdueOpen = isOpen;
+      else if (key === 'movedOut') state.isMovedOutOpen = isOpen;
+      else state.openBlocks[key] = isOpen;
     },
     branchToggled: (state, { payload: nodeId }: PayloadAction<string>) => {
       const { toggled } = inFront(state)[foldsKeyOf(inFront(state))];
@@ -129,15 +107,10 @@ export const {
   filterCleared,
   cardOpened,
   cardClosed,
-  pickerOpened,
   tradesChosen,
   weeksShifted,
   dayChosen,
-  weekToggled,
-  overdueToggled,
-  movedOutToggled,
-  movedOutJumped,
-  weeksReturnedTo,
+  blockSet,
   branchToggled,
   allBranchesSet,
 } = filterSlice.actions;

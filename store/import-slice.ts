@@ -1,13 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { NewerFormatError, StorageError } from '@/device/storage-error';
+import { NewerFormatError, StorageError } from '@/device/storage/storage-error';
 import { ReadError, type ReadCause, type ReadErrorCode } from '@/lib/io/read-error';
-import type { Question } from '@/store/questions';
+import type { Question } from '@/store/import/questions';
 
 export interface Failure {
   fileName: string;
   /** `BUG` is the app's own error, and says nothing about the file. */
-  code: ReadErrorCode | 'STORAGE' | 'NEWER_STORAGE' | 'NOT_REMOVED' | 'BUG';
+  code: ReadErrorCode | 'STORAGE' | 'NEWER_STORAGE' | 'BUG';
   reason: ReadCause | null;
   detail: string;
 }

@@ -1,12 +1,11 @@
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { RecentStore } from '@/device/recent-file';
-import { deviceRecentStore } from '@/device/recent-store';
-import { deviceParser } from '@/device/schedule-parser';
+import { deviceRecentStore, type RecentStore } from '@/device/storage/recent-store';
+import { deviceParser } from '@/device/storage/schedule-parser';
 import type { ScheduleParser } from '@/lib/formats/parse';
 import exportReducer from '@/store/export-slice';
 import filterReducer from '@/store/filter-slice';
-import type { ImportRun } from '@/store/import-run';
+import type { ImportRun } from '@/store/import/run';
 import importReducer from '@/store/import-slice';
 import libraryReducer from '@/store/library-slice';
 import noticeReducer from '@/store/notice-slice';
@@ -19,8 +18,8 @@ export interface Services {
 }
 
 interface ThunkContext extends Services {
-  /** What is under way and cannot be kept in the state. */
-  running: { importRun: ImportRun | null };
+  /** Work under way cannot be kept in the state. */
+  running: { importRun: ImportRun | null; calendarTurn: Promise<unknown> };
 }
 
 const reducer = combineReducers({
@@ -59,6 +58,6 @@ export function createAppStore(services: Partial<Services> = {}): AppStore {
     parser: deviceParser,
     recentStore: deviceRecentStore,
     ...services,
-    running: { importRun: null },
+    running: { importRun: null, calendarTurn: Promise.resolve() },
   });
 }

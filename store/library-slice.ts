@@ -1,13 +1,12 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Library } from '@/device/recent-file';
+import type { Library } from '@/lib/library/job';
 
 const slice = createSlice({
   name: 'library',
-  initialState: { recents: [], jobs: [] } as Library,
+  initialState: [] as Library,
   reducers: { libraryChanged: (_, { payload }: PayloadAction<Library>) => payload },
 });
 
 export const { libraryChanged } = slice.actions;
-export const recentRemoved = createAction<string>('library/recentRemoved');
 export default slice.reducer;

@@ -1,7 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** Something that failed without stopping the user. It shows over whichever screen is open. */
-export type Notice = 'choiceNotSaved' | 'changesUnknown';
+import type { MessageKey } from '@/lib/wording/wording';
+
+/** Something that the user must know, and that did not stop them. It shows over whichever screen is open. */
+export interface Notice {
+  key: MessageKey;
+  job?: string;
+}
 
 const slice = createSlice({
   name: 'notice',

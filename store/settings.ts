@@ -3,11 +3,13 @@ import { Appearance } from 'react-native';
 import { THEMES } from '@/constants/palettes';
 import { applyDirection } from '@/device/direction';
 import { deviceLocale } from '@/device/locale';
-import { fieldsOf, loadSaved, loadStored, save } from '@/device/saved-state';
-import { bestEffort } from '@/device/storage-error';
+import { loadSaved, loadStored, save } from '@/device/storage/saved-state';
+import { bestEffort } from '@/device/storage/storage-error';
+import { fieldsOf } from '@/lib/library/stored';
 import { matchLanguage } from '@/lib/wording/languages';
 import type { AppThunk } from '@/store';
 import { settingsChanged, type Settings } from '@/store/settings-slice';
+import { countWeeks } from '@/store/week-counts';
 
 /** What was saved, and the phone's own choices for the rest. */
 export async function loadSettings(): Promise<Settings> {
@@ -29,7 +31,11 @@ export function changeSettings(change: Partial<Settings>): AppThunk<Promise<bool
     const saving = loadStored('settings').then(() => save('settings', { theme, language, lastStartMode }));
     // No reload then, which would bring the old language back.
     if (!(await bestEffort(saving))) return false;
-    if (change.language !== undefined) await applyDirection(getState().settings.language);
+    if (change.language !== undefined) {
+      // Trades are found by the words of the app's language.
+      await dispatch(countWeeks());
+      await applyDirection(getState().settings.language);
+    }
     return true;
   };
 }

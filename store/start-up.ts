@@ -1,11 +1,12 @@
 import { applyDirection } from '@/device/direction';
-import { clearOldExports } from '@/device/export-files';
-import { clearIncomingLeftovers, listenForFiles } from '@/device/incoming-files';
-import { takeKilledReading } from '@/device/kill-watch';
+import { clearOldExports } from '@/device/outgoing/export-files';
+import { clearIncomingLeftovers, listenForFiles } from '@/device/incoming/incoming-files';
+import { takeKilledReading } from '@/device/storage/kill-watch';
 import { tooLarge } from '@/lib/io/read-error';
 import type { AppThunk } from '@/store';
-import { importFile } from '@/store/import-file';
+import { importFile } from '@/store/import/open';
 import { failureOf, importChanged } from '@/store/import-slice';
+import { markFailsToRead } from '@/store/library';
 import { libraryChanged } from '@/store/library-slice';
 import { loadSettings } from '@/store/settings';
 import { settingsLoaded } from '@/store/settings-slice';
@@ -24,6 +25,7 @@ export function startUp(): AppThunk<Promise<void>> {
     if (killed) dispatch(importChanged(failureOf(killed.fileName, tooLarge())));
     try {
       dispatch(libraryChanged(await recentStore.load()));
+      if (killed) await dispatch(markFailsToRead(killed.fileId));
     } catch (error) {
       dispatch(importChanged(failureOf('', error)));
     }

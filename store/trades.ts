@@ -1,25 +1,22 @@
-import { keyOfChoice, withChoiceToggled, type TradeChoice, type TradeChoices } from '@/lib/queries/choices';
-import type { Missing } from '@/lib/queries/choice-tests';
+import { keyOfChoice, withChoiceToggled, withEveryTrade, type TradeChoice } from '@/lib/trades/choices';
 import { editOf, withEdit, withWordAdded, type TradeEdit } from '@/lib/trades/edits';
 import { ownTrade, type TradeId } from '@/lib/trades/word-lists';
 import type { AppThunk } from '@/store';
-import { changeChoices } from '@/store/choices';
-import { selectChoices } from '@/store/open-slice';
-
-function changeTrades(change: (held: TradeChoices) => Partial<TradeChoices>): AppThunk {
-  return (dispatch, getState) => {
-    const { trades } = selectChoices(getState());
-    void dispatch(changeChoices({ trades: { ...trades, ...change(trades) } }));
-  };
-}
+import { changeTrades } from '@/store/choices';
 
 export function toggleChoice(choice: TradeChoice): AppThunk {
   return changeTrades((held) => withChoiceToggled(held, choice));
 }
 
-/** The corrections to the trades stay. */
-export function clearChoices(): AppThunk {
-  return changeTrades(() => ({ choices: [] }));
+/** Drops these choices, or else all of them. The corrections to the trades stay. */
+export function clearChoices(dropped?: TradeChoice[]): AppThunk {
+  return changeTrades(({ choices }) => ({
+    choices: choices.filter((choice) => !(dropped ?? choices).includes(choice)),
+  }));
+}
+
+export function showEveryTrade(): AppThunk {
+  return changeTrades(withEveryTrade);
 }
 
 export function editTrade(trade: TradeId, change: (edit: TradeEdit) => TradeEdit): AppThunk {
@@ -40,12 +37,5 @@ export function removeOwnTrade(trade: TradeId): AppThunk {
   return changeTrades(({ choices, edits }) => ({
     choices: choices.filter((choice) => keyOfChoice(choice) !== key),
     edits: edits.filter((edit) => edit.trade !== trade),
-  }));
-}
-
-export function forgetMissing(missing: Missing): AppThunk {
-  return changeTrades(({ choices, edits }) => ({
-    choices: choices.filter((choice) => !missing.choices.includes(choice)),
-    edits: edits.map((edit) => ({ ...edit, ticks: edit.ticks.filter((tick) => !missing.ticks.includes(tick)) })),
   }));
 }

@@ -7,6 +7,7 @@ import { useBlocks, type Block } from '@/components/look-ahead/blocks';
 import { DatesBar } from '@/components/look-ahead/dates-bar';
 import { WorkRow } from '@/components/look-ahead/work-row';
 import { ProjectBar } from '@/components/project-bar';
+import { WeeksOverBar } from '@/components/stale-bars';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { LIST_SETTINGS } from '@/components/ui/list-settings';
@@ -16,39 +17,39 @@ import { useLookAhead } from '@/hooks/use-listing';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useRowPress } from '@/hooks/use-row-press';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity } from '@/lib/model/schedule';
-import { rowFactsOf } from '@/lib/queries/row-facts';
-import { isOneDoerPicked } from '@/lib/queries/who';
+import { countIn, lookAheadSpan } from '@/lib/queries/look-ahead';
+import { createRowWriter } from '@/lib/wording/row';
 import { dayChosen } from '@/store/filter-slice';
 
 /** The first screen holds about ten rows, and each heading counts as two. */
 const FIRST_ITEMS = 16;
 
 export function LookAheadScreen(): ReactElement {
-  const { t, date, language } = useWording();
+  const wording = useWording();
+  const { t, date } = wording;
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const { project } = useOpenProject();
   const { lookAhead, options } = useLookAhead();
-  const { filter, referenceDay, comparison, onlyDay } = options;
-  const { firstDay, listed, movedOut, isMovedOutOpen } = lookAhead;
-  const showsOnlyMovedOut = useAppSelector((state) => state.filter.showsOnlyMovedOut);
+  const { filter, referenceDay, comparison, onlyDay, isOverdueOpen, isMovedOutOpen } = options;
+  const { firstDay, inWeeks, carriedOver, overdue, movedOut } = lookAhead;
   const blocks = useBlocks(lookAhead, options);
-  const factsOf = useMemo(
-    () => rowFactsOf(project, { filter, referenceDay, comparison }, language),
-    [project, filter, referenceDay, comparison, language],
+  const textOf = useMemo(
+    () => createRowWriter(project, { filter, referenceDay, comparison }, wording, lookAheadSpan(firstDay)),
+    [project, filter, referenceDay, comparison, wording, firstDay],
   );
-  const showsWho = useMemo(() => !isOneDoerPicked(project, filter), [project, filter]);
   const onPress = useRowPress();
   const list = useRef<SectionList<Activity, Block>>(null);
   const listKey = useListKey(lookAhead);
   useScrollToTop(list);
   useEffect(() => {
     list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
-  }, [filter.query, filter.choices, onlyDay, showsOnlyMovedOut]);
-  const count = listed.length + (isMovedOutOpen ? movedOut.length : 0);
+  }, [filter.query, filter.choices, onlyDay]);
+  const [work, late, left] = [countIn(inWeeks) + countIn(carriedOver), countIn(overdue), countIn(movedOut)];
+  const count = work + (isOverdueOpen ? late : 0) + (isMovedOutOpen ? left : 0);
 
   // The controls scroll away with the list, which needs the room more on a small phone.
   const controls = (
@@ -65,6 +66,7 @@ export function LookAheadScreen(): ReactElement {
           />
         )}
       </FilterBar>
+      <WeeksOverBar />
     </>
   );
 
@@ -75,7 +77,7 @@ export function LookAheadScreen(): ReactElement {
           variant="main"
           icon="share-variant"
           label={t('lookAhead.share', { count })}
-          disabled={listed.length + movedOut.length + lookAhead.overdue.length === 0}
+          disabled={work + late + left === 0}
           onPress={() => routes.navigate('Export', { source: 'lookAhead' })}
         />
       </ProjectBar>
@@ -92,7 +94,7 @@ export function LookAheadScreen(): ReactElement {
         renderSectionHeader={({ section }) => section.heading}
         renderSectionFooter={({ section }) => section.footer ?? null}
         renderItem={({ item, section }) => (
-          <WorkRow activity={item} monday={section.monday} {...{ factsOf, firstDay, showsWho, onPress }} />
+          <WorkRow activity={item} block={section.kind} monday={section.monday} textOf={textOf} onPress={onPress} />
         )}
       />
     </Screen>

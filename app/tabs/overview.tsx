@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ProjectBar } from '@/components/project-bar';
-import { CodePageNotice, LossNotice } from '@/components/read-notices';
+import { CodePageNotice, LossNotice } from '@/components/overview/read-notices';
 import { StartSelector } from '@/components/start-selector';
-import { StatusCards } from '@/components/status-cards';
+import { StatusCards } from '@/components/overview/status-cards';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Label } from '@/components/ui/label';
@@ -11,23 +11,20 @@ import { Line } from '@/components/ui/line';
 import { Meter } from '@/components/ui/meter';
 import { PanelButton } from '@/components/ui/panel';
 import { Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
-import { JobAnswerButton, OlderVersionNotice, UpdateCard } from '@/components/update-cards';
+import { OutlookCard } from '@/components/overview/outlook-card';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { dayOf } from '@/lib/model/wall-time';
 import type { StatusFlag } from '@/lib/queries/filter';
 import { cardOpened } from '@/store/filter-slice';
 
 export function OverviewScreen(): ReactElement {
-  const { t, percent, date } = useWording();
+  const { t, percent } = useWording();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const { schedule, project } = useOpenProject();
   const total = t('unit.activities', { count: project.activities.length });
-  const finish =
-    project.finishDate === null ? '' : t('overview.finish', { date: date(dayOf(project.finishDate), 'full') });
   const done = percent(project.percentComplete);
 
   const openList = (flag: StatusFlag | null): void => {
@@ -42,14 +39,10 @@ export function OverviewScreen(): ReactElement {
       </ProjectBar>
       <ScrollColumn>
         <Stacked>
-          <OlderVersionNotice />
           <StartSelector />
           <LossNotice />
-          <UpdateCard />
-          <PanelButton
-            label={[`${t('overview.complete')}: ${done}`, total, finish].filter(Boolean).join(', ')}
-            onPress={() => openList(null)}
-          >
+          <OutlookCard />
+          <PanelButton label={`${t('overview.complete')}: ${done}, ${total}`} onPress={() => openList(null)}>
             <Line wraps spread>
               <Line wraps>
                 <Label size="figure" weight="heavy">
@@ -64,7 +57,6 @@ export function OverviewScreen(): ReactElement {
               </Label>
             </Line>
             <Meter label={t('overview.complete')} fraction={project.percentComplete / 100} />
-            {finish !== '' && <Label weight="bold">{finish}</Label>}
           </PanelButton>
           <StatusCards onOpen={openList} />
           <CodePageNotice />
@@ -80,7 +72,6 @@ export function OverviewScreen(): ReactElement {
           {schedule.projects.length > 1 && (
             <Button variant="plain" title={t('project.change')} onPress={() => routes.navigate('Projects')} />
           )}
-          <JobAnswerButton />
         </Stacked>
       </ScrollColumn>
     </Screen>

@@ -8,7 +8,7 @@ import { useIsShortWindow } from '@/hooks/use-short-window';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
-import { prepareQueries } from '@/lib/queries/prepare';
+import { prepareIndexes } from '@/lib/model/project-index';
 import { cardClosed } from '@/store/filter-slice';
 
 import { ActivitiesScreen } from './activities';
@@ -20,13 +20,14 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function ScheduleTabs(): ReactElement {
   const dispatch = useAppDispatch();
-  const { project, recentId } = useOpenProject();
+  const { openingId, firstTab } = useOpenProject();
   const tabBarPosition = useIsShortWindow() ? 'left' : 'bottom';
-  usePreparedQueries();
+  usePreparedIndexes();
   return (
     // The key gives another project fresh tabs, without the last one's zoom and scroll positions.
     <Tabs.Navigator
-      key={`${recentId} ${project.id}`}
+      key={openingId}
+      initialRouteName={firstTab}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition }}
       screenListeners={({ route }) => ({ focus: () => route.name !== 'Activities' && dispatch(cardClosed()) })}
@@ -40,14 +41,14 @@ export function ScheduleTabs(): ReactElement {
   );
 }
 
-/** While the user reads Overview. Whatever is not ready by the first tap is worked out then. */
-function usePreparedQueries(): void {
+/** They are built while the user reads Overview. Whatever is not ready by the first tap is worked out then. */
+function usePreparedIndexes(): void {
   const { project, comparison } = useOpenProject();
   const { language } = useWording();
   useEffect(() => {
     const running = new AbortController();
     const pacer = new Pacer({ signal: running.signal });
-    prepareQueries(comparison ? [project, comparison.earlier] : [project], language, pacer).catch((error) => {
+    prepareIndexes(comparison ? [project, comparison.earlier] : [project], language, pacer).catch((error) => {
       if (!(error instanceof CancelledError)) throw error;
     });
     return () => running.abort();

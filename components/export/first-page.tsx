@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PageDrawing } from '@/components/page-drawing';
+import { PageDrawing } from '@/components/export/page-drawing';
 import { BORDER } from '@/constants/metrics';
 import { PRINT_PALETTE } from '@/constants/palettes';
 import { useLook } from '@/hooks/use-look';

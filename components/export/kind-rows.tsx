@@ -23,7 +23,14 @@ const ICONS: Record<ExportKind, IconName> = {
   MPX: 'file-document',
 };
 
-export function KindRows({ kinds, onPick }: { kinds: ExportKind[]; onPick(kind: ExportKind): void }): ReactElement {
+interface KindRowsProps {
+  kinds: ExportKind[];
+  /** Each stands before its kind's hint. */
+  notes?: Partial<Record<ExportKind, string>>;
+  onPick(kind: ExportKind): void;
+}
+
+export function KindRows({ kinds, notes, onPick }: KindRowsProps): ReactElement {
   const { t } = useWording();
   return (
     <>
@@ -31,7 +38,7 @@ export function KindRows({ kinds, onPick }: { kinds: ExportKind[]; onPick(kind: 
         <OptionRow
           key={kind}
           title={t(`export.kind.${kind}`)}
-          hint={t(`export.hint.${kind}`)}
+          hint={[notes?.[kind], t(`export.hint.${kind}`)].filter(Boolean).join('\n')}
           mark={{ role: 'button', icon: ICONS[kind] }}
           onPress={() => onPick(kind)}
         />

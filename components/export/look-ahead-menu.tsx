@@ -1,98 +1,70 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Heading } from '@/components/ui/heading';
+import { WeeksOverBar } from '@/components/stale-bars';
 import { Label } from '@/components/ui/label';
 import { OptionRow } from '@/components/ui/option-row';
 import { Stacked } from '@/components/ui/screen';
-import { BORDER, COLUMN_WIDTH, SPACE } from '@/constants/metrics';
-import type { CrewRequest } from '@/hooks/use-export-request';
-import { useLook } from '@/hooks/use-look';
+import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import { useCalendarCorrections, type CrewRequest } from '@/hooks/use-export-request';
 import { useIsShortWindow } from '@/hooks/use-short-window';
-import { withTapGuard } from '@/hooks/use-tap-guard';
 import { useWording } from '@/hooks/use-wording';
 import { kindsOf, type ExportKind, type ExportRequest } from '@/lib/export/catalogue';
 import { handoutOf, onlyDayText, type Handout } from '@/lib/export/handout';
 import { scopeOf } from '@/lib/export/scope';
 import { lookAheadOf } from '@/lib/queries/look-ahead';
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/lib/wording/languages';
+import { LANGUAGE_NAMES } from '@/lib/wording/languages';
 import { joinParts } from '@/lib/wording/plain-text';
 import { spanText } from '@/lib/wording/spans';
 
 import { FirstPage } from './first-page';
 import { KindRows } from './kind-rows';
+import { LookAheadOptions, switchesOf } from './look-ahead-options';
 
-/** Of the sheet's width, or of the screen's height where that is less. */
+/** The preview takes this share of the sheet's width, or of the screen's height where that is less. */
 const PREVIEW_SHARE = 0.42;
 
-const SWITCH_TITLES = {
-  withOverdue: 'lookAhead.overdue',
-  withMovedOut: 'lookAhead.movedOut',
-  hasTradeSections: 'export.tradeSections',
-  hasWriteIn: 'export.writeIn',
-} as const;
-
-interface LookAheadMenuProps extends CrewRequest {
+interface LookAheadMenuProps {
+  crew: CrewRequest;
   onPick(kind: ExportKind, request: ExportRequest): void;
 }
 
-/** What the crew will get, the switches that change it, and its kinds. */
-export function LookAheadMenu({ request, choices, change, allTrades, onPick }: LookAheadMenuProps): ReactElement {
+/** Opens on what the crew will get, and the ways to share it. */
+export function LookAheadMenu({ crew, onPick }: LookAheadMenuProps): ReactElement {
+  const { request, choices } = crew;
   const wording = useWording();
   const { t } = wording;
-  const { palette } = useLook();
   const isShort = useIsShortWindow();
-  const [isPickingLanguage, setIsPickingLanguage] = useState(false);
+  const [showsOptions, setShowsOptions] = useState(false);
   const lookAhead = useMemo(() => lookAheadOf(request.project, request), [request]);
-  const handout = handoutOf(lookAhead, wording);
+  const handout = useMemo(() => handoutOf({ ...request, wording }, lookAhead), [request, wording, lookAhead]);
+  const corrections = useCalendarCorrections(request, handout);
+  const switches = switchesOf(crew, lookAhead, wording);
+  if (showsOptions) return <LookAheadOptions crew={crew} switches={switches} onBack={() => setShowsOptions(false)} />;
 
-  if (isPickingLanguage) {
-    const pick = (language: Language): void => {
-      change({ language: language === wording.language ? null : language });
-      setIsPickingLanguage(false);
-    };
-    return <LanguageList chosen={request.wording.language} onPick={pick} />;
-  }
-
-  const switchOf = (name: keyof typeof SWITCH_TITLES, count?: number): ReactElement => (
-    <OptionRow
-      title={t(SWITCH_TITLES[name])}
-      trailing={count === undefined ? undefined : wording.number(count)}
-      mark={{ role: 'switch', isOn: choices[name] }}
-      onPress={() => change({ [name]: !choices[name] })}
-    />
+  const language = choices.language ? LANGUAGE_NAMES[request.wording.language] : '';
+  const on = joinParts(
+    [...switches.filter(({ isOn }) => isOn).map(({ title }) => title), language],
+    wording.isRightToLeft,
   );
-  const hasRows = handout.count > 0;
+  // With no rows left, the calendar still has stale events to mend.
+  const kinds = kindsOf('lookAhead').filter((kind) => handout.count > 0 || (kind === 'LA_ICS' && corrections > 0));
+  const notes = { LA_ICS: corrections > 0 ? t('export.corrects', { count: corrections }) : '' };
   return (
     <View style={isShort && styles.sideBySide}>
       <View style={isShort && styles.half}>
+        <WeeksOverBar />
         <Summary request={request} handout={handout} />
-        <View style={[styles.switches, { borderColor: palette.band }]}>
-          {lookAhead.overdue.length > 0 && switchOf('withOverdue', lookAhead.overdue.length)}
-          {lookAhead.movedOut.length > 0 && switchOf('withMovedOut', lookAhead.movedOut.length)}
-          {(hasRows || allTrades) && switchOf('hasTradeSections')}
-          {allTrades && (
-            <OptionRow
-              title={t('export.allTrades')}
-              mark={{ role: 'switch', isOn: allTrades.isOn }}
-              onPress={allTrades.toggle}
-            />
-          )}
-          {hasRows && switchOf('hasWriteIn')}
-        </View>
-        {hasRows && (
-          <OptionRow
-            title={t('export.language')}
-            trailing={LANGUAGE_NAMES[request.wording.language]}
-            mark={{ role: 'button', icon: 'translate' }}
-            onPress={() => setIsPickingLanguage(true)}
-          />
-        )}
+        <OptionRow
+          title={t('export.options')}
+          hint={on && t('export.optionsOn', { names: on })}
+          mark={{ role: 'button', icon: 'tune' }}
+          onPress={() => setShowsOptions(true)}
+        />
       </View>
-      {hasRows && (
+      {kinds.length > 0 && (
         <View style={isShort && styles.half}>
-          <Heading>{t('export.shareAs')}</Heading>
-          <KindRows kinds={kindsOf('lookAhead')} onPick={(kind) => onPick(kind, request)} />
+          <KindRows kinds={kinds} notes={notes} onPick={(kind) => onPick(kind, request)} />
         </View>
       )}
     </View>
@@ -132,27 +104,9 @@ function Summary({ request, handout }: { request: ExportRequest; handout: Handou
   );
 }
 
-function LanguageList({ chosen, onPick }: { chosen: Language; onPick(language: Language): void }): ReactElement {
-  const { t } = useWording();
-  return (
-    <View role="radiogroup" aria-label={t('export.language')}>
-      <Heading>{t('export.language')}</Heading>
-      {LANGUAGES.map((language) => (
-        <OptionRow
-          key={language}
-          title={LANGUAGE_NAMES[language]}
-          mark={{ role: 'radio', isOn: language === chosen }}
-          onPress={withTapGuard(() => onPick(language))}
-        />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: SPACE.sm + SPACE.xs, paddingVertical: SPACE.sm },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
   facts: { flex: 1, gap: 2 },
-  switches: { borderTopWidth: BORDER.rule },
 });

@@ -12,9 +12,10 @@ import { MINUTES_PER_DAY } from '@/lib/model/wall-time';
 import { dayMarksOf } from '@/lib/queries/day-marks';
 import type { GanttRows } from '@/lib/queries/gantt-view';
 import { isExpanded } from '@/lib/queries/outline';
-import { statusOf, tagsOf } from '@/lib/queries/status';
+import { statusOf, tagsOf } from '@/lib/model/status';
 import { periodsBetween } from '@/lib/queries/time-scale';
-import { depthOf, isNode, type DaySpan, type OutlineRow } from '@/lib/queries/tree';
+import type { DaySpan } from '@/lib/model/span';
+import { depthOf, isNode, type OutlineRow } from '@/lib/model/tree';
 import { activityDatesText, spanText } from '@/lib/wording/spans';
 
 import { BarLayers } from '../bar-layers';

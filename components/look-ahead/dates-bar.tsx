@@ -7,7 +7,6 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { dayOf } from '@/lib/model/wall-time';
 import { firstMondayOf, lookAheadSpan } from '@/lib/queries/look-ahead';
 import { joinParts } from '@/lib/wording/plain-text';
 import { periodWithYear } from '@/lib/wording/spans';
@@ -26,12 +25,13 @@ export function DatesBar(): ReactElement {
   const { target } = useLook();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
-  const { project, today, referenceDay, startMode } = useOpenProject();
+  const { file, today, referenceDay, startMode } = useOpenProject();
   const shiftWeeks = useAppSelector((state) => state.filter.shiftWeeks);
   const firstDay = firstMondayOf(referenceDay, shiftWeeks);
   const span = periodWithYear(wording, firstDay, lookAheadSpan(firstDay).last);
-  const start = t(startMode === 'TODAY' ? 'reference.today' : 'field.dataDate');
-  const age = project.dataDate === null ? 0 : today - dayOf(project.dataDate);
+  // Once the weeks are moved they no longer start from that day, and its name would mislabel them.
+  const start = shiftWeeks === 0 ? t(startMode === 'TODAY' ? 'reference.today' : 'field.dataDate') : '';
+  const age = today - (file.facts.statusDay ?? today);
   const status = age > 0 ? t('reference.age', { count: age }) : '';
   const shiftBy = (weeks: number) => (): unknown => dispatch(weeksShifted(shiftWeeks + weeks));
 
@@ -40,7 +40,7 @@ export function DatesBar(): ReactElement {
       <IconButton icon="chevron-left" label={t('lookAhead.earlier')} onPress={shiftBy(-1)} />
       <Pressable
         role="button"
-        aria-label={[`${t('reference.title')}: ${start}`, span, status].filter(Boolean).join(', ')}
+        aria-label={[t('reference.title'), start, span, status].filter(Boolean).join(', ')}
         onPress={() => routes.navigate('Start')}
         style={({ pressed }) => [styles.start, { minHeight: target }, pressed && DIMMED]}
       >

@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { TYPE_SIZE } from '@/constants/metrics';
+import { BORDER, RADIUS, TYPE_SIZE } from '@/constants/metrics';
 import { useLook } from '@/hooks/use-look';
 import { useOpenProject } from '@/hooks/use-open-project';
+import { useRoutes } from '@/hooks/use-routes';
 import { useWording } from '@/hooks/use-wording';
 import { BarPaths } from '@/lib/drawing/bar-paths';
 import type { Activity } from '@/lib/model/schedule';
 import { civilDateOf, type Day } from '@/lib/model/wall-time';
 import { dayMarksOf } from '@/lib/queries/day-marks';
-import { statusOf } from '@/lib/queries/status';
+import { statusOf } from '@/lib/model/status';
 
 import { BarLayers } from '../bar-layers';
 import { Directed } from '../ui/direction';
+import { DIMMED } from '../ui/frame';
+import { Icon } from '../ui/icon';
 import { Label } from '../ui/label';
 
 const CELL = 18;
@@ -37,8 +40,27 @@ export function WeekStrip({ activity, monday }: { activity: Activity; monday: Da
   );
 }
 
-/** The weekday and date over each cell of the strips. One day may be marked. */
-export function WeekStripHeader({ monday, marked }: { monday: Day; marked: Day }): ReactElement {
+/** Heads a week's strips, and opens the choice of one of its days. */
+export function DayButton({ monday, marked, week }: { monday: Day; marked: Day; week: string }): ReactElement {
+  const { t } = useWording();
+  const { palette } = useLook();
+  const routes = useRoutes();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t('lookAhead.pickDay')}, ${week}`}
+      onPress={() => routes.navigate('Day', { monday })}
+      style={({ pressed }) => [styles.days, pressed && DIMMED]}
+    >
+      <View style={[styles.days, styles.frame, { backgroundColor: palette.page, borderColor: palette.frame }]}>
+        <Icon name="menu-down" size={18} />
+        <DayLabels monday={monday} marked={marked} />
+      </View>
+    </Pressable>
+  );
+}
+
+function DayLabels({ monday, marked }: { monday: Day; marked: Day }): ReactElement {
   const { date } = useWording();
   const { palette } = useLook();
   return (
@@ -64,7 +86,9 @@ export function WeekStripHeader({ monday, marked }: { monday: Day; marked: Day }
 
 const styles = StyleSheet.create({
   strip: { flexShrink: 0 },
-  days: { flexDirection: 'row' },
+  days: { flexDirection: 'row', alignItems: 'center' },
+  // The frame and its padding bring the days into line with the rows' strips.
+  frame: { padding: 2, borderWidth: BORDER.rule, borderRadius: RADIUS.button },
   day: { width: CELL },
   // The cells have one width, so their text has one size. Each row also gives its dates in words.
   text: { fontSize: TYPE_SIZE.caption },

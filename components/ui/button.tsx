@@ -11,20 +11,22 @@ import { Label } from './label';
 
 interface ButtonProps {
   title: string;
+  /** Screen readers say this, where several buttons have one title. */
+  label?: string;
   onPress: () => void;
   variant?: 'main' | 'plain';
   size?: 'regular' | 'large';
   icon?: IconName;
 }
 
-export function Button({ title, onPress, variant = 'main', size, icon }: ButtonProps): ReactElement {
+export function Button({ title, label = title, onPress, variant = 'main', size, icon }: ButtonProps): ReactElement {
   const { palette, target } = useLook();
   const isMain = variant === 'main';
   const ink = isMain ? 'onButton' : 'text';
   return (
     <Pressable
       role="button"
-      aria-label={title}
+      aria-label={label}
       onPress={withTapGuard(onPress)}
       style={({ pressed }) => [
         styles.button,

@@ -21,6 +21,7 @@ export const WORD_LISTS: Record<string, WordList> = {
   ar,
   de,
   en,
+  'en-US': { ...en, trades: { ...en.trades, lifts: { ...en.trades.lifts, name: 'Elevators' } } },
   es,
   fr,
   hi,

@@ -1,4 +1,4 @@
-import type { OutlineRow } from '../queries/tree';
+import type { OutlineRow } from '../model/tree';
 
 /** Tells where each row of a list stands, so that the list can go to rows that it has not drawn. */
 export class RowOffsets {

@@ -1,5 +1,5 @@
 import type { Pacer } from '../io/pacer';
-import { prepareRows } from '../queries/prepare';
+import { prepareIndexes } from '../model/project-index';
 import type { ExportDraft, Exporter, ExportRequest } from './exporter';
 import { exportFileName, type ExportSource } from './file-name';
 import { exporterOf } from './schedule-file';
@@ -24,7 +24,7 @@ export type ExportKind =
 
 const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-/** In the export sheet's order. XER and MPX have no registered type, and as text a mail app might paste them in. */
+/** They stand in the export sheet's order. XER and MPX have no registered type, and as text a mail app might paste them in. */
 export const EXPORTS: Record<ExportKind, { source: ExportSource; extension: string; mimeType: string }> = {
   LA_PDF: { source: 'lookAhead', extension: 'pdf', mimeType: 'application/pdf' },
   LA_CARD: { source: 'lookAhead', extension: 'png', mimeType: 'image/png' },
@@ -74,7 +74,8 @@ export async function prepareExport(kind: ExportKind, request: ExportRequest, pa
   // Each index would build itself on first use, but in one stretch.
   if (source === 'lookAhead' && pacer.yields) {
     const { project, comparison, filter } = request;
-    await prepareRows(comparison ? [project, comparison.earlier] : [project], filter.language, pacer);
+    await prepareIndexes(comparison ? [project, comparison.earlier] : [project], filter.language, pacer);
   }
-  return { ...(await exporter(request, pacer)), fileName: exportFileName(request, source, extension) };
+  const draft = await exporter(request, pacer);
+  return { ...draft, fileName: exportFileName(request, source, extension, draft.subtitle) };
 }

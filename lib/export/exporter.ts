@@ -1,9 +1,8 @@
 import type { Inks } from '../drawing/bar-paths';
 import type { Pacer } from '../io/pacer';
-import type { JobEventKeys } from '../jobs/event-keys';
+import type { JobCalendar, RecordedEvent } from '../library/calendar';
 import type { Project } from '../model/schedule';
-import type { Day } from '../model/wall-time';
-import type { WhoSource } from '../queries/choices';
+import type { WhoSource } from '../trades/choices';
 import type { LookAheadOptions } from '../queries/look-ahead';
 import type { Folds } from '../queries/outline';
 import type { Wording } from '../wording/wording';
@@ -13,44 +12,50 @@ import type { PrintLimit } from './page/print-limit';
 /** What the screen shows. An export asks the same queries with it, and so lists the same activities. */
 export interface ExportRequest extends LookAheadOptions {
   project: Project;
-  /** Of the source file. */
+  /** It is the user's name for the job where `hasOwnName` says so, or else the project's, or else the file's. */
+  jobName: string;
+  hasOwnName: boolean;
+  fileId: string;
   fileName: string;
   folds: Folds;
-  today: Day;
-  /** Milliseconds since 1970, to stamp calendar events and workbooks. */
+  /** It stamps calendar events and workbooks, in milliseconds since 1970. */
   now: number;
   wording: Wording;
   /** Where the export is in the crew's language, the user still gets the warnings in their own. */
   warningWording?: Wording;
   inks: Inks;
-  /** What the calendar's UIDs come from. */
-  eventKeys: JobEventKeys;
+  calendar: JobCalendar;
+  /** Crew cards count from 1. */
+  cardNumber?: number;
   /** The look-ahead PDF gets a section for each trade, resource, group or value of a code type. */
   sectionsBy?: WhoSource;
   /** The look-ahead PDF gets blank columns, for the meeting and the planner. */
   hasWriteIn?: boolean;
-  /** Where the printer takes less than fits in memory. */
+  /** Some printers take less than fits in memory. */
   printLimit?: PrintLimit;
 }
 
-/** For the platform's printer. */
 export interface PrintJob {
   html: string;
-  /** The sheet, in points. */
+  /** The sheet is measured in points. */
   page: Size;
   pageCount: number;
 }
 
 export type ExportOutput =
-  | { type: 'file'; chunks: Uint8Array[] }
+  /** A calendar also gives the events that its job is to record. */
+  | { type: 'file'; chunks: Uint8Array[]; events?: RecordedEvent[] }
   /** `text` is the whole message. Its heading and its line for each activity follow. */
   | { type: 'text'; text: string; heading: string; lines: string[] }
   | ({ type: 'print' } & PrintJob)
   | { type: 'image'; page: Page };
 
 export interface ExportDraft {
-  /** Worded, for the user to accept before `render`. */
+  /** The user must accept these before `render`. */
   warnings: string[];
+  /** It tells the file from another export of the same weeks and type. */
+  subtitle?: string;
+  cardCount?: number;
   render(): Promise<ExportOutput>;
 }
 

@@ -9,19 +9,19 @@ import { splitByBytes } from './split-bytes';
 export type ExportSource = 'lookAhead' | 'gantt' | 'list' | 'schedule';
 
 const LABELS = { lookAhead: 'tab.lookAhead', gantt: 'tab.gantt', list: 'tab.activities' } as const;
-/** Two such parts, a label and a date stay within the 255 bytes that file systems allow. */
-const PART_BYTES = 80;
+/** Two such parts, two labels and a date stay within the 255 bytes that file systems allow. */
+const PART_BYTES = 72;
 
 /**
- * `depot - Look-ahead - Concrete - 2026-03-02.pdf`. It starts with the source file's name, since a Project title is
- * often "Project1" or an older job's, and it always differs from that name.
+ * `depot - Look-ahead - Concrete - 2026-03-02.pdf`. Unless the user has named the job, it starts with the source file's
+ * name, since a Project title is often "Project1" or an older job's. It always differs from that name.
  */
-export function exportFileName(request: ExportRequest, source: ExportSource, extension: string): string {
-  const { project, fileName, referenceDay, shiftWeeks, onlyDay, today, wording } = request;
-  const job = safePart(fileName.replace(/\.\w{1,5}$/, '')) || safePart(project.name);
+export function exportFileName(request: ExportRequest, source: ExportSource, extension: string, subtitle = ''): string {
+  const { jobName, hasOwnName, fileName, referenceDay, shiftWeeks, onlyDay, today, wording } = request;
+  const job = (!hasOwnName && safePart(fileName.replace(/\.\w{1,5}$/, ''))) || safePart(jobName);
   const view = source === 'schedule' ? [] : [wording.t(LABELS[source]), scopeOf(request).trades];
   const day = source === 'lookAhead' ? (onlyDay ?? firstMondayOf(referenceDay, shiftWeeks)) : today;
-  return `${[job, ...view.map(safePart), isoDay(day)].filter(Boolean).join(' - ')}.${extension}`;
+  return `${[job, ...view.map(safePart), isoDay(day), safePart(subtitle)].filter(Boolean).join(' - ')}.${extension}`;
 }
 
 /** Only letters, digits and a few signs pass every file system, URI parser and chat app. */

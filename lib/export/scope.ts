@@ -1,7 +1,7 @@
 import { FILTER_FLAGS } from '../queries/filter';
-import type { DaySpan } from '../queries/tree';
+import type { DaySpan } from '../model/span';
 import { chosenTradeNames } from '../wording/look-ahead';
-import { joinParts, oneLine } from '../wording/plain-text';
+import { firstNames, joinParts, oneLine } from '../wording/plain-text';
 import type { Wording } from '../wording/wording';
 import type { ExportRequest } from './exporter';
 
@@ -9,9 +9,8 @@ const MOST_FILES_NAMED = 5;
 
 /** What an export is narrowed to, so that it is not taken for the whole job. Each part is empty where it does not apply. */
 export interface Scope {
-  /** Only the names. */
   trades: string;
-  /** "Only: Late, Critical". */
+  /** It reads "Only: Late, Critical". */
   flags: string;
   query: string;
 }
@@ -27,29 +26,17 @@ export function scopeOf({ filter, wording }: Pick<ExportRequest, 'filter' | 'wor
   };
 }
 
-/** Keeps a master schedule's few rows from being taken for all the work. Empty for any other. */
+/** Keeps a master schedule's few rows from being taken for all the work. */
 export function otherFilesText({ project, wording }: Pick<ExportRequest, 'project' | 'wording'>): string {
   const files = project.subprojectFiles;
   return files.length === 0
     ? ''
-    : `${wording.t('overview.subprojects')} ${firstNames(files, MOST_FILES_NAMED, wording)}`;
+    : `${wording.t('overview.subprojects')} ${firstNames(files, MOST_FILES_NAMED, wording.isRightToLeft)}`;
 }
 
-/** "Ann, Bo, +3". */
-export function firstNames(names: readonly string[], most: number, { isRightToLeft }: Wording): string {
-  if (names.length < 2) return oneLine(names[0] ?? '');
-  const shown = names.length > most ? [...names.slice(0, most), `+${names.length - most}`] : names;
-  return joinParts(shown.map(oneLine), isRightToLeft, ', ');
-}
-
-export function jobNameOf({ project, fileName }: Pick<ExportRequest, 'project' | 'fileName'>): string {
-  return oneLine(project.name) || oneLine(fileName);
-}
-
-/** For the line under the job's name. Empty where that name is the file's already. */
-export function fileNameUnderJob(request: Pick<ExportRequest, 'project' | 'fileName'>): string {
-  const fileName = oneLine(request.fileName);
-  return fileName === jobNameOf(request) ? '' : fileName;
+/** A job that goes by its file's name does not need that again on the next line. */
+export function fileNameUnderJob({ jobName, fileName }: ExportRequest): string {
+  return oneLine(fileName) === jobName ? '' : oneLine(fileName);
 }
 
 export function periodText(span: DaySpan | null, wording: Wording): string {

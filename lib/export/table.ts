@@ -5,7 +5,7 @@ import { dayOf, type WallTime } from '../model/wall-time';
 import { resourcesOf } from '../queries/links';
 import { outlineOf } from '../queries/outline';
 import { pathText } from '../queries/place';
-import { tagsOf, type StatusTag } from '../queries/status';
+import { tagsOf, type StatusTag } from '../model/status';
 import { pauseText } from '../wording/pause-text';
 import type { MessageKey } from '../wording/wording';
 import type { ExportRequest } from './exporter';

@@ -1,65 +1,77 @@
 import type { Activity } from '../model/schedule';
 import { lookAheadDatesOf } from '../model/span';
 import { civilDateOf, dayAt, type Day } from '../model/wall-time';
-import { lookAheadOf } from '../queries/look-ahead';
-import { projectOf } from '../queries/row-facts';
+import { countIn, rowsIn, type BlockKind, type WorkList } from '../queries/look-ahead';
 import { directionMark, joinParts } from '../wording/plain-text';
+import type { RowText } from '../wording/row';
 import { dayText, spanEnds } from '../wording/spans';
 import type { Wording } from '../wording/wording';
 import { titleOf } from './activity-title';
 import type { Exporter } from './exporter';
-import { handoutOf, onlyDayText, remarksOf } from './handout';
-import { jobNameOf, otherFilesText, periodText, scopeOf } from './scope';
+import { BLOCK_LABELS, handoutOf, onlyDayText, rowWriterFor } from './handout';
+import { otherFilesText, periodText, scopeOf } from './scope';
+
+interface Stretch {
+  block: BlockKind;
+  list: WorkList;
+  /** Only a week has one. */
+  monday?: Day;
+}
 
 export const exportText: Exporter = async (request, pacer) => ({
   warnings: [],
   render: async () => {
-    const { project, comparison, wording } = request;
+    const { jobName, wording } = request;
     const { isRightToLeft, t } = wording;
-    const { span, overdue, weeks, movedOut, leftOut } = handoutOf(lookAheadOf(project, request), wording);
-    const valuesOf = (activity: Activity, monday: Day | null): Record<string, string> => {
-      const { kind, pause, change } = remarksOf(activity, request, span);
-      const title = titleOf(projectOf(activity, project, comparison), activity);
-      const remarks = joinParts([change, pause, kind], isRightToLeft);
-      return {
-        activity: title + directionMark(title, isRightToLeft),
-        dates: datesOf(activity, monday, wording) + (remarks && ` [${remarks}]`),
-      };
+    const handout = handoutOf(request);
+    const rowOf = rowWriterFor(request, handout);
+    const lineOf = (one: Activity, { block, monday }: Stretch): string => {
+      const row = rowOf(one, block);
+      const title = titleOf(row.facts.project, one);
+      const activity = title + directionMark(title, isRightToLeft);
+      const remarks = remarksOf(row, wording);
+      const dates = datesOf(one, monday, wording) + (remarks && ` [${remarks}]`);
+      if (block === 'inWeeks') return t('page.weekLine', { date: wording.date(monday!, 'full'), activity, dates });
+      return t('page.labelled', { label: t(BLOCK_LABELS[block]), value: `${activity} ${dates}` });
+    };
+    const linesOf = async (runs: Stretch[], rowsOf: (list: WorkList) => Activity[]): Promise<string[]> => {
+      const lines: string[] = [];
+      for (const run of runs) await pacer.each(rowsOf(run.list), (activity) => lines.push(lineOf(activity, run)));
+      return lines;
     };
 
-    const movedOutLine = (one: Activity): string => {
-      const { activity, dates } = valuesOf(one, null);
-      return t('page.labelled', { label: t('lookAhead.movedOut'), value: `${activity} ${dates}` });
-    };
-    const blocks = [
-      { activities: overdue, lineOf: (one: Activity) => t('page.overdueLine', valuesOf(one, null)) },
-      ...weeks.map(({ firstDay, activities }) => {
-        const date = wording.date(firstDay, 'full');
-        return { activities, lineOf: (one: Activity) => t('page.weekLine', { date, ...valuesOf(one, firstDay) }) };
-      }),
-      { activities: movedOut, lineOf: movedOutLine },
-    ];
-    const lines: string[] = [];
-    for (const [index, { activities, lineOf }] of blocks.entries()) {
-      pacer.stage(index / blocks.length, (index + 1) / blocks.length);
-      await pacer.track(activities, (activity) => lines.push(lineOf(activity)));
-    }
+    const [first, ...later] = handout.weeks.map((list): Stretch => ({ block: 'inWeeks', list, monday: list.firstDay }));
+    const runOf = (block: BlockKind): Stretch => ({ block, list: handout[block] });
+    const work = [first, runOf('carriedOver'), ...later];
+    const site = await linesOf(work, (list) => list.site);
+    const paperwork = await linesOf(work, (list) => list.paperwork);
+    const rest = await linesOf([runOf('movedOut'), runOf('overdue')], rowsIn);
 
     const { trades, flags, query } = scopeOf(request);
-    const parts = [jobNameOf(request), trades, periodText(span, wording), onlyDayText(request), flags, query];
-    const heading = joinParts(parts, isRightToLeft);
-    const isEmpty = weeks.every(({ activities }) => activities.length === 0);
-    const closing = [isEmpty ? t('lookAhead.empty') : '', ...leftOut, otherFilesText(request)].filter(Boolean);
-    return { type: 'text', text: [heading].concat(lines, closing).join('\n'), heading, lines };
+    const heading = joinParts(
+      [jobName, trades, periodText(handout.span, wording), onlyDayText(request), flags, query],
+      isRightToLeft,
+    );
+    const noWork = request.onlyDay === null ? 'lookAhead.empty' : 'lookAhead.emptyDay';
+    const closing = [countIn(handout.inWeeks) === 0 ? t(noWork) : '', ...handout.leftOut, otherFilesText(request)];
+    const paperworkHeading = paperwork.length > 0 ? [wording.capitals(t('lookAhead.paperwork'))] : [];
+    const text = [heading].concat(site, paperworkHeading, paperwork, rest, closing.filter(Boolean)).join('\n');
+    return { type: 'text', text, heading, lines: site.concat(paperwork, rest) };
   },
 });
 
+/** Finished work has its tick in the title, and a milestone shows in its one date. */
+function remarksOf({ statuses, tag, moved, pause, after }: RowText, { t, isRightToLeft }: Wording): string {
+  const told = statuses.filter((status) => status !== 'complete' && status !== 'milestone');
+  return joinParts([tag, moved, ...told.map((status) => t(`status.${status}`)), pause, after], isRightToLeft);
+}
+
 /** A line that names its week names a year, which its dates need not repeat. A missing finish stays blank. */
-function datesOf(activity: Activity, monday: Day | null, wording: Wording): string {
+function datesOf(activity: Activity, monday: Day | undefined, wording: Wording): string {
   const { start, finish } = lookAheadDatesOf(activity);
   if (start === null) return wording.t('list.noDates');
-  if (monday === null) return [start, finish].map((day) => (day === null ? '' : wording.date(day, 'full'))).join('–');
-  const { year } = civilDateOf(monday);
-  const named = { first: dayAt(year, 1, 1), last: dayAt(year, 12, 31) };
-  return finish === null ? `${dayText(wording, start, named)}–` : spanEnds(wording, start, finish, named).join('–');
+  const year = monday === undefined ? null : civilDateOf(monday).year;
+  const named = year === null ? null : { first: dayAt(year, 1, 1), last: dayAt(year, 12, 31) };
+  if (finish === null) return `${dayText(wording, start, named)}–`;
+  return start === finish ? dayText(wording, start, named) : spanEnds(wording, start, finish, named).join('–');
 }

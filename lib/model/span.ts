@@ -3,6 +3,12 @@ import { pausedMinutesOf } from './pauses';
 import type { Activity } from './schedule';
 import { dayOf, MINUTES_PER_DAY, type Day, type WallTime } from './wall-time';
 
+/** Both days are included. */
+export interface DaySpan {
+  first: Day;
+  last: Day;
+}
+
 /** A milestone without a duration. One with a duration is also work. */
 export function isMoment({ isMilestone, durationDays }: Activity): boolean {
   return isMilestone && !(durationDays !== null && durationDays > 0);

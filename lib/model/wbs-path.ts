@@ -1,6 +1,8 @@
 import { oncePer } from './once-per';
 import type { Project, WbsNode } from './schedule';
 
+export const PATH_SEPARATOR = ' › ';
+
 export const nodesById = oncePer((project: Project) => {
   const nodes = new Map<string, WbsNode>();
   project.wbs.forEach((node) => nodes.set(node.id, node));

@@ -3,7 +3,8 @@ import { isOpenEnded } from '../model/span';
 import { dayOf, type Day } from '../model/wall-time';
 import { pausedDaysOf } from './day-marks';
 import { isExpanded, keptTopRow, rowsInView, type Folds, type Outline, type RowsView } from './outline';
-import { isNode, spansUnder, type DaySpan, type OutlineRow } from './tree';
+import type { DaySpan } from '../model/span';
+import { isNode, spansUnder, type OutlineRow } from '../model/tree';
 
 /** The Gantt can scroll through the whole job, and to today. */
 export function ganttRange({ startDate, finishDate }: Project, today: Day): DaySpan {

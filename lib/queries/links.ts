@@ -1,19 +1,8 @@
 import { oncePer } from '../model/once-per';
 import type { Activity, LinkTerms, Project, Resource } from '../model/schedule';
-import { nodesById } from '../model/wbs-path';
-import type { OutlineRow } from './tree';
-
-const activitiesById = oncePer((project: Project) => {
-  const activities = new Map<string, Activity>();
-  project.activities.forEach((activity) => activities.set(activity.id, activity));
-  return activities;
-});
+import { findRow, type OutlineRow } from '../model/tree';
 
 const resourcesById = oncePer((project: Project) => new Map(project.resources.map((one) => [one.id, one])));
-
-export function findRow(project: Project, id: string): OutlineRow | undefined {
-  return activitiesById(project).get(id) ?? nodesById(project).get(id);
-}
 
 export function resourcesOf(project: Project, activity: Activity): Resource[] {
   const resources = resourcesById(project);

@@ -1,14 +1,15 @@
+import { isRemoved, projectOf } from '../changes/comparison';
 import type { Activity, Project } from '../model/schedule';
-import { firstDayOf, lastShownDayOf, overlapsDays } from '../model/span';
-import { oncePer } from '../model/once-per';
+import { firstDayOf, overlapsDays, type DaySpan } from '../model/span';
+import { isLate } from '../model/status';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
 import { tradesByName } from '../trades/by-name';
-import { choiceTest } from './choice-tests';
-import { isByName } from './choices';
+import { isByName } from '../trades/choices';
+import { choiceTest } from '../trades/chosen-work';
+import { paperworkTest } from '../trades/paperwork';
 import { dayMarksOf } from './day-marks';
 import { chipTest, filterTest, NO_FILTER, type FilterOptions } from './filter';
-import { isLate } from './status';
-import type { DaySpan } from './tree';
+import { AFTER_ANY_DAY, carryOverTest, daysOf, isRunning } from './work-days';
 
 export const LOOK_AHEAD_WEEKS = 3;
 export const LOOK_AHEAD_DAYS = LOOK_AHEAD_WEEKS * 7;
@@ -18,16 +19,17 @@ export function lookAheadSpan(firstDay: Day): DaySpan {
 }
 
 export interface LookAheadOptions extends FilterOptions {
-  /** Moves the three weeks, and not the reference date. */
+  today: Day;
+  /** It moves the three weeks, and not the reference date. */
   shiftWeeks: number;
-  /** Narrows the three weeks to the work of one of their days. */
+  /** It narrows the three weeks to the work of one of their days. */
   onlyDay: Day | null;
   isOverdueOpen: boolean;
   isMovedOutOpen: boolean;
 }
 
 /** The look-ahead before the user has chosen anything. */
-export const DEFAULT_VIEW: Omit<LookAheadOptions, 'referenceDay'> = {
+export const DEFAULT_VIEW: Omit<LookAheadOptions, 'referenceDay' | 'today'> = {
   filter: NO_FILTER,
   shiftWeeks: 0,
   onlyDay: null,
@@ -36,35 +38,57 @@ export const DEFAULT_VIEW: Omit<LookAheadOptions, 'referenceDay'> = {
   comparison: null,
 };
 
-export interface LookAhead {
-  /** The Monday of week 1. */
-  firstDay: Day;
-  /** An activity stands in every week that it overlaps: what starts, what continues, level of effort, finished work. */
-  weeks: { firstDay: Day; activities: Activity[] }[];
-  /** Late work that ended before week 1, oldest first. */
-  overdue: Activity[];
-  isOverdueOpen: boolean;
-  /**
-   * Work that the earlier version had unfinished in these weeks and that has left them, in the order that it had there.
-   * Each has its new dates. Removed work belongs to the earlier version, and has its old ones.
-   */
-  movedOut: Activity[];
-  isMovedOutOpen: boolean;
-  /** Each once: the overdue activities if that block is open, then those of the three weeks. Never `movedOut`. */
-  listed: Activity[];
+/** Paperwork can outnumber a job's site work ten to one, so each list holds the two apart. */
+export interface WorkList {
+  site: Activity[];
+  paperwork: Activity[];
 }
 
-/** The Monday of week 1. */
+export const rowsIn = ({ site, paperwork }: WorkList): Activity[] => site.concat(paperwork);
+export const countIn = ({ site, paperwork }: WorkList): number => site.length + paperwork.length;
+
+export interface LookAhead {
+  /** It is the Monday of week 1. */
+  firstDay: Day;
+  /** An activity stands in every week that it overlaps: what starts, what continues, level of effort, finished work. */
+  weeks: (WorkList & { firstDay: Day })[];
+  /** Each activity of the three weeks stands here once. */
+  inWeeks: WorkList;
+  /** This work was due before these weeks, or before the one day, and may still be under way. The latest comes first. */
+  carriedOver: WorkList;
+  /** This is the other late work that ended before week 1. The oldest comes first. */
+  overdue: WorkList;
+  /** The earlier file had this work unfinished in these weeks. Each has its new dates, and removed work its old ones. */
+  movedOut: WorkList;
+}
+
+export type BlockKind = Exclude<keyof LookAhead, 'firstDay' | 'weeks'>;
+
+/** Gives the Monday of week 1. */
 export function firstMondayOf(referenceDay: Day, shiftWeeks: number): Day {
   return mondayOnOrBefore(referenceDay) + shiftWeeks * 7;
 }
 
+/** An old data date is the default start, and a crew must not be sent its weeks without a word. */
+export function hasPassedWeekOne(project: Project, { referenceDay, shiftWeeks, today }: LookAheadOptions): boolean {
+  return (
+    referenceDay !== today && today >= firstMondayOf(referenceDay, shiftWeeks) + 7 && isRunning(daysOf(project), today)
+  );
+}
+
 export function lookAheadOf(project: Project, options: LookAheadOptions): LookAhead {
-  const { referenceDay, shiftWeeks, onlyDay, isOverdueOpen, isMovedOutOpen } = options;
+  const { filter, comparison, referenceDay, today, shiftWeeks, onlyDay } = options;
   const firstDay = firstMondayOf(referenceDay, shiftWeeks);
   const { firsts, lasts } = daysOf(project);
   const passes = filterTest(project, options);
-  const inWeeks = workInWeeks(project, firstDay).filter((one) => passes(one) && isWorkedOn(one, onlyDay));
+  const listOf = (activities: Activity[]): WorkList => {
+    const list: WorkList = { site: [], paperwork: [] };
+    activities.forEach((one) => {
+      const isPaperwork = paperworkTest(projectOf(one, project, comparison), filter.language)(one);
+      (isPaperwork ? list.paperwork : list.site).push(one);
+    });
+    return list;
+  };
 
   // What starts in this week, then what began before it and ends soonest, then what starts in a later one.
   const inWeekOrder = (activities: Activity[], monday: Day): Activity[] =>
@@ -74,75 +98,78 @@ export function lookAheadOf(project: Project, options: LookAheadOptions): LookAh
       if (first < monday) return Math.min(lasts[sortOrder], AFTER_ANY_DAY / 2) + AFTER_ANY_DAY;
       return first < monday + 7 ? first : first + 2 * AFTER_ANY_DAY;
     });
+  const inView = workInWeeks(project, firstDay).filter(passes);
+  const worked = onlyDay === null ? inView : inView.filter((one) => isWorkedOn(one, onlyDay));
   const weeks = Array.from({ length: LOOK_AHEAD_WEEKS }, (_, week) => {
     const monday = firstDay + week * 7;
-    const [from, to] = onlyDay === null || mondayOnOrBefore(onlyDay) === monday ? [monday, monday + 6] : NO_DAYS;
-    const activities = inWeeks.filter(({ sortOrder }) => firsts[sortOrder] <= to && lasts[sortOrder] >= from);
-    return { firstDay: monday, activities: inWeekOrder(activities, monday) };
+    const isShown = onlyDay === null || mondayOnOrBefore(onlyDay) === monday;
+    const activities = worked.filter(
+      ({ sortOrder }) => isShown && firsts[sortOrder] < monday + 7 && lasts[sortOrder] >= monday,
+    );
+    return { firstDay: monday, ...listOf(inWeekOrder(activities, monday)) };
   });
-  const isOverdue = (one: Activity): boolean => lasts[one.sortOrder] < firstDay && isLate(one, referenceDay);
-  const overdue = sortedBy(
-    project.activities.filter((one) => isOverdue(one) && passes(one)),
-    ({ sortOrder }) => lasts[sortOrder],
-  );
+
+  const mayBeCarried = carryOverTest(project);
+  const carriesBefore = isRunning(daysOf(project), today) ? Math.min(firstDay, today) : -Infinity;
+  const isCarried = (one: Activity): boolean => lasts[one.sortOrder] < carriesBefore && mayBeCarried(one);
+  const isBehind = (one: Activity): boolean =>
+    lasts[one.sortOrder] < firstDay && (isCarried(one) || isLate(one, referenceDay));
+  const behind = project.activities.filter((one) => isBehind(one) && passes(one));
+  const beforeDay = inView.filter((one) => !one.isComplete && lasts[one.sortOrder] < (onlyDay ?? firstDay));
   const isInWeeks = weeksTest(project, firstDay);
-  const movedOut = movedOutOf(project, options, (one) => isOverdue(one) || isInWeeks(one));
-  const listed = (isOverdueOpen ? overdue : []).concat(inWeekOrder(inWeeks, firstDay));
-  return { firstDay, weeks, overdue, isOverdueOpen, movedOut, isMovedOutOpen, listed };
+  return {
+    firstDay,
+    weeks,
+    inWeeks: listOf(inWeekOrder(worked, firstDay)),
+    carriedOver: listOf(sortedBy(beforeDay.concat(behind.filter(isCarried)), ({ sortOrder }) => -lasts[sortOrder])),
+    overdue: listOf(
+      sortedBy(
+        behind.filter((one) => !isCarried(one)),
+        ({ sortOrder }) => lasts[sortOrder],
+      ),
+    ),
+    movedOut: listOf(movedOutOf(project, options, (one) => isBehind(one) || isInWeeks(one))),
+  };
 }
 
-function movedOutOf(
-  project: Project,
-  options: LookAheadOptions,
-  isStillListed: (one: Activity) => boolean,
-): Activity[] {
+function movedOutOf(project: Project, options: LookAheadOptions, isStillShown: (one: Activity) => boolean): Activity[] {
   const { comparison, filter, referenceDay, shiftWeeks, onlyDay } = options;
   if (!comparison) return [];
   const { earlier } = comparison;
   const [wasChosen, isChosen] = [earlier, project].map((version) => choiceTest(version, filter));
   const [removedPasses, passes] = [earlier, project].map((version) => chipTest(version, options));
   const left = workInWeeks(earlier, firstMondayOf(referenceDay, shiftWeeks)).filter((before) => {
-    // The earlier version has no calendars, so any day inside its dates counts.
     if (before.isComplete || (onlyDay !== null && !overlapsDays(before, onlyDay, onlyDay))) return false;
     const now = comparison.laterOf(before);
-    if (!now) return wasChosen(before) && removedPasses(before);
+    if (!now) return isRemoved(before, comparison) && wasChosen(before) && removedPasses(before);
     // Both the trade that was booked and the trade that has it now must hear of it.
-    return !isStillListed(now) && passes(now) && (isChosen(now) || wasChosen(before));
+    return !isStillShown(now) && passes(now) && (isChosen(now) || wasChosen(before));
   });
   return sortedBy(left, (before) => firstDayOf(before)!).map((before) => comparison.laterOf(before) ?? before);
 }
 
-/** With a trade picked by name: the update's new work in these weeks that no trade takes, and that may be that trade's. */
+/** With a trade picked by name, new work in these weeks that no trade takes may be that trade's. */
 export function newWorkWithoutTrade(project: Project, options: LookAheadOptions): Activity[] {
-  const { filter, comparison, referenceDay, shiftWeeks } = options;
+  const { filter, comparison, referenceDay, shiftWeeks, onlyDay } = options;
   const byName = filter.choices.filter(({ kind }) => kind === 'trade');
   if (!comparison || byName.length === 0 || !byName.every(isByName)) return [];
-  const isInScope = choiceTest(project, { ...filter, choices: filter.choices.filter((one) => !isByName(one)) });
+  const choices = filter.choices.filter((one) => !isByName(one));
+  const passes = filterTest(project, { ...options, filter: { ...filter, choices } });
   const tradesOf = tradesByName(project, filter);
   return workInWeeks(project, firstMondayOf(referenceDay, shiftWeeks)).filter(
-    (one) => comparison.changeOf(one)?.kind === 'new' && isInScope(one) && tradesOf(one).length === 0,
+    (one) =>
+      comparison.changeOf(one)?.kind === 'new' &&
+      passes(one) &&
+      tradesOf(one).length === 0 &&
+      (onlyDay === null || isWorkedOn(one, onlyDay)),
   );
 }
 
-/** How many rows each day of a week would give as `onlyDay`. */
-export function countPerDay(project: Project, options: LookAheadOptions, monday: Day): number[] {
-  const work = workInWeeks(project, monday).filter(filterTest(project, options));
-  return Array.from({ length: 7 }, (_, weekday) => work.filter((one) => isWorkedOn(one, monday + weekday)).length);
+/** Counts the site work that each of these days would list as `onlyDay`. */
+export function countPerDay(project: Project, options: LookAheadOptions, days: Day[]): number[] {
+  const work = lookAheadOf(project, { ...options, onlyDay: null }).inWeeks.site;
+  return days.map((day) => work.filter((one) => isWorkedOn(one, day)).length);
 }
-
-const AFTER_ANY_DAY = 1_000_000;
-const NO_DAYS = [Infinity, -Infinity];
-
-/** By `sortOrder`. Undated work has NaN, which fails every comparison, and work without an end runs past any day. */
-export const daysOf = oncePer((project: Project) => {
-  const firsts = new Float64Array(project.wbs.length + project.activities.length);
-  const lasts = new Float64Array(firsts.length);
-  project.activities.forEach((activity) => {
-    firsts[activity.sortOrder] = firstDayOf(activity) ?? NaN;
-    lasts[activity.sortOrder] = lastShownDayOf(activity, AFTER_ANY_DAY) ?? NaN;
-  });
-  return { firsts, lasts };
-});
 
 function weeksTest(project: Project, firstDay: Day): (activity: Activity) => boolean {
   const { firsts, lasts } = daysOf(project);
@@ -154,13 +181,12 @@ function workInWeeks(project: Project, firstDay: Day): Activity[] {
 }
 
 /** A crew is not told to come on a day off or in a pause. */
-function isWorkedOn(activity: Activity, day: Day | null): boolean {
-  if (day === null) return true;
+export function isWorkedOn(activity: Activity, day: Day): boolean {
   const [mark] = dayMarksOf(activity, day, 1);
   return mark === 'work' || mark === 'milestone';
 }
 
-/** Stable. Many activities share a day, so bucketing spares Hermes most of its slow comparator calls. */
+/** The sort is stable. Many activities share a day, so bucketing spares Hermes most of its slow comparator calls. */
 function sortedBy(activities: Activity[], rankOf: (activity: Activity) => number): Activity[] {
   const buckets = new Map<number, Activity[]>();
   activities.forEach((activity) => {

@@ -3,8 +3,10 @@ import { firstDayOf, lastShownDayOf } from '../model/span';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
 import { filterActivities } from './filter';
 import {
+  countIn,
   DEFAULT_VIEW,
   firstMondayOf,
+  isWorkedOn,
   LOOK_AHEAD_DAYS,
   LOOK_AHEAD_WEEKS,
   lookAheadOf,
@@ -15,7 +17,7 @@ import {
 export interface NearbyWork {
   kind: 'later' | 'earlier' | 'firstUnfinished';
   day: Day;
-  /** The shift that brings it into the three weeks. */
+  /** This shift brings it into the three weeks. */
   shiftWeeks: number;
 }
 
@@ -47,13 +49,25 @@ export function nearestWork(project: Project, options: LookAheadOptions): Nearby
   return found;
 }
 
+/** The first day after `day` on which the site work of these three weeks goes on. */
+export function nextWorkingDay(project: Project, options: LookAheadOptions, day: Day): Day | null {
+  const { firstDay, inWeeks } = lookAheadOf(project, { ...options, onlyDay: null });
+  for (let next = day + 1; next < firstDay + LOOK_AHEAD_DAYS; next++) {
+    if (inWeeks.site.some((activity) => isWorkedOn(activity, next))) return next;
+  }
+  return null;
+}
+
 export type NoWorkCause = { kind: 'project' | 'weeks' | 'onlyOverdue' } | { kind: 'filters'; hidden: number };
 
-/** Why the three weeks have no rows. */
-export function causeOfNoWork(project: Project, { overdue }: LookAhead, options: LookAheadOptions): NoWorkCause {
+/** Says why the three weeks have no rows. */
+export function causeOfNoWork(
+  project: Project,
+  { overdue, carriedOver }: LookAhead,
+  options: LookAheadOptions,
+): NoWorkCause {
   if (project.activities.length === 0) return { kind: 'project' };
-  if (overdue.length > 0) return { kind: 'onlyOverdue' };
-  const { referenceDay, shiftWeeks } = options;
-  const hidden = lookAheadOf(project, { ...DEFAULT_VIEW, referenceDay, shiftWeeks }).listed.length;
+  if (countIn(overdue) + countIn(carriedOver) > 0) return { kind: 'onlyOverdue' };
+  const hidden = countIn(lookAheadOf(project, { ...options, ...DEFAULT_VIEW, shiftWeeks: options.shiftWeeks }).inWeeks);
   return hidden > 0 ? { kind: 'filters', hidden } : { kind: 'weeks' };
 }

@@ -1,9 +1,8 @@
 import { oncePer } from '../model/once-per';
-import type { Activity, Project } from '../model/schedule';
-import { wbsPath } from '../model/wbs-path';
+import type { Activity, Project, WbsNode } from '../model/schedule';
+import { searchForm } from '../model/search-form';
+import { PATH_SEPARATOR, wbsPath } from '../model/wbs-path';
 import { activitiesByName, searchNamesOf } from '../trades/row-names';
-
-export const PATH_SEPARATOR = ' › ';
 
 /** The WBS names from the top down, or only the last few. */
 export function pathText(project: Project, wbsId: string | null, levels = Infinity): string {
@@ -13,7 +12,7 @@ export function pathText(project: Project, wbsId: string | null, levels = Infini
     .join(PATH_SEPARATOR);
 }
 
-function sameNamed(project: Project, activity: Activity): Activity[] {
+function sameNamed(project: Project, activity: Activity): readonly Activity[] {
   return activitiesByName(project).get(searchNamesOf(project)(activity))!;
 }
 
@@ -24,21 +23,22 @@ export function hasSharedName(project: Project, activity: Activity): boolean {
 
 /** The shortest end of an activity's WBS path that tells it from every other activity of its name. */
 export function placeOfActivity(project: Project, activity: Activity): string {
-  const known = placeLevels(project);
-  const group = sameNamed(project, activity);
-  if (!known.has(group)) known.set(group, levelsToTellApart(project, group));
-  return pathText(project, activity.wbsId, known.get(group)!.get(activity.wbsId));
+  const levels = placeLevels(project)(sameNamed(project, activity));
+  return pathText(project, activity.wbsId, levels.get(activity.wbsId));
 }
 
-const placeLevels = oncePer((_: Project) => new Map<Activity[], Map<string | null, number>>());
+const searchNameOf = oncePer(({ name }: WbsNode) => searchForm(name).trim());
 
-/** By branch. Two paths share their longest end with a neighbour once they are sorted from the bottom up. */
-function levelsToTellApart(project: Project, activities: Activity[]): Map<string | null, number> {
-  const nameOf = searchNamesOf(project);
+const placeLevels = oncePer((project: Project) =>
+  oncePer((namesakes: readonly Activity[]) => levelsToTellApart(project, namesakes)),
+);
+
+/** Two paths share their longest end with a neighbour once they are sorted from the bottom up. */
+function levelsToTellApart(project: Project, activities: readonly Activity[]): Map<string | null, number> {
   const keys = new Map<string | null, string>();
   for (const { wbsId } of activities) {
     if (keys.has(wbsId)) continue;
-    const names = wbsPath(project, wbsId).map((node) => nameOf(node) || node.code);
+    const names = wbsPath(project, wbsId).map((node) => searchNameOf(node) || node.code);
     keys.set(wbsId, names.reverse().join('\0'));
   }
   const sorted = Array.from(new Set(keys.values())).sort();

@@ -6,9 +6,15 @@ export type StartMode = 'TODAY' | 'DATA_DATE';
 /** Past this age, much of what looks late against today has really been done. */
 const STALE_AFTER_DAYS = 14;
 
-export function defaultStartMode({ dataDate }: Project, today: Day, lastChoice: StartMode): StartMode {
+/** What the user chose for the job holds through its updates. Otherwise an old data date is the start. */
+export function startModeOf(
+  { dataDate }: Project,
+  today: Day,
+  chosen: StartMode | null,
+  lastChoice: StartMode = 'TODAY',
+): StartMode {
   if (dataDate === null) return 'TODAY';
-  return today - dayOf(dataDate) > STALE_AFTER_DAYS ? 'DATA_DATE' : lastChoice;
+  return chosen ?? (today - dayOf(dataDate) > STALE_AFTER_DAYS ? 'DATA_DATE' : lastChoice);
 }
 
 /** The day that late and due work are judged against, and that the look-ahead starts from. */

@@ -1,48 +1,44 @@
-import type { Change, Comparison } from '../jobs/comparison';
+import { projectOf, type Change } from '../changes/comparison';
 import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
-import { choiceTest } from './choice-tests';
-import { choiceName } from './choices';
+import { choiceName } from '../trades/choices';
+import { choiceTest } from '../trades/chosen-work';
+import { doersOf, whoSourceOf } from '../trades/who';
 import type { FilterOptions } from './filter';
-import { handOffOf, type HandOff } from './hand-off';
+import { createHandOffFinder, type HandOff } from './hand-off';
 import { placeOfActivity } from './place';
-import { doersOf, whoSourceOf } from './who';
 
 /** What a look-ahead row says beyond the activity's own fields. Screens and exports share it. */
 export interface RowFacts {
-  /** The earlier version for removed work, and otherwise the open project. */
+  /** Removed work belongs to the earlier file, and all else to the open one. */
   project: Project;
   place: string;
-  /** Empty when nobody is named. */
   who: string[];
   after: HandOff | null;
-  /** The hand-off is late, or comes from outside the chosen trade. */
+  /** With no trade picked nearly every row waits on something, so only a late hand-off is worth its line. */
   showsAfter: boolean;
   change: Change | null;
 }
 
-export function projectOf(activity: Activity, project: Project, comparison: Comparison | null): Project {
-  return comparison?.changeOf(activity)?.kind === 'removed' ? comparison.earlier : project;
-}
-
-/** Make it once for many rows. `language` names the trades, and may differ from that of the filter's word list. */
+/** Make it once for many rows. `dialect` names the trades, and may differ from the language of the filter's word list. */
 export function rowFactsOf(
   project: Project,
   { filter, referenceDay, comparison }: FilterOptions,
-  language: string,
+  dialect: string,
 ): (activity: Activity) => RowFacts {
   const source = whoSourceOf(project, filter);
   const doersIn = oncePer((owner: Project) => doersOf(owner, source, filter));
-  const isChosen = choiceTest(project, filter);
+  const hasChoices = filter.choices.length > 0;
+  const handOffOf = createHandOffFinder(project, referenceDay, hasChoices ? choiceTest(project, filter) : () => false);
   return (activity) => {
     const owner = projectOf(activity, project, comparison);
-    const after = owner === project ? handOffOf(project, activity, referenceDay) : null;
+    const after = owner === project ? handOffOf(activity) : null;
     return {
       project: owner,
       place: placeOfActivity(owner, activity),
-      who: Array.from(new Set(doersIn(owner)(activity).map(({ choice }) => choiceName(choice, language)))),
+      who: Array.from(new Set(doersIn(owner)(activity).map(({ choice }) => choiceName(choice, dialect)))),
       after,
-      showsAfter: after !== null && (after.isLate || !isChosen(after.activity)),
+      showsAfter: after !== null && (after.isLate || hasChoices),
       change: comparison?.changeOf(activity) ?? null,
     };
   };

@@ -1,21 +1,24 @@
+import { projectOf } from '../changes/comparison';
 import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
 import { OTHER_WORK, tradeName } from '../trades/word-lists';
-import { takenBy } from './choice-tests';
-import { choiceName, familyOf, keyOfChoice, type TradeChoice, type WhoSource } from './choices';
+import { takenBy } from '../trades/chosen-work';
+import { choiceName, familyOf, keyOfChoice, type TradeChoice, type WhoSource } from '../trades/choices';
 import { sortedByLabel } from './label-order';
-import type { LookAhead, LookAheadOptions } from './look-ahead';
-import { fieldOf } from './offers';
-import { projectOf } from './row-facts';
-import { doersOf } from './who';
+import type { BlockKind, LookAhead, LookAheadOptions, WorkList } from './look-ahead';
+import { choiceIndexOf } from '../trades/choice-index';
+import { doersOf } from '../trades/who';
 
 export interface LookAheadSection {
   name: string;
   isOtherWork: boolean;
   lookAhead: LookAhead;
-  /** As if this section's trade had been picked, so that After shows the hand-offs from other sections. */
+  /** They have this section's trade picked, so that After shows the hand-offs from other sections. */
   options: LookAheadOptions;
 }
+
+const BLOCKS: BlockKind[] = ['inWeeks', 'carriedOver', 'overdue', 'movedOut'];
+const none = (): WorkList => ({ site: [], paperwork: [] });
 
 /** A look-ahead for each trade, resource, group or code value, by name and with Other work last. A row may be in several. */
 export function splitLookAhead(
@@ -23,7 +26,7 @@ export function splitLookAhead(
   whole: LookAhead,
   options: LookAheadOptions,
   by: WhoSource,
-  language: string,
+  dialect: string,
 ): LookAheadSection[] {
   const { filter, comparison } = options;
   const family = familyOf(by);
@@ -35,11 +38,11 @@ export function splitLookAhead(
     const key = choice ? keyOfChoice(choice) : '';
     if (!sections.has(key)) {
       const choices = choice ? [...otherChoices, choice] : filter.choices;
-      const weeks = whole.weeks.map(({ firstDay }) => ({ firstDay, activities: [] }));
+      const weeks = whole.weeks.map(({ firstDay }) => ({ firstDay, ...none() }));
       sections.set(key, {
-        name: choice ? choiceName(choice, language) : tradeName(OTHER_WORK, language),
+        name: choice ? choiceName(choice, dialect) : tradeName(OTHER_WORK, dialect),
         isOtherWork: choice === null,
-        lookAhead: { ...whole, weeks, overdue: [], movedOut: [], listed: [] },
+        lookAhead: { ...whole, weeks, inWeeks: none(), carriedOver: none(), overdue: none(), movedOut: none() },
         options: { ...options, filter: { ...filter, choices } },
       });
     }
@@ -49,10 +52,10 @@ export function splitLookAhead(
   // Picking the electricians must not bring a section for the plumbers who share a row with them.
   const choicesIn = oncePer((owner: Project) => {
     const doersOfActivity = doersOf(owner, by, filter);
-    const taken = takenBy(fieldOf(owner, by.kind, filter), picked);
+    const taken = takenBy(owner, choiceIndexOf(owner, by.kind, filter), picked);
     return (activity: Activity): TradeChoice[] => {
       const doers = doersOfActivity(activity);
-      const wanted = doers.filter(({ index }) => taken[index] === 1);
+      const wanted = doers.filter(({ position }) => taken[position] === 1);
       return (wanted.length > 0 ? wanted : doers).map(({ choice }) => choice);
     };
   });
@@ -60,15 +63,16 @@ export function splitLookAhead(
     const choices = choicesIn(projectOf(activity, project, comparison))(activity);
     return choices.length > 0 ? choices.map(sectionOf) : [sectionOf(null)];
   });
-  const deal = (listOf: (lookAhead: LookAhead) => Activity[]): void =>
-    listOf(whole).forEach((activity) =>
-      sectionsOf(activity).forEach(({ lookAhead }) => listOf(lookAhead).push(activity)),
-    );
+  const deal = (listOf: (lookAhead: LookAhead) => WorkList): void => {
+    for (const part of ['site', 'paperwork'] as const) {
+      listOf(whole)[part].forEach((one) =>
+        sectionsOf(one).forEach(({ lookAhead }) => listOf(lookAhead)[part].push(one)),
+      );
+    }
+  };
 
-  deal(({ listed }) => listed);
-  deal(({ overdue }) => overdue);
-  deal(({ movedOut }) => movedOut);
-  whole.weeks.forEach((_, week) => deal(({ weeks }) => weeks[week].activities));
+  BLOCKS.forEach((kind) => deal((lookAhead) => lookAhead[kind]));
+  whole.weeks.forEach((_, week) => deal(({ weeks }) => weeks[week]));
   const sorted = sortedByLabel(Array.from(sections.values()), ({ name }) => name);
   return [...sorted.filter(({ isOtherWork }) => !isOtherWork), ...sorted.filter(({ isOtherWork }) => isOtherWork)];
 }

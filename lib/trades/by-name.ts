@@ -1,26 +1,39 @@
-import type { Pacer } from '../io/pacer';
+import type { RowFinder } from '../changes/row-references';
 import type { Activity, Project } from '../model/schedule';
 import { searchForm } from '../model/search-form';
-import type { Tick, TradeEdit } from './edits';
-import { activitiesByName, searchNamesOf } from './row-names';
-import { listedTermsOf } from './listed-terms';
+import { builtInTermsOf } from './built-in-terms';
+import type { TradeEdit } from './edits';
+import { searchNamesOf } from './row-names';
 import { WordFinder, wordsIn } from './word-finder';
 import { wordListsFor, type TradeId } from './word-lists';
 
 export interface TradeRules {
-  /** Whose word list applies beside the English one. */
+  /** Its word list applies beside the English one. */
   language: string;
   edits: TradeEdit[];
+  /** It finds the ticked activities. Where nothing can be ticked, as on the command line, there is none. */
+  rowFinder?: RowFinder;
 }
 
-/** The trades that an activity belongs to, each once. None for Other work. */
-export function tradesByName(project: Project, { language, edits }: TradeRules): (activity: Activity) => TradeId[] {
-  const termsOf = listedTermsOf(project, language);
+/** Whether each ticked activity is in the trade, in the open file and in the one that it is compared with. */
+export function tickedActivities({ ticks }: TradeEdit, rows?: RowFinder): Map<Activity | null, boolean> {
+  const found = rows
+    ? ticks.flatMap((tick) => [rows.find(tick), rows.findEarlier(tick)].map((one) => [one, tick.isIn] as const))
+    : [];
+  return new Map(found);
+}
+
+/** Gives the trades that an activity belongs to, each once. Other work has none. */
+export function tradesByName(
+  project: Project,
+  { language, edits, rowFinder }: TradeRules,
+): (activity: Activity) => TradeId[] {
+  const termsOf = builtInTermsOf(project, language);
   const removed = new Map(edits.map(({ trade, removedWords }) => [trade, removedWords]));
   const corrections = edits.map((edit) => ({
     trade: edit.trade,
     hasAddedWord: addedWordTest(project, edit.addedWords, language),
-    ticks: new Map(edit.ticks.map((tick) => [findTicked(project, tick), tick.isIn])),
+    ticks: tickedActivities(edit, rowFinder),
   }));
   return (activity) => {
     const trades: TradeId[] = [];
@@ -40,21 +53,10 @@ export function tradesByName(project: Project, { language, edits }: TradeRules):
   };
 }
 
-/** Reads every name ahead of time, so that no later tap has to. */
-export async function prepareTrades(project: Project, language: string, pacer: Pacer): Promise<void> {
-  await pacer.each(project.activities, listedTermsOf(project, language));
-}
-
-/** By key and name, or by the name alone where the planner has renumbered and no other activity carries it. */
-export function findTicked(project: Project, { key, name }: Tick): Activity | null {
-  const named = activitiesByName(project).get(searchForm(name).trim()) ?? [];
-  return named.find((activity) => activity.key === key) ?? (named.length === 1 ? named[0] : null);
-}
-
-/** Arabic, Korean, Japanese and Chinese letters. */
+/** Arabic, Korean, Japanese and Chinese join words without a space. */
 const JOINING_SCRIPT = /[\u0600-\u06ff\u3040-\u9fff\uac00-\ud7a3]/;
 
-/** The user's own words hide no listed word, and none hides them. */
+/** The user's own words hide no built-in word, and none hides them. */
 function addedWordTest(project: Project, words: string[], language: string): (activity: Activity) => boolean {
   if (words.length === 0) return () => false;
   const [{ joinsWords }] = wordListsFor(language);

@@ -1,9 +1,9 @@
-import type { Activity } from '../model/schedule';
+import type { RowReference } from '../changes/row-references';
 import { searchForm } from '../model/search-form';
 import { COMMON_TRADES, isOwnTrade, tradeName, type TradeId } from './word-lists';
 
-/** An activity that the user put into a trade or took out of it. Planners reuse keys, so the name is held too. */
-export interface Tick extends Pick<Activity, 'key' | 'name'> {
+/** An activity that the user put into a trade or took out of it. */
+export interface Tick extends RowReference {
   isIn: boolean;
 }
 
@@ -30,11 +30,11 @@ export function tradesOf(edits: readonly TradeEdit[]): TradeId[] {
 
 const isSameWord = (a: string, b: string): boolean => searchForm(a) === searchForm(b);
 
-export function tradeNamed(edits: readonly TradeEdit[], name: string, language: string): TradeId | undefined {
-  return tradesOf(edits).find((trade) => isSameWord(tradeName(trade, language), name));
+export function tradeNamed(edits: readonly TradeEdit[], name: string, dialect: string): TradeId | undefined {
+  return tradesOf(edits).find((trade) => isSameWord(tradeName(trade, dialect), name));
 }
 
-/** A listed word that was removed comes back as it was listed. */
+/** A built-in word that was removed comes back as it was. */
 export function withWordAdded(edit: TradeEdit, word: string): TradeEdit {
   if (edit.removedWords.includes(word))
     return { ...edit, removedWords: edit.removedWords.filter((other) => other !== word) };
@@ -44,4 +44,20 @@ export function withWordAdded(edit: TradeEdit, word: string): TradeEdit {
 export function withWordRemoved(edit: TradeEdit, word: string): TradeEdit {
   if (edit.addedWords.includes(word)) return { ...edit, addedWords: edit.addedWords.filter((other) => other !== word) };
   return { ...edit, removedWords: [...edit.removedWords, word] };
+}
+
+export function joinedEdits(first: readonly TradeEdit[], second: readonly TradeEdit[]): TradeEdit[] {
+  return second.reduce(
+    (edits, other) => {
+      const own = editOf(edits, other.trade);
+      return withEdit(edits, {
+        trade: other.trade,
+        addedWords: Array.from(new Set([...own.addedWords, ...other.addedWords])),
+        removedWords: Array.from(new Set([...own.removedWords, ...other.removedWords])),
+        // Of two ticks on one activity, the later in the list holds.
+        ticks: [...other.ticks, ...own.ticks],
+      });
+    },
+    [...first],
+  );
 }

@@ -1,5 +1,9 @@
 import { MEGABYTE } from '../io/limits';
+import type { ProjectFacts } from '../library/fingerprint';
+import type { RecentFile } from '../library/job';
+import { fileDayOf } from '../library/order';
 import { dayOf, type WallTime } from '../model/wall-time';
+import { joinParts } from './plain-text';
 import type { Wording } from './wording';
 
 export function sizeText({ t, number }: Wording, bytes: number): string {
@@ -7,31 +11,30 @@ export function sizeText({ t, number }: Wording, bytes: number): string {
   return t('unit.megabytes', { value: number(Math.round((bytes / MEGABYTE) * 10) / 10) });
 }
 
-/** Always with its year, since it tells versions apart. Empty where the file has none. */
+/** It always has its year, since it tells updates apart. */
 export function dataDateText({ t, date }: Wording, dataDate: WallTime | null): string {
   return dataDate === null ? '' : t('page.dataDate', { date: date(dayOf(dataDate), 'full') });
 }
 
-/** Leaves out the facts that are empty. */
-export function factsText(...facts: string[]): string {
-  return facts.filter(Boolean).join(' · ');
+/** Says which kind of day orders the file among its job's. */
+export function fileDayText({ t, date }: Wording, facts: ProjectFacts): string {
+  const day = fileDayOf(facts);
+  if (day === null) return '';
+  const key =
+    facts.dataDate !== null ? 'page.dataDate' : facts.savedAt !== null ? 'files.saved' : 'reference.lastProgress';
+  return t(key, { date: date(day, 'full') });
 }
 
-export function finishMovedText({ t }: Wording, days: number | null): string {
-  if (days === null) return '';
-  if (days === 0) return t('changes.finishHeld');
-  return t(days > 0 ? 'changes.finishLater' : 'changes.finishEarlier', {
-    days: t('unit.days', { count: Math.abs(days) }),
+/** "42% · Finish 12 Mar 2026". Neither is known of a file that has yet to be read again. */
+export function progressText({ t, date, percent, isRightToLeft }: Wording, { facts, summaryPath }: RecentFile): string {
+  const finish = facts.finishDate === null ? '' : t('outlook.finish', { date: date(dayOf(facts.finishDate), 'full') });
+  return summaryPath === null ? '' : joinParts([percent(facts.percentComplete), finish], isRightToLeft);
+}
+
+/** Names the earlier file by its day, or by its name where the day does not tell the two apart. */
+export function sinceText({ t, date }: Wording, earlier: RecentFile, file: RecentFile): string {
+  const day = fileDayOf(earlier.facts);
+  return t('changes.since', {
+    earlier: day === null || day === fileDayOf(file.facts) ? earlier.displayName : date(day, 'full'),
   });
-}
-
-/** Names the earlier version by its data date, or by its file where the date does not tell the two apart. */
-export function sinceText(
-  { t, date }: Wording,
-  earlier: { fileName: string; dataDate: WallTime | null },
-  dataDate: WallTime | null,
-): string {
-  const day = earlier.dataDate === null ? null : dayOf(earlier.dataDate);
-  const isTelling = day !== null && (dataDate === null || dayOf(dataDate) !== day);
-  return t('changes.since', { earlier: isTelling ? date(day, 'full') : earlier.fileName });
 }

@@ -16,9 +16,12 @@ function hasRightToLeft(text: string): boolean {
   return RIGHT_TO_LEFT.test(text);
 }
 
-/** By its first letter or direction mark. */
+/** Its first letter or direction mark decides, also in a line of an Arabic page that has only digits and Latin names. */
 export function startsRightToLeft(text: string): boolean {
-  return hasRightToLeft(text) && /^[^\p{L}\u200e]*[\u200f\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u.test(text);
+  return (
+    (hasRightToLeft(text) || text.includes('\u200f')) &&
+    /^[^\p{L}\u200e]*[\u200f\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u.test(text)
+  );
 }
 
 /** The invisible mark that keeps `text` from pulling a neighbouring date or number into its own direction. */
@@ -39,4 +42,11 @@ export function joinParts(parts: readonly string[], isRightToLeft: boolean, sepa
     .filter((part) => part !== '')
     .map((part) => mark + (isRightToLeft ? inOwnOrder(part) : part) + mark)
     .join(separator);
+}
+
+/** "Ann, Bo, +3". */
+export function firstNames(names: readonly string[], most: number, isRightToLeft: boolean): string {
+  if (names.length < 2) return oneLine(names[0] ?? '');
+  const shown = names.length > most ? [...names.slice(0, most), `+${names.length - most}`] : names;
+  return joinParts(shown.map(oneLine), isRightToLeft, ', ');
 }

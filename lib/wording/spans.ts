@@ -6,11 +6,12 @@ import type { Wording } from './wording';
 /** Further than this from the days in question, a date could be read as the same date of another year. */
 const NEAR_DAYS = 150;
 
-/** What the reader already knows the year of: today, or the period that heads a page or a line. */
-export type DateContext = Day | { first: Day; last: Day };
+/** What the reader already knows the year of: today, the period that heads a page or a line, or nothing. */
+export type DateContext = Day | { first: Day; last: Day } | null;
 
 /** The one rule for years. A date goes without its year inside the context, or near it when the two share one year. */
 function isYearPlain(day: Day, context: DateContext): boolean {
+  if (context === null) return false;
   const { first, last } = typeof context === 'number' ? { first: context, last: context } : context;
   if (day >= first && day <= last) return true;
   const { year } = civilDateOf(day);

@@ -17,6 +17,8 @@ export type MessageKey = KeysOf<Messages>;
 /** Turns keys, dates and numbers into the user's language. Screens and exports share one. */
 export interface Wording {
   language: Language;
+  /** It is the language with the phone's country, where that has words of its own, as in `en-US`. */
+  dialect: string;
   isRightToLeft: boolean;
   /** The device's country picks the paper size. */
   region: string | null;
@@ -64,6 +66,7 @@ export function createWording(language: Language, messages: object, deviceLocale
   const percents: string[] = [];
   return {
     language,
+    dialect: locale,
     isRightToLeft: isRightToLeft(language),
     region,
     t: (key, values) => i18n.t(key, values),

@@ -5,7 +5,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { version } from '@/package.json';
 import { Root } from '@/app/root';
-import { deviceParser } from '@/device/schedule-parser';
+import { deviceParser } from '@/device/storage/schedule-parser';
 
 import { siteJob } from '../builders/site-job';
 import { disk } from '../fakes/disk';

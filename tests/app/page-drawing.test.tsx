@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import { PageDrawing } from '@/components/page-drawing';
+import { PageDrawing } from '@/components/export/page-drawing';
 import { smallJob } from '@/tests/lib/export/jobs';
 import { exported } from '@/tests/lib/export/request';
 

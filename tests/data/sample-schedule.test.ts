@@ -1,6 +1,6 @@
 import { SAMPLE_SCHEDULE } from '@/data/sample-schedule';
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/jobs/comparison';
+import { compareVersions } from '@/lib/changes/comparison';
 import { isWorkingDay, workingMinutesBetween } from '@/lib/model/calendar';
 import { dayOf } from '@/lib/model/wall-time';
 import { day } from '@/tests/builders/model';

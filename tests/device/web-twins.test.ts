@@ -5,20 +5,20 @@ import { URL } from 'node:url';
 import { runInThisContext } from 'node:vm';
 
 import { applyDirection } from '@/device/direction.web';
-import { clearOldExports, saveExport, shareExport } from '@/device/export-files.web';
-import { hashFile, listFolder, openFile, writeBlob } from '@/device/private-files.web';
-import { shareText } from '@/device/share-text.web';
+import { clearOldExports, saveExport, shareExport } from '@/device/outgoing/export-files.web';
+import { hashFile, listFolder, openFile, writeBlob } from '@/device/storage/private-files.web';
+import { shareText } from '@/device/outgoing/share-text.web';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
-import { pickAndImport } from '@/store/import-file';
-import { openRecent } from '@/store/open-recent';
+import { pickAndImport } from '@/store/import/open';
+import { openRecent } from '@/store/import/open';
 import { removeRecent } from '@/store/library';
 import { disk } from '../fakes/disk';
 import { expoDocumentPicker } from '../fakes/incoming';
 import { launch, openProject, recentNames, relaunch, until, xer } from '../store/harness';
 
-jest.mock('@/device/private-files', () => jest.requireActual('@/device/private-files.web'));
-jest.mock('@/device/copy-in', () => jest.requireActual('@/device/copy-in.web'));
-jest.mock('@/device/incoming-files', () => jest.requireActual('@/device/incoming-files.web'));
+jest.mock('@/device/storage/private-files', () => jest.requireActual('@/device/storage/private-files.web'));
+jest.mock('@/device/incoming/copy-in', () => jest.requireActual('@/device/incoming/copy-in.web'));
+jest.mock('@/device/incoming/incoming-files', () => jest.requireActual('@/device/incoming/incoming-files.web'));
 
 const downloads = [];
 const link = () => ({

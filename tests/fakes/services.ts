@@ -26,9 +26,9 @@ export function fixedParser(...schedules) {
 
 /** A RecentStore that keeps nothing on a disk. */
 export function memoryRecentStore() {
-  let library = { recents: [], jobs: [] };
+  let library = [];
   let staged = 0;
-  const lists = new Map();
+  const records = new Map();
   return {
     load: async () => library,
     async stage({ uri, name, content = uri }) {
@@ -38,8 +38,10 @@ export function memoryRecentStore() {
     discard: async () => {},
     update: async (change) => (library = change(library)),
     hash: async ({ localPath }) => createHash('sha256').update(localPath).digest('hex'),
-    readFingerprint: async (id) => lists.get(id)?.fingerprint ?? null,
-    readList: async (id) => lists.get(id)?.version ?? null,
-    writeList: async (id, version, fingerprint) => void lists.set(id, { version, fingerprint }),
+    async writeRecord(values) {
+      records.set(`record-${records.size}`, JSON.stringify(values));
+      return `record-${records.size - 1}`;
+    },
+    readRecord: async (path) => JSON.parse(records.get(path) ?? '[]'),
   };
 }

@@ -11,12 +11,12 @@ jest.mock('../../node_modules/@dr.pogodin/react-native-fs/lib/module/NativeReact
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('../fakes/disk').asyncStorage);
 jest.mock('expo-file-system', () => jest.requireActual('../fakes/native-files').expoFileSystem);
 // The real module, loaded afresh for each process, since the turn of one that crashed never ends.
-jest.mock('../../device/storage-turns', () => {
+jest.mock('../../device/storage/storage-turns', () => {
   const { disk } = jest.requireActual('../fakes/disk');
   const byRun = new Map();
   const current = () => {
     if (!byRun.has(disk.run)) {
-      jest.isolateModules(() => byRun.set(disk.run, jest.requireActual('../../device/storage-turns')));
+      jest.isolateModules(() => byRun.set(disk.run, jest.requireActual('../../device/storage/storage-turns')));
     }
     return byRun.get(disk.run);
   };

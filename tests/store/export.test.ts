@@ -16,7 +16,7 @@ async function run(kind, job, { signal = new AbortController().signal, ...fields
   const states = [];
   const dispatch = (action) => states.push({ ...reducer(states.at(-1), action), isWritten: disk.files.size > 0 });
   const sheet = { signal, wording: wordingFor('en'), awaitConsent: async () => {} };
-  await runExport(kind, requestFor(await job, fields), sheet)(dispatch);
+  await runExport(kind, requestFor(await job, fields), sheet)(dispatch, () => ({}));
   return { ...states.at(-1), states };
 }
 

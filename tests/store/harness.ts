@@ -1,18 +1,18 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
+import { filesOf, pathsOf } from '@/lib/library/job';
 import { createAppStore } from '@/store';
-import { answerQuestion } from '@/store/import-steps';
-import { openRecent } from '@/store/open-recent';
+import { answerQuestion, openFile } from '@/store/import/open';
 import { startUp } from '@/store/start-up';
 import { disk } from '../fakes/disk';
 import { FOLDERS } from '../fakes/native-files';
 import { phone } from '../fakes/phone';
-import FORMAT_1 from './format-1-on-phone.json';
 
 // The app's Metro transformer gives jschardet this decoder. Under Jest it takes the global one.
 globalThis.TextDecoder = TextDecoder;
 
-export const COPIES = `${FOLDERS.documents}/recents/copies`;
+export const ROOT = `${FOLDERS.documents}/recents`;
+export const COPIES = `${ROOT}/copies`;
 
 const table = (name, fields, rows) => [`%T\t${name}`, `%F\t${fields}`, ...rows.map((row) => `%R\t${row.join('\t')}`)];
 
@@ -91,31 +91,44 @@ export async function answer(store, given) {
   await untilAtRest();
 }
 
-export async function reopen(store, name) {
-  void store.dispatch(openRecent(recentsOf(store).find((row) => row.displayName === name).id));
+/** Dispatches an action that may stop to ask, or never end. */
+export async function act(store, action) {
+  void store.dispatch(action);
   await untilAtRest();
 }
 
-/** Puts on the phone what commit ef0ecb9 stored there: two updates, a chosen project, a code page and a theme. */
-export function installFormat1() {
-  disk.makeFolder(COPIES);
-  for (const [key, text] of Object.entries(FORMAT_1.items)) disk.items.set(key, text);
-  for (const [path, bytes] of Object.entries(FORMAT_1.files)) {
-    disk.put(`${FOLDERS.documents}/recents/${path}`, Buffer.from(bytes, 'latin1'));
+/** Of several files with one name, this is the newest of the job opened last. */
+export const fileNamed = (store, name) => filesOf(jobsOf(store)).find((file) => file.displayName === name);
+
+export const reopen = (store, name) => act(store, openFile(fileNamed(store, name).id));
+
+/** Puts on the phone what an earlier release stored there. */
+export function install({ items, files }) {
+  for (const [key, text] of Object.entries(items)) disk.items.set(key, text);
+  for (const [path, bytes] of Object.entries(files)) {
+    disk.makeFolder(`${ROOT}/${path.split('/')[0]}`);
+    disk.put(`${ROOT}/${path}`, Buffer.from(bytes, 'latin1'));
   }
 }
 
 export const openProject = (store) => store.getState().open?.project;
 export const questionOf = (store) => store.getState().import.question ?? null;
-export const recentsOf = (store) => store.getState().library.recents;
-export const jobsOf = (store) => store.getState().library.jobs;
+export const jobsOf = (store) => store.getState().library;
+/** Each job's newest file is what its card opens. */
+export const recentsOf = (store) => jobsOf(store).map(({ files }) => files[0]);
 export const recentNames = (store) => recentsOf(store).map((row) => row.displayName);
+export const fileNames = (store) => jobsOf(store).map(({ files }) => files.map((file) => file.displayName));
 
-/** Every file on the phone that belongs to no recent and to no version of a job. */
+/** What the open file changed, as each activity's name with its days or its kind of change. */
+export function changesOf(store) {
+  const { project, comparison } = store.getState().open;
+  const rows = comparison ? [...project.activities, ...comparison.removed] : [];
+  const changes = rows.map((activity) => [activity.name, comparison.changeOf(activity)]).filter(([, change]) => change);
+  return comparison && Object.fromEntries(changes.map(([name, change]) => [name, change.days ?? change.kind]));
+}
+
+/** Every file on the phone that the library does not name. */
 export function strayFiles(store) {
-  const owned = [
-    ...recentsOf(store).map((row) => row.localPath),
-    ...jobsOf(store).flatMap((job) => job.versions.map(({ id }) => `versions/${id}`)),
-  ].map((path) => `${FOLDERS.documents}/recents/${path}`);
-  return [...disk.files.keys()].filter((path) => !owned.includes(path.replace(/\.(label|list|fingerprint)$/, '')));
+  const owned = [...pathsOf(jobsOf(store)), 'records/index.json'].map((path) => `${ROOT}/${path}`);
+  return [...disk.files.keys()].filter((path) => !owned.includes(path));
 }

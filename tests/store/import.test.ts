@@ -1,27 +1,28 @@
 import { SAMPLE_SCHEDULE } from '@/data/sample-schedule';
-import { deviceRecentStore } from '@/device/recent-store';
+import { deviceRecentStore } from '@/device/storage/recent-store';
 import { ReadError } from '@/lib/io/read-error';
-import { importFile, importSample } from '@/store/import-file';
-import { cancelImport } from '@/store/import-steps';
-import { removeRecent } from '@/store/library';
+import { removeJob } from '@/store/corrections';
+import { cancelImport, importFile, openSample } from '@/store/import/open';
 import { shutDown } from '@/store/start-up';
 import { at } from '../builders/model';
+import { otherJob } from '../builders/updates';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
 import { fixedParser, fixedSchedule, memoryRecentStore } from '../fakes/services';
-import { launch, openProject, receive, recentNames, relaunch, untilAtRest, strayFiles, until, xer } from './harness';
+import { fileNames, jobsOf, launch, openProject, receive, recentNames, recentsOf, relaunch, untilAtRest, strayFiles, until, xer } from './harness';
 
 beforeEach(() => phone.reset());
 
-const dataDates = (store) => store.getState().library.recents.map((row) => row.dataDate);
+const dataDates = (store) => recentsOf(store).map((row) => row.facts.dataDate);
 const morning = (day) => at(`2026-${day} 08:00`);
 
 test('the sample takes the same way as any file', async () => {
   const store = await launch();
-  await store.dispatch(importSample());
-  await store.dispatch(importSample());
-  await untilAtRest(store);
-  expect(store.getState().library.recents).toMatchObject([
+  await store.dispatch(openSample());
+  await store.dispatch(openSample());
+  await untilAtRest();
+  expect(fileNames(store).flat()).toHaveLength(2);
+  expect(recentsOf(store)).toMatchObject([
     { displayName: SAMPLE_SCHEDULE.fileName, sizeBytes: SAMPLE_SCHEDULE.text.length, sourceUri: null },
   ]);
   expect(openProject(store).activities.length).toBeGreaterThan(10);
@@ -29,41 +30,34 @@ test('the sample takes the same way as any file', async () => {
 
 test('an update is recognised and compared through the parser and recents interfaces alone', async () => {
   const next = fixedSchedule([{ name: 'Depot', dataDate: '2026-03-09' }], '2026-03-05');
-  const store = await launch({ parser: fixedParser(fixedSchedule(), next), recentStore: memoryRecentStore() });
+  const store = await launch({ parser: fixedParser(fixedSchedule(), next, fixedSchedule()), recentStore: memoryRecentStore() });
   for (const content of ['first', 'second']) {
     await store.dispatch(importFile({ uri: null, name: 'depot.xer', content }));
-    await untilAtRest(store);
+    await untilAtRest();
   }
   const { project, comparison } = store.getState().open;
   expect(comparison.changeOf(project.activities[0])).toMatchObject({ kind: 'moved', days: 2 });
   expect(recentNames(store)).toEqual(['depot.xer']);
 });
 
-test('the schedule is on screen, unfrozen, before it is compared, listed or hashed', async () => {
+test('the schedule is on screen, unfrozen, before it is compared or hashed', async () => {
   const store = await launch();
   await receive(store, 'depot.xer');
-  phone.openWith('depot.xer', xer({ dataDate: '2026-03-09' }));
+  phone.openWith('depot.xer', xer({ dataDate: '2026-03-09' }) + '\r\n');
   const first = await new Promise((resolve) =>
     store.subscribe(() => store.getState().open && resolve(store.getState())),
   );
-  expect(first.open).toMatchObject({ earlier: { dataDate: morning('03-02') }, comparison: null });
-  expect(first.library).toMatchObject({
-    recents: [{ contentHash: '' }],
-    jobs: [{ versions: [{ isListed: true }, { isListed: false }] }],
-  });
-  await untilAtRest(store);
-  expect(store.getState().library).toMatchObject({
-    recents: [{ contentHash: expect.stringMatching(/^\w{64}$/) }],
-    jobs: [{ versions: [{ isListed: true }, { isListed: true }] }],
-  });
+  expect(first.open).toMatchObject({ outcome: 'comparing', file: { contentHash: '' } });
+  await untilAtRest();
+  expect(recentsOf(store)).toMatchObject([{ contentHash: expect.stringMatching(/^\w{64}$/) }]);
   expect(Object.isFrozen(openProject(store))).toBe(false);
 });
 
 test('removing a recent deletes its copy and closes it', async () => {
   const store = await launch();
   await receive(store, 'a.xer');
-  await receive(store, 'b.xer');
-  await store.dispatch(removeRecent(store.getState().library.recents[0]));
+  await receive(store, 'b.xer', otherJob('School'));
+  await store.dispatch(removeJob(jobsOf(store)[0].id));
   expect(recentNames(store)).toEqual(['a.xer']);
   expect(store.getState().open).toBeNull();
   expect(strayFiles(store)).toEqual([]);
@@ -71,7 +65,7 @@ test('removing a recent deletes its copy and closes it', async () => {
 
 test('a clock that was set back does not evict the file just opened', async () => {
   const store = await launch();
-  for (let n = 1; n <= 10; n++) await receive(store, `${n}.xer`);
+  for (let n = 1; n <= 10; n++) await receive(store, `${n}.xer`, otherJob(`Site ${n}`));
   const clock = jest.spyOn(Date, 'now').mockReturnValue(1000);
   await receive(store, 'new.xer');
   clock.mockRestore();
@@ -154,7 +148,7 @@ test('Cancel at each storage step either changes nothing or comes too late to ma
     for (let turn = 1; disk.steps.length < step; turn++) await (turn % 500 ? null : new Promise(setImmediate));
     store.dispatch(cancelImport());
     const expected = morning(store.getState().import.phase === 'idle' ? '03-02' : '03-09');
-    await untilAtRest(store);
+    await untilAtRest();
     expect(dataDates(store)).toEqual([expected]);
     expect(store.getState().import).toEqual({ phase: 'idle' });
     expect(strayFiles(store)).toEqual([]);
@@ -180,7 +174,7 @@ test('a second file takes over from the one being read, whose late progress and 
   expect(disk.items.get('reading')).toContain('second.xer');
 
   parses[1].finish(await fixedSchedule());
-  await untilAtRest(store);
+  await untilAtRest();
   expect(recentNames(store)).toEqual(['second.xer']);
   expect(strayFiles(store)).toEqual([]);
 });

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 
-import { pickAndImport } from '@/store/import-file';
-import { cancelImport } from '@/store/import-steps';
-import { openRecent } from '@/store/open-recent';
+import { pickAndImport } from '@/store/import/open';
+import { cancelImport } from '@/store/import/open';
+import { openRecent } from '@/store/import/open';
 import { at } from '../builders/model';
 import { disk } from '../fakes/disk';
 import { FOLDERS } from '../fakes/native-files';
@@ -43,7 +43,7 @@ test('acceptance check 2: a picked file is listed under recents with its format'
   const before = Date.now();
   phone.willPick('depot.xml', xer());
   await store.dispatch(pickAndImport());
-  await untilAtRest(store);
+  await untilAtRest();
   expect(store.getState().library.recents).toEqual([
     {
       id: expect.any(String),
@@ -105,7 +105,7 @@ test.each(['openWith', 'shareTo'])('%s works cold and warm, and a reload does no
   phone[send]('cold.xer', xer());
   const store = await launch();
   phone[send]('warm.xer', xer());
-  await untilAtRest(store);
+  await untilAtRest();
   expect(recentNames(store)).toEqual(['warm.xer', 'cold.xer']);
   phone.reload();
   expect((await launch()).getState()).toMatchObject({ open: null, import: { phase: 'idle' } });
@@ -123,7 +123,7 @@ test('the same file opens again when it is sent again, and stays one recent', as
 test('a file that is announced twice at once is imported once', async () => {
   const store = await launch();
   phone.sendUrl(phone.openWith('depot.xer', xer()));
-  await untilAtRest(store);
+  await untilAtRest();
   expect(store.getState().import).toEqual({ phase: 'idle' });
   expect(disk.steps.filter((step) => step.startsWith('copy'))).toHaveLength(1);
 });
@@ -143,7 +143,7 @@ test('a name with slashes is no path', async () => {
   const store = await launch();
   phone.willPick('../../depot.xer', xer());
   await store.dispatch(pickAndImport());
-  await untilAtRest(store);
+  await untilAtRest();
   expect(recentNames(store)).toEqual(['../../depot.xer']);
   expect(strayFiles(store)).toEqual([]);
   expect(disk.filesUnder(COPIES)).toHaveLength(2);
@@ -179,7 +179,7 @@ test('a cancelled picker, a double tap on it and a plain link to the app are no 
   const store = await launch();
   await Promise.all([store.dispatch(pickAndImport()), store.dispatch(pickAndImport())]);
   phone.sendUrl('scheduleviewer://home');
-  await untilAtRest(store);
+  await untilAtRest();
   expect(store.getState()).toMatchObject({ import: { phase: 'idle' }, library: { recents: [] } });
 });
 
@@ -236,7 +236,7 @@ onAndroid('on Android', () => {
     const store = await launch();
     disk.restart();
     phone.sendShare(payloads);
-    await untilAtRest(store);
+    await untilAtRest();
     expect(store.getState().import).toMatchObject({ phase: 'failed', code: 'NOT_DOWNLOADED' });
     expect(disk.steps.filter((step) => !step.startsWith('mkdir'))).toEqual([]);
   });
@@ -262,7 +262,7 @@ onIos('on iOS', () => {
     disk.makeFolder('/shared/Inbox');
     disk.put('/shared/Inbox/depot.xer', xer());
     phone.sendUrl('file:///shared/Inbox/depot.xer');
-    await untilAtRest(store);
+    await untilAtRest();
     expect(recentNames(store)).toEqual(['depot.xer']);
     expect(strayFiles(store)).toEqual(['/shared/Inbox/depot.xer']);
   });

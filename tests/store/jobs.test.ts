@@ -1,259 +1,332 @@
-import { startModeOf } from '@/device/job-choices';
-import { Pacer } from '@/lib/io/pacer';
-import { keysOf } from '@/lib/jobs/event-keys';
-import { dayOf } from '@/lib/model/wall-time';
-import { NO_TRADES } from '@/lib/queries/choices';
-import { changeChoices, chooseStartMode } from '@/store/choices';
-import { removeRecent } from '@/store/library';
-import { changeProject, moveToJob } from '@/store/open-recent';
-import { newerCopyOf } from '@/store/recent-rules';
-import { at } from '../builders/model';
-import { NEXT_WEEK, update, WORK, workOf } from '../builders/updates';
+import { MEGABYTE } from '@/lib/io/limits';
+import { homeLineOf } from '@/lib/library/home-line';
+import { nameOfJob } from '@/lib/library/job';
+import { jobsOnHome, withinFileLimits } from '@/lib/library/limits';
+import { changeJobChoices, chooseStartMode } from '@/store/choices';
+import { deleteFile, moveFile, removeJob, sayNewest } from '@/store/corrections';
+import { cancelImport, changeProject, openJob, openSample } from '@/store/import/open';
+import { changeSettings } from '@/store/settings';
+import { at, day } from '../builders/model';
+import { mspdi, task } from '../builders/mspdi';
+import { NEXT_WEEK, NEXT_WEEKS_CHANGES, otherJob, update, weeksOn, WORK, workOf } from '../builders/updates';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
-import {
-  answer,
-  jobsOf,
-  launch,
-  questionOf,
-  receive,
-  recentNames,
-  recentsOf,
-  relaunch,
-  reopen,
-  untilAtRest,
-  strayFiles,
-} from './harness';
+import { act, answer, changesOf, fileNamed, fileNames, jobsOf, launch, openProject, questionOf, receive, recentNames, relaunch, reopen, strayFiles } from './harness';
+import { codesIn, pick, pickedOf, tick } from './user';
 
 beforeEach(() => phone.reset());
 
-const ELECTRICAL = { ...NO_TRADES, choices: [{ kind: 'trade', trade: 'electrical' }] };
-const ONE_WEEK_ON = { moved: 3, new: 0, done: 1, removed: 0 };
-const UNSTARTED = { done: 0 };
 const openOf = (store) => store.getState().open;
-const day = (text) => dayOf(at(`2026-${text} 08:00`));
+const idOf = (store, name) => fileNamed(store, name).id;
+const openFirstJob = (store) => act(store, openJob(jobsOf(store)[0].id));
 
-async function launchWith(...files) {
+/** Takes the file as an update of the likeliest job, if the app asks. */
+async function receiveUpdate(store, name, content) {
+  await receive(store, name, content);
+  if (questionOf(store)) await answer(store, questionOf(store).jobs[0].id);
+}
+
+async function launchWith(...contents) {
   const store = await launch();
-  for (const [index, fields] of files.entries()) await receive(store, `${index + 1}.xer`, update(fields));
+  for (const [index, content] of contents.entries()) await receiveUpdate(store, `${index + 1}.xer`, content);
   return store;
 }
 
-async function act(store, thunk) {
-  void store.dispatch(thunk);
-  await untilAtRest(store);
-  await untilAtRest(store);
-}
+const nineOthers = () => Array.from({ length: 9 }, (_, n) => otherJob(`Site ${n}`));
 
-async function eventKeysOf(store) {
-  const { project, eventKeys } = openOf(store);
-  return [...(await keysOf(project, eventKeys.current, new Pacer())).values()];
-}
-
-describe('houses of one template, before any work is finished', () => {
-  const house = (name, shift, fields) => ({ name, shift, ...UNSTARTED, ...fields });
-  const LATER = { dataDate: '2026-03-09', slip: 3 };
-  const estate = (fields) => update(...[0, 30, 60].map((shift) => house('House', shift, fields)));
-
-  async function openHouses(store, ...ids) {
-    await receive(store, 'estate.xer', estate());
-    await answer(store, ids[0]);
-    const jobIds = [openOf(store).jobId];
-    for (const id of ids.slice(1)) {
-      await act(store, changeProject(id));
-      jobIds.push(openOf(store).jobId);
+describe('a recent is a job', () => {
+  test('weekly updates of two jobs never push out a third, or its trade', async () => {
+    const store = await launchWith(otherJob('School'));
+    await pick(store, 'painting');
+    for (let week = 0; week < 14; week++) {
+      await receiveUpdate(store, `depot ${week}.xer`, weeksOn(week));
+      await receiveUpdate(store, `clinic ${week}.xer`, weeksOn(week, { name: 'Clinic', work: workOf('clinic') }));
     }
-    return jobIds;
+    expect(fileNames(store).map((names) => [names[0], names.length])).toEqual([['clinic 13.xer', 12], ['depot 13.xer', 12], ['1.xer', 1]]);
+    await reopen(store, '1.xer');
+    expect([pickedOf(store), strayFiles(store)]).toEqual([['painting'], []]);
+  });
+
+  test('an 11th job pushes out the one opened longest ago, and a notice names it', async () => {
+    const store = await launchWith(update(), ...nineOthers());
+    await reopen(store, '1.xer');
+    await receive(store, 'new.xer', otherJob('School'));
+    expect([jobsOf(store).length, fileNamed(store, '2.xer'), strayFiles(store)]).toEqual([10, undefined, []]);
+    expect(store.getState().notice).toEqual({ key: 'home.pushedOut', job: 'Site 0' });
+  });
+
+  test('a file of several projects pushes out nothing before its chooser is answered, and never its own job', async () => {
+    const estate = (fields) => update(fields, { name: 'School', work: workOf('school') });
+    const store = await launch();
+    await receive(store, 'estate.xer', estate({}));
+    await answer(store, '1');
+    for (const [n, content] of nineOthers().entries()) await receive(store, `${n}.xer`, content);
+    const before = jobsOf(store);
+    await receive(store, 'estate.xer', estate(NEXT_WEEK));
+    await act(store, cancelImport());
+    expect([jobsOf(store), strayFiles(store)]).toEqual([before, []]);
+
+    await receive(store, 'estate.xer', estate(NEXT_WEEK));
+    await answer(store, '1');
+    expect([jobsOf(store).length, store.getState().notice, changesOf(store)]).toEqual([10, null, NEXT_WEEKS_CHANGES]);
+  });
+
+  test('the sample pushes out nothing, and gives way to a real job', async () => {
+    const store = await launchWith(update(), ...nineOthers());
+    await act(store, openSample());
+    expect(openOf(store).outcome).toBe('compared');
+    expect(jobsOnHome(jobsOf(store)).map(({ isSample }) => isSample)).toEqual(Array(10).fill(false));
+  });
+
+  test('past its newest two, a job keeps files only under 100 MB, and always the one just opened', () => {
+    const job = (...sizes) => ({ files: sizes.map((size, id) => ({ id, sizeBytes: size * MEGABYTE })) });
+    const kept = (sizes, opened) => withinFileLimits(job(...sizes), opened).files.map(({ id }) => id);
+    expect(kept([30, 30, 30, 30], 0)).toEqual([0, 1, 2]);
+    expect(kept([90, 90, 1], 0)).toEqual([0, 1]);
+    expect(kept([30, 30, 30, 30], 3)).toEqual([0, 1, 3]);
+  });
+
+  test('the same content again is no new file, keeps its changes, and mends a damaged copy', async () => {
+    const store = await launchWith(update(), update(NEXT_WEEK));
+    disk.put([...disk.files.keys()].find((path) => path.endsWith(fileNamed(store, '2.xer').localPath)), 'damaged');
+    await receive(store, 'again.xer', update(NEXT_WEEK));
+    expect([fileNames(store), changesOf(store), strayFiles(store)]).toEqual([[['2.xer', '1.xer']], NEXT_WEEKS_CHANGES, []]);
+  });
+
+  test('a job keeps its name, trade and start through an update and a restart', async () => {
+    const first = await launchWith(update());
+    await pick(first, 'electrical');
+    await act(first, chooseStartMode('TODAY'));
+    await act(first, changeJobChoices(jobsOf(first)[0].id, { name: 'River job' }));
+    const store = await relaunch();
+    await receiveUpdate(store, 'other name.xer', update({ ...NEXT_WEEK, name: 'Depot rev B' }));
+    expect([nameOfJob(jobsOf(store)[0]), pickedOf(store), openOf(store).choices.start]).toEqual(['River job', ['electrical'], 'TODAY']);
+  });
+});
+
+describe('the order', () => {
+  const saved = (LastSaved, Finish) => mspdi({ LastSaved, tasks: [task(1, { Finish: `${Finish}T17:00:00` })] });
+
+  test('of files without a data date is that of their saving, and the user can overrule it', async () => {
+    const store = await launch();
+    await receive(store, 'job.xml', saved('2026-03-09T10:00:00', '2026-03-13'));
+    const newer = openOf(store).file.id;
+    await receive(store, 'job.xml', saved('2026-03-02T10:00:00', '2026-03-06'));
+    const older = openOf(store).file.id;
+    expect([jobsOf(store)[0].files.map(({ id }) => id), changesOf(store)]).toEqual([[newer, older], null]);
+    await openFirstJob(store);
+    expect(changesOf(store)).toEqual({ 'Task 1': 7 });
+
+    await act(store, sayNewest(older));
+    await openFirstJob(store);
+    expect([openOf(store).file.id, changesOf(store)]).toEqual([older, { 'Task 1': -7 }]);
+    await receive(store, 'job.xml', saved('2026-03-16T10:00:00', '2026-03-20'));
+    expect([openOf(store).earlier.id, changesOf(store)]).toEqual([older, { 'Task 1': 14 }]);
+  });
+
+  test('does not hang on the order of arrival', async () => {
+    const store = await launchWith(weeksOn(2), weeksOn(0), weeksOn(1));
+    expect([fileNames(store), openOf(store).earlier.displayName]).toEqual([[['1.xer', '3.xer', '2.xer']], '2.xer']);
+  });
+});
+
+describe('a guess', () => {
+  const secondHouse = (fields) => update({ name: 'Lot 14', dataDate: '2026-03-05', slip: 30, ...fields });
+
+  test('two houses that share three finished rows are asked about, and both stay under one file name', async () => {
+    const store = await launch();
+    await receive(store, 'lot.xer', update());
+    await receive(store, 'lot.xer', secondHouse());
+    expect(questionOf(store)).toMatchObject({ kind: 'job', jobs: [{ name: 'Depot' }] });
+    await answer(store, '');
+    expect(jobsOf(store).map(nameOfJob)).toEqual(['Lot 14', 'Depot']);
+  });
+
+  test('among several likely jobs, the one of the same name is offered first', async () => {
+    const store = await launchWith(update());
+    await receive(store, '2.xer', secondHouse());
+    await answer(store, '');
+    await receive(store, '3.xer', update(NEXT_WEEK));
+    expect(questionOf(store).jobs.map(({ name }) => name)).toEqual(['Depot', 'Lot 14']);
+  });
+
+  test('a wrong answer can be put right one update later, and both jobs keep the corrections', async () => {
+    const store = await launchWith(update());
+    await pick(store, 'electrical');
+    await tick(store, 'electrical', 'A6', true);
+    await receiveUpdate(store, 'wrong.xer', secondHouse({ work: WORK.with(6, null) }));
+    await receiveUpdate(store, '2.xer', update(NEXT_WEEK));
+    await act(store, moveFile(idOf(store, 'wrong.xer')));
+    expect(fileNames(store)).toEqual([['wrong.xer'], ['2.xer', '1.xer']]);
+    await reopen(store, '2.xer');
+    expect([changesOf(store), codesIn(store, 'electrical')]).toEqual([NEXT_WEEKS_CHANGES, ['A4', 'A6']]);
+    await reopen(store, 'wrong.xer');
+    expect(pickedOf(store)).toEqual(['electrical']);
+  });
+
+  test('joining two jobs keeps the choices and corrections of both', async () => {
+    const store = await launchWith(update());
+    await pick(store, 'electrical');
+    await tick(store, 'electrical', 'A5', true);
+    await receive(store, '2.xer', update(NEXT_WEEK));
+    await answer(store, '');
+    await pick(store, 'painting');
+    await tick(store, 'electrical', 'A4', false);
+    await act(store, changeJobChoices(jobsOf(store)[0].id, { name: 'River job' }));
+    await act(store, moveFile(idOf(store, '2.xer'), jobsOf(store)[1].id));
+    await openFirstJob(store);
+    expect([jobsOf(store).map(nameOfJob), pickedOf(store)]).toEqual([['River job'], ['electrical', 'painting']]);
+    expect([changesOf(store), codesIn(store, 'electrical')]).toEqual([NEXT_WEEKS_CHANGES, ['A5']]);
+  });
+
+  test.each([
+    ['cancelled', (store) => act(store, cancelImport())],
+    ['overtaken by a file that fails', (store) => receive(store, 'photo.xer', 'not a schedule')],
+    ['ended by the system', () => {}],
+  ])('nothing changes, and no file is called too large, when the question is %s', async (_, leave) => {
+    const first = await launchWith(update());
+    await receive(first, '2.xer', secondHouse());
+    await leave(first);
+    const store = await relaunch();
+    expect([fileNames(store), store.getState().import, strayFiles(store)]).toEqual([[['1.xer']], { phase: 'idle' }, []]);
+  });
+
+  test('a file whose copy is gone by the answer is not filed', async () => {
+    const store = await launchWith(update());
+    await receive(store, '2.xer', secondHouse());
+    disk.remove(strayFiles(store)[0]);
+    await answer(store, '');
+    expect([store.getState().import.code, recentNames(await relaunch())]).toEqual(['STORAGE', ['1.xer']]);
+  });
+});
+
+describe('a file of several projects', () => {
+  const houses = (first, second) => update({ name: 'Lot 1', ...first }, { name: 'Lot 2', shift: 30, ...second });
+
+  async function receiveAs(store, content, projectId) {
+    await receive(store, 'estate.xer', content);
+    await answer(store, projectId);
   }
 
-  test('an update is offered against the house of its name, and not the one opened last', async () => {
-    const store = await launchWith(house('Plot 1', 0), house('Plot 2', 30));
-    await answer(store, 'otherJob');
-    await receive(store, 'march.xer', update(house('Plot 1', 0, LATER)));
-    expect(questionOf(store).kept.projectName).toBe('Plot 1');
-  });
-
-  test('in one file under a new name, each house finds its own job', async () => {
+  test('opened again on another project asks nothing more, invents no change, and keeps each trade', async () => {
     const store = await launch();
-    const [, second] = await openHouses(store, '1', '2', '3');
-    await receive(store, 'march.xer', estate(LATER));
-    await answer(store, '2');
-    await answer(store, 'keepBoth');
-    expect(openOf(store).jobId).toBe(second);
-    expect(openOf(store).comparison.finishDays).toBe(3);
+    await receiveAs(store, houses(), '1');
+    await pick(store, 'electrical');
+    await receiveAs(store, houses(), '2');
+    expect([questionOf(store), fileNames(store), changesOf(store), pickedOf(store)]).toEqual([null, [['estate.xer']], null, []]);
+    await act(store, changeProject('1'));
+    expect(pickedOf(store)).toEqual(['electrical']);
   });
 
-  test("a house that was never opened does not take its neighbour's job unasked", async () => {
+  test("passes each project's trade to its like in the next file, whatever its id, and none to a new house", async () => {
     const store = await launch();
-    await openHouses(store, '3');
-    await receive(store, 'estate.xer', estate(LATER));
-    await answer(store, '2');
-    expect(questionOf(store)).toMatchObject({ asksForJob: true });
+    await receiveAs(store, houses(), '1');
+    await pick(store, 'electrical');
+    await act(store, changeProject('2'));
+    await pick(store, 'painting');
+    const next = update({ name: 'Lot 3' }, { name: 'Lot 1', ...NEXT_WEEK }, { name: 'Lot 2', shift: 30 });
+    await receiveAs(store, next, '2');
+    expect([questionOf(store), pickedOf(store), changesOf(store)]).toEqual([null, ['electrical'], NEXT_WEEKS_CHANGES]);
+    await act(store, changeProject('3'));
+    expect([pickedOf(store), changesOf(store)]).toEqual([['painting'], null]);
+    await act(store, changeProject('1'));
+    expect([pickedOf(store), changesOf(store)]).toEqual([[], null]);
+  });
+
+  test('stays the newest when the user turns to a project that has an older data date', async () => {
+    const idle = { dataDate: '2026-01-05' };
+    const store = await launch();
+    await receiveAs(store, houses({}, idle), '1');
+    await receiveAs(store, houses(NEXT_WEEK, idle), '1');
+    const { id } = openOf(store).file;
+    await act(store, changeProject('2'));
+    await openFirstJob(store);
+    expect([openOf(store).file.id, openProject(store).dataDate]).toEqual([id, at('2026-01-05 08:00')]);
   });
 });
 
-test('an update under another file and project name joins its job unasked, with its choices and changes', async () => {
-  const first = await launchWith({});
-  await first.dispatch(changeChoices({ trades: ELECTRICAL }));
-  const keys = await eventKeysOf(first);
-  const store = await relaunch();
-  await receive(store, 'week 11.xer', update({ ...NEXT_WEEK, name: 'Depot rev B' }));
-  expect(openOf(store)).toMatchObject({
-    choices: { trades: ELECTRICAL },
-    earlier: { fileName: '1.xer' },
-    comparison: { counts: ONE_WEEK_ON, finishDays: 3 },
-  });
-  expect(await eventKeysOf(store)).toEqual(keys);
-  expect([recentNames(store), jobsOf(store).length]).toEqual([['week 11.xer', '1.xer'], 1]);
-});
+describe('a partial file', () => {
+  const extract = (fields) => update({ work: WORK.map((name, n) => (n === 4 || n === 5 ? name : null)), ...fields });
 
-test('two jobs of one title share neither choices nor calendar events', async () => {
-  const store = await launchWith({ name: 'Project1' });
-  await store.dispatch(changeChoices({ trades: ELECTRICAL }));
-  const keys = await eventKeysOf(store);
-  await receive(store, '2.xer', update({ name: 'Project1', work: workOf('school') }));
-  expect(openOf(store)).toMatchObject({ choices: { trades: NO_TRADES }, comparison: null });
-  expect((await eventKeysOf(store)).filter((key) => keys.includes(key))).toEqual([]);
-});
-
-test('versions are compared in the order of their age, however they were opened', async () => {
-  const store = await launchWith({ dataDate: '2026-03-16', done: 5, slip: 3 }, {}, NEXT_WEEK);
-  expect(openOf(store).earlier.fileName).toBe('2.xer');
-  await reopen(store, '1.xer');
-  expect(openOf(store)).toMatchObject({
-    earlier: { fileName: '3.xer' },
-    comparison: { counts: { moved: 0, done: 1 } },
-  });
-  const { library } = store.getState();
-  const newer = library.recents.map((row) => newerCopyOf(library, row, row.lastProjectId)?.recent.displayName);
-  expect(newer).toEqual([undefined, '1.xer', '1.xer']);
-});
-
-test('the same file again is no new version, and keeps its changes though the earlier copy is gone', async () => {
-  const first = await launch();
-  for (const fields of [{}, NEXT_WEEK, NEXT_WEEK]) await receive(first, 'job.xer', update(fields));
-  const store = await relaunch();
-  await receive(store, 'job (1).xer', update(NEXT_WEEK));
-  expect(openOf(store).comparison.counts).toEqual(ONE_WEEK_ON);
-  expect(jobsOf(store)[0].versions).toHaveLength(2);
-});
-
-test('a job keeps a list for each recent and the version before it, and goes with its last recent', async () => {
-  const store = await launch();
-  for (const date of ['02', '09', '16']) await receive(store, 'job.xer', update({ dataDate: `2026-03-${date}` }));
-  expect(jobsOf(store)[0].versions.map(({ dataDate }) => dayOf(dataDate))).toEqual([day('03-09'), day('03-16')]);
-  expect(strayFiles(store)).toEqual([]);
-  await store.dispatch(removeRecent(recentsOf(store)[0]));
-  expect([jobsOf(store), disk.files.size]).toEqual([[], 0]);
-});
-
-test('a list that was never written is made from its copy before that copy is replaced', async () => {
-  const first = await launch();
-  disk.inject('crash', /appendFile.*\.list/);
-  await receive(first, 'job.xer', update());
-  const store = await relaunch();
-  await receive(store, 'job.xer', update(NEXT_WEEK));
-  expect(openOf(store).comparison.counts).toEqual(ONE_WEEK_ON);
-});
-
-test('an earlier list that is damaged is reported, and the file still opens for export', async () => {
-  const store = await launchWith({}, NEXT_WEEK);
-  const list = [...disk.files.keys()].find((path) => path.endsWith(`${jobsOf(store)[0].versions[0].id}.list`));
-  disk.put(list, disk.get(list).subarray(0, -20));
-  await reopen(store, '2.xer');
-  expect(store.getState()).toMatchObject({ notice: 'changesUnknown', open: { earlier: null, eventKeys: {} } });
-});
-
-describe('a file that is only likely the same job', () => {
-  test('is not asked about when its names are the same and its data date is later', async () => {
-    const store = await launchWith(UNSTARTED);
-    await receive(store, '1.xer', update({ ...UNSTARTED, dataDate: '2026-03-09', slip: 2 }));
-    expect([questionOf(store), recentNames(store), openOf(store).comparison.counts.moved]).toEqual([
-      null,
-      ['1.xer'],
-      7,
-    ]);
+  test('removes nothing, and the next whole file is compared with the last whole one', async () => {
+    const store = await launchWith(update());
+    await tick(store, 'electrical', 'A6', true);
+    await receiveUpdate(store, 'extract.xer', extract({ dataDate: '2026-03-05', slip: 1 }));
+    expect(changesOf(store)).toEqual({ 'Lay conduit': 1, 'Hang doors': 1 });
+    await receiveUpdate(store, 'whole.xer', update({ ...NEXT_WEEK, work: WORK.with(6, 'Paint walls') }));
+    expect([openOf(store).earlier.displayName, codesIn(store, 'electrical')]).toEqual(['1.xer', ['A4', 'A6']]);
   });
 
-  test('is asked about, in one question, when its finished work disagrees', async () => {
-    const store = await launchWith({});
-    await receive(store, '1.xer', update({ dataDate: '2026-03-09', shift: 30 }));
-    expect(questionOf(store)).toMatchObject({ asksForJob: true, offersReplace: true, doubt: null });
-    await answer(store, 'otherJob');
-    expect([questionOf(store), recentsOf(store).length, jobsOf(store).length]).toEqual([null, 2, 2]);
+  test("of the same day is the older, so it leaves the whole file's changes alone", async () => {
+    const store = await launchWith(update(), update(NEXT_WEEK), extract(NEXT_WEEK));
+    await openFirstJob(store);
+    expect([openOf(store).file.displayName, changesOf(store)]).toEqual(['2.xer', NEXT_WEEKS_CHANGES]);
   });
 
-  test('is asked about once, and not when it comes again', async () => {
-    const store = await launchWith(UNSTARTED, { ...UNSTARTED, slip: 2 });
-    expect(questionOf(store)).toMatchObject({ asksForJob: true, offersReplace: false, kept: { fileName: '1.xer' } });
-    await answer(store, 'keepBoth');
-    await receive(store, 'again.xer', update(UNSTARTED));
-    expect([questionOf(store), jobsOf(store).length]).toEqual([null, 1]);
-  });
-
-  test('can be taken out of the job and put back, and its calendar events follow', async () => {
-    const store = await launchWith(UNSTARTED, { ...UNSTARTED, slip: 2 });
-    await answer(store, 'keepBoth');
-    const [{ jobId }, keys] = [openOf(store), await eventKeysOf(store)];
-
-    await act(store, moveToJob(null));
-    expect([jobsOf(store).length, openOf(store).comparison]).toEqual([2, null]);
-    expect(jobsOf(store)[1].versions).toMatchObject([{ keptApartFrom: jobId }]);
-    expect((await eventKeysOf(store)).filter((key) => keys.includes(key))).toEqual([]);
-
-    await act(store, moveToJob(jobId));
-    expect([jobsOf(store).length, openOf(store).comparison.counts.moved]).toEqual([1, 7]);
-    expect(await eventKeysOf(store)).toEqual(keys);
-    expect(strayFiles(store)).toEqual([]);
+  test('is also a master that was saved with a subproject collapsed', async () => {
+    const own = [1, 2, 3].map((uid) => task(uid));
+    const block = (fields) => task(4, { IsSubproject: 1, SubprojectName: 'Block B.mpp', Summary: 1, ...fields });
+    const store = await launch();
+    await receive(store, 'master.xml', mspdi({ tasks: [...own, block({ Project: { Tasks: { Task: task(1, { Name: 'Roof B' }) } } })] }));
+    await receive(store, 'master.xml', mspdi({ StatusDate: '2026-03-09T08:00:00', tasks: [...own, block()] }));
+    expect([openOf(store).earlier.facts.activityCount, changesOf(store)]).toEqual([4, {}]);
   });
 });
 
-test('two projects of one file are two jobs, and both outlive an update in which only one was opened', async () => {
-  const store = await launch();
-  await receive(store, 'estate.xer', update({ name: 'House 1' }, { name: 'House 2' }));
-  await answer(store, '1');
-  await act(store, changeProject('2'));
-  await store.dispatch(changeChoices({ trades: ELECTRICAL }));
-  expect(jobsOf(store)).toHaveLength(2);
+describe('a tick', () => {
+  const doors = (...rows) => [...WORK.slice(0, 5), ...rows];
+  const on = (floor, code, name = 'Hang doors') => ({ name, code, floor });
 
-  await receive(store, 'estate.xer', update({ name: 'House 1', ...NEXT_WEEK }, { name: 'House 2', ...NEXT_WEEK }));
-  await answer(store, '1');
-  expect([recentNames(store), openOf(store).choices.trades]).toEqual([['estate.xer'], NO_TRADES]);
-  await act(store, changeProject('2'));
-  expect(openOf(store)).toMatchObject({ choices: { trades: ELECTRICAL }, comparison: { counts: ONE_WEEK_ON } });
+  test('follows its row through renames and new IDs, forward, back, and past a deleted file', async () => {
+    const store = await launchWith(update({ work: doors(on(1, 'D1'), on(2, 'D2')) }));
+    await tick(store, 'doors', 'D1', false);
+    await receiveUpdate(store, '2.xer', weeksOn(1, { work: doors(on(1, 'D1', 'Hang fire doors'), on(2, 'D2')) }));
+    expect(codesIn(store, 'doors')).toEqual(['D2']);
+    await receiveUpdate(store, '3.xer', weeksOn(2, { work: doors(on(1, 'D2', 'Hang fire doors'), on(2, 'D3')) }));
+    expect(codesIn(store, 'doors')).toEqual(['D3']);
+    await reopen(store, '2.xer');
+    expect(codesIn(store, 'doors')).toEqual(['D2']);
+    await act(store, deleteFile(idOf(store, '3.xer')));
+    await act(store, deleteFile(idOf(store, '2.xer')));
+    await openFirstJob(store);
+    expect(codesIn(store, 'doors')).toEqual(['D2']);
+  });
+
+  test('never passes to a namesake once its row is deleted', async () => {
+    const store = await launchWith(update({ work: doors(on(1, 'D1'), on(2, 'D2')) }));
+    await tick(store, 'doors', 'D1', false);
+    await receiveUpdate(store, '2.xer', weeksOn(1, { work: doors(on(1, 'X', 'Sweep'), on(2, 'D1')) }));
+    expect(codesIn(store, 'doors')).toEqual(['D1']);
+    await receiveUpdate(store, '3.xer', weeksOn(2, { work: doors(on(1, 'X', 'Sweep'), on(3, 'D9')) }));
+    expect(codesIn(store, 'doors')).toEqual(['D9']);
+  });
 });
 
-test('work that is renamed and renumbered keeps its calendar event, also after a restart', async () => {
-  const first = await launchWith({});
-  const keys = await eventKeysOf(first);
-  await receive(first, '1.xer', update({ ...NEXT_WEEK, work: [...WORK.slice(0, 5), 'Paint', 'Hang doors'] }));
-  const store = await relaunch();
-  await reopen(store, '1.xer');
-  expect(await eventKeysOf(store)).toEqual([...keys.slice(0, 5), keys[6], keys[5]]);
-});
+test("Home's line needs counts for the newest file, the chosen trade and the app's language", async () => {
+  const store = await launchWith(update());
+  const lineOf = (language = 'en') => homeLineOf(jobsOf(store)[0], day('2026-03-18'), language);
+  expect(lineOf()).toMatchObject({ choices: [], thisWeek: 1, carriedOver: 2 });
+  await pick(store, 'painting');
+  expect(lineOf()).toMatchObject({ thisWeek: 0, carriedOver: 0, nextStart: day('2026-03-23') });
+  expect(lineOf('de')).toBeNull();
+  await store.dispatch(changeSettings({ language: 'de' }));
+  expect(lineOf('de')).not.toBeNull();
 
-test.each([
-  ['while the schedule was fresh lapses', '03-04', 'DATA_DATE'],
-  ['when it was already old stays', '03-20', 'TODAY'],
-])('a Today that was chosen %s', async (_, chosenOn, modeLater) => {
-  await (await launchWith({})).dispatch(chooseStartMode('TODAY', day(chosenOn)));
-  const store = await relaunch();
-  await reopen(store, '1.xer');
-  const { project, choices } = openOf(store);
-  expect(startModeOf(project, day('03-16'), choices.start, 'DATA_DATE')).toBe('TODAY');
-  expect(startModeOf(project, day('04-01'), choices.start, 'TODAY')).toBe(modeLater);
+  await receiveUpdate(store, 'old.xer', weeksOn(-1));
+  await pick(store, 'doors');
+  expect(lineOf('de')).toBeNull();
 });
 
 test('a choice that cannot be saved says so, and holds while the project is open', async () => {
-  const store = await launchWith({});
+  const store = await launchWith(update());
   disk.inject('full', 0);
-  await store.dispatch(changeChoices({ trades: ELECTRICAL }));
-  expect(store.getState()).toMatchObject({ notice: 'choiceNotSaved', open: { choices: { trades: ELECTRICAL } } });
+  await pick(store, 'electrical');
+  expect([store.getState().notice, pickedOf(store)]).toEqual([{ key: 'settings.notSaved' }, ['electrical']]);
 });
 
 test('a Remove that fails does not blame free space', async () => {
-  const store = await launchWith({});
+  const store = await launchWith(update());
   disk.inject('fail', /setItem/);
-  await store.dispatch(removeRecent(recentsOf(store)[0]));
-  expect(store.getState().import).toMatchObject({ code: 'NOT_REMOVED', fileName: '1.xer' });
+  await act(store, removeJob(jobsOf(store)[0].id));
+  expect([store.getState().notice, recentNames(store)]).toEqual([{ key: 'error.NOT_REMOVED' }, ['1.xer']]);
 });

@@ -1,19 +1,21 @@
 import { zipSync } from 'fflate';
 
-import { NO_TRADES } from '@/lib/queries/choices';
+import { deviceParser } from '@/device/storage/schedule-parser';
 import { createAppStore } from '@/store';
-import { changeChoices } from '@/store/choices';
+import { deleteFile, moveFile, removeJob } from '@/store/corrections';
 import { failureDismissed } from '@/store/import-slice';
-import { removeRecent } from '@/store/library';
-import { moveToJob, openRecent } from '@/store/open-recent';
+import { openJob } from '@/store/import/open';
 import { startUp } from '@/store/start-up';
+import { toggleChoice } from '@/store/trades';
 import { at } from '../builders/model';
 import { NEXT_WEEK, update, workOf } from '../builders/updates';
 import { disk, FAULT_KINDS } from '../fakes/disk';
 import { phone } from '../fakes/phone';
+import FORMAT_2 from './format-2-on-phone.json';
 import {
   COPIES,
-  installFormat1,
+  fileNames,
+  install,
   jobsOf,
   launch,
   openProject,
@@ -26,14 +28,15 @@ import {
   strayFiles,
   until,
   xer,
+  ROOT,
 } from './harness';
+import { pick, pickedOf } from './user';
 
 const [OLD, NEW] = ['2026-03-02', NEXT_WEEK.dataDate];
-const tradesOf = (trade) => ({ ...NO_TRADES, choices: [{ kind: 'trade', trade }] });
 
 let stored;
 
-/** The depot is open. It has a trade, and an earlier version whose copy is gone. */
+/** The depot is open. It has a trade, and an earlier update. */
 async function launchWithTwoRecents() {
   phone.reset();
   stored.folders.forEach((folder) => disk.folders.add(folder));
@@ -47,24 +50,22 @@ async function launchWithTwoRecents() {
 beforeAll(async () => {
   const store = await launch();
   await receive(store, 'school.xer', update({ name: 'School', work: workOf('school') }));
-  await receive(store, 'depot.xer', update({ dataDate: '2026-02-23' }));
+  await receive(store, 'depot.xer', update({ dataDate: '2026-02-23', slip: -1 }));
   await receive(store, 'depot.xer', update());
-  await store.dispatch(changeChoices({ trades: tradesOf('electrical') }));
+  await pick(store, 'electrical');
   stored = { folders: new Set(disk.folders), files: new Map(disk.files), items: new Map(disk.items) };
 });
 
-/** Opens every recent, and gives what each shows by its name. */
+/** Opens every job, and gives what each shows by its newest file's name. */
 async function openAll(store) {
-  const shown = {};
-  for (const { id, displayName } of recentsOf(store)) {
-    await store.dispatch(openRecent(id));
-    await untilAtRest(store);
-    expect(store.getState()).toMatchObject({ import: { phase: 'idle' }, open: { recentId: id } });
-    const { earlier, choices } = store.getState().open;
-    shown[displayName] = [openProject(store).dataDate, earlier?.dataDate, choices.trades.choices[0]?.trade];
+  const shown = [];
+  for (const { id } of jobsOf(store)) {
+    await store.dispatch(openJob(id));
+    expect(store.getState()).toMatchObject({ import: { phase: 'idle' }, open: { jobId: id } });
+    const { file, earlier } = store.getState().open;
+    shown.push([file.displayName, [openProject(store).dataDate, earlier?.facts.dataDate, pickedOf(store)[0]]]);
   }
-  expect(Object.keys(shown)).toHaveLength(recentsOf(store).length);
-  return shown;
+  return Object.fromEntries(shown.sort(([, a], [, b]) => a[0] - b[0]));
 }
 
 const morning = (day) => at(`${day} 08:00`);
@@ -89,7 +90,7 @@ async function atEachStep(kind, act, check, prepare = launchWithTwoRecents) {
 const dispatching = (thunkFor) => (store, arm) => {
   arm();
   void store.dispatch(thunkFor(store));
-  return untilAtRest(store).then(() => untilAtRest(store));
+  return untilAtRest();
 };
 
 async function startWithFault(arm) {
@@ -116,32 +117,38 @@ describe.each(FAULT_KINDS)('a "%s" fault at each storage step in turn', (kind) =
   });
 
   test('of reopening loses nothing', async () => {
-    const act = dispatching((store) => openRecent(recentsOf(store)[0].id));
+    const act = dispatching((store) => openJob(jobsOf(store)[0].id));
     expect(await atEachStep(kind, act, isAsBefore)).toBeGreaterThan(10);
   });
 
   test('of saving a choice keeps the old one and says so, or the new one', async () => {
-    const act = dispatching(() => changeChoices({ trades: tradesOf('plumbing') }));
+    const act = dispatching(() => toggleChoice({ kind: 'trade', trade: 'electrical' }));
     const steps = await atEachStep(kind, act, (shown, before) => {
-      const trade = !before || before.notice === 'choiceNotSaved' ? 'electrical' : 'plumbing';
-      expect(shown).toEqual({ ...BEFORE, 'depot.xer': BEFORE['depot.xer'].with(2, trade) });
+      const dropped = { ...BEFORE, 'depot.xer': BEFORE['depot.xer'].with(2, undefined) };
+      expect(before === null ? [BEFORE, dropped] : [before.notice ? BEFORE : dropped]).toContainEqual(shown);
     });
     expect(steps).toBeGreaterThan(3);
   });
 
-  test('of taking a version out of its job loses no copy and no choice', async () => {
-    const act = dispatching(() => moveToJob(null));
+  test('of moving a file out of its job loses no copy and no choice', async () => {
+    const act = dispatching((store) => moveFile(recentsOf(store)[0].id));
     const separated = { ...BEFORE, 'depot.xer': BEFORE['depot.xer'].with(1, undefined) };
     const check = (shown) => expect([BEFORE, separated]).toContainEqual(shown);
-    expect(await atEachStep(kind, act, check)).toBeGreaterThan(20);
+    expect(await atEachStep(kind, act, check)).toBeGreaterThan(3);
+  });
+
+  test('of deleting a file spares the rest of its job', async () => {
+    const act = dispatching((store) => deleteFile(recentsOf(store)[0].id));
+    const deleted = { ...BEFORE, 'depot.xer': [morning('2026-02-23'), undefined, 'electrical'] };
+    expect(await atEachStep(kind, act, (shown) => expect([BEFORE, deleted]).toContainEqual(shown))).toBeGreaterThan(5);
   });
 
   test('of removing one recent spares the other', async () => {
-    const act = dispatching((store) => removeRecent(recentsOf(store)[0]));
+    const act = dispatching((store) => removeJob(jobsOf(store)[0].id));
     const steps = await atEachStep(kind, act, (shown, before) => {
       const removed = { 'school.xer': SCHOOL };
       if (before === null) return expect([BEFORE, removed]).toContainEqual(shown);
-      expect(shown).toEqual(before.import.phase === 'failed' ? BEFORE : removed);
+      expect(shown).toEqual(before.notice ? BEFORE : removed);
     });
     expect(steps).toBeGreaterThan(10);
   });
@@ -150,25 +157,23 @@ describe.each(FAULT_KINDS)('a "%s" fault at each storage step in turn', (kind) =
     expect(await atEachStep(kind, (_, arm) => startWithFault(arm), isAsBefore)).toBeGreaterThan(5);
   });
 
-  test('of rebuilding the index loses no copy', async () => {
+  test('of rebuilding the index loses nothing', async () => {
     const act = (_, arm) => (disk.items.set('recents', '{"vers'), startWithFault(arm));
-    const check = (shown) => expect(Object.keys(shown).sort()).toEqual(['depot.xer', 'school.xer']);
-    expect(await atEachStep(kind, act, check)).toBeGreaterThan(7);
+    expect(await atEachStep(kind, act, isAsBefore)).toBeGreaterThan(7);
   });
 
-  test('of the migration, and of the first import after it, loses nothing', async () => {
-    const prepare = async () => (phone.reset(), installFormat1(), createAppStore());
+  test('of the migration, and of the first opening after it, loses nothing', async () => {
+    const prepare = async () => (phone.reset(), install(FORMAT_2), createAppStore());
     const act = async (_, arm) => {
       const store = await startWithFault(arm);
-      if (!disk.hasCrashed) await receive(store, 'depot-3.xer', update({ ...NEXT_WEEK, dataDate: '2026-03-16' }));
+      if (!disk.hasCrashed && jobsOf(store).length > 0) await reopen(store, 'depot-2.xer');
     };
-    const check = ({ 'depot-3.xer': imported, ...migrated }) => {
-      expect(Object.keys(migrated).sort()).toEqual(['beton.xer', 'depot-1.xer', 'depot-2.xer', 'estate.xer']);
-      expect(migrated['depot-2.xer']).toEqual([morning(NEW), morning(OLD), undefined]);
-      if (imported) expect(imported[1]).toBe(morning(NEW));
+    const check = (shown) => {
+      expect(Object.keys(shown).sort()).toEqual(['beton.xer', 'depot-2.xer', 'estate.xer']);
+      expect(shown['depot-2.xer']).toEqual([morning(NEW), morning(OLD), 'electrical']);
     };
-    expect(await atEachStep(kind, act, check, prepare)).toBeGreaterThan(100);
-  }, 300_000);
+    expect(await atEachStep(kind, act, check, prepare)).toBeGreaterThan(50);
+  });
 });
 
 test('a full disk does not keep a recent from opening', async () => {
@@ -179,37 +184,39 @@ test('a full disk does not keep a recent from opening', async () => {
 
 test.each([
   ['missing', undefined],
-  ['cut short', '{"version":2,"value":{"recents":[{"id'],
-  ['of another shape', '{"version":2,"value":{}}'],
-  ['holding a broken row', '{"version":2,"value":{"recents":[{"id":7},null],"jobs":[]}}'],
-])('an index that is %s is rebuilt from the copies', async (_, index) => {
+  ['cut short', '{"version":3,"value":[{"id'],
+  ['of another shape', '{"version":3,"value":{}}'],
+  ['holding a broken job', '{"version":3,"value":[{"id":7},null]}'],
+])('an index that is %s gives way to its spare, with every choice', async (_, index) => {
   await launchWithTwoRecents();
   disk.items.set('recents', index);
-  const store = await relaunch();
-  expect(recentNames(store)).toEqual(['depot.xer', 'school.xer']);
-  expect(await openAll(store)).toEqual({ 'depot.xer': SCHOOL, 'school.xer': SCHOOL });
-  expect(jobsOf(store)).toHaveLength(2);
-  expect(store.getState().library.recents.map((row) => row.contentHash.length)).toEqual([64, 64]);
+  expect(await openAll(await relaunch())).toEqual(BEFORE);
 });
 
-test('a copy whose label is broken as well is still listed, and opens', async () => {
+test('where the spare is broken as well, every copy is still listed, and opens', async () => {
   await launchWithTwoRecents();
   disk.items.clear();
-  for (const path of disk.filesUnder(COPIES)) if (path.endsWith('.label')) disk.put(path, '');
+  disk.put(`${ROOT}/records/index.json`, '');
   const store = await relaunch();
   await openAll(store);
-  expect(
-    recentsOf(store)
-      .map((row) => row.projectName)
-      .sort(),
-  ).toEqual(['Depot', 'School']);
+  expect(recentsOf(store).map(({ facts }) => facts.name).sort()).toEqual(['Depot', 'Depot', 'School']);
+});
+
+test('a damaged summary is made again, and a damaged earlier copy is reported while the newest opens', async () => {
+  const [newest, earlier] = jobsOf(await launchWithTwoRecents())[0].files;
+  disk.put(`${ROOT}/${newest.summaryPath}`, '{"fac');
+  disk.put(`${ROOT}/${earlier.localPath}`, 'not a schedule');
+  const store = await relaunch();
+  await reopen(store, 'depot.xer');
+  expect(store.getState().open.outcome).toBe('unreadable');
+  expect([recentsOf(store)[0].summaryPath === newest.summaryPath, strayFiles(store)]).toEqual([false, []]);
 });
 
 test('a row whose copy is gone is dropped at start', async () => {
   const before = await launchWithTwoRecents();
-  disk.remove(disk.filesUnder(COPIES).find((path) => path.endsWith(before.getState().library.recents[0].localPath)));
+  disk.remove(`${ROOT}/${recentsOf(before)[0].localPath}`);
   const store = await relaunch();
-  expect(recentNames(store)).toEqual(['school.xer']);
+  expect(fileNames(store)).toEqual([['depot.xer'], ['school.xer']]);
   expect(strayFiles(store)).toEqual([]);
 });
 
@@ -233,11 +240,23 @@ describe('when the system ends the app during a parse', () => {
     phone.openWith('huge.xer', xer(), { uri });
     const store = await launch();
     expect(store.getState().import).toMatchObject({ phase: 'failed', code: 'TOO_LARGE', fileName: 'huge.xer' });
-    expect(store.getState().library.recents).toEqual([]);
+    expect(store.getState().library).toEqual([]);
     expect(disk.filesUnder(COPIES)).toEqual([]);
     store.dispatch(failureDismissed());
     expect(store.getState().import).toEqual({ phase: 'idle' });
     expect((await relaunch()).getState().import).toEqual({ phase: 'idle' });
+  });
+
+  test('of an earlier copy behind the screen, that copy is read no more until the user opens it', async () => {
+    const [, earlier] = jobsOf(await launchWithTwoRecents())[0].files;
+    const parse = (path, ...rest) => (path === earlier.localPath ? new Promise(() => {}) : deviceParser.parse(path, ...rest));
+    await reopen(await relaunch({ parser: { parse } }), 'depot.xer');
+    const store = await relaunch({ parser: { parse } });
+    expect(store.getState().import.code).toBe('TOO_LARGE');
+    await reopen(store, 'depot.xer');
+    expect(store.getState().open.outcome).toBe('unreadable');
+    await receive(store, 'depot.xer', update(NEXT_WEEK));
+    expect(store.getState().open.outcome).toBe('compared');
   });
 
   test('another file that launches the app is opened', async () => {

@@ -1,12 +1,14 @@
 import { zipSync } from 'fflate';
 
-import { cancelImport } from '@/store/import-steps';
-import { reopenWithEncoding } from '@/store/open-recent';
+import { cancelImport, reopenWithEncoding } from '@/store/import/open';
+import { activity, pmxml } from '../builders/pmxml';
 import { NEXT_WEEK, update, WORK, workOf } from '../builders/updates';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
 import {
   answer,
+  changesOf,
+  fileNames,
   jobsOf,
   launch,
   openProject,
@@ -26,7 +28,7 @@ const zipOf = (files) =>
   zipSync(Object.fromEntries(Object.entries(files).map(([path, text]) => [path, new TextEncoder().encode(text)])));
 
 describe('a zip', () => {
-  test('leaves only its unpacked schedule, which an update can replace', async () => {
+  test('leaves only its unpacked schedule, which an update follows', async () => {
     const store = await launch();
     await receive(store, 'mail.zip', zipOf({ 'notes.txt': 'See you Monday', 'plans/depot.xer': update() }));
     expect(recentsOf(store)).toMatchObject([{ displayName: 'depot.xer', sizeBytes: update().length, format: 'XER' }]);
@@ -40,8 +42,8 @@ describe('a zip', () => {
     await receive(store, 'mail.zip', zip);
     expect(questionOf(store)).toMatchObject({ kind: 'zip', schedules: [{ path: 'a.xer' }, { path: 'b.xer' }] });
     store.dispatch(cancelImport());
-    await untilAtRest(store);
-    expect(disk.files.size).toBe(0);
+    await untilAtRest();
+    expect(strayFiles(store)).toEqual([]);
     await receive(store, 'mail.zip', zip);
     await answer(store, '1');
     expect([openProject(store).name, recentNames(store)]).toEqual(['School', ['b.xer']]);
@@ -51,7 +53,7 @@ describe('a zip', () => {
     const store = await launch();
     disk.inject('full', /appendFile/);
     await receive(store, 'mail.zip', zipOf({ 'depot.xer': update() }));
-    expect([store.getState().import.code, disk.files.size]).toEqual(['STORAGE', 0]);
+    expect([store.getState().import.code, strayFiles(store)]).toEqual(['STORAGE', []]);
   });
 });
 
@@ -66,9 +68,11 @@ describe('a code page', () => {
     if (questionOf(store)?.kind === 'codePage') await answer(store, 'windows-1252');
   }
 
+  const takeAsUpdate = (store) => answer(store, questionOf(store).jobs[0].id);
+
   async function chooseCyrillic(store) {
     await store.dispatch(reopenWithEncoding('windows-1251'));
-    await untilAtRest(store);
+    await untilAtRest();
   }
 
   test("follows the job to an update of another name, and not to another job's file of the same name", async () => {
@@ -80,21 +84,37 @@ describe('a code page', () => {
     expect(firstName(store)).toBe(AS_CYRILLIC);
 
     await receiveWestern(store, 'job.xer', inBytes({}, 'fa\xE7ade b\xE9tonn\xE9e'));
-    await answer(store, 'keepBoth');
+    await answer(store, '');
     expect(firstName(store)).toContain('façade');
     await receive(store, 'week 11.xer', inBytes(NEXT_WEEK));
+    await takeAsUpdate(store);
     expect([firstName(store), jobsOf(store).length]).toEqual([AS_CYRILLIC, 2]);
     await receive(store, 'job.xer', inBytes(NEXT_WEEK, 'fa\xE7ade b\xE9tonn\xE9e'));
     expect(firstName(store)).toContain('façade');
-    expect(recentsOf(store).map((row) => row.encoding)).toEqual(['windows-1252', 'windows-1251', 'windows-1251']);
+    expect(recentsOf(store).map((row) => row.encoding)).toEqual(['windows-1252', 'windows-1251']);
   });
 
   test("that is corrected also corrects the job's earlier copy, so that the changes stay true", async () => {
     const store = await launch();
     await receiveWestern(store, '1.xer', inBytes());
-    await receive(store, '2.xer', inBytes(NEXT_WEEK));
+    await receive(store, '1.xer', inBytes(NEXT_WEEK));
+    const changes = changesOf(store);
     await chooseCyrillic(store);
-    expect(store.getState().open.comparison.counts).toEqual({ moved: 3, new: 0, done: 1, removed: 0 });
+    expect(Object.values(changesOf(store))).toEqual(['done', 3, 3, 3]);
+    await store.dispatch(reopenWithEncoding('windows-1252'));
+    expect(changesOf(store)).toEqual(changes);
+  });
+
+  test("of an XER never reaches the job's XML", async () => {
+    const names = workOf('béton coulé à côté');
+    const store = await launch();
+    await receive(store, 'job.xml', pmxml({ activities: names.map((Name, n) => activity(n, { Id: `A${n}`, Name })) }));
+    await receiveWestern(store, 'job.xer', inBytes());
+    await takeAsUpdate(store);
+    await chooseCyrillic(store);
+    await reopen(store, 'job.xer');
+    await reopen(store, 'job.xml');
+    expect([fileNames(store).length, firstName(store)]).toEqual([1, names[0]]);
   });
 
   test('that is in doubt is asked about once, and the wait is not taken for a crash', async () => {
@@ -105,7 +125,7 @@ describe('a code page', () => {
     await receive(store, '1.xer', file());
     expect(questionOf(store).kind).toBe('codePage');
     await answer(store, 'windows-1251');
-    await receive(store, '2.xer', file(NEXT_WEEK));
+    await receive(store, '1.xer', file(NEXT_WEEK));
     expect([questionOf(store), firstName(store)]).toEqual([null, `${WORK[0]} БЕТОН`]);
   });
 });

@@ -1,73 +1,53 @@
-import type { Ink } from '../../drawing/bar-paths';
-import { dataDateText } from '../../wording/file-facts';
+import { statusDayOf } from '../../model/status';
+import { statusDayText } from '../../wording/look-ahead';
 import { joinParts } from '../../wording/plain-text';
 import type { ExportRequest } from '../exporter';
 import { onlyDayText, type Handout } from '../handout';
-import { inset } from '../page/canvas';
 import { dayLegend, layOutLegend } from '../page/legend';
-import { datesParagraph, drawStack, heightOfStack, paragraph, type Paragraph } from '../page/stack';
+import { datesParagraph, paragraph } from '../page/stack';
 import type { Font } from '../page/text-width';
-import { fileNameUnderJob, jobNameOf, otherFilesText, periodText, scopeOf } from '../scope';
-import {
-  drawPieces,
-  heightOfPieces,
-  MARGIN,
-  NAME,
-  PADDING,
-  panelBox,
-  panelOf,
-  SMALL,
-  SMALL_BOLD,
-  TEXT_WIDTH,
-  type Piece,
-} from './piece';
+import { otherFilesText, periodText, scopeOf } from '../scope';
+import { MARGIN, NAME, PADDING, panelOf, SMALL, SMALL_BOLD, stackOf, TEXT_WIDTH, type Piece } from './piece';
 
-const TRADE: Font = { size: 22, isBold: true };
+const TRADE: Font = { size: 18, isBold: true };
 
-/** The trade and the dates on black, over the job. */
-export function headOf(request: ExportRequest, { span, counts }: Handout): Piece {
-  const { project, wording } = request;
+/** The trade and the dates stand on black, over the job. */
+export function headOf(request: ExportRequest, { span }: Handout, cardTitle: string): Piece {
+  const { project, jobName, wording } = request;
   const { trades, flags, query } = scopeOf(request);
-  const title = wording.capitals(wording.t('tab.lookAhead'));
   const line = (parts: string[]): string => joinParts(parts, wording.isRightToLeft);
+  const status = statusDayText(wording, { dataDate: project.dataDate, statusDay: statusDayOf(project) });
   return panelOf([
     stackOf('text', [
-      paragraph(trades && title, TEXT_WIDTH, SMALL_BOLD, 1),
-      paragraph(trades || title, TEXT_WIDTH, TRADE, 3),
+      paragraph(trades || wording.capitals(wording.t('tab.lookAhead')), TEXT_WIDTH, TRADE, 2),
       datesParagraph(wording.capitals(periodText(span, wording)), TEXT_WIDTH, NAME),
     ]),
     stackOf('page', [
-      paragraph(jobNameOf(request), TEXT_WIDTH, NAME, 3),
-      paragraph(fileNameUnderJob(request), TEXT_WIDTH, SMALL, 3),
-      paragraph(dataDateText(wording, project.dataDate), TEXT_WIDTH, SMALL, 2),
+      paragraph(jobName, TEXT_WIDTH, SMALL_BOLD, 2),
+      paragraph(line([cardTitle, status]), TEXT_WIDTH, SMALL, 2),
       paragraph(line([onlyDayText(request), flags, query]), TEXT_WIDTH, SMALL_BOLD, 3),
-      paragraph(line(counts), TEXT_WIDTH, SMALL_BOLD, 3),
     ]),
   ]);
 }
 
-/** What the card leaves out, and the legend. */
-export function footOf(request: ExportRequest, { leftOut }: Handout, moreCount: number): Piece {
-  const { wording } = request;
-  const more = moreCount > 0 ? wording.t('page.moreInPdf', { count: moreCount }) : '';
-  const notices = [more, ...leftOut, otherFilesText(request)].filter(Boolean);
-  const legend = layOutLegend(dayLegend(wording), TEXT_WIDTH, SMALL);
-  const pieces: Piece[] = [{ height: legend.height, draw: (canvas, y) => legend.draw(canvas, MARGIN + PADDING, y) }];
-  if (notices.length > 0) {
-    const lines = notices.map((notice) => paragraph(notice, TEXT_WIDTH, SMALL_BOLD, 6));
-    pieces.unshift(panelOf([stackOf('band', lines)]));
-  }
-  return { height: heightOfPieces(pieces), draw: (canvas, y) => drawPieces(canvas, pieces, y) };
+/** The last card says what the cards leave out. */
+export function noticesOf(
+  request: ExportRequest,
+  { inWeeks, carriedOver, overdue, movedOut, leftOut }: Handout,
+): Piece[] {
+  const { t } = request.wording;
+  const count = [inWeeks, carriedOver, overdue, movedOut].reduce((sum, { paperwork }) => sum + paperwork.length, 0);
+  const noWork = request.onlyDay === null ? 'page.card.noSiteWork' : 'lookAhead.emptyDay';
+  const notices = [
+    inWeeks.site.length === 0 ? t(noWork) : '',
+    count > 0 ? t('page.card.paperwork', { count }) : '',
+    ...leftOut,
+    otherFilesText(request),
+  ];
+  return notices.filter(Boolean).map((notice) => stackOf('band', [paragraph(notice, TEXT_WIDTH, SMALL_BOLD, 6)]));
 }
 
-function stackOf(ground: Ink, stack: Paragraph[]): Piece {
-  const height = heightOfStack(stack) + 2 * PADDING;
-  return {
-    height,
-    draw: (canvas, y) => {
-      const box = panelBox(canvas, y, height);
-      canvas.rect(box, ground);
-      drawStack(canvas, stack, inset(box, PADDING), 'start', ground === 'text' ? 'page' : 'text');
-    },
-  };
+export function legendOf({ wording }: ExportRequest): Piece {
+  const legend = layOutLegend(dayLegend(wording), TEXT_WIDTH, SMALL);
+  return { height: legend.height, draw: (canvas, y) => legend.draw(canvas, MARGIN + PADDING, y) };
 }

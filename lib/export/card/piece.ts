@@ -1,8 +1,10 @@
-import type { Canvas } from '../page/canvas';
+import type { Ink } from '../../drawing/bar-paths';
+import { inset, type Canvas } from '../page/canvas';
 import type { Box } from '../page/page';
+import { drawStack, heightOfStack, type Paragraph } from '../page/stack';
 import type { Font } from '../page/text-width';
 
-/** A small phone's width, so that each size below is what the reader sees, in pixels. */
+/** This is a small phone's width, so that each size below is what the reader sees, in pixels. */
 export const CARD_WIDTH = 360;
 export const MARGIN = 8;
 const SHADOW = 4;
@@ -32,7 +34,7 @@ export function panelBox(canvas: Canvas, y: number, height: number): Box {
   return canvas.mirror({ x: MARGIN, y, width: PANEL_WIDTH, height });
 }
 
-/** Pieces in a thick border with a hard shadow. */
+/** Puts pieces in a thick border with a hard shadow. */
 export function panelOf(pieces: Piece[]): Piece {
   const height = heightOfPieces(pieces);
   return {
@@ -42,6 +44,18 @@ export function panelOf(pieces: Piece[]): Piece {
       canvas.rect(panelBox(canvas, y, height), 'page');
       drawPieces(canvas, pieces, y);
       canvas.rect(panelBox(canvas, y, height), 'none', FRAME);
+    },
+  };
+}
+
+export function stackOf(ground: Ink, stack: Paragraph[]): Piece {
+  const height = heightOfStack(stack) + PADDING;
+  return {
+    height,
+    draw: (canvas, y) => {
+      const box = panelBox(canvas, y, height);
+      canvas.rect(box, ground);
+      drawStack(canvas, stack, inset(box, PADDING), 'start', ground === 'text' ? 'page' : 'text');
     },
   };
 }

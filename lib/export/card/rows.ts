@@ -1,147 +1,127 @@
-import type { Activity } from '../../model/schedule';
-import { civilDateOf, type Day } from '../../model/wall-time';
+import type { DaySpan } from '../../model/span';
+import { statusOf } from '../../model/status';
+import { civilDateOf } from '../../model/wall-time';
 import { dayMarksOf } from '../../queries/day-marks';
-import { statusOf } from '../../queries/status';
-import type { DaySpan } from '../../queries/tree';
-import { chosenTradeNames } from '../../wording/look-ahead';
-import { joinParts, oneLine } from '../../wording/plain-text';
-import { datesText } from '../../wording/spans';
+import { LOOK_AHEAD_DAYS } from '../../queries/look-ahead';
+import { joinParts } from '../../wording/plain-text';
+import { notesOf, type RowText } from '../../wording/row';
+import { titleOf } from '../activity-title';
 import type { ExportRequest } from '../exporter';
-import { daysLateText, formerDatesText, tagOf, type Entry } from '../handout';
-import { across, down, inset, lineHeightOf, RULE, type Canvas } from '../page/canvas';
-import { drawMark, MARK_WIDTH } from '../page/legend';
+import { across, down, lineHeightOf, RULE, type Canvas } from '../page/canvas';
+import { drawMark, MARK_WIDTH, marksOfRow } from '../page/legend';
 import type { Box } from '../page/page';
-import { marksBesideBar } from '../page/rows';
-import { datesParagraph, drawStack, heightOfStack, paragraph } from '../page/stack';
+import { drawStack, heightOfStack, paragraph } from '../page/stack';
 import { drawTag, tagWidth } from '../page/tag';
 import { wrap } from '../page/wrap';
-import { MARGIN, NAME, PADDING, PANEL_WIDTH, panelBox, SMALL, SMALL_BOLD, TEXT_WIDTH, type Piece } from './piece';
+import {
+  MARGIN,
+  NAME,
+  PADDING,
+  PANEL_WIDTH,
+  panelBox,
+  SMALL,
+  SMALL_BOLD,
+  stackOf,
+  TEXT_WIDTH,
+  type Piece,
+} from './piece';
 
-const DAY_WIDTH = 17;
-const STRIP = { width: 7 * DAY_WIDTH, height: 16 };
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
+const DAY_WIDTH = TEXT_WIDTH / LOOK_AHEAD_DAYS;
+const STRIP_HEIGHT = 13;
+const DAYS = Array.from({ length: LOOK_AHEAD_DAYS }, (_, index) => index);
 const ROW_PADDING = 4;
 const TEXT_START = MARGIN + PADDING;
-/** Enough for a name of 255 ideographs. */
+/** This is enough for a name of 255 ideographs. */
 const MAX_NAME_LINES = 16;
 
-/** A week, or the work that is overdue or has moved out. */
-export interface Block {
-  kind: 'overdue' | 'week' | 'movedOut';
-  title: string;
-  dates: string;
-  monday: Day;
-  activities: Activity[];
-  /** Work of this week that stands only under an earlier one. */
-  carriedOver: number;
-}
+const textBox = (canvas: Canvas, y: number, height: number, x = 0, width = TEXT_WIDTH): Box =>
+  canvas.mirror({ x: TEXT_START + x, y, width, height });
 
-const stripBox = (canvas: Canvas, y: number, height: number): Box =>
-  canvas.mirror({ x: TEXT_START + TEXT_WIDTH - STRIP.width, y, width: STRIP.width, height });
-
+/** Time runs left to right in every language. */
 const dayBox = (strip: Box, index: number): Box => ({ ...strip, x: strip.x + index * DAY_WIDTH, width: DAY_WIDTH });
 
-/** A week's heading also heads its rows' days. */
-export function bandOf({ kind, title, dates, monday }: Block, hasRows: boolean, request: ExportRequest): Piece {
-  const { referenceDay, wording } = request;
-  const hasDays = kind === 'week' && hasRows;
-  const heading = wording.capitals(title);
-  const width = TEXT_WIDTH - STRIP.width - PADDING;
-  const stack = hasDays
-    ? [paragraph(heading, width, NAME, 2), datesParagraph(dates, width, SMALL_BOLD)]
-    : [paragraph(joinParts([heading, dates], wording.isRightToLeft), TEXT_WIDTH, NAME, 2)];
-  const height = heightOfStack(stack) + 2 * ROW_PADDING;
+const dayLines = (strip: Box, isWanted: (index: number) => boolean): string =>
+  DAYS.map((index) => (index > 0 && isWanted(index) ? down(dayBox(strip, index).x, strip.y, strip.height) : '')).join(
+    '',
+  );
+
+const isMonday = (index: number): boolean => index % 7 === 0;
+
+/** Heads every row's strip with the weekdays and dates. Today is on black. */
+export function daysHeadOf({ today, wording }: ExportRequest, { first }: DaySpan): Piece {
+  const height = 2 * lineHeightOf(SMALL) + ROW_PADDING;
   return {
     height,
     draw: (canvas, y) => {
-      const box = panelBox(canvas, y, height);
-      canvas.rect(box, 'text');
-      drawStack(canvas, stack, inset(box, PADDING), 'start', 'page');
-      if (!hasDays) return;
-      WEEK.forEach((index) => {
-        const day = monday + index;
-        const cell = dayBox(stripBox(canvas, y + ROW_PADDING, height - 2 * ROW_PADDING), index);
-        const labels = [
-          paragraph(wording.date(day, 'weekdayLetter'), Infinity, SMALL, 1),
-          paragraph(String(civilDateOf(day).dayOfMonth), Infinity, SMALL_BOLD, 1),
-        ];
-        if (day === referenceDay) canvas.rect(cell, 'page');
-        drawStack(canvas, labels, cell, 'middle', day === referenceDay ? 'text' : 'page');
+      const strip = textBox(canvas, y, height);
+      canvas.rect(panelBox(canvas, y, height), 'band');
+      DAYS.forEach((index) => {
+        const day = first + index;
+        const labels = [wording.date(day, 'weekdayLetter'), String(civilDateOf(day).dayOfMonth)];
+        if (day === today) canvas.rect(dayBox(strip, index), 'text');
+        canvas.text(labels, dayBox(strip, index), SMALL, 'middle', day === today ? 'page' : 'text');
       });
+      canvas.stroke(dayLines(strip, isMonday), RULE.medium);
     },
   };
 }
 
-/** The name across the card, then when and where beside the week's days, then the notes. */
-export function rowOf(entry: Entry, block: Block, request: ExportRequest, span: DaySpan): Piece {
-  const { activity, facts, start, finish } = entry;
-  const { project, referenceDay, filter, wording } = request;
-  const marks = facts.project === project ? marksBesideBar(activity, referenceDay) : [];
-  const tag = block.kind === 'movedOut' ? entry.change : tagOf(entry);
-  const indent = marks.length * (MARK_WIDTH + 2);
-  const nameWidth = TEXT_WIDTH - indent - (tag ? tagWidth(tag, SMALL_BOLD) + PADDING : 0);
-  const name = wrap(oneLine(activity.name), nameWidth, NAME, MAX_NAME_LINES);
+export function bandOf(title: string): Piece {
+  return stackOf('text', [paragraph(title, TEXT_WIDTH, SMALL_BOLD, 2)]);
+}
 
+/** The name runs across the card, then come when and where, the notes, and the 21 days. */
+export function rowOf(row: RowText, { referenceDay, wording }: ExportRequest, span: DaySpan): Piece {
+  const { activity, tag } = row;
+  const marks = marksOfRow(row);
+  const indent = marks.length * (MARK_WIDTH + 2);
+  const tagRoom = tag ? tagWidth(tag, SMALL_BOLD) : 0;
+  const nameWidth = TEXT_WIDTH - indent - (tag ? tagRoom + PADDING : 0);
+  const name = wrap(row.name, nameWidth, NAME, MAX_NAME_LINES);
+  const nameHeight = name.length * lineHeightOf(NAME);
   const line = (parts: string[]): string => joinParts(parts, wording.isRightToLeft);
-  const dates = start === null ? '' : datesText(wording, start, finish, span);
-  const hasStrip = block.kind === 'week';
-  const insteadOfStrip = (): string =>
-    block.kind === 'overdue' ? daysLateText(activity, request) : formerDatesText(activity, request, span);
-  // The card's heading names the trade that was picked.
-  const who = facts.who.join() === chosenTradeNames(wording, filter.choices).join() ? '' : entry.who;
-  const when = [
-    datesParagraph(dates, TEXT_WIDTH - (hasStrip ? STRIP.width + PADDING : 0), SMALL_BOLD),
-    paragraph(hasStrip ? '' : insteadOfStrip(), TEXT_WIDTH, SMALL, 2),
-  ];
   const details = [
-    paragraph(line([oneLine(activity.code), oneLine(facts.place), who]), TEXT_WIDTH, SMALL, 4),
-    paragraph(line(entry.notes), TEXT_WIDTH, SMALL, 4),
+    paragraph(line([row.when, row.moved, row.code, row.place, row.who]), TEXT_WIDTH, SMALL, 5),
+    paragraph(line(notesOf(row, wording)), TEXT_WIDTH, SMALL, 4),
   ];
-  const heights = [name.length * lineHeightOf(NAME), Math.max(heightOfStack(when), hasStrip ? STRIP.height + 2 : 0)];
+  const textHeight = nameHeight + heightOfStack(details);
+  const hasStrip = row.block === 'inWeeks';
 
   return {
-    height: heights[0] + heights[1] + heightOfStack(details) + 2 * ROW_PADDING,
+    height: textHeight + (hasStrip ? STRIP_HEIGHT + 2 : 0) + 2 * ROW_PADDING,
     draw: (canvas, top) => {
       const y = top + ROW_PADDING;
-      const boxAt = (x: number, width: number, from: number, height: number): Box =>
-        canvas.mirror({ x: TEXT_START + x, y: y + from, width, height });
       const firstLine = y + lineHeightOf(NAME) / 2;
       drawRule(canvas, top);
       marks.forEach((mark, i) =>
-        drawMark(canvas, mark, boxAt(i * (MARK_WIDTH + 2), MARK_WIDTH, 0, 0).x + MARK_WIDTH / 2, firstLine),
+        drawMark(canvas, mark, textBox(canvas, y, 0, i * (MARK_WIDTH + 2), MARK_WIDTH).x + MARK_WIDTH / 2, firstLine),
       );
-      canvas.text(name, boxAt(indent, nameWidth, 0, heights[0]), NAME);
-      if (tag) {
-        const width = tagWidth(tag, SMALL_BOLD);
-        drawTag(canvas, tag, SMALL_BOLD, boxAt(TEXT_WIDTH - width, width, 0, 0).x, firstLine);
-      }
-      drawStack(canvas, when, boxAt(0, TEXT_WIDTH, heights[0], heights[1]), 'start');
-      drawStack(canvas, details, boxAt(0, TEXT_WIDTH, heights[0] + heights[1], heightOfStack(details)), 'start');
-      if (hasStrip) drawStrip(canvas, activity, block.monday, referenceDay, y + heights[0] + 1);
+      canvas.text(name, textBox(canvas, y, nameHeight, indent, nameWidth), NAME);
+      if (tag) drawTag(canvas, tag, SMALL_BOLD, textBox(canvas, y, 0, TEXT_WIDTH - tagRoom, tagRoom).x, firstLine);
+      drawStack(canvas, details, textBox(canvas, y + nameHeight, heightOfStack(details)), 'start');
+      if (!hasStrip) return;
+      const strip = textBox(canvas, y + textHeight + 1, STRIP_HEIGHT);
+      canvas.rect(strip, 'none', RULE.fine);
+      canvas.stroke(
+        dayLines(strip, () => true),
+        RULE.fine,
+      );
+      canvas.stroke(dayLines(strip, isMonday), RULE.medium);
+      const days = dayMarksOf(activity, span.first, LOOK_AHEAD_DAYS);
+      canvas.bars.days(statusOf(activity, referenceDay), days, strip.x, strip.y + STRIP_HEIGHT / 2, DAY_WIDTH);
     },
   };
 }
 
-function drawStrip(canvas: Canvas, activity: Activity, monday: Day, referenceDay: Day, y: number): void {
-  const strip = stripBox(canvas, y, STRIP.height);
-  canvas.rect(strip, 'none', RULE.fine);
-  canvas.stroke(
-    WEEK.map((index) => (index > 0 ? down(dayBox(strip, index).x, y, STRIP.height) : '')).join(''),
-    RULE.fine,
-  );
-  const marks = dayMarksOf(activity, monday, WEEK.length);
-  canvas.bars.days(statusOf(activity, referenceDay), marks, strip.x, y + STRIP.height / 2, DAY_WIDTH);
-}
-
-export function remarkOf(text: string): Piece {
-  const stack = [paragraph(text, TEXT_WIDTH, SMALL_BOLD, 3)];
-  const height = heightOfStack(stack) + 2 * ROW_PADDING;
+/** Work that left the weeks needs only its name and what became of it. */
+export function lineOf({ activity, facts, dates, moved }: RowText, { wording }: ExportRequest): Piece {
+  const text = joinParts([titleOf(facts.project, activity), dates || moved], wording.isRightToLeft);
+  const { height, draw } = stackOf('page', [paragraph(text, TEXT_WIDTH, SMALL, MAX_NAME_LINES)]);
   return {
     height,
     draw: (canvas, y) => {
-      canvas.rect(panelBox(canvas, y, height), 'band');
+      draw(canvas, y);
       drawRule(canvas, y);
-      drawStack(canvas, stack, inset(panelBox(canvas, y, height), PADDING), 'start');
     },
   };
 }

@@ -1,5 +1,5 @@
 import { toHundredths as round } from '../../model/hundredths';
-import type { OutlineRow } from '../../queries/tree';
+import type { OutlineRow } from '../../model/tree';
 import { across, BOLD, down, inset, lineHeightOf, PLAIN, RULE, type Canvas } from './canvas';
 import { drawMark, MARK_WIDTH } from './legend';
 import type { Box } from './page';

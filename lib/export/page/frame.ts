@@ -1,7 +1,7 @@
 import type { ExportRequest } from '../exporter';
 import { dataDateText } from '../../wording/file-facts';
 import { joinParts, oneLine } from '../../wording/plain-text';
-import { fileNameUnderJob, jobNameOf, otherFilesText, scopeOf } from '../scope';
+import { fileNameUnderJob, otherFilesText, scopeOf } from '../scope';
 import { BOLD, Canvas, inset, lineHeightOf, PLAIN, RULE } from './canvas';
 import { layOutLegend, type LegendItem } from './legend';
 import type { Box } from './page';
@@ -22,7 +22,7 @@ const SCOPE: Font = { size: 10, isBold: true };
 
 export interface FrameContent {
   title: string;
-  /** Under the title: whose pages these are, in a PDF of several sections. */
+  /** In a PDF of several sections, it says whose pages these are. */
   subtitle?: string;
   period: string;
   /** What follows the filter, such as how many activities are listed. */
@@ -100,7 +100,7 @@ function layOutPanel(
 
   const titles = [paragraph(title, titleWidth, TITLE, 2), paragraph(subtitle, titleWidth, HEADLINE, 2)];
   const names = [
-    paragraph(jobNameOf(request), namesWidth, HEADLINE, 3),
+    paragraph(request.jobName, namesWidth, HEADLINE, 3),
     paragraph(fileNameUnderJob(request), namesWidth, BOLD, 2),
   ];
   const dates = [datesParagraph(period, datesWidth, HEADLINE), paragraph(dataDate, datesWidth, BOLD, 2)];

@@ -1,4 +1,5 @@
-import type { Status } from '../../queries/status';
+import type { Status } from '../../model/status';
+import type { RowText } from '../../wording/row';
 import type { Wording } from '../../wording/wording';
 import { toHundredths as round } from '../../model/hundredths';
 import { BOLD, type Canvas } from './canvas';
@@ -15,6 +16,11 @@ const GAP = { inside: 3, between: 10 };
 export const MARKS = ['critical', 'late', 'complete', 'milestone'] as const;
 
 export type Mark = (typeof MARKS)[number];
+
+/** A milestone in the three weeks has its diamond among the days. Any other has no days, and needs one here. */
+export function marksOfRow({ statuses, block }: RowText): Mark[] {
+  return MARKS.filter((mark) => statuses.includes(mark) && (mark !== 'milestone' || block !== 'inWeeks'));
+}
 
 export interface LegendItem {
   label: string;

@@ -1,16 +1,17 @@
 import type { Pacer } from '../../io/pacer';
-import type { Activity, Project } from '../../model/schedule';
-import type { Day } from '../../model/wall-time';
+import type { Project } from '../../model/schedule';
+import type { DaySpan } from '../../model/span';
 import { nodesById } from '../../model/wbs-path';
 import { pathText } from '../../queries/place';
-import type { DaySpan } from '../../queries/tree';
 import { joinParts, oneLine } from '../../wording/plain-text';
-import { datesText, dayText } from '../../wording/spans';
-import type { MessageKey, Wording } from '../../wording/wording';
+import { notesOf, type RowText } from '../../wording/row';
+import { dayText, spanEnds } from '../../wording/spans';
+import type { Wording } from '../../wording/wording';
 import type { ExportRequest } from '../exporter';
-import { createEntryWriter, daysLateText, formerDatesText, tagOf, type Entry, type Handout } from '../handout';
+import { rowWriterFor, runsOf, type Handout } from '../handout';
+import { marksOfRow } from './legend';
 import type { Report } from './report';
-import { column, leadingColumns, marksBesideBar, PERCENT_COLUMN } from './rows';
+import { column, leadingColumns, PERCENT_COLUMN } from './rows';
 import { bandRow, type PageColumn, type Row } from './table-layout';
 import { withDatesWhole } from './wrap';
 
@@ -18,83 +19,64 @@ const WHO_WIDTH = { most: 100, least: 66 };
 const MAX_DATES_WIDTH = 110;
 const LEAST_PLACE_LEVELS = 2;
 
-type EntryColumn = PageColumn & { textOf(entry: Entry): string };
+type EntryColumn = PageColumn & { textOf(entry: RowText): string };
 
-interface LookAheadTable extends Pick<Report, 'columns' | 'lead' | 'rows' | 'tail'> {
-  hasChanges: boolean;
-}
-
-/** The columns and rows of one section: Overdue, the three weeks by place, and Moved out. */
 export async function lookAheadTable(
   request: ExportRequest,
   handout: Handout,
-  sectionName: string,
   pacer: Pacer,
-): Promise<LookAheadTable> {
-  const { project, referenceDay, wording } = request;
-  const { span } = handout;
-  const entryOf = createEntryWriter(request, span);
-  let hasChanges = false;
-  let namesDoers = false;
-  const entriesOf = async (activities: Activity[]): Promise<Entry[]> => {
-    const entries: Entry[] = [];
-    await pacer.each(activities, (activity) => {
-      const entry = entryOf(activity);
-      hasChanges ||= tagOf(entry) !== '';
-      namesDoers ||= entry.who !== '' && entry.who !== sectionName;
-      entries.push(entry);
-    });
-    return entries;
-  };
-  const overdue = await entriesOf(handout.overdue);
-  const inWeeks = await entriesOf(handout.inWeeks);
-  const movedOut = await entriesOf(handout.movedOut);
-  const columns = columnsOf(request, span, namesDoers);
-
-  const rowOf = (entry: Entry, heading: string, place: string): Row => ({
-    look: 'activity',
-    texts: columns.map(({ textOf }) => textOf(entry)),
-    depth: 0,
-    marks: entry.facts.project === project ? marksBesideBar(entry.activity, referenceDay) : [],
-    item: entry.activity,
-    placeName: () => joinParts([heading, place], wording.isRightToLeft),
-    tag: tagOf(entry),
-    notes: entry.notes,
-  });
-  const headingOf = (key: MessageKey): string => wording.capitals(wording.t(key));
-
-  const lead: Row[] = [];
-  const overdueHeading = headingOf('lookAhead.overdue');
-  if (overdue.length > 0) lead.push(bandRow('section', overdueHeading));
-  await pacer.each(await byPlace(project, overdue, pacer), ({ entry, place, isFirst }) => {
-    if (isFirst && place !== '') lead.push(bandRow('place', place, overdueHeading));
-    lead.push({ ...rowOf(entry, overdueHeading, place), chartText: daysLateText(entry.activity, request) });
-  });
+): Promise<Pick<Report, 'columns' | 'rows'>> {
+  const { project, wording } = request;
+  const runs = runsOf(handout);
+  const entryOf = rowWriterFor(request, handout);
+  const entries = runs.map((): RowText[] => []);
+  for (const [index, { block, activities }] of runs.entries()) {
+    await pacer.each(activities, (activity) => entries[index].push(entryOf(activity, block)));
+  }
+  const columns = columnsOf(
+    request,
+    handout.span,
+    entries.some((run) => run.some(({ who }) => who !== '')),
+  );
 
   const rows: Row[] = [];
-  if (overdue.length > 0 && inWeeks.length > 0) rows.push(bandRow('section', headingOf('page.threeWeeks')));
-  await pacer.track(await byPlace(project, inWeeks, pacer), ({ entry, place, isFirst }) => {
-    if (isFirst && place !== '') rows.push(bandRow('place', place));
-    rows.push(rowOf(entry, '', place));
-  });
-
-  const tail: Row[] = [];
-  const movedOutHeading = headingOf('lookAhead.movedOut');
-  if (movedOut.length > 0) tail.push(bandRow('section', movedOutHeading));
-  await pacer.each(movedOut, (entry) =>
-    tail.push({
-      ...rowOf(entry, movedOutHeading, ''),
-      tag: entry.change,
-      notes: [oneLine(entry.facts.place), ...entry.notes],
-      chartText: formerDatesText(entry.activity, request, span),
-    }),
-  );
-  return { columns, lead, rows, tail, hasChanges };
+  for (const [index, { title, block }] of runs.entries()) {
+    const heading = title === null ? '' : wording.capitals(wording.t(title));
+    const add = (entry: RowText, place: string, notes: string[]): number =>
+      rows.push({
+        look: 'activity',
+        texts: columns.map(({ textOf }) => textOf(entry)),
+        depth: 0,
+        marks: marksOfRow(entry),
+        item: entry.activity,
+        placeName: () => joinParts([heading, place], wording.isRightToLeft),
+        tag: entry.tag,
+        notes: [...notes, entry.moved, ...notesOf(entry, wording)].filter(Boolean),
+        chartText: entry.standing || undefined,
+      });
+    if (heading !== '' && entries[index].length > 0) rows.push(bandRow('section', heading));
+    // Removed work has no branch in this file to stand under.
+    if (block === 'movedOut') await pacer.each(entries[index], (entry) => add(entry, '', [entry.place]));
+    else {
+      await pacer.each(await byPlace(project, entries[index], pacer), ({ entry, place, isFirst }) => {
+        if (isFirst && place !== '') rows.push(bandRow('place', place, heading));
+        add(entry, place, []);
+      });
+    }
+    await pacer.step((index + 1) / runs.length);
+  }
+  return { columns, rows };
 }
 
 function columnsOf({ hasWriteIn, wording }: ExportRequest, span: DaySpan, namesDoers: boolean): EntryColumn[] {
-  const [id, name, start, finish] = leadingColumns(wording);
-  const dateText = (day: Day | null): string => (day === null ? '' : dayText(wording, day, span));
+  const [id, name, startColumn, finishColumn] = leadingColumns(wording);
+  // A finish without its year would be read in the year of the start beside it.
+  const endsOf = ({ start, finish }: RowText): string[] =>
+    start === null
+      ? ['', '']
+      : finish === null
+        ? [dayText(wording, start, span), '']
+        : spanEnds(wording, start, finish, span);
   const who: EntryColumn = {
     ...column(wording, 'page.who', 'start', WHO_WIDTH.most),
     leastWidth: WHO_WIDTH.least,
@@ -102,40 +84,37 @@ function columnsOf({ hasWriteIn, wording }: ExportRequest, span: DaySpan, namesD
     textOf: (entry) => entry.who,
   };
   const dates: EntryColumn[] = hasWriteIn
-    ? [stackedDatesColumn(wording, span)]
-    : [
-        { ...start, textOf: (entry) => dateText(entry.start) },
-        { ...finish, textOf: (entry) => dateText(entry.finish) },
-      ];
-  const percentText = ({ activity, start: day }: Entry): string =>
-    day === null ? '' : wording.percent(activity.percentComplete);
+    ? [stackedDatesColumn(wording)]
+    : [startColumn, finishColumn].map((one, end) => ({ ...one, textOf: (entry) => endsOf(entry)[end] }));
+  const percentText = ({ activity, start }: RowText): string =>
+    start === null ? '' : wording.percent(activity.percentComplete);
   return [
-    { ...id, keepRank: 3, textOf: ({ activity }) => oneLine(activity.code) },
-    { ...name, textOf: ({ activity }) => oneLine(activity.name) },
+    { ...id, keepRank: 3, textOf: (entry) => entry.code },
+    { ...name, textOf: (entry) => entry.name },
     ...(namesDoers ? [who] : []),
     ...dates,
     { ...PERCENT_COLUMN, keepRank: 2, textOf: percentText },
   ];
 }
 
-/** The start over the finish, since a row to write in is two lines high. */
-function stackedDatesColumn(wording: Wording, span: DaySpan): EntryColumn {
+/** The start stands over the finish, since a row to write in is two lines high. */
+function stackedDatesColumn(wording: Wording): EntryColumn {
   return {
     ...column(wording, 'page.dates', 'start', MAX_DATES_WIDTH),
     isStacked: true,
-    textOf: ({ start, finish }) => (start === null ? '' : withDatesWhole(datesText(wording, start, finish, span))),
+    textOf: ({ dates }) => withDatesWhole(dates),
   };
 }
 
 interface PlacedEntry {
-  entry: Entry;
+  entry: RowText;
   place: string;
   isFirst: boolean;
 }
 
 /** Branches come in outline order, and the rows of each keep theirs. A branch's heading ends in each of its rows' places. */
-async function byPlace(project: Project, entries: Entry[], pacer: Pacer): Promise<PlacedEntry[]> {
-  const groups = new Map<string | null, { place: string; entries: Entry[] }>();
+async function byPlace(project: Project, entries: RowText[], pacer: Pacer): Promise<PlacedEntry[]> {
+  const groups = new Map<string | null, { place: string; entries: RowText[] }>();
   await pacer.each(entries, (entry) => {
     const { wbsId } = entry.activity;
     if (!groups.has(wbsId)) groups.set(wbsId, { place: pathText(project, wbsId, LEAST_PLACE_LEVELS), entries: [] });

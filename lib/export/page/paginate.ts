@@ -42,7 +42,7 @@ export function spread(rows: MeasuredRow[], room: number): MeasuredRow[] {
   return rows.map((one) => ({ ...one, height: one.height + (isBand(one.row) ? added / 3 : added) }));
 }
 
-export const heightOf = (rows: MeasuredRow[]): number => rows.reduce((sum, { height }) => sum + height, 0);
+const heightOf = (rows: MeasuredRow[]): number => rows.reduce((sum, { height }) => sum + height, 0);
 
 /** Where the headings of `next` begin at the end of the page. */
 function startOfHeadings(page: MeasuredRow[], next: MeasuredRow): number {

@@ -1,9 +1,9 @@
 import type { Page, Size } from './page';
 
-/** Half as wide again as the 1,600 px that chat apps shrink a picture to. */
+/** A page is too dense for a chat, and is read by zooming, so it is drawn larger than chat apps keep it. */
 const LANDSCAPE_WIDTH = 2400;
-/** The tallest card then stays at 18 MB as a bitmap. */
-const PORTRAIT_WIDTH = 900;
+/** Chat apps begin to shrink a picture whose long side is longer than this. */
+const CARD_PIXELS = { longSide: 1600, width: 1080 };
 
 /** A page that waits to be drawn as a PNG. */
 export interface PictureOrder {
@@ -13,6 +13,7 @@ export interface PictureOrder {
 }
 
 export function pixelSizeOf({ width, height }: Size): Size {
-  const pixels = width > height ? LANDSCAPE_WIDTH : PORTRAIT_WIDTH;
-  return { width: pixels, height: Math.round((pixels * height) / width) };
+  const scale =
+    width > height ? LANDSCAPE_WIDTH / width : Math.min(CARD_PIXELS.longSide / height, CARD_PIXELS.width / width);
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
 }

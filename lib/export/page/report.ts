@@ -1,12 +1,11 @@
 import type { Pacer } from '../../io/pacer';
 import { oneLine } from '../../wording/plain-text';
 import type { ExportRequest } from '../exporter';
-import { jobNameOf } from '../scope';
 import { BOLD } from './canvas';
 import { drawTable, type BlankColumn, type Chart, type Table } from './draw-table';
 import { frameOf, type FrameContent } from './frame';
 import type { Page } from './page';
-import { heightOf, paginate, spread } from './paginate';
+import { paginate, spread } from './paginate';
 import { printLimitOf } from './print-limit';
 import { bandRow, CELL_PADDING, heightOfLines, layOutTable, type PageColumn, type Row } from './table-layout';
 import { widestWord } from './text-width';
@@ -15,15 +14,11 @@ import { wrapAtSpaces } from './wrap';
 const MAX_HEADING_LINES = 4;
 /** A row to write in needs room for a pen. */
 const WRITE_IN_HEIGHT = 25;
-const MAX_LEAD_SHARE = 0.5;
 
 /** The look-ahead, the Gantt and the list all describe their pages in this way. */
 export interface Report extends FrameContent {
   columns: PageColumn[];
-  /** These stand before `rows` while they leave them half of the first page, and otherwise after them. */
-  lead?: Row[];
   rows: Row[];
-  tail?: Row[];
   chart: Chart | null;
   /** These stand after the chart. */
   blanks?: BlankColumn[];
@@ -40,16 +35,15 @@ export interface PagedReport {
 
 export async function layOutReport(report: Report, request: ExportRequest, pacer: Pacer): Promise<PagedReport> {
   const { wording } = request;
-  const { columns, chart, lead = [], tail = [] } = report;
+  const { columns, chart, rows } = report;
   await pacer.step();
   const frame = frameOf(request, report);
   const { body } = frame;
   const blanks = (report.blanks ?? []).map(({ heading, width }) => {
     return { heading, width: Math.max(width, widestWord(heading, BOLD) + 2 * CELL_PADDING) };
   });
-  const leading = lead.concat(report.rows, tail);
   const layout = await layOutTable(
-    { columns, rows: leading },
+    { columns, rows },
     {
       width: body.width,
       textWidth: blanks.reduce((rest, { width }) => rest - width, body.width - (chart?.width ?? 0)),
@@ -65,9 +59,6 @@ export async function layOutReport(report: Report, request: ExportRequest, pacer
   const table: Table = { ...layout, chart, blanks, body, headings, headHeight };
 
   const room = body.height - headHeight;
-  const leadRoom = room * MAX_LEAD_SHARE;
-  const isLeadShort = lead.length * heightOfLines(1) <= leadRoom && heightOf(lead.map(layout.measure)) <= leadRoom;
-  const rows = isLeadShort ? leading : report.rows.concat(lead, tail);
   const reminderFor = ({ placeName }: Row): Row | null => {
     const place = oneLine(placeName());
     return place ? bandRow('place', wording.t('page.continued', { place })) : null;
@@ -78,7 +69,7 @@ export async function layOutReport(report: Report, request: ExportRequest, pacer
     pacer.part(0.3, 1),
   );
   return {
-    title: `${jobNameOf(request)} · ${report.title}`,
+    title: `${request.jobName} · ${report.title}`,
     pageCount: pages.length,
     countOnFirstPage: pages[0].filter(({ row }) => row.look === 'activity').length,
     draw: (index, notice = '') => {

@@ -1,5 +1,5 @@
 import type { Pacer } from '../../io/pacer';
-import type { OutlineRow } from '../../queries/tree';
+import type { OutlineRow } from '../../model/tree';
 import { joinParts } from '../../wording/plain-text';
 import { BOLD, lineHeightOf, PLAIN, type Align } from './canvas';
 import { MARK_WIDTH, type Mark } from './legend';

@@ -1,4 +1,4 @@
-import { startsRightToLeft } from '../../wording/plain-text';
+import { directionMark, startsRightToLeft } from '../../wording/plain-text';
 import { pointsPerUnit, textWidth, unitWidth, type Font } from './text-width';
 
 const IDEOGRAPH = /[\u2e80-\u9fff\uf900-\ufaff\uff00-\uffef]/;
@@ -13,7 +13,8 @@ const SLACK = 0.01;
 export function wrap(text: string, width: number, font: Font, maxLines: number, rules = BEST_FIRST): string[] {
   const lines = textWidth(text, font) <= width + SLACK ? [text] : breakLines(text, width, font, maxLines, rules);
   // Each line is drawn by itself, so each must be told the direction of the whole.
-  return startsRightToLeft(text) ? lines.map((line) => `\u202b${line}\u202c`) : lines;
+  if (startsRightToLeft(text)) return lines.map((line) => `\u202b${line}\u202c`);
+  return lines.map((line) => directionMark(line, false) + line);
 }
 
 /** Breaks at spaces before anywhere else, also between ideographs, whose words only the spaces mark. */

@@ -1,38 +1,35 @@
-import type { Activity } from '../../model/schedule';
-import { lookAheadOf } from '../../queries/look-ahead';
 import { dataDateText } from '../../wording/file-facts';
 import { joinParts, oneLine } from '../../wording/plain-text';
+import type { RowText } from '../../wording/row';
 import type { Exporter, ExportRequest } from '../exporter';
-import { createEntryWriter, handoutOf, onlyDayText, type Handout } from '../handout';
+import { handoutOf, onlyDayText, rowWriterFor, runsOf, type Handout } from '../handout';
 import { paperFor } from '../page/paper';
-import { jobNameOf, otherFilesText, periodText, scopeOf } from '../scope';
+import { otherFilesText, periodText, scopeOf } from '../scope';
 import { WRITE_IN_COLUMNS } from '../write-in';
 import { BODY, DAY_WIDTH, dayColumnsOf, legendText } from './day-columns';
-import { factColumnsOf, heightFor, widthFor, type SheetRow } from './fact-columns';
+import { factColumnsOf, heightFor, widthFor } from './fact-columns';
 import { rangeOf, SheetWriter } from './sheet';
 import type { CellStyle } from './styles';
 import { draftWorkbook } from './workbook';
 
-/** Of the progress bar. Compressing takes the rest. */
+/** The progress bar gets this far with each step, and compressing takes the rest. */
 const SHARE = { entries: 0.3, rows: 0.6 };
-/** In points. The headings stand clear of their filter buttons. */
+/** These are points. The headings stand clear of their filter buttons. */
 const HEIGHT = { title: 28, scope: 20, small: 16, heading: 54 };
 
 /** The sheet that sites keep by hand: a row per activity, its 21 days, and columns to fill in. */
 export const exportLookAheadXlsx: Exporter = async (request, pacer) => {
-  const { project, wording, inks } = request;
-  const handout = handoutOf(lookAheadOf(project, request), wording);
-  const entryOf = createEntryWriter(request, handout.span);
-  const rows: SheetRow[] = [];
-  const collect = (block: SheetRow['block']) => (activity: Activity) => rows.push({ ...entryOf(activity), block });
+  const { wording, inks } = request;
+  const handout = handoutOf(request);
+  const rowOf = rowWriterFor(request, handout);
+  const rows: RowText[] = [];
   pacer.stage(0, SHARE.entries);
-  await pacer.step();
-  await pacer.each(handout.overdue, collect('overdue'));
-  await pacer.track(handout.inWeeks, collect(null));
-  await pacer.each(handout.movedOut, collect('movedOut'));
+  for (const { block, activities } of runsOf(handout)) {
+    await pacer.track(activities, (activity) => rows.push(rowOf(activity, block)));
+  }
 
   const writer = new SheetWriter();
-  const facts = factColumnsOf(writer, rows, request, handout.span);
+  const facts = factColumnsOf(writer, rows, request);
   const days = dayColumnsOf(writer, request, handout.span.first);
   const blanks = WRITE_IN_COLUMNS.map(({ key, characters }, index) => ({
     heading: wording.t(key),
@@ -76,7 +73,7 @@ function writeTitles(writer: SheetWriter, request: ExportRequest, { span, counts
   const { trades, flags, query } = scopeOf(request);
   const { isRightToLeft } = wording;
   const line = (parts: string[]): string => joinParts(parts, isRightToLeft);
-  const title = line([wording.capitals(wording.t('tab.lookAhead')), jobNameOf(request), trades]);
+  const title = line([wording.capitals(wording.t('tab.lookAhead')), request.jobName, trades]);
   const scope = line([periodText(span, wording), onlyDayText(request), flags, query, ...counts, ...leftOut]);
   const source = line([dataDateText(wording, request.project.dataDate), oneLine(fileName)]);
   const otherFiles = otherFilesText(request);

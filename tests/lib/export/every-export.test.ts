@@ -4,7 +4,7 @@ import JSZip from 'jszip';
 
 import { svgOf } from '@/lib/export/page/svg';
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/jobs/comparison';
+import { compareVersions } from '@/lib/changes/comparison';
 import { link, node, project } from '@/tests/builders/model';
 import { openInLibreOffice } from '@/tests/support/spreadsheet';
 

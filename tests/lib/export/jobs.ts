@@ -1,5 +1,5 @@
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/jobs/comparison';
+import { compareVersions } from '@/lib/changes/comparison';
 import { STANDARD_CALENDAR } from '@/lib/model/calendar';
 import { startOfDay } from '@/lib/model/wall-time';
 import { activity, day, link, node, project } from '@/tests/builders/model';

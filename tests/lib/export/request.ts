@@ -2,10 +2,11 @@ import { PRINT_PALETTE } from '@/constants/palettes';
 import { messagesOf } from '@/data/locales';
 import { prepareExport } from '@/lib/export/catalogue';
 import { Pacer } from '@/lib/io/pacer';
-import { firstEventKeys } from '@/lib/jobs/event-keys';
+import { NO_CALENDAR } from '@/lib/library/calendar';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
 import { ALL_EXPANDED } from '@/lib/queries/outline';
+import { oneLine } from '@/lib/wording/plain-text';
 import { createWording } from '@/lib/wording/wording';
 import { day } from '@/tests/builders/model';
 
@@ -24,7 +25,8 @@ export function requestFor(project, { filter, ...fields } = {}) {
     fileName: 'depot.xer',
     filter: { ...NO_FILTER, ...filter },
     referenceDay: TODAY,
-    eventKeys: { current: firstEventKeys(project.name), earlier: null },
+    jobName: oneLine(project.name) || oneLine(fields.fileName ?? 'depot.xer'),
+    calendar: { ...NO_CALENDAR, name: project.name },
     folds: ALL_EXPANDED,
     today: TODAY,
     now: Date.UTC(2026, 2, 4, 9, 30),

@@ -1,8 +1,8 @@
-import { missingFrom } from '@/lib/queries/choice-tests';
-import { familyOf, NO_TRADES, oppositeOf, withChoiceToggled } from '@/lib/queries/choices';
+import { missingFrom } from '@/lib/trades/chosen-work';
+import { familyOf, NO_TRADES, oppositeOf, withChoiceToggled } from '@/lib/trades/choices';
 import { filterActivities, NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
-import { pickableRows, searchedOffers, tradeSectionsOf } from '@/lib/queries/trade-options';
+import { pickableRows, searchedOffers, tradeSectionsOf } from '@/lib/picker/sections';
 import { activity, day, node, project } from '@/tests/builders/model';
 
 const north = { type: 'Zone', value: 'North' };

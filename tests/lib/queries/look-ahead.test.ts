@@ -1,5 +1,5 @@
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/jobs/comparison';
+import { compareVersions } from '@/lib/changes/comparison';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { countPerDay, DEFAULT_VIEW, lookAheadOf, newWorkWithoutTrade } from '@/lib/queries/look-ahead';
 import { causeOfNoWork, nearestWork } from '@/lib/queries/nearest-work';

@@ -3,7 +3,7 @@ import { NO_FILTER } from '@/lib/queries/filter';
 import { linksOf } from '@/lib/queries/links';
 import { ALL_EXPANDED, outlineOf } from '@/lib/queries/outline';
 import { periodsBetween } from '@/lib/queries/time-scale';
-import { spanOf } from '@/lib/queries/tree';
+import { spanOf } from '@/lib/model/tree';
 import { activity, day, link, node, project } from '@/tests/builders/model';
 
 const site = (dataDate) =>

@@ -1,6 +1,6 @@
 import { messagesOf } from '@/data/locales';
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/jobs/comparison';
+import { compareVersions } from '@/lib/changes/comparison';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW, lookAheadOf } from '@/lib/queries/look-ahead';
 import { hasSharedName } from '@/lib/queries/place';

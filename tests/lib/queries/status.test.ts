@@ -1,7 +1,7 @@
 import { filterActivities, NO_FILTER, STATUS_FLAGS } from '@/lib/queries/filter';
 import { countStatuses } from '@/lib/queries/overview';
 import { defaultStartMode, referenceDayOf } from '@/lib/queries/reference-day';
-import { isCritical, isDueThisWeek, isInProgress, isLate, statusOf, tagsOf } from '@/lib/queries/status';
+import { isCritical, isDueThisWeek, isInProgress, isLate, statusOf, tagsOf } from '@/lib/model/status';
 import { activity, day, project } from '@/tests/builders/model';
 
 const WEDNESDAY = day('2026-03-04');

@@ -1,6 +1,6 @@
 import { svgOf } from '@/lib/export/page/svg';
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/jobs/comparison';
+import { compareVersions } from '@/lib/changes/comparison';
 import { lookAheadOf } from '@/lib/queries/look-ahead';
 import { LANGUAGES } from '@/lib/wording/languages';
 import { node, project } from '@/tests/builders/model';

@@ -1,0 +1,60 @@
+import { AppState } from 'react-native';
+
+import { forget, loadSaved, save } from '@/device/storage/saved-state';
+import { bestEffort } from '@/device/storage/storage-error';
+import { fieldsOf } from '@/lib/library/stored';
+
+export interface Reading {
+  fileId: string;
+  fileName: string;
+  sourceUri: string | null;
+}
+
+/** For a wait on the user, during which nothing is being read. */
+type Unwatched = <Answer>(wait: () => Promise<Answer>) => Promise<Answer>;
+
+let watched: Reading | null = null;
+
+function leaveNote(appState: string): Promise<unknown> {
+  // The system ends background apps for many reasons, and the user's swipe also passes through the background.
+  const isInFront = appState !== 'background' && appState !== 'inactive';
+  return bestEffort(watched && isInFront ? save('reading', watched) : forget('reading'));
+}
+
+/** Running out of memory ends the process and no `catch` runs, so a note stands for as long as `read` runs in front. */
+export async function watchForKill<Result>(
+  reading: Reading,
+  signal: AbortSignal,
+  read: (unwatched: Unwatched) => Promise<Result>,
+): Promise<Result> {
+  const watch = (isOn: boolean): Promise<unknown> => {
+    if (isOn || watched === reading) watched = isOn ? reading : null;
+    return leaveNote(AppState.currentState);
+  };
+  const unwatched: Unwatched = async (wait) => {
+    await watch(false);
+    const answer = await wait();
+    await watch(true);
+    return answer;
+  };
+  // At once, since Android may mount a new app that looks for the note before this read has ended.
+  const stop = (): void => void watch(false);
+  signal.addEventListener('abort', stop);
+  const subscription = AppState.addEventListener('change', leaveNote);
+  try {
+    await watch(true);
+    return await read(unwatched);
+  } finally {
+    signal.removeEventListener('abort', stop);
+    subscription.remove();
+    await watch(false);
+  }
+}
+
+/** What the last run was reading when the system ended it. It is told once. */
+export async function takeKilledReading(): Promise<Reading | null> {
+  const { fileId, fileName, sourceUri } = fieldsOf(await loadSaved('reading'));
+  if (typeof fileName !== 'string') return null;
+  await bestEffort(forget('reading'));
+  return { fileId: String(fileId), fileName, sourceUri: typeof sourceUri === 'string' ? sourceUri : null };
+}
