@@ -2,7 +2,8 @@ import { MAX_ACTIVITIES_COMPARED } from '@/lib/changes/comparison';
 import { matchActivities, type Match } from '@/lib/changes/matching';
 import { movedOn, type RowFinder } from '@/lib/changes/row-references';
 import type { Pacer } from '@/lib/io/pacer';
-import { findFile, type FollowedProject, type RecentFile } from '@/lib/library/job';
+import { readFormat2List } from '@/lib/library/format-2-list';
+import { findFile, type FollowedProject, type RecentFile, type ReplacedFile } from '@/lib/library/job';
 import type { Project } from '@/lib/model/schedule';
 import type { AppThunk } from '@/store';
 import { changeCalendarRecord, readCalendarRecord } from '@/store/calendar';
@@ -11,13 +12,17 @@ import { BACKGROUND_SLICE_MS, backgroundPacer } from '@/store/library';
 
 /** Reads the same project from another file, where that one reads and the two fit in memory together. */
 export function readProjectIn(
-  file: RecentFile,
+  file: RecentFile | ReplacedFile,
   followed: FollowedProject,
   beside: Project | null,
   signal: AbortSignal,
 ): AppThunk<Promise<Project | null>> {
-  return async (dispatch) => {
+  return async (dispatch, _, { recentStore }) => {
     if (Math.max(file.facts.activityCount, beside?.activities.length ?? 0) > MAX_ACTIVITIES_COMPARED) return null;
+    if ('listPath' in file) {
+      const pacer = backgroundPacer(signal);
+      return (await readFormat2List(await recentStore.readRecord(file.listPath, pacer), pacer))?.project ?? null;
+    }
     const schedule = await dispatch(readUnasked(file, signal, BACKGROUND_SLICE_MS));
     return schedule?.projects.find(({ id }) => id === followed.idInFile[file.id]) ?? null;
   };

@@ -1,6 +1,5 @@
 import type { Pacer } from '@/lib/io/pacer';
 import {
-  isCalendarRecord,
   joinedRecords,
   sequenceOf,
   type CalendarRecord,
@@ -8,6 +7,7 @@ import {
   type RecordedEvent,
 } from '@/lib/library/calendar';
 import { findProject, withProjectChanged } from '@/lib/library/job';
+import { CALENDAR_RECORD, soundAmong } from '@/lib/library/stored';
 import type { AppThunk } from '@/store';
 import { backgroundPacer, updateLibrary } from '@/store/library';
 import type { OpenState } from '@/store/open-slice';
@@ -25,7 +25,7 @@ function load(followedId: string, pacer: Pacer): AppThunk<Promise<CalendarRecord
   return async (_, getState, { recentStore }) => {
     const paths = findProject(getState().library, followedId)?.calendarPaths ?? [];
     const values = await Promise.all(paths.map((path) => recentStore.readRecord(path, pacer)));
-    return joinedRecords(values.flat().filter(isCalendarRecord));
+    return joinedRecords(soundAmong(CALENDAR_RECORD, values.flat()));
   };
 }
 

@@ -5,7 +5,7 @@ import type { Match } from '@/lib/changes/matching';
 import type { RowFinder } from '@/lib/changes/row-references';
 import type { Slippage } from '@/lib/changes/slippage';
 import { DEFAULT_JOB_CHOICES, type JobChoices } from '@/lib/library/choices';
-import type { RecentFile } from '@/lib/library/job';
+import type { EarlierFile, RecentFile } from '@/lib/library/job';
 import type { Project, Schedule } from '@/lib/model/schedule';
 import type { StartMode } from '@/lib/queries/reference-day';
 import { NO_TRADES, type TradeChoices } from '@/lib/trades/choices';
@@ -18,7 +18,7 @@ export interface OpenChoices extends JobChoices {
 export interface History {
   /** `none` says that no older file differs. */
   outcome: 'comparing' | 'compared' | 'none' | 'tooLarge' | 'unreadable';
-  earlier: RecentFile | null;
+  earlier: EarlierFile | null;
   comparison: Comparison | null;
   slippage: Slippage | null;
   rowFinder: RowFinder;

@@ -1,11 +1,11 @@
 import { Appearance } from 'react-native';
+import * as v from 'valibot';
 
 import { THEMES } from '@/constants/palettes';
 import { applyDirection } from '@/device/direction';
 import { deviceLocale } from '@/device/locale';
 import { loadSaved, loadStored, save } from '@/device/storage/saved-state';
 import { bestEffort } from '@/device/storage/storage-error';
-import { fieldsOf } from '@/lib/library/stored';
 import { matchLanguage } from '@/lib/wording/languages';
 import type { AppThunk } from '@/store';
 import { settingsChanged, type Settings } from '@/store/settings-slice';
@@ -13,13 +13,13 @@ import { countWeeks } from '@/store/week-counts';
 
 /** What was saved, and the phone's own choices for the rest. */
 export async function loadSettings(): Promise<Settings> {
-  const saved = fieldsOf(await loadSaved('settings'));
-  const systemTheme = Appearance.getColorScheme() === 'dark' ? 'DARK' : 'LIGHT';
-  return {
-    theme: THEMES.find((theme) => theme === saved.theme) ?? systemTheme,
-    language: matchLanguage(typeof saved.language === 'string' ? saved.language : deviceLocale()),
-    lastStartMode: saved.lastStartMode === 'DATA_DATE' ? 'DATA_DATE' : 'TODAY',
-  };
+  const shape = v.object({
+    theme: v.fallback(v.picklist(THEMES), Appearance.getColorScheme() === 'dark' ? 'DARK' : 'LIGHT'),
+    language: v.fallback(v.string(), deviceLocale()),
+    lastStartMode: v.fallback(v.picklist(['TODAY', 'DATA_DATE']), 'TODAY'),
+  });
+  const saved = v.parse(shape, Object(await loadSaved('settings')));
+  return { ...saved, language: matchLanguage(saved.language) };
 }
 
 /** Takes effect at once, and tells whether it was also saved. */

@@ -2,7 +2,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { IncomingFile } from '@/device/incoming/incoming-file';
 import { ReadError } from '@/lib/io/read-error';
-import { fieldsOf } from '@/lib/library/stored';
 
 /** Null when the user picks nothing. */
 export async function pickFile(): Promise<IncomingFile | null> {
@@ -16,7 +15,7 @@ export async function pickFile(): Promise<IncomingFile | null> {
     return { uri: null, name, size, content: file };
   } catch (error) {
     // A second tap while the picker is opening.
-    if (fieldsOf(error).code === 'ERR_PICKING_IN_PROGRESS') return null;
+    if (Object(error).code === 'ERR_PICKING_IN_PROGRESS') return null;
     throw new ReadError('NOT_DOWNLOADED');
   }
 }

@@ -1,14 +1,16 @@
 import { AppState } from 'react-native';
+import * as v from 'valibot';
 
 import { forget, loadSaved, save } from '@/device/storage/saved-state';
 import { bestEffort } from '@/device/storage/storage-error';
-import { fieldsOf } from '@/lib/library/stored';
 
-export interface Reading {
-  fileId: string;
-  fileName: string;
-  sourceUri: string | null;
-}
+const READING = v.object({
+  fileId: v.optional(v.string(), ''),
+  fileName: v.string(),
+  sourceUri: v.nullish(v.string(), null),
+});
+
+export type Reading = v.InferOutput<typeof READING>;
 
 /** For a wait on the user, during which nothing is being read. */
 type Unwatched = <Answer>(wait: () => Promise<Answer>) => Promise<Answer>;
@@ -53,8 +55,8 @@ export async function watchForKill<Result>(
 
 /** What the last run was reading when the system ended it. It is told once. */
 export async function takeKilledReading(): Promise<Reading | null> {
-  const { fileId, fileName, sourceUri } = fieldsOf(await loadSaved('reading'));
-  if (typeof fileName !== 'string') return null;
+  const note = v.safeParse(READING, await loadSaved('reading'));
+  if (!note.success) return null;
   await bestEffort(forget('reading'));
-  return { fileId: String(fileId), fileName, sourceUri: typeof sourceUri === 'string' ? sourceUri : null };
+  return note.output;
 }

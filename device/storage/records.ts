@@ -1,5 +1,6 @@
-import { hasFile, openFile, prepareFolder, writeChunks } from '@/device/storage/private-files';
+import { hasFile, openFile, prepareFolder, removeFile, writeChunks } from '@/device/storage/private-files';
 import { parsedJson } from '@/device/storage/saved-state';
+import { bestEffort } from '@/device/storage/storage-error';
 import { uniqueName } from '@/device/storage/unique-name';
 import type { Pacer } from '@/lib/io/pacer';
 import { decoderFor } from '@/lib/io/text/decoder';
@@ -16,6 +17,9 @@ export async function writeRecord(values: unknown[], pacer: Pacer): Promise<stri
       await write(new TextEncoder().encode(`${JSON.stringify(value)}\n`));
       await pacer.step();
     }
+  }).catch(async (error) => {
+    await bestEffort(removeFile(path));
+    throw error;
   });
   return path;
 }

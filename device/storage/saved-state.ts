@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
 
 import { NewerFormatError } from '@/device/storage/storage-error';
-import { fieldsOf, FORMAT_VERSION, type Stored } from '@/lib/library/stored';
+import { FORMAT_VERSION, STORED, type Stored } from '@/lib/library/stored';
 
 type SavedKey = 'settings' | 'recents' | 'reading' | 'reloadedFor';
 
@@ -11,10 +12,10 @@ export function toStoredText(value: unknown): string {
 
 /** Null for text that is missing or damaged. The caller checks the value's shape. */
 export function fromStoredText(text: string | null): Stored | null {
-  const { version, value } = fieldsOf(parsedJson(text ?? ''));
-  if (typeof version !== 'number') return null;
-  if (version > FORMAT_VERSION) throw new NewerFormatError(`Stored in format ${version}`);
-  return { version, value };
+  const stored = parsedJson(text ?? '');
+  if (!v.is(STORED, stored)) return null;
+  if (stored.version > FORMAT_VERSION) throw new NewerFormatError(`Stored in format ${stored.version}`);
+  return stored;
 }
 
 export function parsedJson(text: string): unknown {

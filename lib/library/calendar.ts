@@ -47,11 +47,6 @@ export interface JobCalendar {
 /** Exports other than the calendar's never look at it. */
 export const NO_CALENDAR: JobCalendar = { name: '', sequence: 0, events: [], isCurrent: false, newest: null };
 
-export function isCalendarRecord(value: unknown): value is CalendarRecord {
-  const { events, sequences } = Object(value);
-  return Array.isArray(events) && typeof sequences === 'object' && sequences !== null;
-}
-
 export function joinedRecords(records: CalendarRecord[]): CalendarRecord {
   return {
     events: records.flatMap(({ events }) => events),

@@ -39,7 +39,7 @@ export function withFileMoved(library: Library, fileId: string, jobId: string): 
 /** Either job may be the one that the user made the choices for, so both have them. Calendars must tell the two apart. */
 function splitOff({ choices, projects }: Job, file: RecentFile, jobId: string): Job {
   return {
-    ...newJob(jobId, [file]),
+    ...newJob(jobId, [{ ...file, replaced: undefined }]),
     choices: { ...choices, name: null },
     projects: projects
       .filter(({ idInFile }) => idInFile[file.id] !== null)

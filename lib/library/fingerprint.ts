@@ -38,12 +38,6 @@ export async function summaryOf({ projects, warnings }: Schedule, pacer: Pacer):
   return summary;
 }
 
-export function isSummary(value: unknown): value is Summary {
-  const isFingerprint = ({ facts, names, work, finishedDays }: Partial<Fingerprint>): boolean =>
-    typeof facts?.id === 'string' && [names, work, finishedDays].every(Array.isArray);
-  return Array.isArray(value) && value.length > 0 && value.every((one) => isFingerprint(Object(one)));
-}
-
 async function fingerprintOf(project: Project, warnings: ReadWarnings, pacer: Pacer): Promise<Fingerprint> {
   const foldedNames = await foldedNamesOf(project, pacer);
   const nameHashes = new Map<string, number>();

@@ -8,11 +8,10 @@ import type { Day } from '../model/wall-time';
 import { withTicksChanged, type TradeChoices } from '../trades/choices';
 import { activitiesByName } from '../trades/row-names';
 import { createKeyMaker, reservedEvent, type CalendarRecord } from './calendar';
+import type { Format2List } from './format-2-list';
 
 /** Formats 1 and 2 recorded no exports. This is as far from the status day and today as one is likely to have reached. */
 const EXPORTED_DAYS = { before: 35, after: 90 };
-/** A row of format 2's list began with the key and had the name third. It ended with the event's key, if that was inherited. */
-const LIST_ROW = { key: 0, name: 2, eventKey: 13 };
 
 /** Format 2 found a ticked row by key and name, or by a name that no other activity has. */
 export function inheritedTrades(trades: TradeChoices, project: Project, fileId: string): TradeChoices {
@@ -26,22 +25,15 @@ export function inheritedTrades(trades: TradeChoices, project: Project, fileId: 
 interface Heritage {
   fileId: string;
   calendarName: string;
-  /** The lines of the version's list, each parsed. */
-  list: unknown[];
+  list: Format2List | null;
   today: Day;
 }
 
 /** Reserves the keys that the user's calendars may hold, so that they follow their activities from now on. */
 export async function inheritedCalendar(project: Project, heritage: Heritage, pacer: Pacer): Promise<CalendarRecord> {
   const { fileId, calendarName, list, today } = heritage;
-  const inherited = new Map<string, string>();
-  for (const line of list) {
-    if (!Array.isArray(line) || line[0] !== 'activities') continue;
-    for (const row of line[1]) {
-      if (row[LIST_ROW.eventKey]) inherited.set(`${row[LIST_ROW.key]}\n${row[LIST_ROW.name]}`, row[LIST_ROW.eventKey]);
-    }
-  }
-  const inheritedKeyOf = ({ key, name }: Activity): string | undefined => inherited.get(`${key}\n${name}`);
+  const labelOf = ({ key, name }: Activity): string => `${key}\n${name}`;
+  const inherited = new Map(Array.from(list?.eventKeys ?? [], ([activity, key]) => [labelOf(activity), key]));
   const firstKeyOf = await createKeyMaker(project, calendarName, new Set(inherited.values()), pacer);
   const statusDay = statusDayOf(project) ?? today;
   const [first, last] = [
@@ -50,7 +42,7 @@ export async function inheritedCalendar(project: Project, heritage: Heritage, pa
   ];
   const events: CalendarRecord['events'] = [];
   await pacer.each(project.activities, (activity) => {
-    const key = inheritedKeyOf(activity) ?? (overlapsDays(activity, first, last) ? firstKeyOf(activity) : null);
+    const key = inherited.get(labelOf(activity)) ?? (overlapsDays(activity, first, last) ? firstKeyOf(activity) : null);
     if (key !== null) events.push(reservedEvent(key, activity, project, fileId));
   });
   return { events, sequences: {} };

@@ -51,6 +51,16 @@ export interface RecentFile extends StagedCopy {
   summaryPath: string | null;
   /** Reading it failed, or ended the app. Until the user opens it again, the app does not read it unasked. */
   failsToRead: boolean;
+  /** By project id, the file whose copy stored format 2 deleted when this one came. */
+  replaced?: Record<string, ReplacedFile>;
+}
+
+/** This is as much of a file as it takes to say what was compared. */
+export type EarlierFile = Pick<RecentFile, 'id' | 'displayName' | 'facts'>;
+
+/** It cannot be opened, but its list of activities still gives the changes. */
+export interface ReplacedFile extends EarlierFile {
+  listPath: string;
 }
 
 /** A project that the user has opened, followed through the job's files. */
@@ -110,7 +120,11 @@ export function lastPickedTrades(library: Library): TradeChoice[] {
 
 /** Every stored file that the library names. Any other is a leftover. */
 export function pathsOf(library: Library): string[] {
-  const ofFiles = filesOf(library).flatMap(({ localPath, summaryPath }) => [localPath, summaryPath]);
+  const ofFiles = filesOf(library).flatMap(({ localPath, summaryPath, replaced = {} }) => [
+    localPath,
+    summaryPath,
+    ...Object.values(replaced).map(({ listPath }) => listPath),
+  ]);
   const ofProjects = library
     .flatMap(({ projects }) => projects)
     .flatMap(({ calendarPaths, inheritance }) => [...calendarPaths, inheritance?.listPath]);

@@ -1,7 +1,7 @@
 import type { PartialSides } from '../changes/comparison';
 import { dayOf, type Day } from '../model/wall-time';
 import type { ProjectFacts } from './fingerprint';
-import type { Job, RecentFile } from './job';
+import type { EarlierFile, Job, RecentFile, ReplacedFile } from './job';
 
 export type Dated = Pick<ProjectFacts, 'dataDate' | 'savedAt' | 'statusDay'>;
 
@@ -51,12 +51,12 @@ export function inOrder(job: Job): Job {
 
 export interface Baseline extends PartialSides {
   /** Null where no older file differs. */
-  earlier: RecentFile | null;
+  earlier: RecentFile | ReplacedFile | null;
 }
 
 /** Chooses what a project is compared with, among the older files that hold it. They come newest first. */
-export function baselineOf(facts: ProjectFacts, olderFiles: RecentFile[]): Baseline {
-  const isPartialAmong = (one: ProjectFacts, files: RecentFile[]): boolean =>
+export function baselineOf(facts: ProjectFacts, olderFiles: (RecentFile | ReplacedFile)[]): Baseline {
+  const isPartialAmong = (one: ProjectFacts, files: EarlierFile[]): boolean =>
     one.mayBeIncomplete || files.some((other) => isPartialBeside(one, other.facts));
   const differing = olderFiles.filter((file) => !hasSameWork(file.facts, facts));
   const whole = differing.find(

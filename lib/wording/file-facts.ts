@@ -1,6 +1,6 @@
 import { MEGABYTE } from '../io/limits';
 import type { ProjectFacts } from '../library/fingerprint';
-import type { RecentFile } from '../library/job';
+import type { EarlierFile, RecentFile } from '../library/job';
 import { fileDayOf } from '../library/order';
 import { dayOf, type WallTime } from '../model/wall-time';
 import { joinParts } from './plain-text';
@@ -32,7 +32,7 @@ export function progressText({ t, date, percent, isRightToLeft }: Wording, { fac
 }
 
 /** Names the earlier file by its day, or by its name where the day does not tell the two apart. */
-export function sinceText({ t, date }: Wording, earlier: RecentFile, file: RecentFile): string {
+export function sinceText({ t, date }: Wording, earlier: EarlierFile, file: EarlierFile): string {
   const day = fileDayOf(earlier.facts);
   return t('changes.since', {
     earlier: day === null || day === fileDayOf(file.facts) ? earlier.displayName : date(day, 'full'),

@@ -16,12 +16,10 @@ import { countWeeks } from '@/store/week-counts';
 
 function baselineFor({ job, file }: FileInJob): Baseline {
   const { idInFile } = shownProjectOf({ job, file })!;
-  const older = job.files.slice(job.files.indexOf(file) + 1);
   // A file that could not be read may hold the project, and the user must hear that its changes are missing.
-  return baselineOf(
-    file.facts,
-    older.filter(({ id }) => idInFile[id] !== null),
-  );
+  const older = job.files.slice(job.files.indexOf(file) + 1).filter(({ id }) => idInFile[id] !== null);
+  const replaced = file.replaced?.[file.facts.id];
+  return baselineOf(file.facts, replaced ? [replaced, ...older] : older);
 }
 
 function historyAtFirst(filed: FiledProject): History {

@@ -2,7 +2,8 @@ import { bestEffort } from '@/device/storage/storage-error';
 import { candidatesFor, standIn, type KnownJob } from '@/lib/library/candidates';
 import { withFileMoved } from '@/lib/library/corrections';
 import { lastSeenAmong } from '@/lib/library/filing';
-import { isSummary, summaryOf, type Summary } from '@/lib/library/fingerprint';
+import { summaryOf, type Summary } from '@/lib/library/fingerprint';
+import { readFormat2List } from '@/lib/library/format-2-list';
 import { inheritedCalendar, inheritedTrades } from '@/lib/library/inheritance';
 import {
   findFile,
@@ -13,6 +14,7 @@ import {
   type RecentFile,
 } from '@/lib/library/job';
 import { compareAges, inOrder } from '@/lib/library/order';
+import { soundAmong, SUMMARY } from '@/lib/library/stored';
 import type { Schedule } from '@/lib/model/schedule';
 import { localDayOf } from '@/lib/model/wall-time';
 import type { AppThunk } from '@/store';
@@ -24,7 +26,8 @@ import { updateLibrary } from '@/store/library';
 export function loadSummary(run: ImportRun, file: RecentFile, parsed?: Schedule): AppThunk<Promise<Summary | null>> {
   return async (dispatch, _, { recentStore }) => {
     const stored = file.summaryPath === null ? null : await recentStore.readRecord(file.summaryPath, run.quietPacer());
-    if (isSummary(stored)) return stored;
+    const [sound] = soundAmong(SUMMARY, [stored]);
+    if (sound) return sound;
     const schedule = parsed ?? (await dispatch(readUnasked(file, run.signal)));
     if (!schedule) return null;
     const summary = await summaryOf(schedule, run.quietPacer());
@@ -49,7 +52,8 @@ function takeOverInheritance(run: ImportRun, fileId: string, { projects }: Sched
       const { id, inheritance, calendarName, idInFile } = followed;
       const project = projects.find((one) => one.id === idInFile[fileId]) ?? lastSeenAmong(projects, followed);
       if (inheritance?.fileId !== fileId || !project) continue;
-      const list = inheritance.listPath === null ? [] : await recentStore.readRecord(inheritance.listPath, pacer);
+      const lines = inheritance.listPath === null ? [] : await recentStore.readRecord(inheritance.listPath, pacer);
+      const list = await readFormat2List(lines, pacer);
       const heritage = { fileId, calendarName, list, today: localDayOf(new Date()) };
       const calendarPaths = [await recentStore.writeRecord([await inheritedCalendar(project, heritage, pacer)], pacer)];
       const trades = inheritedTrades(followed.trades, project, fileId);

@@ -9,12 +9,11 @@ import { clearOldExports, saveExport, shareExport } from '@/device/outgoing/expo
 import { hashFile, listFolder, openFile, writeBlob } from '@/device/storage/private-files.web';
 import { shareText } from '@/device/outgoing/share-text.web';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
-import { pickAndImport } from '@/store/import/open';
-import { openRecent } from '@/store/import/open';
-import { removeRecent } from '@/store/library';
+import { removeJob } from '@/store/corrections';
+import { openJob, pickAndImport } from '@/store/import/open';
 import { disk } from '../fakes/disk';
 import { expoDocumentPicker } from '../fakes/incoming';
-import { launch, openProject, recentNames, relaunch, until, xer } from '../store/harness';
+import { launch, openProject, recentNames, relaunch, xer } from '../store/harness';
 
 jest.mock('@/device/storage/private-files', () => jest.requireActual('@/device/storage/private-files.web'));
 jest.mock('@/device/incoming/copy-in', () => jest.requireActual('@/device/incoming/copy-in.web'));
@@ -47,16 +46,15 @@ test('recents live in IndexedDB, survive a reload and a lost index, and leave no
   const first = await launch();
   await pick(first, 'photo.xer', 'not a schedule');
   await pick(first, 'depot.xer', xer());
-  await until(() => first.getState().library.recents[0].contentHash !== '');
-  expect(await listFolder('copies')).toHaveLength(2);
-  expect((await relaunch()).getState().library.recents).toEqual(first.getState().library.recents);
+  expect(await listFolder('copies')).toHaveLength(1);
+  expect((await relaunch()).getState().library).toEqual(first.getState().library);
 
   disk.items.clear();
   const store = await relaunch();
-  await store.dispatch(openRecent(store.getState().library.recents[0].id));
+  await store.dispatch(openJob(store.getState().library[0].id));
   expect(openProject(store).name).toBe('Depot');
-  await store.dispatch(removeRecent(store.getState().library.recents[0]));
-  expect([...(await listFolder('copies')), ...(await listFolder('versions'))]).toEqual([]);
+  await store.dispatch(removeJob(store.getState().library[0].id));
+  expect([...(await listFolder('copies')), ...(await listFolder('records'))]).toEqual(['records/index.json']);
 });
 
 test('a picked file is read through once, since its original may be moved or changed later', async () => {
@@ -70,9 +68,7 @@ test('a picked file is read through once, since its original may be moved or cha
 test("two tabs keep each other's recents", async () => {
   const [left, right] = [await launch(), await launch()];
   await pick(left, 'left.xer', xer());
-  await until(() => left.getState().library.recents[0].contentHash !== '');
-  await pick(right, 'right.xer', xer());
-  await until(() => right.getState().library.recents[0].contentHash !== '');
+  await pick(right, 'right.xer', xer({ projects: ['School'], task: 'Dig' }));
   expect(recentNames(await relaunch())).toEqual(['right.xer', 'left.xer']);
 });
 

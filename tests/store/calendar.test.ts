@@ -22,12 +22,17 @@ async function open(name, content) {
 async function send(fields) {
   const events = await exportCalendar(store, fields);
   expect(new Set(events.map(({ uid }) => uid)).size).toBe(events.length);
-  for (const event of events) if (event.sequence > (calendar.get(event.uid)?.sequence ?? 0)) calendar.set(event.uid, event);
+  for (const event of events)
+    if (event.sequence > (calendar.get(event.uid)?.sequence ?? 0)) calendar.set(event.uid, event);
   return events;
 }
 
 const isLive = ({ component }) => component.getFirstPropertyValue('status') !== 'CANCELLED';
-const shown = () => [...calendar.values()].filter(isLive).map(({ summary, startDate }) => `${summary} ${startDate}`).sort();
+const shown = () =>
+  [...calendar.values()]
+    .filter(isLive)
+    .map(({ summary, startDate }) => `${summary} ${startDate}`)
+    .sort();
 
 const FAR_OFF = { slip: 70 };
 const AT_LAST = ['A3 Frame walls 2026-05-18', 'A4 Lay conduit 2026-05-25', 'A5 Hang doors 2026-06-01'];
@@ -40,7 +45,7 @@ test('an event is corrected however far its work has gone, also after a restart'
   store = await relaunch();
   await open('3.xer', weeksOn(2, { slip: 77 }));
   await send();
-  expect(shown()).toEqual(AT_LAST);
+  expect(shown()).toEqual([...AT_LAST, 'A6 Paint 2026-06-08']);
 });
 
 test.each([
@@ -77,7 +82,12 @@ test('the file that the user calls the newest outranks what went out before', as
   await act(store, sayNewest(fileNamed(store, '1.xer').id));
   await reopen(store, '1.xer');
   await send();
-  expect(shown()).toEqual(['A3 Frame walls 2026-03-02', 'A4 Lay conduit 2026-03-09', 'A5 Hang doors 2026-03-16', 'A6 Paint 2026-03-23']);
+  expect(shown()).toEqual([
+    'A3 Frame walls 2026-03-02',
+    'A4 Lay conduit 2026-03-09',
+    'A5 Hang doors 2026-03-16',
+    'A6 Paint 2026-03-23',
+  ]);
 });
 
 test('an event follows a new name and a new ID, and other work under its old ID does not take it', async () => {
@@ -85,9 +95,17 @@ test('an event follows a new name and a new ID, and other work under its old ID 
   await send();
   await open('2.xer', weeksOn(1, { slip: 0, work: WORK.with(4, 'Lay conduit and boxes').with(5, 'Scaffold') }));
   await send();
-  await open('3.xer', weeksOn(2, { slip: 1, work: WORK.with(4, { name: 'Lay conduit and boxes', code: 'E1' }).with(5, 'Scaffold') }));
+  await open(
+    '3.xer',
+    weeksOn(2, { slip: 1, work: WORK.with(4, { name: 'Lay conduit and boxes', code: 'E1' }).with(5, 'Scaffold') }),
+  );
   await send();
-  expect(shown()).toEqual(['A3 Frame walls 2026-03-03', 'A5 Scaffold 2026-03-17', 'A6 Paint 2026-03-24', 'E1 Lay conduit and boxes 2026-03-10']);
+  expect(shown()).toEqual([
+    'A3 Frame walls 2026-03-03',
+    'A5 Scaffold 2026-03-17',
+    'A6 Paint 2026-03-24',
+    'E1 Lay conduit and boxes 2026-03-10',
+  ]);
   expect(calendar.size).toBe(5);
 });
 

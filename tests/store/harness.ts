@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers';
+
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
 import { filesOf, pathsOf } from '@/lib/library/job';
@@ -45,17 +47,17 @@ export function xer({ projects = ['Depot'], dataDate = '2026-03-02', firstId = 1
 }
 
 const realTimeout = setTimeout;
-const nextTurn = () => new Promise((resolve) => realTimeout(resolve, 0));
+const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
 
 // The fakes answer in microtasks, so work that outlasts a turn has yielded by a timer of no delay. Those are counted.
 let yielded = 0;
 globalThis.setTimeout = (run, delay, ...rest) => {
   if (delay !== 0) return realTimeout(run, delay, ...rest);
   yielded++;
-  return realTimeout(() => {
+  return setImmediate(() => {
     yielded--;
     run(...rest);
-  }, 0);
+  });
 };
 
 export async function until(isTrue) {

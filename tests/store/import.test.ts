@@ -9,7 +9,20 @@ import { otherJob } from '../builders/updates';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
 import { fixedParser, fixedSchedule, memoryRecentStore } from '../fakes/services';
-import { fileNames, jobsOf, launch, openProject, receive, recentNames, recentsOf, relaunch, untilAtRest, strayFiles, until, xer } from './harness';
+import {
+  fileNames,
+  jobsOf,
+  launch,
+  openProject,
+  receive,
+  recentNames,
+  recentsOf,
+  relaunch,
+  untilAtRest,
+  strayFiles,
+  until,
+  xer,
+} from './harness';
 
 beforeEach(() => phone.reset());
 
@@ -30,7 +43,10 @@ test('the sample takes the same way as any file', async () => {
 
 test('an update is recognised and compared through the parser and recents interfaces alone', async () => {
   const next = fixedSchedule([{ name: 'Depot', dataDate: '2026-03-09' }], '2026-03-05');
-  const store = await launch({ parser: fixedParser(fixedSchedule(), next, fixedSchedule()), recentStore: memoryRecentStore() });
+  const store = await launch({
+    parser: fixedParser(fixedSchedule(), next, fixedSchedule()),
+    recentStore: memoryRecentStore(),
+  });
   for (const content of ['first', 'second']) {
     await store.dispatch(importFile({ uri: null, name: 'depot.xer', content }));
     await untilAtRest();

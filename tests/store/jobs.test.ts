@@ -11,7 +11,22 @@ import { mspdi, task } from '../builders/mspdi';
 import { NEXT_WEEK, NEXT_WEEKS_CHANGES, otherJob, update, weeksOn, WORK, workOf } from '../builders/updates';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
-import { act, answer, changesOf, fileNamed, fileNames, jobsOf, launch, openProject, questionOf, receive, recentNames, relaunch, reopen, strayFiles } from './harness';
+import {
+  act,
+  answer,
+  changesOf,
+  fileNamed,
+  fileNames,
+  jobsOf,
+  launch,
+  openProject,
+  questionOf,
+  receive,
+  recentNames,
+  relaunch,
+  reopen,
+  strayFiles,
+} from './harness';
 import { codesIn, pick, pickedOf, tick } from './user';
 
 beforeEach(() => phone.reset());
@@ -42,7 +57,11 @@ describe('a recent is a job', () => {
       await receiveUpdate(store, `depot ${week}.xer`, weeksOn(week));
       await receiveUpdate(store, `clinic ${week}.xer`, weeksOn(week, { name: 'Clinic', work: workOf('clinic') }));
     }
-    expect(fileNames(store).map((names) => [names[0], names.length])).toEqual([['clinic 13.xer', 12], ['depot 13.xer', 12], ['1.xer', 1]]);
+    expect(fileNames(store).map((names) => [names[0], names.length])).toEqual([
+      ['clinic 13.xer', 12],
+      ['depot 13.xer', 12],
+      ['1.xer', 1],
+    ]);
     await reopen(store, '1.xer');
     expect([pickedOf(store), strayFiles(store)]).toEqual([['painting'], []]);
   });
@@ -88,9 +107,16 @@ describe('a recent is a job', () => {
 
   test('the same content again is no new file, keeps its changes, and mends a damaged copy', async () => {
     const store = await launchWith(update(), update(NEXT_WEEK));
-    disk.put([...disk.files.keys()].find((path) => path.endsWith(fileNamed(store, '2.xer').localPath)), 'damaged');
+    disk.put(
+      [...disk.files.keys()].find((path) => path.endsWith(fileNamed(store, '2.xer').localPath)),
+      'damaged',
+    );
     await receive(store, 'again.xer', update(NEXT_WEEK));
-    expect([fileNames(store), changesOf(store), strayFiles(store)]).toEqual([[['2.xer', '1.xer']], NEXT_WEEKS_CHANGES, []]);
+    expect([fileNames(store), changesOf(store), strayFiles(store)]).toEqual([
+      [['2.xer', '1.xer']],
+      NEXT_WEEKS_CHANGES,
+      [],
+    ]);
   });
 
   test('a job keeps its name, trade and start through an update and a restart', async () => {
@@ -100,7 +126,11 @@ describe('a recent is a job', () => {
     await act(first, changeJobChoices(jobsOf(first)[0].id, { name: 'River job' }));
     const store = await relaunch();
     await receiveUpdate(store, 'other name.xer', update({ ...NEXT_WEEK, name: 'Depot rev B' }));
-    expect([nameOfJob(jobsOf(store)[0]), pickedOf(store), openOf(store).choices.start]).toEqual(['River job', ['electrical'], 'TODAY']);
+    expect([nameOfJob(jobsOf(store)[0]), pickedOf(store), openOf(store).choices.start]).toEqual([
+      'River job',
+      ['electrical'],
+      'TODAY',
+    ]);
   });
 });
 
@@ -188,7 +218,11 @@ describe('a guess', () => {
     await receive(first, '2.xer', secondHouse());
     await leave(first);
     const store = await relaunch();
-    expect([fileNames(store), store.getState().import, strayFiles(store)]).toEqual([[['1.xer']], { phase: 'idle' }, []]);
+    expect([fileNames(store), store.getState().import, strayFiles(store)]).toEqual([
+      [['1.xer']],
+      { phase: 'idle' },
+      [],
+    ]);
   });
 
   test('a file whose copy is gone by the answer is not filed', async () => {
@@ -213,7 +247,12 @@ describe('a file of several projects', () => {
     await receiveAs(store, houses(), '1');
     await pick(store, 'electrical');
     await receiveAs(store, houses(), '2');
-    expect([questionOf(store), fileNames(store), changesOf(store), pickedOf(store)]).toEqual([null, [['estate.xer']], null, []]);
+    expect([questionOf(store), fileNames(store), changesOf(store), pickedOf(store)]).toEqual([
+      null,
+      [['estate.xer']],
+      null,
+      [],
+    ]);
     await act(store, changeProject('1'));
     expect(pickedOf(store)).toEqual(['electrical']);
   });
@@ -267,7 +306,11 @@ describe('a partial file', () => {
     const own = [1, 2, 3].map((uid) => task(uid));
     const block = (fields) => task(4, { IsSubproject: 1, SubprojectName: 'Block B.mpp', Summary: 1, ...fields });
     const store = await launch();
-    await receive(store, 'master.xml', mspdi({ tasks: [...own, block({ Project: { Tasks: { Task: task(1, { Name: 'Roof B' }) } } })] }));
+    await receive(
+      store,
+      'master.xml',
+      mspdi({ tasks: [...own, block({ Project: { Tasks: { Task: task(1, { Name: 'Roof B' }) } } })] }),
+    );
     await receive(store, 'master.xml', mspdi({ StatusDate: '2026-03-09T08:00:00', tasks: [...own, block()] }));
     expect([openOf(store).earlier.facts.activityCount, changesOf(store)]).toEqual([4, {}]);
   });

@@ -2,6 +2,7 @@ import sha256 from 'crypto-js/sha256';
 
 import { SAMPLE_SCHEDULE } from '@/data/sample-schedule';
 import { libraryOf } from '@/lib/library/migration';
+import { deleteFile } from '@/store/corrections';
 import { changeProject, openJob } from '@/store/import/open';
 import { changeSettings } from '@/store/settings';
 import { NEXT_WEEK, NEXT_WEEKS_CHANGES, update, WORK } from '../builders/updates';
@@ -9,12 +10,30 @@ import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
 import FORMAT_1 from './format-1-on-phone.json';
 import FORMAT_2 from './format-2-on-phone.json';
-import { act, answer, changesOf, COPIES, fileNames, install, jobsOf, launch, openProject, questionOf, receive, recentNames, relaunch, reopen, strayFiles } from './harness';
+import REPLACED from './format-2-replaced-on-phone.json';
+import {
+  act,
+  answer,
+  changesOf,
+  COPIES,
+  fileNames,
+  install,
+  jobsOf,
+  launch,
+  openProject,
+  questionOf,
+  receive,
+  recentNames,
+  relaunch,
+  reopen,
+  strayFiles,
+} from './harness';
 import { codesIn, exportCalendar, pickedOf } from './user';
 
 beforeEach(() => phone.reset());
 
-const uidsOf = async (store) => Object.fromEntries((await exportCalendar(store)).map(({ summary, uid }) => [summary, uid]));
+const uidsOf = async (store) =>
+  Object.fromEntries((await exportCalendar(store)).map(({ summary, uid }) => [summary, uid]));
 
 async function receiveThirdUpdate(store, work = WORK) {
   await receive(store, 'depot-3.xer', update({ ...NEXT_WEEK, dataDate: '2026-03-16', slip: 5, work }));
@@ -46,7 +65,8 @@ describe('format 1', () => {
   test('recents that are surely one job become one card', async () => {
     const rows = ROWS.map((row) => ({ ...row, displayName: row.displayName.replace(/-\d/, '') }));
     disk.items.set('recents', JSON.stringify({ version: 1, value: rows }));
-    for (const [path, bytes] of disk.files) disk.put(path, Buffer.from(bytes.toString('latin1').replace(' rev A', ' rev B'), 'latin1'));
+    for (const [path, bytes] of disk.files)
+      disk.put(path, Buffer.from(bytes.toString('latin1').replace(' rev A', ' rev B'), 'latin1'));
     const store = await launch();
     await act(store, openJob(jobsOf(store).at(-1).id));
     expect([fileNames(store)[0], changesOf(store)]).toEqual([['depot.xer', 'depot.xer'], NEXT_WEEKS_CHANGES]);
@@ -72,11 +92,24 @@ describe('format 2', () => {
 
   test('each job is one card, and opens with its changes, choices, corrections and calendar UIDs', async () => {
     const store = await launch();
-    expect([store.getState().settings.theme, fileNames(store)]).toEqual(['DARK', [['beton.xer'], ['estate.xer'], ['depot-2.xer', 'depot-1.xer']]]);
+    expect([store.getState().settings.theme, fileNames(store)]).toEqual([
+      'DARK',
+      [['beton.xer'], ['estate.xer'], ['depot-2.xer', 'depot-1.xer']],
+    ]);
     await act(store, openJob(jobsOf(store)[2].id));
-    expect([changesOf(store), pickedOf(store), codesIn(store, 'electrical')]).toEqual([NEXT_WEEKS_CHANGES, ['electrical'], ['A3', 'A4', 'B5']]);
-    expect(store.getState().open.choices).toMatchObject({ start: 'TODAY', exportChoices: { hasWriteIn: true, language: 'es' } });
-    expect(await uidsOf(store)).toEqual({ 'A4 Lay conduit': FORMAT_2.uids['Lay conduit'], 'B5 Hang doors': FORMAT_2.uids['Hang doors'] });
+    expect([changesOf(store), pickedOf(store), codesIn(store, 'electrical')]).toEqual([
+      NEXT_WEEKS_CHANGES,
+      ['electrical'],
+      ['A3', 'A4', 'B5'],
+    ]);
+    expect(store.getState().open.choices).toMatchObject({
+      start: 'TODAY',
+      exportChoices: { hasWriteIn: true, language: 'es' },
+    });
+    expect(await uidsOf(store)).toEqual({
+      'A4 Lay conduit': FORMAT_2.uids['Lay conduit'],
+      'B5 Hang doors': FORMAT_2.uids['Hang doors'],
+    });
 
     await reopen(store, 'estate.xer');
     expect([openProject(store).name, pickedOf(store)]).toEqual(['Clinic', ['concrete']]);
@@ -84,7 +117,25 @@ describe('format 2', () => {
     expect(pickedOf(store)).toEqual(['painting']);
     await reopen(store, 'beton.xer');
     expect(openProject(store).activities[0].name).toBe('Bйton coulй а cфtй');
-    expect([strayFiles(store), [...disk.files.keys()].filter((path) => path.includes('versions'))]).toEqual([[], []]);
+    expect([...disk.files.keys()].filter((path) => path.includes('versions'))).toEqual([]);
+    expect(strayFiles(await relaunch())).toEqual([]);
+  });
+
+  test('a file whose copy an update replaced still gives the changes, and its list goes with that update', async () => {
+    phone.reset();
+    install(REPLACED);
+    const store = await launch();
+    await reopen(store, 'depot.xer');
+    expect([fileNames(store), changesOf(store)]).toEqual([
+      [['depot.xer']],
+      { ...NEXT_WEEKS_CHANGES, Survey: 'removed' },
+    ]);
+    expect(store.getState().open.slippage.finishDays).toBe(-4);
+
+    await receive(store, 'depot.xer', update({ ...NEXT_WEEK, dataDate: '2026-03-16', slip: 5 }));
+    expect(changesOf(store)).toEqual({ 'Lay conduit': 2, 'Hang doors': 2, Paint: 2 });
+    await act(store, deleteFile(jobsOf(store)[0].files[1].id));
+    expect([...disk.files.keys()].filter((path) => path.includes('versions'))).toEqual([]);
   });
 
   test('a tick and a UID follow their row into an update that comes first', async () => {

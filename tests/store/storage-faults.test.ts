@@ -199,7 +199,11 @@ test('where the spare is broken as well, every copy is still listed, and opens',
   disk.put(`${ROOT}/records/index.json`, '');
   const store = await relaunch();
   await openAll(store);
-  expect(recentsOf(store).map(({ facts }) => facts.name).sort()).toEqual(['Depot', 'Depot', 'School']);
+  expect(
+    recentsOf(store)
+      .map(({ facts }) => facts.name)
+      .sort(),
+  ).toEqual(['Depot', 'Depot', 'School']);
 });
 
 test('a damaged summary is made again, and a damaged earlier copy is reported while the newest opens', async () => {
@@ -249,7 +253,8 @@ describe('when the system ends the app during a parse', () => {
 
   test('of an earlier copy behind the screen, that copy is read no more until the user opens it', async () => {
     const [, earlier] = jobsOf(await launchWithTwoRecents())[0].files;
-    const parse = (path, ...rest) => (path === earlier.localPath ? new Promise(() => {}) : deviceParser.parse(path, ...rest));
+    const parse = (path, ...rest) =>
+      path === earlier.localPath ? new Promise(() => {}) : deviceParser.parse(path, ...rest);
     await reopen(await relaunch({ parser: { parse } }), 'depot.xer');
     const store = await relaunch({ parser: { parse } });
     expect(store.getState().import.code).toBe('TOO_LARGE');

@@ -13,7 +13,10 @@ export const pickedOf = (store) => store.getState().open.choices.trades.choices.
 export function tick(store, trade, code, isIn) {
   const { project, rowFinder } = store.getState().open;
   const row = rowFinder.referenceTo(project.activities.find((activity) => activity.code === code));
-  return act(store, editTrade(trade, (edit) => ({ ...edit, ticks: [...edit.ticks, { ...row, isIn }] })));
+  return act(
+    store,
+    editTrade(trade, (edit) => ({ ...edit, ticks: [...edit.ticks, { ...row, isIn }] })),
+  );
 }
 
 /** The IDs of the open file's activities that a trade takes. */

@@ -1,7 +1,7 @@
 import { zipSync } from 'fflate';
 
 import { cancelImport, reopenWithEncoding } from '@/store/import/open';
-import { activity, pmxml } from '../builders/pmxml';
+import { activity, pmxml, project } from '../builders/pmxml';
 import { NEXT_WEEK, update, WORK, workOf } from '../builders/updates';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
@@ -107,8 +107,9 @@ describe('a code page', () => {
 
   test("of an XER never reaches the job's XML", async () => {
     const names = workOf('béton coulé à côté');
+    const Activity = names.map((Name, n) => activity(n + 1, { Id: `A${n}`, Name }));
     const store = await launch();
-    await receive(store, 'job.xml', pmxml({ activities: names.map((Name, n) => activity(n, { Id: `A${n}`, Name })) }));
+    await receive(store, 'job.xml', pmxml({ Project: project({ Activity }) }));
     await receiveWestern(store, 'job.xer', inBytes());
     await takeAsUpdate(store);
     await chooseCyrillic(store);
