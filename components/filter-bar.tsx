@@ -11,7 +11,7 @@ import { useWording } from '@/hooks/use-wording';
 import { missingChoices } from '@/lib/trades/chosen-work';
 import { choiceName, isTradePicked, shortChoiceName } from '@/lib/trades/choices';
 import { hasChips, type FilterFlag } from '@/lib/queries/filter';
-import { chosenTradeNames } from '@/lib/wording/look-ahead';
+import { chosenTradeNames, flagText } from '@/lib/wording/look-ahead';
 import { filterCleared, flagToggled } from '@/store/filter-slice';
 import { clearChoices, showEveryTrade } from '@/store/trades';
 
@@ -40,6 +40,7 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const filter = useFilter();
+  const days = useOpenProject();
   const names = chosenTradeNames(wording, filter.choices);
   const hasTrade = names.length > 0;
   const chips = [...FLAGS, ...CARD_FLAGS.filter((flag) => filter[flag])];
@@ -48,7 +49,7 @@ export function FilterBar({ countsLookAhead = false, children }: FilterBarProps)
     <Chip
       key={flag}
       role="checkbox"
-      title={t(`flag.${flag}`)}
+      title={flagText(wording, flag, days)}
       icon={filter[flag] ? 'close' : undefined}
       isOn={filter[flag]}
       onPress={() => dispatch(flagToggled(flag))}

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import type { ExportSource } from '@/lib/export/catalogue';
 import { FILTER_FLAGS } from '@/lib/queries/filter';
-import { chosenTradeNames } from '@/lib/wording/look-ahead';
+import { chosenTradeNames, flagText } from '@/lib/wording/look-ahead';
 import { joinParts } from '@/lib/wording/plain-text';
 import { queryTyped } from '@/store/filter-slice';
 
@@ -78,12 +78,14 @@ function ProjectTitle({ isComplete, period }: { isComplete: boolean; period: str
   const { t } = wording;
   const { target } = useLook();
   const routes = useRoutes();
-  const { schedule, project, file, ownName } = useOpenProject();
+  const { schedule, project, file, ownName, referenceDay, today } = useOpenProject();
   const filter = useFilter();
   const total = schedule.projects.length;
   const position = total > 1 ? t('project.position', { number: schedule.projects.indexOf(project) + 1, total }) : '';
   // Chips can lie outside the screen, so the header names those that are on.
-  const flags = FILTER_FLAGS.filter((flag) => filter[flag]).map((flag) => t(`flag.${flag}`));
+  const flags = FILTER_FLAGS.filter((flag) => filter[flag]).map((flag) =>
+    flagText(wording, flag, { referenceDay, today }),
+  );
   const scope = isComplete ? '' : [...flags, ...chosenTradeNames(wording, filter.choices)].join(', ');
   const names = ownName === null || total > 1 ? [ownName ?? '', project.name || t('project.unnamed')] : [ownName];
   const name = joinParts(names, wording.isRightToLeft);

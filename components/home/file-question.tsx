@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { nameOfJob, type FileInJob } from '@/lib/library/job';
+import { nameOfJob, type FileInJob, type Job } from '@/lib/library/job';
 import { nextPushedOut, withJobFirst } from '@/lib/library/limits';
 import { fileDayText } from '@/lib/wording/file-facts';
 import { joinParts } from '@/lib/wording/plain-text';
@@ -25,6 +25,7 @@ export function FileQuestion({ job, file, onAnswer, onCancel }: FileQuestionProp
   const { t } = wording;
   const library = useAppSelector((state) => state.library);
   const [step, setStep] = useState<'what' | 'move' | 'delete'>('what');
+  const [toJoin, setToJoin] = useState<Job | null>(null);
   const name = joinParts([file.displayName, fileDayText(wording, file.facts)], wording.isRightToLeft);
   const others = library.filter((other) => other !== job && !other.isSample);
   const isOnly = job.files.length === 1;
@@ -38,6 +39,15 @@ export function FileQuestion({ job, file, onAnswer, onCancel }: FileQuestionProp
         onCancel={onCancel}
       >
         <Button title={t('action.remove')} onPress={() => onAnswer(deleteFile(file.id))} />
+      </Question>
+    );
+  }
+  // Moving the file out again would not take the two jobs' choices apart, so a slip of the glove must not join them.
+  if (toJoin) {
+    const detail = t('files.joinDetail', { from: nameOfJob(job), to: nameOfJob(toJoin) });
+    return (
+      <Question key="join" title={t('files.join')} detail={detail} onCancel={onCancel}>
+        <Button title={t('files.join')} onPress={() => onAnswer(moveFile(file.id, toJoin.id))} />
       </Question>
     );
   }
@@ -62,7 +72,7 @@ export function FileQuestion({ job, file, onAnswer, onCancel }: FileQuestionProp
               wording.isRightToLeft,
             )}
             mark={{ role: 'button', icon: 'file-move-outline' }}
-            onPress={() => onAnswer(moveFile(file.id, other.id))}
+            onPress={() => (isOnly ? setToJoin(other) : onAnswer(moveFile(file.id, other.id)))}
           />
         ))}
       </Question>

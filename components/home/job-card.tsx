@@ -103,7 +103,7 @@ function openedText({ t, date }: Wording, openedAt: number, today: Day): string 
   const day = localDayOf(instant);
   const time = clockText(instant.getHours() * 60 + instant.getMinutes());
   if (day === today) return t('home.openedToday', { time });
-  return day === today - 1 ? t('home.openedYesterday', { time }) : date(day, 'full');
+  return day === today - 1 ? t('home.openedYesterday', { time }) : t('home.openedOn', { date: date(day, 'full') });
 }
 
 const styles = StyleSheet.create({

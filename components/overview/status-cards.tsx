@@ -8,6 +8,7 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { useWording } from '@/hooks/use-wording';
 import { STATUS_FLAGS, type StatusFlag } from '@/lib/queries/filter';
 import { countStatuses } from '@/lib/queries/overview';
+import { flagText } from '@/lib/wording/look-ahead';
 
 import { Label } from '../ui/label';
 import { PanelButton } from '../ui/panel';
@@ -24,15 +25,17 @@ const INKS: Record<StatusFlag, Ink> = {
 const LETTER_WIDTH = 0.75;
 
 export function StatusCards({ onOpen }: { onOpen: (flag: StatusFlag) => void }): ReactElement {
-  const { t, number } = useWording();
+  const wording = useWording();
+  const { number } = wording;
   const { smallestText } = useLook();
   const { width, fontScale } = useWindowDimensions();
-  const { project, referenceDay } = useOpenProject();
+  const { project, referenceDay, today } = useOpenProject();
+  const nameOf = (flag: StatusFlag): string => flagText(wording, flag, { referenceDay, today });
   const counts = useMemo(() => countStatuses(project, referenceDay), [project, referenceDay]);
 
   // Two cards share a row, unless a long word or large text would then have to break.
   const halfRow = Math.floor((Math.min(width, COLUMN_WIDTH) - 3 * SPACE.md) / 2);
-  const words = STATUS_FLAGS.flatMap((flag) => t(`flag.${flag}`).split(' '));
+  const words = STATUS_FLAGS.flatMap((flag) => nameOf(flag).split(' '));
   const letter = LETTER_WIDTH * Math.max(TYPE_SIZE.small, smallestText) * fontScale;
   const fitsTwo = words.every((word) => word.length * letter <= halfRow - SPACE.xl);
 
@@ -41,7 +44,7 @@ export function StatusCards({ onOpen }: { onOpen: (flag: StatusFlag) => void }):
       {STATUS_FLAGS.map((flag) => (
         <PanelButton
           key={flag}
-          label={`${t(`flag.${flag}`)}: ${number(counts[flag])}`}
+          label={`${nameOf(flag)}: ${number(counts[flag])}`}
           onPress={() => onOpen(flag)}
           style={[styles.card, { width: fitsTwo ? '40%' : '100%' }]}
         >
@@ -49,7 +52,7 @@ export function StatusCards({ onOpen }: { onOpen: (flag: StatusFlag) => void }):
             {number(counts[flag])}
           </Label>
           <Label capitals size="small">
-            {t(`flag.${flag}`)}
+            {nameOf(flag)}
           </Label>
         </PanelButton>
       ))}

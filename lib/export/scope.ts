@@ -1,6 +1,7 @@
-import { FILTER_FLAGS } from '../queries/filter';
 import type { DaySpan } from '../model/span';
-import { chosenTradeNames } from '../wording/look-ahead';
+import { statusDayOf } from '../model/status';
+import { FILTER_FLAGS } from '../queries/filter';
+import { chosenTradeNames, flagText, statusDayText } from '../wording/look-ahead';
 import { firstNames, joinParts, oneLine } from '../wording/plain-text';
 import type { Wording } from '../wording/wording';
 import type { ExportRequest } from './exporter';
@@ -15,9 +16,10 @@ export interface Scope {
   query: string;
 }
 
-export function scopeOf({ filter, wording }: Pick<ExportRequest, 'filter' | 'wording'>): Scope {
+export function scopeOf(request: Pick<ExportRequest, 'filter' | 'wording' | 'referenceDay' | 'today'>): Scope {
+  const { filter, wording } = request;
   const list = (items: string[]): string => oneLine(joinParts(items, wording.isRightToLeft, ', '));
-  const flags = list(FILTER_FLAGS.filter((flag) => filter[flag]).map((flag) => wording.t(`flag.${flag}`)));
+  const flags = list(FILTER_FLAGS.filter((flag) => filter[flag]).map((flag) => flagText(wording, flag, request)));
   const query = oneLine(filter.query);
   return {
     trades: list(chosenTradeNames(wording, filter.choices)),
@@ -42,4 +44,8 @@ export function fileNameUnderJob({ jobName, fileName }: ExportRequest): string {
 export function periodText(span: DaySpan | null, wording: Wording): string {
   if (span === null) return '';
   return joinParts([wording.date(span.first, 'full'), wording.date(span.last, 'full')], wording.isRightToLeft, ' – ');
+}
+
+export function statusText({ project, wording }: ExportRequest): string {
+  return statusDayText(wording, { dataDate: project.dataDate, statusDay: statusDayOf(project) });
 }

@@ -9,7 +9,7 @@ import type { Wording } from '../wording/wording';
 import { titleOf } from './activity-title';
 import type { Exporter } from './exporter';
 import { BLOCK_LABELS, handoutOf, onlyDayText, rowWriterFor } from './handout';
-import { otherFilesText, periodText, scopeOf } from './scope';
+import { otherFilesText, periodText, scopeOf, statusText } from './scope';
 
 interface Stretch {
   block: BlockKind;
@@ -34,9 +34,16 @@ export const exportText: Exporter = async (request, pacer) => ({
       if (block === 'inWeeks') return t('page.weekLine', { date: wording.date(monday!, 'full'), activity, dates });
       return t('page.labelled', { label: t(BLOCK_LABELS[block]), value: `${activity} ${dates}` });
     };
+    let done = 0;
+    const total = handout.weeks.reduce((sum, week) => sum + countIn(week), handout.count - countIn(handout.inWeeks));
     const linesOf = async (runs: Stretch[], rowsOf: (list: WorkList) => Activity[]): Promise<string[]> => {
       const lines: string[] = [];
-      for (const run of runs) await pacer.each(rowsOf(run.list), (activity) => lines.push(lineOf(activity, run)));
+      for (const run of runs) {
+        const rows = rowsOf(run.list);
+        if (rows.length === 0) continue;
+        const share = pacer.part(done / total, (done += rows.length) / total);
+        await share.track(rows, (activity) => lines.push(lineOf(activity, run)));
+      }
       return lines;
     };
 
@@ -53,7 +60,13 @@ export const exportText: Exporter = async (request, pacer) => ({
       isRightToLeft,
     );
     const noWork = request.onlyDay === null ? 'lookAhead.empty' : 'lookAhead.emptyDay';
-    const closing = [countIn(handout.inWeeks) === 0 ? t(noWork) : '', ...handout.leftOut, otherFilesText(request)];
+    const closing = [
+      countIn(handout.inWeeks) === 0 ? t(noWork) : '',
+      // The crew may have finished carried-over work since that day.
+      countIn(handout.carriedOver) > 0 ? statusText(request) : '',
+      ...handout.leftOut,
+      otherFilesText(request),
+    ];
     const paperworkHeading = paperwork.length > 0 ? [wording.capitals(t('lookAhead.paperwork'))] : [];
     const text = [heading].concat(site, paperworkHeading, paperwork, rest, closing.filter(Boolean)).join('\n');
     return { type: 'text', text, heading, lines: site.concat(paperwork, rest) };

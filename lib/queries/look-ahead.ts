@@ -9,7 +9,7 @@ import { choiceTest } from '../trades/chosen-work';
 import { paperworkTest } from '../trades/paperwork';
 import { dayMarksOf } from './day-marks';
 import { chipTest, filterTest, NO_FILTER, type FilterOptions } from './filter';
-import { AFTER_ANY_DAY, carryOverTest, daysOf, isRunning } from './work-days';
+import { AFTER_ANY_DAY, carriedTest, daysOf, isRunning } from './work-days';
 
 export const LOOK_AHEAD_WEEKS = 3;
 export const LOOK_AHEAD_DAYS = LOOK_AHEAD_WEEKS * 7;
@@ -58,7 +58,7 @@ export interface LookAhead {
   carriedOver: WorkList;
   /** This is the other late work that ended before week 1. The oldest comes first. */
   overdue: WorkList;
-  /** The earlier file had this work unfinished in these weeks. Each has its new dates, and removed work its old ones. */
+  /** The earlier file had this work unfinished in these weeks, or carried over into them. Each has its new dates, and removed work its old ones. */
   movedOut: WorkList;
 }
 
@@ -109,9 +109,8 @@ export function lookAheadOf(project: Project, options: LookAheadOptions): LookAh
     return { firstDay: monday, ...listOf(inWeekOrder(activities, monday)) };
   });
 
-  const mayBeCarried = carryOverTest(project);
   const carriesBefore = isRunning(daysOf(project), today) ? Math.min(firstDay, today) : -Infinity;
-  const isCarried = (one: Activity): boolean => lasts[one.sortOrder] < carriesBefore && mayBeCarried(one);
+  const isCarried = carriedTest(project, carriesBefore);
   const isBehind = (one: Activity): boolean =>
     lasts[one.sortOrder] < firstDay && (isCarried(one) || isLate(one, referenceDay));
   const behind = project.activities.filter((one) => isBehind(one) && passes(one));
@@ -128,19 +127,29 @@ export function lookAheadOf(project: Project, options: LookAheadOptions): LookAh
         ({ sortOrder }) => lasts[sortOrder],
       ),
     ),
-    movedOut: listOf(movedOutOf(project, options, (one) => isBehind(one) || isInWeeks(one))),
+    movedOut: listOf(movedOutOf(project, options, carriesBefore, (one) => isBehind(one) || isInWeeks(one))),
   };
 }
 
-function movedOutOf(project: Project, options: LookAheadOptions, isStillShown: (one: Activity) => boolean): Activity[] {
+function movedOutOf(
+  project: Project,
+  options: LookAheadOptions,
+  carriesBefore: Day,
+  isStillShown: (one: Activity) => boolean,
+): Activity[] {
   const { comparison, filter, referenceDay, shiftWeeks, onlyDay } = options;
   if (!comparison) return [];
   const { earlier } = comparison;
   const [wasChosen, isChosen] = [earlier, project].map((version) => choiceTest(version, filter));
   const [removedPasses, passes] = [earlier, project].map((version) => chipTest(version, options));
-  const left = workInWeeks(earlier, firstMondayOf(referenceDay, shiftWeeks)).filter((before) => {
-    if (before.isComplete || (onlyDay !== null && !overlapsDays(before, onlyDay, onlyDay))) return false;
+  const wasInWeeks = weeksTest(earlier, firstMondayOf(referenceDay, shiftWeeks));
+  const wasCarried = carriedTest(earlier, carriesBefore);
+  const left = earlier.activities.filter((before) => {
+    if (before.isComplete || !(wasInWeeks(before) || wasCarried(before))) return false;
+    if (onlyDay !== null && !overlapsDays(before, onlyDay, onlyDay)) return false;
     const now = comparison.laterOf(before);
+    // Carried-over work that has dropped from sight is taken for done, which misleads only where it is not.
+    if (!wasInWeeks(before) && (!now || now.isComplete)) return false;
     if (!now) return isRemoved(before, comparison) && wasChosen(before) && removedPasses(before);
     // Both the trade that was booked and the trade that has it now must hear of it.
     return !isStillShown(now) && passes(now) && (isChosen(now) || wasChosen(before));

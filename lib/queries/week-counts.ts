@@ -3,7 +3,7 @@ import type { Project } from '../model/schedule';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
 import { choiceTest, type Picks } from '../trades/chosen-work';
 import { paperworkTest } from '../trades/paperwork';
-import { AFTER_ANY_DAY, carryOverTest, daysOf, isRunning } from './work-days';
+import { AFTER_ANY_DAY, carriedTest, daysOf, isRunning } from './work-days';
 
 /** The site work that the look-ahead lists from Today, in any week. It is small enough for the index. */
 export interface WeekCounts {
@@ -23,7 +23,7 @@ export async function weekCountsOf(project: Project, picks: Picks, pacer: Pacer)
   const { firsts, lasts, lastOpenDay } = daysOf(project);
   const isChosen = choiceTest(project, picks);
   const isPaperwork = paperworkTest(project, picks.language);
-  const isCarriedOver = carryOverTest(project);
+  const isCarriedOver = carriedTest(project, Infinity);
   const steps = new Map<Day, WeekCounts['steps'][number]>();
   const stepAt = (day: Day): WeekCounts['steps'][number] => {
     const monday = mondayOnOrBefore(day);

@@ -29,8 +29,11 @@ export function isRunning({ lastOpenDay }: { lastOpenDay: Day }, today: Day): bo
 }
 
 /** Once such work is past its day, the file cannot know whether it is done, and much of it is really under way. */
-export function carryOverTest(project: Project): (activity: Activity) => boolean {
+export function carriedTest(project: Project, dueBefore: Day): (activity: Activity) => boolean {
   const { lasts } = daysOf(project);
   const statusDay = statusDayOf(project) ?? Infinity;
-  return (activity) => !activity.isComplete && (lasts[activity.sortOrder] >= statusDay || isInProgress(activity));
+  return (activity) => {
+    const last = lasts[activity.sortOrder];
+    return last < dueBefore && !activity.isComplete && (last >= statusDay || isInProgress(activity));
+  };
 }

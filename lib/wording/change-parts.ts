@@ -86,7 +86,7 @@ export function changePartsOf(
   return { parts: parts.filter(({ count }) => count > 0), rowOf };
 }
 
-/** Work that trades share stands under each of them. */
+/** Work that trades share stands under each of them. The user's own trade comes first. */
 function byDoer(
   project: Project,
   activities: Activity[],
@@ -102,8 +102,8 @@ function byDoer(
       byName.get(heading)!.push(activity);
     }
   }
-  return sortedByLabel(Array.from(byName), ([heading]) => heading).map(([heading, own]) => ({
-    heading,
-    activities: own,
-  }));
+  const picked = filter.choices.map((choice) => oneLine(choiceName(choice, dialect)));
+  return sortedByLabel(Array.from(byName), ([heading]) => heading)
+    .map(([heading, own]) => ({ heading, activities: own }))
+    .sort((a, b) => Number(picked.includes(b.heading)) - Number(picked.includes(a.heading)));
 }

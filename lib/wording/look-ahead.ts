@@ -2,6 +2,7 @@ import type { HomeLine } from '../library/home-line';
 import type { ProjectFacts } from '../library/fingerprint';
 import { lastDayOf } from '../model/span';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
+import type { FilterFlag } from '../queries/filter';
 import { rowsIn, type WorkList } from '../queries/look-ahead';
 import type { NoWorkCause } from '../queries/nearest-work';
 import { choiceName, shortChoiceName, type TradeChoice } from '../trades/choices';
@@ -25,6 +26,18 @@ export function weekTitle(wording: Wording, monday: Day, today: Day): string {
   if (weeksAhead === 0 || weeksAhead === 1)
     return wording.t(weeksAhead === 0 ? 'lookAhead.thisWeek' : 'lookAhead.nextWeek');
   return wording.t('lookAhead.weekOf', { date: dayText(wording, monday, today) });
+}
+
+/** From an old data date, "Due this week" would name the wrong week. */
+export function flagText(
+  wording: Wording,
+  flag: FilterFlag,
+  { referenceDay, today }: Record<'referenceDay' | 'today', Day>,
+): string {
+  const monday = mondayOnOrBefore(referenceDay);
+  return flag === 'dueThisWeekOnly' && monday !== mondayOnOrBefore(today)
+    ? wording.t('flag.dueInWeekOf', { date: dayText(wording, monday, today) })
+    : wording.t(`flag.${flag}`);
 }
 
 /** Says what the file cannot know of carried-over work. */

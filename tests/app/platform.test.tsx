@@ -11,7 +11,8 @@ eachFreshPhone();
 async function askToRemove() {
   await launchWith('Overview');
   await press('button', 'Back');
-  await press('button', /^Remove depot/);
+  await press('button', 'Files of Riverside Depot');
+  await press('button', /^Remove /);
   await find('button', 'Cancel');
 }
 

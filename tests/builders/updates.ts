@@ -19,7 +19,11 @@ export function update(...projects) {
     PROJECT: all.map(({ id, dataDate }) => ({ proj_id: id, last_recalc_date: dataDate && `${dataDate} 08:00` })),
     PROJWBS: all.flatMap((project) => {
       const { id, name } = project;
-      const floors = floorsOf(project).map((n) => ({ wbs_id: id * 100 + n, wbs_name: `Level ${n}`, parent_wbs_id: id }));
+      const floors = floorsOf(project).map((n) => ({
+        wbs_id: id * 100 + n,
+        wbs_name: `Level ${n}`,
+        parent_wbs_id: id,
+      }));
       return [{ wbs_id: id, proj_node_flag: 'Y', wbs_name: name }, ...floors].map((row) => ({ ...row, proj_id: id }));
     }),
     TASK: all.flatMap(({ id, work, done, slip, shift }) =>

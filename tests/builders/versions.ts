@@ -1,5 +1,5 @@
+import { compareProjects } from '@/lib/changes/comparison';
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/changes/comparison';
 import { activity, project } from '@/tests/builders/model';
 
 /** Work in March 2026, from one day of the month to another. */
@@ -16,7 +16,7 @@ export const finished = (code, name, day) => march(code, name, day, day, { perce
 export const version = (activities, fields) =>
   project({ activities: activities.map((one) => ({ ...one })), ...fields });
 
-export async function compared(before, now, fields) {
+export async function compared(before, now, fields, partialSides) {
   const [earlier, later] = await Promise.all([version(before, fields), version(now, fields)]);
-  return { later, comparison: await compareVersions(earlier, later, new Pacer()) };
+  return { later, comparison: await compareProjects(earlier, later, new Pacer(), partialSides) };
 }

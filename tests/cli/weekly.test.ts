@@ -2,10 +2,10 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { link } from '@/tests/builders/model';
+import { link, node } from '@/tests/builders/model';
+import { finished, march, version } from '@/tests/builders/versions';
 import { task, xer } from '@/tests/builders/xer';
 import { exportedBytes } from '@/tests/lib/export/request';
-import { finished, march, version } from '@/tests/lib/jobs/versions';
 
 import { cli } from './run-cli';
 
@@ -38,8 +38,8 @@ async function written(kind, file, ...args) {
 }
 
 test('--json gives each row its days, trade, hand-off and change, and always both blocks', async () => {
-  const { rows, overdue, movedOut, ...head } = await jsonOf('--since', BEFORE);
-  expect(head).toEqual({ firstDay: '2026-03-09', sameJob: 'sure' });
+  const { rows, overdue, carriedOver, movedOut, ...head } = await jsonOf('--since', BEFORE);
+  expect(head).toEqual({ firstDay: '2026-03-09', statusDay: '2026-03-09', sameJob: 'likely' });
   expect(rows[0]).toEqual({
     id: expect.any(String),
     code: 'B1',
@@ -49,6 +49,7 @@ test('--json gives each row its days, trade, hand-off and change, and always bot
     finish: '2026-03-16',
     days: '---##..#-------------',
     who: ['Concrete'],
+    isPaperwork: false,
     after: null,
     change: { kind: 'moved', startDays: 3, finishDays: 5 },
   });
@@ -56,12 +57,47 @@ test('--json gives each row its days, trade, hand-off and change, and always bot
     { code: 'B5', after: 'B1', change: { kind: 'new' } },
     { code: 'B4', change: null },
   ]);
-  expect(codesOf(overdue)).toEqual(['B0']);
+  expect([codesOf(overdue), carriedOver]).toEqual([['B0'], []]);
   expect(movedOut).toMatchObject([
     { code: 'B2', start: '2026-03-31', change: { kind: 'moved', startDays: 15 } },
     { code: 'B3', days: '-'.repeat(21), change: { kind: 'removed' } },
   ]);
-  expect(await jsonOf()).toEqual({ firstDay: '2026-03-09', rows: expect.any(Array), overdue, movedOut: [] });
+  expect(await jsonOf()).toMatchObject({ overdue, movedOut: [] });
+});
+
+test('two weeks on, --json has the carried-over rows, and overdue still holds all late work', async () => {
+  const { carriedOver, overdue } = await jsonOf('--today', '2026-03-23');
+  expect([codesOf(carriedOver), codesOf(overdue)]).toEqual([
+    ['B4', 'B5', 'B1'],
+    ['B0', 'B1', 'B5', 'B4'],
+  ]);
+});
+
+test('changes says what Overview and What changed do, in words and as JSON', async () => {
+  const changes = (...args) => cli('changes', NOW, '--since', BEFORE, ...OPTIONS, ...args);
+  expect((await changes()).out).toMatch(/^Finish 31 Mar 2026, 11 days later · Pull cables\n[^]*\nRemoved · 1\n +Hoist/);
+  const { rows, ...head } = JSON.parse((await changes('--json')).out);
+  expect(head).toMatchObject({
+    finish: { date: '2026-03-31', name: 'Pull cables', days: 11 },
+    due: 1,
+    finishedOfDue: 0,
+  });
+  expect(rows.map(({ code, change }) => `${code} ${change.kind}`)).toEqual([
+    'B1 moved',
+    'B5 new',
+    'B2 moved',
+    'B3 removed',
+  ]);
+  expect(await cli('changes', NOW)).toMatchObject({ code: 2, err: expect.stringContaining('--since') });
+});
+
+test('--card says which of how many, and refuses one past the last', async () => {
+  const path = join(folder, 'busy.xer');
+  const activities = Array.from({ length: 30 }, (_, i) => march(`A${i}`, `Work ${i}`, 10));
+  fs.writeFileSync(path, await exportedBytes('XER', await version(activities)));
+  const card = (number) => cli('export', 'la-card', path, '--out', `${OUT}.svg`, '--card', number, ...OPTIONS);
+  expect(await card('2')).toMatchObject({ code: 0, err: expect.stringContaining('Card 2 of 3') });
+  expect((await card('4')).code).not.toBe(0);
 });
 
 test('one --encoding mends the ambiguous file of two, and spares the one in UTF-8', async () => {
@@ -95,7 +131,7 @@ test('the text keeps standard output to activities, and counts the overdue work 
   const { out, err } = await cli('lookahead', NOW, '--since', BEFORE, ...OPTIONS);
   expect(out).toMatch(/^((Week of .*|Moved out): B\d .*\n){6}$/);
   expect(err).toMatch(/^Depot, week 2 · .*\n.*1 overdue.*\(--overdue\)\n$/i);
-  expect((await cli('lookahead', NOW, '--overdue', ...OPTIONS)).out).toMatch(/^Overdue: B0 Fence.*\nWeek of/);
+  expect((await cli('lookahead', NOW, '--overdue', ...OPTIONS)).out).toMatch(/\nOverdue: B0 Fence.*\n$/);
 });
 
 test('says when --since is another job, or the newer file', async () => {
@@ -104,18 +140,54 @@ test('says when --since is another job, or the newer file', async () => {
   expect((await cli('lookahead', BEFORE, '--since', NOW)).err).toContain('week2.xer is the newer');
 });
 
-test('UIDs carry over with --since or --job, and otherwise differ between files', async () => {
-  const uidOf = async (...args) => /UID:(\S+)[^@]*Pour concrete/.exec(await written('la-ics', ...args))[1];
-  const first = await uidOf(BEFORE);
-  expect(await uidOf(NOW, '--since', BEFORE)).toBe(first);
-  expect(await uidOf(NOW)).not.toBe(first);
-  expect(await uidOf(NOW, '--job', 'Depot')).toBe(await uidOf(BEFORE, '--job', 'Depot'));
+describe('a calendar', () => {
+  const fieldOf = async (name, ...args) =>
+    new RegExp(`${name}:(\\S+)[^@]*Pour concrete`).exec(await written('la-ics', ...args))[1];
+
+  test('keeps its UIDs under one --job, and otherwise each file has its own', async () => {
+    const first = await fieldOf('UID', BEFORE, '--job', 'Depot');
+    expect(await fieldOf('UID', NOW, '--job', 'Depot')).toBe(first);
+    expect(await fieldOf('UID', NOW, '--job', 'Depot', '--since', BEFORE)).toBe(first);
+    expect(await fieldOf('UID', NOW)).not.toBe(await fieldOf('UID', BEFORE));
+  });
+
+  test('with --since needs --job', async () => {
+    const refusal = await cli('export', 'la-ics', NOW, '--out', OUT, '--since', BEFORE);
+    expect(refusal).toMatchObject({ code: 2, err: expect.stringContaining('--job') });
+  });
+
+  test('of an older file has the lower SEQUENCE, though it is made later', async () => {
+    const [newer, older] = [await fieldOf('SEQUENCE', NOW), await fieldOf('SEQUENCE', BEFORE)].map(Number);
+    expect(older).toBeLessThan(newer);
+    expect(older).toBeGreaterThan(Date.now() / 60_000);
+  });
+
+  test('of two jobs that are both Project1 shares no UID', async () => {
+    const bytes = await exportedBytes('XER', await version([march('A', 'Pour concrete', 10)], { name: 'Project1' }));
+    const uidIn = (job) => {
+      fs.mkdirSync(join(folder, job));
+      fs.writeFileSync(join(folder, job, 'plan.xer'), bytes);
+      return fieldOf('UID', join(folder, job, 'plan.xer'));
+    };
+    expect(await uidIn('school')).not.toBe(await uidIn('clinic'));
+  });
+
+  test('has the UIDs that the first release gave under that name', async () => {
+    const wbs = [node('a', 'Block A'), node('l', 'Level 1', 'a')];
+    const activities = [march('A10', 'Pour', 10, 10, { wbsId: 'l' }), march('2', 'Cure', 11, 11, { wbsId: 'l' })];
+    const path = join(folder, 'first.xer');
+    fs.writeFileSync(path, await exportedBytes('XER', await version(activities, { wbs })));
+    expect((await written('la-ics', path, '--job', 'Depot')).match(/(?<=UID:)\w+/g)).toEqual([
+      'f015948d73f950252658ebbb7a8ec288',
+      '017c53f63f4f10b7cc20045e3ec81ed0',
+    ]);
+  });
 });
 
 test('--by gives each trade its pages, and --write-in adds columns', async () => {
   const pagesOf = (html) => html.match(/<svg /g).length;
   const plain = await written('la-pdf', NOW);
-  expect([pagesOf(plain), pagesOf(await written('la-pdf', NOW, '--by', 'trade'))]).toEqual([1, 3]);
+  expect([pagesOf(plain), pagesOf(await written('la-pdf', NOW, '--by', 'trade'))]).toEqual([1, 4]);
   expect([plain, await written('la-pdf', NOW, '--write-in')].map((html) => /actual/i.test(html))).toEqual([
     false,
     true,

@@ -1,8 +1,9 @@
 import { WORD_LISTS } from '@/data/trades';
 import { searchForm } from '@/lib/model/search-form';
-import { WordFinder } from '@/lib/trades/word-finder';
-import { COMMON_TRADES, splitList, wordListsFor } from '@/lib/trades/word-lists';
+import { paperworkTest } from '@/lib/trades/paperwork';
+import { COMMON_TRADES, splitList } from '@/lib/trades/word-lists';
 import { LANGUAGES } from '@/lib/wording/languages';
+import { activity, node, project } from '@/tests/builders/model';
 
 test.each(LANGUAGES)('in %s, each trade has workers, and no list holds a blank or repeated term', (language) => {
   const { trades } = WORD_LISTS[language];
@@ -37,23 +38,19 @@ test.each([
 });
 
 describe('the paperwork terms', () => {
-  function holdsTerm(field: 'paperwork' | 'notPaperwork', language: string, branch: string): boolean {
-    const terms = wordListsFor(language).flatMap((list) =>
-      splitList(list[field]).map((text) => ({
-        text,
-        isWholeWord: text === text.toUpperCase() && text !== text.toLowerCase(),
-        matchesInside: list.joinsWords,
-      })),
-    );
-    return new WordFinder(terms).find(searchForm(branch)).length > 0;
+  async function arePaperwork(language, branches) {
+    const job = await project({
+      wbs: branches.map((name, index) => node(String(index), name, null, index)),
+      activities: branches.map((_, index) => activity(`A${index}`, { wbsId: String(index) })),
+    });
+    return job.activities.map(paperworkTest(job, language));
   }
-  const isPaperwork = (language: string, branch: string): boolean =>
-    holdsTerm('paperwork', language, branch) && !holdsTerm('notPaperwork', language, branch);
 
-  test.each(LANGUAGES)('of %s are not cancelled by a term for site work', (language) => {
+  test.each(LANGUAGES)('of %s are not cancelled by a term for site work', async (language) => {
     const terms = splitList(WORD_LISTS[language].paperwork);
     expect(terms.length).toBeGreaterThan(5);
-    expect(terms.filter((term) => !isPaperwork(language, term))).toEqual([]);
+    const found = await arePaperwork(language, terms);
+    expect(terms.filter((_, index) => !found[index])).toEqual([]);
   });
 
   test.each([
@@ -73,7 +70,7 @@ describe('the paperwork terms', () => {
     ['zh-Hans', '材料采购', '采购与施工', '采光顶'],
     ['ja', '施工図', '調達・施工', '発注者検査'],
     ['ko', '자재 구매', '조달 및 시공', '배수구매설'],
-  ])('in %s take "%s", but not "%s" or "%s"', (language, ...branches) => {
-    expect(branches.map((branch) => isPaperwork(language, branch))).toEqual([true, false, false]);
+  ])('in %s take "%s", but not "%s" or "%s"', async (language, ...branches) => {
+    expect(await arePaperwork(language, branches)).toEqual([true, false, false]);
   });
 });

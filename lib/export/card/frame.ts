@@ -1,31 +1,28 @@
-import { statusDayOf } from '../../model/status';
-import { statusDayText } from '../../wording/look-ahead';
 import { joinParts } from '../../wording/plain-text';
 import type { ExportRequest } from '../exporter';
 import { onlyDayText, type Handout } from '../handout';
 import { dayLegend, layOutLegend } from '../page/legend';
 import { datesParagraph, paragraph } from '../page/stack';
 import type { Font } from '../page/text-width';
-import { otherFilesText, periodText, scopeOf } from '../scope';
+import { otherFilesText, periodText, scopeOf, statusText } from '../scope';
 import { MARGIN, NAME, PADDING, panelOf, SMALL, SMALL_BOLD, stackOf, TEXT_WIDTH, type Piece } from './piece';
 
 const TRADE: Font = { size: 18, isBold: true };
 
 /** The trade and the dates stand on black, over the job. */
 export function headOf(request: ExportRequest, { span }: Handout, cardTitle: string): Piece {
-  const { project, jobName, wording } = request;
+  const { jobName, wording } = request;
   const { trades, flags, query } = scopeOf(request);
   const line = (parts: string[]): string => joinParts(parts, wording.isRightToLeft);
-  const status = statusDayText(wording, { dataDate: project.dataDate, statusDay: statusDayOf(project) });
   return panelOf([
     stackOf('text', [
       paragraph(trades || wording.capitals(wording.t('tab.lookAhead')), TEXT_WIDTH, TRADE, 2),
-      datesParagraph(wording.capitals(periodText(span, wording)), TEXT_WIDTH, NAME),
+      datesParagraph(wording.capitals(onlyDayText(request) || periodText(span, wording)), TEXT_WIDTH, NAME),
     ]),
     stackOf('page', [
       paragraph(jobName, TEXT_WIDTH, SMALL_BOLD, 2),
-      paragraph(line([cardTitle, status]), TEXT_WIDTH, SMALL, 2),
-      paragraph(line([onlyDayText(request), flags, query]), TEXT_WIDTH, SMALL_BOLD, 3),
+      paragraph(line([cardTitle, statusText(request)]), TEXT_WIDTH, SMALL, 2),
+      paragraph(line([flags, query]), TEXT_WIDTH, SMALL_BOLD, 3),
     ]),
   ]);
 }

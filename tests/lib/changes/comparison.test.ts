@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { earlierNameOf } from '@/lib/changes/comparison';
+import { compareProjects, earlierNameOf } from '@/lib/changes/comparison';
+import { Pacer } from '@/lib/io/pacer';
 import { at, node } from '@/tests/builders/model';
-
-import { compared, finished, march } from './versions';
+import { compared, finished, march, version } from '@/tests/builders/versions';
 
 const wbs = [node('1', 'Level 1'), node('2', 'Level 2')];
 
@@ -17,7 +17,40 @@ async function changeOf(before, now) {
   return comparison.changeOf(later.activities[0]);
 }
 
+const changesIn = ({ later, comparison }) =>
+  [...later.activities, ...comparison.removed].flatMap((one) => comparison.changeOf(one)?.kind ?? []);
+
 describe('matching', () => {
+  const onLevel = (code, name, wbsId) => march(code, name, 2, 2, { wbsId });
+
+  test('keeps a namesake on its own floor when the IDs are swapped', async () => {
+    const before = [onLevel('A', 'Hang doors', '1'), onLevel('B', 'Hang doors', '2')];
+    const now = [onLevel('B', 'Hang doors', '1'), onLevel('A', 'Hang doors', '2')];
+    expect(await pairsOf(before, now)).toEqual({ B: 'A', A: 'B' });
+  });
+
+  test('does not give a removed row to a new namesake elsewhere, while the name is shared', async () => {
+    const before = [onLevel('A', 'Hang doors', '1'), onLevel('B', 'Hang doors', null)];
+    const now = [onLevel('C', 'Hang doors', '2'), onLevel('B', 'Hang doors', null)];
+    expect(await pairsOf(before, now)).toEqual({ B: 'B', C: null });
+  });
+
+  test('takes a reused ID for other work', async () => {
+    const before = [march('A', 'Dig'), march('B', 'Pour slab')];
+    expect(await pairsOf(before, [march('A', 'Dig'), march('B', 'Paint hall')])).toEqual({ A: 'A', B: null });
+  });
+
+  test("leaves the job's title out of a place", async () => {
+    const titled = (title, codes) =>
+      version(
+        codes.map((code, index) => onLevel(code, 'Pour', String(index + 1))),
+        { wbs: [node('top', title), node('1', 'Level 1', 'top'), node('2', 'Level 2', 'top')] },
+      );
+    const [earlier, later] = [await titled('Depot rev B', ['A', 'B']), await titled('Depot rev C', ['B', 'A'])];
+    const comparison = await compareProjects(earlier, later, new Pacer());
+    expect(later.activities.map((one) => comparison.earlierOf(one).code)).toEqual(['A', 'B']);
+  });
+
   test('takes key and name first, whatever the case and spacing', async () => {
     const before = [march('A', 'Pour slab'), march('B', 'Pour slab')];
     expect(await pairsOf(before, [march('B', ' POUR  slab'), march('A', 'pour slab')])).toEqual({ A: 'A', B: 'B' });
@@ -69,12 +102,11 @@ describe('changes', () => {
     expect(await changeOf(finished('A', 'Pour', 6), finished('A', 'Pour', 9))).toBeNull();
   });
 
-  test('counts each kind, and tells how the finish moved', async () => {
+  test('tells each kind, and counts nothing as removed from a partial file', async () => {
     const before = [planned, march('B', 'Dig'), march('C', 'Hoist')];
     const now = [march('A', 'Pour', 10, 13), finished('B', 'Dig', 2), march('D', 'Cure')];
-    const { comparison } = await compared(before, now);
-    expect(comparison).toMatchObject({ counts: { moved: 1, new: 1, done: 1, removed: 1 }, finishDays: 7 });
-    expect(comparison.removed.map((one) => [one.code, comparison.changeOf(one).kind])).toEqual([['C', 'removed']]);
+    expect(changesIn(await compared(before, now))).toEqual(['moved', 'done', 'new', 'removed']);
+    expect(changesIn(await compared(before, now, {}, { isLaterPartial: true }))).toEqual(['moved', 'done', 'new']);
   });
 });
 
@@ -100,8 +132,7 @@ describe('for any schedule', () => {
   test('a file against itself has no changes, in any order of rows', () =>
     fc.assert(
       fc.asyncProperty(withShuffle, async ([list, shuffled]) => {
-        const { comparison } = await compared(numbered(list), numbered(shuffled), { wbs });
-        expect(comparison.counts).toEqual({ moved: 0, new: 0, done: 0, removed: 0 });
+        expect(changesIn(await compared(numbered(list), numbered(shuffled), { wbs }))).toEqual([]);
       }),
     ));
 
@@ -118,8 +149,7 @@ describe('for any schedule', () => {
     return fc.assert(
       fc.asyncProperty(distinct, async (list) => {
         const rekeyed = list.map((one, index) => ({ ...one, key: `N${index}` }));
-        const { comparison } = await compared(numbered(list), numbered(rekeyed), { wbs });
-        expect(comparison.counts).toEqual({ moved: 0, new: 0, done: 0, removed: 0 });
+        expect(changesIn(await compared(numbered(list), numbered(rekeyed), { wbs }))).toEqual([]);
       }),
     );
   });

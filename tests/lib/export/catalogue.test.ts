@@ -19,11 +19,22 @@ describe('file names', () => {
     expect(await nameOf('XER', fields)).toBe('depot - 2026-03-04.xer');
   });
 
+  test('differ for each way of sharing one look-ahead', async () => {
+    const pack = { sectionsBy: { kind: 'resource' } };
+    const names = await Promise.all([nameOf('LA_PDF'), nameOf('LA_PDF', pack), nameOf('LA_IMAGE'), nameOf('LA_CARD')]);
+    expect(new Set(names).size).toBe(4);
+    expect(names[3]).toBe('depot - Look-ahead - 2026-03-02 - Card 1 of 1.png');
+  });
+
+  test("start with the job's name, once the user has given one", async () => {
+    expect(await nameOf('CSV', { jobName: 'Lot 14', hasOwnName: true })).toBe('Lot 14 - Activities - 2026-03-04.csv');
+  });
+
   test.each([
     ['../../a\\b:[c]|d?%20#\n\u202e.xer', 'a b c d 20'],
     ['.xer', 'Riverside Depot'],
     ['برج النيل.mpp', 'برج النيل'],
-    [`${'楼'.repeat(200)}.mpp`, '楼'.repeat(26)],
+    [`${'楼'.repeat(200)}.mpp`, '楼'.repeat(24)],
   ])('are safe for %j', async (fileName, stem) => {
     expect(await nameOf('MSPDI', { fileName })).toBe(`${stem} - 2026-03-04.xml`);
   });

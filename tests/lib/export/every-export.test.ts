@@ -4,11 +4,11 @@ import JSZip from 'jszip';
 
 import { svgOf } from '@/lib/export/page/svg';
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/changes/comparison';
+import { compareProjects } from '@/lib/changes/comparison';
 import { link, node, project } from '@/tests/builders/model';
 import { openInLibreOffice } from '@/tests/support/spreadsheet';
 
-import { work } from './jobs';
+import { monthOldJob, work } from './jobs';
 import { exported, exportedBytes, pagesOf, prepared, resources, textsOf } from './request';
 
 async function wordsOf(kind, job) {
@@ -44,6 +44,15 @@ test.each(['LA_PDF', 'LA_CARD', 'LA_IMAGE', 'LA_XLSX', 'LA_TEXT', 'LA_ICS', 'GAN
   },
 );
 
+test.each(['LA_PDF', 'LA_CARD', 'LA_IMAGE', 'LA_XLSX', 'LA_TEXT', 'LA_ICS'])(
+  '%s holds carried-over work',
+  async (kind) => {
+    const words = await wordsOf(kind, await monthOldJob());
+    expect(words).toContain('Pour slab');
+    expect(words).toMatch(kind === 'LA_ICS' ? /Was due 20 Feb/ : /carried over/i);
+  },
+);
+
 describe('text from a schedule stays text', () => {
   const PIECES = ['<b>', '</text>', '</t>', ']]>', '<!--', '&amp;', '&', '"', "'", '=1+1', '+A1', '@x', '-2', ';', ','];
   const MORE = ['\n', '\r', '\t', '\0', '\u202e', '\ud800', '%{name}', '$&', '_x0041_', '../', '\\', 'صب', '楼', ' '];
@@ -54,12 +63,12 @@ describe('text from a schedule stays text', () => {
   async function jobOf([job, place, who, code, name, formerName, before, removed]) {
     const fields = { wbsId: 'W', resourceIds: ['r'] };
     const both = { name: job, wbs: [node('W', place)], resources: [{ id: 'r', name: who, trade: null }] };
-    const first = work('P', before, '2026-03-02', '2026-03-03', { wbsId: 'W' });
+    const first = () => work('P', before, '2026-03-02', '2026-03-03', { wbsId: 'W' });
     const rowNamed = (text) => work('A', text, '2026-03-05', '2026-03-06', { ...fields, code });
     const gone = work('R', removed, '2026-03-09', '2026-03-10', fields);
-    const earlier = await project({ ...both, activities: [first, rowNamed(formerName), gone] });
-    const later = await project({ ...both, activities: [first, rowNamed(name)], relations: [link('P', 'A')] });
-    const comparison = await compareVersions(earlier, later, new Pacer());
+    const earlier = await project({ ...both, activities: [first(), rowNamed(formerName), gone] });
+    const later = await project({ ...both, activities: [first(), rowNamed(name)], relations: [link('P', 'A')] });
+    const comparison = await compareProjects(earlier, later, new Pacer());
     return [later, { comparison, fileName: job, filter: resources(who) }];
   }
 

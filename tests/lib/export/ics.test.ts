@@ -17,17 +17,17 @@ const daysOf = ({ startDate, endDate }) => [startDate.toString(), endDate.toStri
 const uidsOf = async (job, fields) => (await eventsOf(job, fields)).map(({ uid }) => uid);
 const inMarch = (code, name, fields) => work(code, name, '2026-03-03', '2026-03-04', fields);
 
-test('has one all-day event per listed activity, ending the day after its last', async () => {
+test('has one all-day event per activity, ending the day after its last', async () => {
   const events = await eventsOf(smallJob(), { isOverdueOpen: true });
   expect(events.map((event) => [event.summary, ...daysOf(event)])).toEqual([
-    ['A0900 Temporary power', '2025-12-15', '2026-02-21'],
     ['A1010 Pour slab [Level 2 › Structure]', '2026-03-03', '2026-03-10'],
     ['A1020 Inspection', '2026-03-06', '2026-03-07'],
     ['A1040 Strip forms', '2026-02-26', '2026-03-04'],
     ['A1030 Pour slab [Level 3 › Structure]', '2026-03-12', '2026-03-18'],
     ['A1000 Set out ✓', '2026-03-02', '2026-03-03'],
+    ['A0900 Temporary power', '2025-12-15', '2026-02-21'],
   ]);
-  expect(events[1].description).toBe(
+  expect(events[0].description).toBe(
     'Riverside Depot\ndepot.xer\nLevel 2 › Structure\nCritical\nPercent complete: 40%\nResources: Concrete',
   );
   expect(events[0].location).toBe('Riverside Depot');

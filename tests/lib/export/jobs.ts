@@ -1,5 +1,5 @@
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/changes/comparison';
+import { compareProjects } from '@/lib/changes/comparison';
 import { STANDARD_CALENDAR } from '@/lib/model/calendar';
 import { startOfDay } from '@/lib/model/wall-time';
 import { activity, day, link, node, project } from '@/tests/builders/model';
@@ -46,6 +46,21 @@ export function smallJob() {
   });
 }
 
+/** Its status is a month old in the week of 2 March 2026, so work is carried over. */
+export function monthOldJob() {
+  return project({
+    dataDate: '2026-02-02T08:00',
+    wbs: [node('buy', 'Procurement'), node('site', 'Site')],
+    activities: [
+      work('P1', 'Order lift', '2026-03-02', '2026-03-06', { wbsId: 'buy' }),
+      work('A1', 'Pour slab', '2026-02-16', '2026-02-20', { wbsId: 'site' }),
+      work('A2', 'Frame walls', '2026-03-03', '2026-03-05', { wbsId: 'site' }),
+      work('A3', 'Hang doors', '2026-03-10', '2026-03-10', { wbsId: 'site' }),
+    ],
+    relations: [link('A1', 'A2')],
+  });
+}
+
 /** A job's second update, as the fields of a request. From 2 March 2026, each kind of change is in view. */
 export async function updatedJob() {
   const both = {
@@ -54,7 +69,7 @@ export async function updatedJob() {
     resources: ['Concrete', 'Electrical', 'Framing'].map((name) => ({ id: name, name, trade: null })),
   };
   const by = (resource, fields) => ({ wbsId: 'L1', resourceIds: resource ? [resource] : [], ...fields });
-  const unchanged = [
+  const unchanged = () => [
     work('F1', 'Frame walls', '2026-03-02', '2026-03-06', by('Framing')),
     work('E0', 'Temporary power', '2026-02-16', '2026-02-20', by('Electrical')),
   ];
@@ -62,7 +77,7 @@ export async function updatedJob() {
     ...both,
     dataDate: '2026-02-23',
     activities: [
-      ...unchanged,
+      ...unchanged(),
       work('E1', 'Rough-in', '2026-03-02', '2026-03-04', by('Electrical')),
       work('C1', 'Pour ramp', '2026-03-10', '2026-03-11', by('Concrete')),
       work('C2', 'Pour kerbs', '2026-03-12', '2026-03-13', by('Concrete')),
@@ -72,14 +87,14 @@ export async function updatedJob() {
     ...both,
     dataDate: '2026-03-02',
     activities: [
-      ...unchanged,
+      ...unchanged(),
       work('E1', 'Rough-in', '2026-03-09', '2026-03-11', by('Electrical')),
       work('C1', 'Pour ramp', '2026-04-07', '2026-04-08', by('Concrete')),
       work('X1', 'Survey', '2026-03-16', '2026-03-16', by(null)),
     ],
     relations: [link('F1', 'E1')],
   });
-  return { project: later, comparison: await compareVersions(earlier, later, new Pacer()) };
+  return { project: later, comparison: await compareProjects(earlier, later, new Pacer()) };
 }
 
 export const NAMES = [

@@ -58,14 +58,14 @@ test('tells overdue and moved-out rows by their status, and gives each change', 
   const fields = await updatedJob();
   const { records } = await open(fields.project, { ...fields, isOverdueOpen: true });
   expect(records.map((record) => ['ID', 'Status', 'Change', 'Start'].map((name) => record[name]?.value))).toEqual([
-    ['E0', 'Overdue, Late', undefined, '2026-02-16'],
     ['F1', undefined, undefined, '2026-03-02'],
-    ['E1', undefined, '+7 d', '2026-03-09'],
+    ['E1', undefined, '7 days later', '2026-03-09'],
     ['X1', undefined, 'New', '2026-03-16'],
-    ['C1', 'Moved out', '+28 d', '2026-04-07'],
+    ['C1', 'Moved out', '28 days later', '2026-04-07'],
     ['C2', 'Moved out', 'Removed', undefined],
+    ['E0', 'Overdue, Late', undefined, '2026-02-16'],
   ]);
-  expect(shadesOf(records.at(-1))).toBe('-'.repeat(21));
+  expect(shadesOf(records.at(-2))).toBe('-'.repeat(21));
 });
 
 test('a right-to-left sheet turns its days round, so that time still runs left to right', async () => {

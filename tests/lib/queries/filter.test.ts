@@ -1,8 +1,8 @@
-import { missingFrom } from '@/lib/trades/chosen-work';
-import { familyOf, NO_TRADES, oppositeOf, withChoiceToggled } from '@/lib/trades/choices';
+import { missingChoices } from '@/lib/trades/chosen-work';
+import { familyOf, NO_TRADES, oppositeOf, withChoiceToggled, withEveryTrade } from '@/lib/trades/choices';
 import { filterActivities, NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
-import { pickableRows, searchedOffers, tradeSectionsOf } from '@/lib/picker/sections';
+import { pickableRows, searchedEntries, tradeSectionsOf } from '@/lib/picker/sections';
 import { activity, day, node, project } from '@/tests/builders/model';
 
 const north = { type: 'Zone', value: 'North' };
@@ -33,10 +33,10 @@ const site = () =>
   });
 
 const matches = (job, filter) => filterActivities(job, { ...NO_FILTER, ...filter }, 0).map((one) => one.code);
-const sectionsOf = (job, choices = []) =>
-  tradeSectionsOf(job, job.activities, { ...NO_FILTER, choices }).map((section) => ({
+const sectionsOf = (job, choices = [], lastPicked = []) =>
+  tradeSectionsOf(job, job.activities, { ...NO_FILTER, choices }, { dialect: 'en', lastPicked }).map((section) => ({
     ...section,
-    options: section.offers.map(section.optionOf),
+    options: section.entries.map(section.optionOf),
   }));
 const optionsOf = (job, kind, choices) => sectionsOf(job, choices).find((one) => one.kind === kind).options;
 const shown = (options) => options.map(({ label, count }) => `${label} ${count}`);
@@ -89,16 +89,39 @@ describe('the picker', () => {
         activity('later', { name: 'Paint roof', start: '2026-08-03', finish: '2026-08-04' }),
       ],
     });
+    const today = day('2026-03-02');
     const counted = (chips, isLookAhead) => {
       const filter = { ...NO_FILTER, ...chips, choices: [trade('steel')] };
-      return pickableRows(job, { ...DEFAULT_VIEW, referenceDay: day('2026-03-02'), filter }, isLookAhead).length;
+      return pickableRows(job, { ...DEFAULT_VIEW, referenceDay: today, today, filter }, isLookAhead).length;
     };
     expect([counted({}, true), counted({ lateOnly: true }, true), counted({}, false)]).toEqual([2, 1, 3]);
   });
 
   test('finds a branch by its name and its place', async () => {
-    const { offers, optionOf } = sectionsOf(await site()).at(-1);
-    expect(shown(searchedOffers(offers, 'slab level', 'en').map(optionOf))).toEqual(['Slab 1']);
+    const { entries, optionOf } = sectionsOf(await site()).at(-1);
+    expect(shown(searchedEntries(entries, 'slab level', 'en').map(optionOf))).toEqual(['Slab 1']);
+  });
+
+  test.each([
+    ['electrician', 'en', ['Electrical']],
+    ['plumber', 'en', ['Plumbing']],
+    ['sprinkler', 'en', ['Fire protection']],
+    ['elevator', 'en', ['Lifts']],
+    ['lift', 'en-US', ['Elevators']],
+    ['conduit', 'en', ['Electrical']],
+  ])('finds the trade for "%s" in %s', async (query, dialect, expected) => {
+    const job = await site();
+    const [{ entries, optionOf }] = tradeSectionsOf(job, job.activities, NO_FILTER, { dialect });
+    expect(searchedEntries(entries, query, dialect).map((entry) => optionOf(entry).label)).toEqual(expected);
+  });
+
+  test('offers the trade of the last job first', async () => {
+    expect(sectionsOf(await site(), [], [trade('plumbing')])[0].options[0].label).toBe('Plumbing');
+  });
+
+  test('keeps a left-out branch when all trades are shown', () => {
+    const held = { ...NO_TRADES, choices: [trade('concrete'), leftOut('Level 1')] };
+    expect(withEveryTrade(held).choices).toEqual([leftOut('Level 1')]);
   });
 
   test('puts a field with a value for every activity after the branches', async () => {
@@ -179,7 +202,7 @@ describe('a choice from an earlier update', () => {
     async (choice) => {
       const job = await update();
       expect(matches(job, { choices: [choice] })).toEqual(['A']);
-      expect(missingFrom(job, { ...NO_FILTER, choices: [choice] }).choices).toEqual([]);
+      expect(missingChoices(job, { ...NO_FILTER, choices: [choice] })).toEqual([]);
       const ticked = optionsOf(job, choice.kind, [choice]).filter(({ isOn }) => isOn);
       expect(ticked.map((option) => option.choice)).toEqual([choice]);
     },
@@ -194,7 +217,7 @@ describe('a choice from an earlier update', () => {
   ])('is reported when no work has it any more: %j', async (choice, expected) => {
     const job = await update();
     expect(matches(job, { choices: [choice] })).toEqual(expected);
-    expect(missingFrom(job, { ...NO_FILTER, choices: [choice] }).choices).toEqual([choice]);
+    expect(missingChoices(job, { ...NO_FILTER, choices: [choice] })).toEqual([choice]);
   });
 });
 
@@ -214,6 +237,14 @@ test.each([
     activities: [walls('A12', '12'), walls('A20', '2'), walls('B30', 'b')],
   });
   expect(matches(job, { query }).join(' ')).toBe(expected);
+});
+
+test('a number in the search goes with the word before it', async () => {
+  const job = await project({
+    wbs: [node('2', 'Level 2'), node('3', 'Level 3')],
+    activities: [activity('A', { name: 'Pour 3', wbsId: '2' }), activity('B', { name: 'Pour 1', wbsId: '3' })],
+  });
+  expect(['level 3', 'pour 3', 'pour lev 3'].map((query) => matches(job, { query }))).toEqual([['B'], ['A'], ['B']]);
 });
 
 test.each([

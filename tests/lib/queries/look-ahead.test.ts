@@ -1,16 +1,27 @@
+import * as fc from 'fast-check';
+
+import { compareProjects } from '@/lib/changes/comparison';
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/changes/comparison';
 import { NO_FILTER } from '@/lib/queries/filter';
-import { countPerDay, DEFAULT_VIEW, lookAheadOf, newWorkWithoutTrade } from '@/lib/queries/look-ahead';
-import { causeOfNoWork, nearestWork } from '@/lib/queries/nearest-work';
+import {
+  countPerDay,
+  DEFAULT_VIEW,
+  hasPassedWeekOne,
+  lookAheadOf,
+  newWorkWithoutTrade,
+  rowsIn,
+} from '@/lib/queries/look-ahead';
+import { causeOfNoWork, nearestWork, nextWorkingDay } from '@/lib/queries/nearest-work';
+import { countsOn, weekCountsOf } from '@/lib/queries/week-counts';
 import { activity, day, node, project } from '@/tests/builders/model';
 
 const MONDAY = day('2026-03-02');
-const OPTIONS = { ...DEFAULT_VIEW, referenceDay: day('2026-03-08') };
+const on = (today, referenceDay = today) => ({ ...DEFAULT_VIEW, today: day(today), referenceDay: day(referenceDay) });
+const OPTIONS = on('2026-03-08');
 const filtered = (fields, options = OPTIONS) => ({ ...options, filter: { ...NO_FILTER, ...fields } });
 const work = (code, start, finish, fields) => activity(code, { start, finish, ...fields });
-const codes = (activities) => activities.map(({ code }) => code);
-const weeksOf = (lookAhead) => lookAhead.weeks.map(({ activities }) => codes(activities));
+const codes = (work) => (Array.isArray(work) ? work : rowsIn(work)).map(({ code }) => code);
+const weeksOf = (lookAhead) => lookAhead.weeks.map(codes);
 
 test('an activity stands in every week that it overlaps, and finished work comes last', async () => {
   const job = await project({
@@ -32,22 +43,134 @@ test('an activity stands in every week that it overlaps, and finished work comes
     ['milestone', 'long'],
     ['backwards', 'last day', 'long'],
   ]);
-  expect(lookAhead.listed).toHaveLength(6);
+  expect(codes(lookAhead.inWeeks)).toHaveLength(6);
 });
 
-test('late work from before week 1 is counted, and listed only when its block is open', async () => {
+describe('between two updates', () => {
+  const running = (fields, ...more) =>
+    project({
+      dataDate: '2026-02-16',
+      activities: [
+        work('stale', '2026-02-02', '2026-02-06'),
+        work('under way', '2026-02-02', '2026-02-13', { actualStart: '2026-02-02' }),
+        work('due on the status day', '2026-02-12', '2026-02-16 17:00'),
+        work('due since', '2026-02-23', '2026-03-01'),
+        work('done', '2026-02-23', '2026-02-24', { percentComplete: 100 }),
+        work('in week 1', '2026-03-02', '2026-03-03'),
+        ...more,
+      ],
+      ...fields,
+    });
+  const behind = (job, options) => {
+    const { carriedOver, overdue } = lookAheadOf(job, options);
+    return [codes(carriedOver), codes(overdue)];
+  };
+  const CARRIED = ['due since', 'due on the status day', 'under way'];
+
+  test('work that may be under way is carried over, and other late work is overdue', async () => {
+    expect(behind(await running(), OPTIONS)).toEqual([CARRIED, ['stale']]);
+  });
+
+  test('the arrows from the data date carry over what Today does', async () => {
+    const byArrows = { ...on('2026-03-08', '2026-02-16'), shiftWeeks: 2 };
+    expect(behind(await running(), byArrows)).toEqual([CARRIED, ['stale']]);
+  });
+
+  test('weeks ahead of today carry over nothing that is not yet due', async () => {
+    const [carried] = behind(await running(), { ...on('2026-02-25'), shiftWeeks: 3 });
+    expect(carried).toEqual(['due on the status day', 'under way']);
+  });
+
+  test('a job that is no longer running carries nothing over', async () => {
+    expect(behind(await running(), on('2026-03-09'))).toEqual([
+      [],
+      ['stale', 'under way', 'due on the status day', 'due since', 'in week 1'],
+    ]);
+  });
+
+  test('without a data date, the latest actual date is the status day', async () => {
+    const job = await running(
+      { dataDate: null },
+      work('late start', '2026-02-18', '2026-03-20', { actualStart: '2026-02-18' }),
+    );
+    expect(behind(job, OPTIONS)).toEqual([
+      ['due since', 'under way'],
+      ['stale', 'due on the status day'],
+    ]);
+  });
+
+  test.each([
+    ['today is in week 1', on('2026-02-22', '2026-02-16'), false],
+    ['week 1 is over', on('2026-02-23', '2026-02-16'), true],
+    ['the arrows have reached this week', { ...on('2026-02-23', '2026-02-16'), shiftWeeks: 1 }, false],
+    ['the job has ended', on('2026-03-09', '2026-02-16'), false],
+    ['the start is Today', { ...on('2026-03-02'), shiftWeeks: -2 }, false],
+  ])('whether the weeks are over, when %s', async (_, options, expected) => {
+    expect(hasPassedWeekOne(await running(), options)).toBe(expected);
+  });
+
+  test("one day is followed by yesterday's unfinished work, and an empty one names the next", async () => {
+    const job = await running({}, work('back on Monday', '2026-03-09 08:00', '2026-03-10 17:00'));
+    const options = { ...on('2026-03-04'), onlyDay: day('2026-03-04') };
+    expect(weeksOf(lookAheadOf(job, options))).toEqual([[], [], []]);
+    expect(behind(job, options)[0]).toEqual(['in week 1', ...CARRIED]);
+    expect(nextWorkingDay(job, options, options.onlyDay)).toBe(day('2026-03-09'));
+  });
+});
+
+test("paperwork stands apart from site work, and the job's title makes none", async () => {
   const job = await project({
+    wbs: [
+      node('top', 'Procurement Centre'),
+      node('buy', 'Submittals', 'top'),
+      node('steel', 'Steel', 'buy'),
+      node('site', 'Site', 'top'),
+    ],
     activities: [
-      work('newer', '2026-02-02', '2026-03-01'),
-      work('older', '2026-02-09', '2026-02-13'),
-      work('done', '2026-02-09', '2026-02-13', { percentComplete: 100 }),
-      work('late in week 1', '2026-03-02', '2026-03-03'),
+      work('drawings', '2026-03-02', '2026-03-03', { wbsId: 'steel' }),
+      work('dig', '2026-03-04', '2026-03-05', { wbsId: 'site' }),
     ],
   });
-  expect(codes(lookAheadOf(job, OPTIONS).overdue)).toEqual(['older', 'newer']);
-  expect(codes(lookAheadOf(job, OPTIONS).listed)).toEqual(['late in week 1']);
-  const opened = lookAheadOf(job, { ...OPTIONS, isOverdueOpen: true });
-  expect(codes(opened.listed)).toEqual(['older', 'newer', 'late in week 1']);
+  const { site, paperwork } = lookAheadOf(job, OPTIONS).weeks[0];
+  expect([codes(site), codes(paperwork)]).toEqual([['dig'], ['drawings']]);
+});
+
+test("the counts for Home's line are the look-ahead's, on any day", () => {
+  const row = fc.record({
+    from: fc.option(fc.integer({ min: 0, max: 60 }), { freq: 10 }),
+    days: fc.option(fc.integer({ min: -2, max: 20 }), { freq: 10 }),
+    progress: fc.constantFrom('none', 'started', 'done'),
+    name: fc.constantFrom('Pull cable', 'Dig'),
+    wbsId: fc.constantFrom('buy', 'site', 'site'),
+    isMilestone: fc.boolean(),
+  });
+  const timeOf = (days) => (MONDAY + days) * 1440 + 480;
+  const toActivity = ({ from, days, progress, ...fields }, index) =>
+    work(`A${index}`, from === null ? null : timeOf(from), days === null ? null : timeOf(from + days), {
+      ...fields,
+      actualStart: progress === 'none' ? null : timeOf(from),
+      percentComplete: progress === 'done' ? 100 : 0,
+    });
+  const choices = fc.constantFrom([], [{ kind: 'trade', trade: 'electrical' }]);
+  return fc.assert(
+    fc.asyncProperty(fc.array(row), choices, fc.constantFrom(null, '2026-03-18'), async (rows, picked, dataDate) => {
+      const wbs = [node('buy', 'Procurement'), node('site', 'Site')];
+      const job = await project({
+        wbs,
+        dataDate,
+        activities: [work('last', '2026-06-01', '2026-06-02'), ...rows.map(toActivity)],
+      });
+      const filter = { ...NO_FILTER, choices: picked };
+      const counts = JSON.parse(JSON.stringify(await weekCountsOf(job, filter, new Pacer())));
+      for (let today = MONDAY - 7; today < MONDAY + 90; today += 3) {
+        const { weeks, carriedOver } = lookAheadOf(job, { ...DEFAULT_VIEW, filter, today, referenceDay: today });
+        expect(countsOn(counts, today)).toMatchObject({
+          thisWeek: weeks[0].site.length,
+          carriedOver: carriedOver.site.length,
+        });
+      }
+    }),
+  );
 });
 
 test('moving the weeks does not make work late', async () => {
@@ -55,7 +178,7 @@ test('moving the weeks does not make work late', async () => {
     activities: [work('A', '2026-03-09', '2026-03-10'), work('B', '2026-04-02', '2026-04-03')],
   });
   const moved = lookAheadOf(job, { ...OPTIONS, shiftWeeks: 2 });
-  expect([moved.firstDay, moved.overdue, weeksOf(moved)]).toEqual([day('2026-03-16'), [], [[], [], ['B']]]);
+  expect([moved.firstDay, codes(moved.overdue), weeksOf(moved)]).toEqual([day('2026-03-16'), [], [[], [], ['B']]]);
 });
 
 test('each jump from an empty look-ahead lands on the work that it names', async () => {
@@ -99,7 +222,7 @@ test('a week lists what starts, what continues and ends soonest, level of effort
   const first = ['tuesday', 'friday', 'ending', 'delivery', 'no end'];
   expect(weeksOf(lookAhead)[0]).toEqual([...first, 'supervision', 'done']);
   expect(weeksOf(lookAhead)[2]).toEqual(['delivery', 'no end', 'supervision']);
-  expect(codes(lookAhead.listed)).toEqual([...first, 'next week', 'supervision', 'done']);
+  expect(codes(lookAhead.inWeeks)).toEqual([...first, 'next week', 'supervision', 'done']);
 });
 
 test('one day lists the work done on it, without days off and pauses, and its count says so beforehand', async () => {
@@ -112,7 +235,8 @@ test('one day lists the work done on it, without days off and pauses, and its co
     ],
   });
   expect(weeksOf(lookAheadOf(job, { ...OPTIONS, onlyDay: day('2026-03-10') }))).toEqual([[], ['through'], []]);
-  expect(countPerDay(job, OPTIONS, day('2026-03-09'))).toEqual([1, 1, 1, 2, 2, 0, 0]);
+  const week = Array.from({ length: 7 }, (_, index) => day('2026-03-09') + index);
+  expect(countPerDay(job, OPTIONS, week)).toEqual([1, 1, 1, 2, 2, 0, 0]);
 });
 
 test('an empty look-ahead knows whether the filters, overdue work or the weeks are the cause', async () => {
@@ -158,16 +282,25 @@ describe('after an update', () => {
         booked('new order', { name: 'Order TX', wbsId: 'buy' }),
       ],
     });
-    return { job, options: { ...OPTIONS, comparison: await compareVersions(earlier, job, new Pacer()) } };
+    return { job, options: { ...OPTIONS, comparison: await compareProjects(earlier, job, new Pacer()) } };
   }
 
   test('Moved out holds booked work that moved, finished early or was removed, but none that is overdue', async () => {
     const { job, options } = await update();
-    const { movedOut, overdue, listed } = lookAheadOf(job, options);
+    const { movedOut, overdue, inWeeks } = lookAheadOf(job, options);
     expect(codes(movedOut)).toEqual(['pushed', 'finished early', 'deleted']);
     expect(codes(overdue)).toEqual(['overdue']);
-    expect(listed.filter((one) => movedOut.includes(one))).toEqual([]);
-    expect(job.activities).toContain(movedOut[0]);
+    expect(codes(inWeeks).filter((code) => codes(movedOut).includes(code))).toEqual([]);
+    expect(job.activities).toContain(movedOut.site[0]);
+  });
+
+  test('carried-over work that an update pushes past the weeks is not left to seem done', async () => {
+    const due = (code, fields) => work(code, '2026-02-09', '2026-02-11', fields);
+    const earlier = await project({ dataDate: '2026-02-02', activities: [due('sewer'), due('slab'), due('gone')] });
+    const activities = [work('sewer', '2026-04-01', '2026-04-02'), due('slab', { percentComplete: 100 })];
+    const job = await project({ dataDate: '2026-03-02', activities });
+    const comparison = await compareProjects(earlier, job, new Pacer());
+    expect(codes(lookAheadOf(job, { ...OPTIONS, comparison }).movedOut)).toEqual(['sewer']);
   });
 
   test.each([
@@ -180,10 +313,10 @@ describe('after an update', () => {
     expect(codes(lookAheadOf(job, filtered(fields, options)).movedOut)).toEqual(expected);
   });
 
-  test('the Changed chip drops the rows that held', async () => {
+  test('the filter for changed work drops the rows that held', async () => {
     const { job, options } = await update();
-    const { listed } = lookAheadOf(job, filtered({ changedOnly: true }, options));
-    expect(codes(listed).sort()).toEqual(['new mystery', 'new order', 'new wiring', 'slips']);
+    const { inWeeks } = lookAheadOf(job, filtered({ changedOnly: true }, options));
+    expect(codes(inWeeks).sort()).toEqual(['new mystery', 'new order', 'new wiring', 'slips']);
   });
 
   test('new work in no trade is pointed out to a trade picked by name, outside the branches left out', async () => {
@@ -192,5 +325,7 @@ describe('after an update', () => {
     expect(found([ELECTRICAL, { kind: 'leftOut', path: ['Procurement'] }])).toEqual(['new mystery']);
     expect(found([ELECTRICAL, { kind: 'trade', trade: 'other' }])).toEqual([]);
     expect(found([])).toEqual([]);
+    const searched = filtered({ choices: [ELECTRICAL], query: 'order' }, options);
+    expect(codes(newWorkWithoutTrade(job, searched))).toEqual(['new order']);
   });
 });

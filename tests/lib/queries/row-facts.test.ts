@@ -1,19 +1,27 @@
 import { messagesOf } from '@/data/locales';
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/changes/comparison';
+import { compareProjects } from '@/lib/changes/comparison';
 import { NO_FILTER } from '@/lib/queries/filter';
+import { createHandOffFinder } from '@/lib/queries/hand-off';
 import { DEFAULT_VIEW, lookAheadOf } from '@/lib/queries/look-ahead';
 import { hasSharedName } from '@/lib/queries/place';
 import { rowFactsOf } from '@/lib/queries/row-facts';
 import { splitLookAhead } from '@/lib/queries/sections';
-import { afterText, changeText, chosenTradeNames } from '@/lib/wording/look-ahead';
+import { rowChangeOf } from '@/lib/wording/changes';
+import { chosenTradeNames } from '@/lib/wording/look-ahead';
+import { afterText } from '@/lib/wording/row';
 import { createWording } from '@/lib/wording/wording';
 import { activity, day, link, node, project } from '@/tests/builders/model';
 
 const MONDAY = day('2026-03-02');
 const english = createWording('en', messagesOf('en'), 'en-GB');
 const work = (code, start, finish, fields) => activity(code, { start, finish, ...fields });
-const viewOf = (filter) => ({ ...DEFAULT_VIEW, referenceDay: MONDAY, filter: { ...NO_FILTER, ...filter } });
+const viewOf = (filter) => ({
+  ...DEFAULT_VIEW,
+  referenceDay: MONDAY,
+  today: MONDAY,
+  filter: { ...NO_FILTER, ...filter },
+});
 const coded = (job, code) => job.activities.find((one) => one.code === code);
 const factsOf = (job, code, filter) => rowFactsOf(job, viewOf(filter), 'en')(coded(job, code));
 const ELECTRICAL = { kind: 'trade', trade: 'electrical' };
@@ -71,8 +79,30 @@ describe('After', () => {
     ['no level of effort', [link('supervision', 'X')], undefined],
     ['the last work under a summary', [link('shell', 'X')], 'conduit'],
     ['what its own summary waits on', [link('roof', 'rooms')], 'roof'],
+    ['late work before any other', [link('conduit', 'X'), link('late', 'X')], 'late'],
+    ['the link that its lag makes the last', [link('frame', 'X', 'FS', 5), link('roof', 'X')], 'frame'],
+    ['no link that may overlap', [link('conduit', 'X', 'FS', -5), link('frame', 'X')], 'frame'],
   ])('names %s', async (_, relations, expected) => {
     expect(factsOf(await waiting(relations), 'X').after?.activity.code).toBe(expected);
+  });
+
+  test("passes over the chosen trade's own work", async () => {
+    const job = await waiting([link('conduit', 'X'), link('frame', 'X')]);
+    expect(factsOf(job, 'X', { choices: [ELECTRICAL] }).after.activity.code).toBe('frame');
+  });
+
+  test("looks at a summary row's links once, however much work lies under it", async () => {
+    const rows = (wbsId) =>
+      Array.from({ length: 200 }, (_, i) => work(`${wbsId}${i}`, '2026-03-09', '2026-03-10', { wbsId }));
+    const job = await project({
+      wbs: [node('shell', 'Shell'), node('rooms', 'Rooms')],
+      activities: [...rows('shell'), ...rows('rooms')],
+      relations: rows('shell').map(({ id }) => link(id, 'rooms')),
+    });
+    const isOwnWork = jest.fn(() => false);
+    const handOffs = job.activities.map(createHandOffFinder(job, MONDAY, isOwnWork));
+    expect(handOffs.filter(Boolean)).toHaveLength(200);
+    expect(isOwnWork).toHaveBeenCalledTimes(200);
   });
 
   test('gives the place of work whose name alone is ambiguous', async () => {
@@ -126,15 +156,15 @@ test('removed work has its facts from the earlier version', async () => {
     activities: [work('gone', '2026-03-03', '2026-03-04', { name: 'Paint fence', wbsId: 'old' })],
   });
   const job = await staffed(0);
-  const options = { ...viewOf(), comparison: await compareVersions(earlier, job, new Pacer()) };
-  const facts = rowFactsOf(job, options, 'de')(lookAheadOf(job, options).movedOut[0]);
+  const options = { ...viewOf(), comparison: await compareProjects(earlier, job, new Pacer()) };
+  const facts = rowFactsOf(job, options, 'de')(lookAheadOf(job, options).movedOut.site[0]);
   expect(facts).toMatchObject({ place: 'Yard', who: ['Malerarbeiten'], change: { kind: 'removed' }, after: null });
   expect(facts.project).toBe(earlier);
 });
 
 describe('sections', () => {
   const split = (job, by, filter) => splitLookAhead(job, lookAheadOf(job, viewOf(filter)), viewOf(filter), by, 'en');
-  const contents = (sections) => sections.map(({ name, lookAhead }) => [name, lookAhead.weeks[0].activities.length]);
+  const contents = (sections) => sections.map(({ name, lookAhead }) => [name, lookAhead.weeks[0].site.length]);
 
   test('lose no row, repeat a shared one, and end with Other work', async () => {
     const job = await staffed(1);
@@ -165,8 +195,13 @@ describe('sections', () => {
 });
 
 test('changes and choices are worded', () => {
-  const moved = (days) => changeText(english, { kind: 'moved', days });
-  expect([moved(7), moved(-2), moved(0)]).toEqual(['+7 d', '−2 d', 'Start moved']);
+  const moved = (days, startDays = days) => rowChangeOf(english, { kind: 'moved', days, startDays }, activity('A'));
+  expect([moved(7), moved(7, 0), moved(-2), moved(0, 3)]).toEqual([
+    { tag: '', moved: '7 days later' },
+    { tag: '', moved: 'ends 7 days later' },
+    { tag: '2 days earlier', moved: '' },
+    { tag: '', moved: '' },
+  ]);
   const choices = [{ kind: 'leftOut', path: ['Procurement'] }, ELECTRICAL];
   expect(chosenTradeNames(english, choices)).toEqual(['Electrical', 'Without Procurement']);
 });

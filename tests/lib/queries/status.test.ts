@@ -1,8 +1,8 @@
 import { filterActivities, NO_FILTER, STATUS_FLAGS } from '@/lib/queries/filter';
 import { countStatuses } from '@/lib/queries/overview';
-import { defaultStartMode, referenceDayOf } from '@/lib/queries/reference-day';
-import { isCritical, isDueThisWeek, isInProgress, isLate, statusOf, tagsOf } from '@/lib/model/status';
-import { activity, day, project } from '@/tests/builders/model';
+import { referenceDayOf, startModeOf } from '@/lib/queries/reference-day';
+import { isCritical, isDueThisWeek, isInProgress, isLate, statusDayOf, statusOf, tagsOf } from '@/lib/model/status';
+import { activity, at, day, project } from '@/tests/builders/model';
 
 const WEDNESDAY = day('2026-03-04');
 
@@ -56,9 +56,20 @@ test('each count of Overview is the length of its filtered list', async () => {
 
 test('the data date is the default start once it is over 14 days old', async () => {
   const job = await project({ dataDate: '2026-03-02 17:00' });
-  expect(defaultStartMode(job, day('2026-03-16'), 'TODAY')).toBe('TODAY');
-  expect(defaultStartMode(job, day('2026-03-16'), 'DATA_DATE')).toBe('DATA_DATE');
-  expect(defaultStartMode(job, day('2026-03-17'), 'TODAY')).toBe('DATA_DATE');
+  expect(startModeOf(job, day('2026-03-16'), null)).toBe('TODAY');
+  expect(startModeOf(job, day('2026-03-16'), null, 'DATA_DATE')).toBe('DATA_DATE');
+  expect(startModeOf(job, day('2026-03-17'), null)).toBe('DATA_DATE');
+  expect(startModeOf(job, day('2026-06-17'), 'TODAY')).toBe('TODAY');
   expect(referenceDayOf(job, 'DATA_DATE', day('2026-03-17'))).toBe(day('2026-03-02'));
-  expect(defaultStartMode(await project(), WEDNESDAY, 'DATA_DATE')).toBe('TODAY');
+  expect(startModeOf(await project(), WEDNESDAY, 'DATA_DATE')).toBe('TODAY');
+});
+
+test('the status day is the data date, or else the latest actual date, and never the day of saving', async () => {
+  const activities = () => [
+    activity('A', { actualStart: '2026-02-02', actualFinish: '2026-02-06' }),
+    activity('B', { actualStart: '2026-02-10' }),
+  ];
+  expect(statusDayOf(await project({ activities: activities(), dataDate: '2026-02-09' }))).toBe(day('2026-02-09'));
+  expect(statusDayOf(await project({ activities: activities() }))).toBe(day('2026-02-10'));
+  expect(statusDayOf(await project({ activities: [activity('A')], savedAt: at('2026-02-10') }))).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { svgOf } from '@/lib/export/page/svg';
 import { Pacer } from '@/lib/io/pacer';
-import { compareVersions } from '@/lib/changes/comparison';
-import { lookAheadOf } from '@/lib/queries/look-ahead';
+import { compareProjects } from '@/lib/changes/comparison';
+import { handoutOf } from '@/lib/export/handout';
 import { LANGUAGES } from '@/lib/wording/languages';
 import { node, project } from '@/tests/builders/model';
 import { launchChromium } from '@/scripts/chromium';
@@ -26,7 +26,7 @@ test('a look-ahead filtered to one trade holds only that trade', async () => {
   const { pages } = await print('LA_PDF', smallJob(), { filter: resources('Concrete') });
   expect(pages).toHaveLength(1);
   expect(pages[0].match(/A\d{4}/g)).toEqual(['A1010', 'A1020', 'A1000']);
-  expect(pages[0]).toMatch(/A1010 +Pour slab +Concrete +3 Mar +9 Mar +40%/);
+  expect(pages[0]).toMatch(/A1010 +Pour slab +3 Mar +9 Mar +40%/);
   for (const text of ['Riverside Depot', 'depot.xer', '2 MAR 2026 – 22 MAR 2026', 'Data date 2 Mar 2026']) {
     expect(pages[0]).toContain(text);
   }
@@ -68,9 +68,9 @@ describe.each([
       expect(text).toMatch(/depot\.xer[^]*ACTIVITY[^]*[A-]1\d{3}/);
       expect(text).toMatch(new RegExp(`Critical[^]*Page ${index + 1} of ${pages.length}`));
     });
-    const listed = kind === 'LA_PDF' ? lookAheadOf(job, requestFor(job, fields)).listed : job.activities;
+    const sent = kind === 'LA_PDF' ? handoutOf(requestFor(job, fields)).work : job.activities;
     const printed = pages.join('').match(/(?<!\d)1[0-3]\d\d(?!\d)/g);
-    expect(printed.sort()).toEqual(listed.map(({ code }) => code.slice(-4)).sort());
+    expect(printed.sort()).toEqual(sent.map(({ code }) => code.slice(-4)).sort());
   });
 });
 
@@ -163,7 +163,7 @@ describe('nothing clips or overlaps', () => {
       filter: resources(...job.resources.map(({ name }) => name)),
     };
     const later = await manyScriptsJob(undefined, 45);
-    const update = { ...fields, comparison: await compareVersions(job, later, new Pacer()), isOverdueOpen: false };
+    const update = { ...fields, comparison: await compareProjects(job, later, new Pacer()), isOverdueOpen: false };
     const documents = await Promise.all([
       ...KINDS.map((kind) => exported(kind, job, fields)),
       exported('LA_PDF', later, update),

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { lookAheadOf } from '@/lib/queries/look-ahead';
+import { handoutOf } from '@/lib/export/handout';
 import { LANGUAGES } from '@/lib/wording/languages';
 import { day, node, project } from '@/tests/builders/model';
 
@@ -9,9 +9,13 @@ import { exported, pagesOf, requestFor, textsOf, wordingFor } from '../request';
 
 const SOURCES = [{ kind: 'trade' }, { kind: 'resource' }, { kind: 'group' }, { kind: 'code', type: 'Zone' }];
 
-test('each section starts a page and has its own numbers and counts, with Other work last', async () => {
+test('a pack starts with its contents, and each section starts a page and has its own numbers and counts, with Other work last', async () => {
   const fields = await updatedJob();
-  const pages = pagesOf(await exported('LA_PDF', fields.project, { ...fields, sectionsBy: { kind: 'resource' } }));
+  const [contents, ...pages] = pagesOf(
+    await exported('LA_PDF', fields.project, { ...fields, sectionsBy: { kind: 'resource' } }),
+  );
+  expect(contents).toMatch(/Concrete.*\|2\|Electrical.*\|3\|Framing.*\|4\|Other work.*\|5\|/);
+  expect(pages[2]).toContain('F1|Frame walls|2 Mar');
   expect(pages.map((page) => page.split('|')[1])).toEqual(['Concrete', 'Electrical', 'Framing', 'Other work']);
   expect(pages.map((page) => page.match(/\b[A-Z]\d\b/g))).toEqual([['C1', 'C2'], ['E1'], ['F1'], ['X1']]);
   pages.forEach((page) => expect(page).toContain('Page 1 of 1'));
@@ -19,7 +23,7 @@ test('each section starts a page and has its own numbers and counts, with Other 
   expect(pages[1]).toContain('After: Frame walls');
 });
 
-test('each listed activity is in at least one section, and nothing else is', async () => {
+test('each activity that is sent is in at least one section, and nothing else is', async () => {
   const row = fc.record({
     name: fc.constantFrom('Pour concrete', 'MEP rough-in', 'Paint walls', 'Survey', 'Hang drywall'),
     offset: fc.integer({ min: -20, max: 30 }),
@@ -43,8 +47,8 @@ test('each listed activity is in at least one section, and nothing else is', asy
     const printed = pagesOf(await exported('LA_PDF', job, fields))
       .join()
       .match(/ID\d+X/g);
-    const { listed } = lookAheadOf(job, requestFor(job, fields));
-    expect(new Set(printed)).toEqual(new Set(listed.map(({ code }) => code)));
+    const rowsSent = handoutOf(requestFor(job, fields)).work;
+    expect(new Set(printed)).toEqual(new Set(rowsSent.map(({ code }) => code)));
   };
   await fc.assert(fc.asyncProperty(fc.array(row, { maxLength: 60, size: 'max' }), options, check), {
     seed: 15,

@@ -20,6 +20,10 @@ test('tells every line of a right-to-left text its direction', () => {
   expect(wrapAfter('صب سقف', 'صب سقف L2 (3)')).toEqual(['\u202bصب سقف\u202c', '\u202bL2 (3)\u202c']);
 });
 
+test('marks a line of a Latin name that starts with Arabic', () => {
+  expect(wrapAfter('Cable trays', 'Cable trays في L2')).toEqual(['Cable trays', '\u200eفي L2']);
+});
+
 test('ends in an ellipsis when the lines run out', () => {
   expect(wrapAfter('aaaaa', 'aaaa bbbb dddd', 2)).toEqual(['aaaa', 'bbb…']);
 });
@@ -28,7 +32,7 @@ test('loses no character, and no line is wider than its room', () => {
   const text = fc
     .string({ unit: fc.oneof(fc.constant(' '), fc.string({ unit: 'grapheme', maxLength: 6 })) })
     .map(oneLine);
-  const bare = (value) => value.replace(/[ \u202b\u202c]/g, '');
+  const bare = (value) => value.replace(/[ \u200e\u202b\u202c]/g, '');
   fc.assert(
     fc.property(text, fc.integer({ min: 40, max: 200 }), (name, width) => {
       const lines = wrap(name, width, PLAIN, Infinity);
