@@ -28,7 +28,7 @@ test("the browser's Back leaves one screen at a time, and the app only from Home
 test("the browser's Back cancels a question, and the copy stays", async () => {
   const app = await install.open('Overview');
   await app.button('Back').tap();
-  await app.pick('depot.xer', siteJob({ dataDate: '2026-01-05' }));
+  await app.pick('later.xer', siteJob({ dataDate: '2026-03-09' }).replace('Form walls', 'Form piers'));
   await expectShown(app.button('Cancel'));
   await expectShown(app.page.getByRole('alert'));
   await back(app);

@@ -45,9 +45,9 @@ test('after an update the detail gives the earlier dates and name, and opens rem
   const content = version('02-23', task(4, { task_name: 'Dig trench', ...dated('03-03', '03-06') }), kerbs);
   const app = await install.open('Overview', { content });
   await app.button('Back').tap();
-  await app.pick('later.xer', version('03-02', task(4, { task_name: 'Dig sump', ...dated('03-10', '03-13') })));
+  await app.pick('depot.xer', version('03-02', task(4, { task_name: 'Dig sump', ...dated('03-10', '03-13') })));
   await app.tab('Look-ahead');
-  await app.button(/^Dig sump.*\+7/).tap();
+  await app.button(/^Dig sump.*7 days later/).tap();
   for (const shown of ['Dates before the update', '3 Mar – 6 Mar', 'Dig trench']) await expectShown(app.text(shown));
   await app.button('Back').last().tap();
   await app.button(/^Lay kerbs/).tap();

@@ -63,14 +63,17 @@ test('a double tap on Export leaves its sheet open, with nothing chosen', async 
 test('a double tap on Remove leaves its question open', async () => {
   // So tall that the second tap would fall beside the question, and dismiss it.
   const app = await homeWithRecent({ viewport: { width: 390, height: 1400 } });
+  await app.button(/^Files of/).tap();
+  await app.button(/^Remove /).tap({ trial: true });
   const question = app.page.getByRole('alertdialog');
-  await doubleTap(app, await centreOf(app.button(/^Remove depot/)), question);
+  await doubleTap(app, await centreOf(app.button(/^Remove /)), question);
   expect(await question.count()).toBe(1);
 });
 
 test('a double tap on a recent stops at Overview, and the same spot then answers', async () => {
   const app = await homeWithRecent();
-  const [, y] = await centreOf(app.button(/^depot\.xer/));
+  const card = await app.button(/^depot\.xer/).boundingBox();
+  const y = card.y + card.height - 2;
   const overview = app.page.getByRole('tab', { name: 'Overview', selected: true });
   await doubleTap(app, [100, y], overview);
   expect(await overview.count()).toBe(1);

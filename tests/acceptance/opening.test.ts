@@ -1,4 +1,5 @@
 import { largeJob, siteJob } from '../builders/site-job';
+import { otherJob } from '../builders/updates';
 import { task, xer } from '../builders/xer';
 import { eachFreshInstall, eventually, expectGone, expectShown } from '../support/each-fresh-install';
 
@@ -30,16 +31,16 @@ test('acceptance check 2: an opened file is a recent with its format badge, and 
   await openAndReturn(app, 'renamed.xml');
   await app.page.reload();
   await expectShown(app.text('XER'));
-  await app.button(/^renamed\.xml, Riverside Depot, XER, 2 KB · Today/).tap();
+  await app.button(/^renamed\.xml, Riverside Depot, XER, 2 KB, Today/).tap();
   await expectShown(app.button('Late: 1'));
 });
 
-test('acceptance check 3: the 11th file pushes the oldest out', async () => {
+test('acceptance check 3: the 11th job pushes the oldest out', async () => {
   const app = await install.start();
-  for (let n = 1; n <= 11; n++) await openAndReturn(app, `job-${n}.xer`);
-  await expectShown(app.text('job-11.xer'));
+  for (let n = 1; n <= 11; n++) await openAndReturn(app, `job-${n}.xer`, otherJob(`Job ${n}`));
+  await expectShown(app.text(/“Job 1” was removed/));
   const names = (await recents(app).allInnerTexts()).map((text) => text.split('\n')[0]);
-  expect(names).toEqual([11, 10, 9, 8, 7, 6, 5, 4, 3, 2].map((n) => `job-${n}.xer`));
+  expect(names).toEqual([11, 10, 9, 8, 7, 6, 5, 4, 3, 2].map((n) => `Job ${n}`));
 });
 
 test('acceptance check 4: an update with the same name replaces the recent', async () => {
@@ -104,7 +105,8 @@ test('removing a recent asks first', async () => {
   await openAndReturn(app, 'depot.xer');
   await recents(app).click({ delay: 800 });
   await app.button('Cancel').tap();
-  await app.button('Remove depot.xer').tap();
+  await app.button('Files of Riverside Depot').tap();
+  await app.button('Remove Riverside Depot').tap();
   await app.button('Remove').tap();
   await expectShown(app.text(EMPTY));
 });
