@@ -32,7 +32,7 @@ void preventAutoHideAsync();
 
 export function Root(): ReactElement {
   const [store, setStore] = useState(() => createAppStore());
-  // On mount, because Android may recreate the activity without restarting JavaScript.
+  // This runs on mount, because Android may recreate the activity without restarting JavaScript.
   useEffect(() => {
     void store.dispatch(startUp());
     return () => store.dispatch(shutDown());

@@ -1,6 +1,6 @@
 import { getSystemErrorMap } from 'node:util';
 
-/** A fault of the input and not of the program: its message is all that the user needs to see. */
+/** The input is at fault and not the program, so the message is all that the user needs to see. */
 export class Failure extends Error {
   constructor(
     message: string,

@@ -24,10 +24,10 @@ export interface CommandRequest extends ExportRequest {
   sameJob?: Verdict;
 }
 
-/** That is a century either way. */
+/** A shift may reach a century either way. */
 const MAX_SHIFT_WEEKS = 5200;
 
-/** What the app's screens would hold after these choices. Every option is checked before the file is read. */
+/** Gives what the app's screens would hold after these choices. Every option is checked before the file is read. */
 export async function requestOf(file: string, options: Options, terminal: Terminal): Promise<CommandRequest> {
   const now = new Date();
   const wording = await wordingOf(options.language ?? 'en');

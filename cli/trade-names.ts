@@ -19,7 +19,7 @@ import { Failure, usageFailure } from './failure';
 
 const NEAR_NAMES_SHOWN = 8;
 
-/** What else people call the trades in English. */
+/** People also call the trades by these English names. */
 const OTHER_SPELLINGS: Partial<Record<TradeId, string>> = {
   earthwork: 'earthworks, excavation, grading, groundwork, groundworks, sitework',
   concrete: 'concreting, formwork, rebar',
@@ -98,7 +98,7 @@ export function tradeChoicesOf(
   return Array.from(distinct.values()).reduce(withChoiceToggled, { ...NO_TRADES, edits, language });
 }
 
-/** What `--by` names: trade, resource, group or code:TYPE. */
+/** `--by` takes trade, resource, group or code:TYPE. */
 export function whoSourceNamed(project: Project, name: string): WhoSource {
   if (name === 'trade' || name === 'resource' || name === 'group') return { kind: name };
   if (!name.startsWith('code:')) throw usageFailure(`--by takes trade, resource, group or code:TYPE, not "${name}".`);

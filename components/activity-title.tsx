@@ -18,7 +18,6 @@ interface ActivityTitleProps {
   isRemoved?: boolean;
 }
 
-/** A row's first line: the name, with its tags after it. */
 export function ActivityTitle({ activity, tags, changeTag, isRemoved }: ActivityTitleProps): ReactElement {
   return (
     <Line wraps style={styles.title}>

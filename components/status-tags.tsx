@@ -6,7 +6,7 @@ import type { StatusTag } from '@/lib/model/status';
 
 import { Tag } from './ui/tag';
 
-/** A sign beside each word, so that colour is never the only difference. */
+/** Each word has a sign beside it, so that colour is never the only difference. */
 const MARKS: Record<StatusTag, { sign: string; ink: Ink }> = {
   complete: { sign: '✓', ink: 'complete' },
   late: { sign: '!', ink: 'late' },

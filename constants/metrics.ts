@@ -22,5 +22,5 @@ export interface Sizes {
 
 export const STANDARD_SIZES: Sizes = { target: 48, smallestText: TYPE_SIZE.caption, hasLargeText: false };
 
-/** For gloves and sunlight. */
+/** Site is sized for gloves and sunlight. */
 export const SITE_SIZES: Sizes = { target: 56, smallestText: TYPE_SIZE.body, hasLargeText: true };

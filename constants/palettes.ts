@@ -15,7 +15,7 @@ export interface Palette {
   button: string;
   onButton: string;
   buttonFrame: string;
-  /** Behind a sheet or a dialog. */
+  /** It dims what lies behind a sheet or a dialog. */
   scrim: string;
 }
 

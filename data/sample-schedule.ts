@@ -792,7 +792,7 @@ const TEXT = `ERMHDR	8.2	2027-01-04	Project	admin	admin	sample	Project Managemen
 %E
 `;
 
-/** An invented three-story clinic, as an XER, and its update of the week before. Both open through the real reader. */
+/** The sample is an invented three-story clinic, with its update of the week before. Both open through the real reader. */
 export const SAMPLE_SCHEDULE = {
   fileName: 'Sample - Mill Creek Health Center.xer',
   text: TEXT,

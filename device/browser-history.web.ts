@@ -1,4 +1,4 @@
-/** How many entries of the app's own lie under the current one. A reload keeps them. */
+/** Counts the app's own entries under the current one, which a reload keeps. */
 const depthNow = (): number => (history.state as { depth?: number } | null)?.depth ?? 0;
 
 let knownDepth = depthNow();

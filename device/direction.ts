@@ -14,7 +14,7 @@ export async function applyDirection(language: string): Promise<boolean> {
     await bestEffort(forget('reloadedFor'));
     return false;
   }
-  // One try for each change: a phone that ignores the setting, or cannot record the try, must not reload for ever.
+  // Each change gets one try, since a phone that ignores the setting must not reload for ever.
   const direction = isMirrored ? 'rtl' : 'ltr';
   if ((await loadSaved('reloadedFor')) === direction) return false;
   try {

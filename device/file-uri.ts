@@ -7,7 +7,6 @@ export function uriOfPath(path: string): string {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 }
 
-/** The last segment, which for a file is its name. */
 export function nameInUri(uri: string): string {
   const segment = uri.replace(/[?#].*/, '').replace(/.*\//, '');
   try {

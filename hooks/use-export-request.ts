@@ -61,7 +61,7 @@ export interface CrewRequest {
   allTrades: { isOn: boolean; toggle(): void } | null;
 }
 
-/** The look-ahead on screen, with the choices that its job remembers. */
+/** Lays the choices that the job remembers over the look-ahead on screen. */
 export function useCrewRequest(onScreen: ExportRequest): CrewRequest {
   const dispatch = useAppDispatch();
   const { jobId } = useOpenProject();

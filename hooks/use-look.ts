@@ -13,7 +13,7 @@ export const LOOKS: Record<ThemeName, Look> = {
   SITE: { palette: PALETTES.SITE, ...SITE_SIZES },
 };
 
-/** A context and not a selector, because every label reads it and each selector is a store subscription. */
+/** This is a context because every label reads it, and each selector would be a store subscription. */
 export const LookContext = createContext(LOOKS.LIGHT);
 
 export function useLook(): Look {

@@ -10,7 +10,7 @@ const CANVAS = 1024;
 const box = (x: number, y: number, width: number, height: number, fill: string, radius = 0): string =>
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
 
-/** A bordered sheet with a hard shadow, holding two bars and a milestone. It is 700 wide, around the origin. */
+/** Draws a bordered sheet with two bars and a milestone, 700 wide, around the origin. */
 function sheet({
   shadow = '#000',
   frame = '#000',

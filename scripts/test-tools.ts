@@ -9,7 +9,7 @@ function hasFont(pattern: string): boolean {
   return spawnSync('fc-list', [pattern]).stdout.length > 0;
 }
 
-/** Each Debian package, and whether what it gives is already here. */
+/** Tells for each Debian package whether what it gives is already here. */
 const PACKAGES: Record<string, () => unknown> = {
   chromium: findChromium,
   'poppler-utils': () => findProgram('pdftotext'),

@@ -28,7 +28,7 @@ export function readProjectIn(
   };
 }
 
-/** The files that a project's ticks and calendar events point into. That is seldom more than the newest. */
+/** Ticks and calendar events seldom point into any file but the newest. */
 export function attachedFileIds(followed: FollowedProject, pacer: Pacer): AppThunk<Promise<Set<string>>> {
   return async (dispatch) => {
     const { events } = await dispatch(readCalendarRecord(followed.id, pacer));

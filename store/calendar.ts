@@ -47,7 +47,6 @@ export function changeCalendarRecord(
   });
 }
 
-/** What the open project's next calendar export starts from. */
 export function openCalendar(): AppThunk<Promise<JobCalendar>> {
   return async (dispatch, getState) => {
     const { jobId, followedId, file, isCurrent, matches } = getState().open!;

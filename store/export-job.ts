@@ -12,7 +12,7 @@ import type { AppThunk } from '@/store';
 import { openCalendar, recordExport } from './calendar';
 import { exportChanged, exportStarted, type ExportJob } from './export-slice';
 
-/** What only the export sheet can do. */
+/** Only the export sheet can do these. */
 export interface ExportSheet {
   signal: AbortSignal;
   /** Warnings and errors are in the user's language, while the request's may be the crew's. */
@@ -82,7 +82,7 @@ export function runExport(kind: ExportKind, request: ExportRequest, sheet: Expor
   };
 }
 
-/** Null where the platform has itself taken the export to the user. */
+/** Gives null where the platform has itself taken the export to the user. */
 async function save(
   output: ExportOutput,
   fileName: string,

@@ -33,7 +33,7 @@ const slice = createSlice({
 export const { importChanged, failureDismissed } = slice.actions;
 export default slice.reducer;
 
-/** How Hermes and V8 refuse one string or buffer, which unlike a full heap can be caught. */
+/** Hermes and V8 refuse one string or buffer in these words, and unlike a full heap that can be caught. */
 const REFUSED_ALLOCATION = /allocat|string length|out of memory/i;
 
 export function failureOf(fileName: string, error: unknown): ImportState {

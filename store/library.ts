@@ -19,7 +19,7 @@ export function updateLibrary(change: LibraryChange): AppThunk<Promise<void>> {
   return async (dispatch, _, { recentStore }) => void dispatch(libraryChanged(await recentStore.update(change)));
 }
 
-/** Never fails, since a full disk must not keep a schedule from being used. It tells the user instead. */
+/** It never fails, since a full disk must not keep a schedule from being used. It tells the user instead. */
 export function saveChoice(change: LibraryChange): AppThunk<Promise<void>> {
   return async (dispatch) => {
     if (!(await bestEffort(dispatch(updateLibrary(change))))) dispatch(noticeRaised({ key: 'settings.notSaved' }));

@@ -14,7 +14,7 @@ export interface OpenChoices extends JobChoices {
   trades: TradeChoices;
 }
 
-/** How the open file stands to the job's others. It is worked out a moment after the first screen. */
+/** This is worked out a moment after the first screen. */
 export interface History {
   /** `none` says that no older file differs. */
   outcome: 'comparing' | 'compared' | 'none' | 'tooLarge' | 'unreadable';
@@ -24,7 +24,7 @@ export interface History {
   rowFinder: RowFinder;
   /** The open file is the job's newest, and no mere part of the job. */
   isCurrent: boolean;
-  /** By file id, the other files that ticks and calendar events point into. */
+  /** Holds, by file id, the other files that ticks and calendar events point into. */
   matches: ReadonlyMap<string, Match>;
 }
 

@@ -29,7 +29,7 @@ export function changeSettings(change: Partial<Settings>): AppThunk<Promise<bool
     const { theme, language, lastStartMode } = getState().settings;
     // Reading first fails on the settings of a later release, which must stay as they are.
     const saving = loadStored('settings').then(() => save('settings', { theme, language, lastStartMode }));
-    // No reload then, which would bring the old language back.
+    // A reload would then bring the old language back.
     if (!(await bestEffort(saving))) return false;
     if (change.language !== undefined) {
       // Trades are found by the words of the app's language.

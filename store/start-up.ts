@@ -18,7 +18,7 @@ const RELOAD_WAIT_MS = 3000;
 export function startUp(): AppThunk<Promise<void>> {
   return async (dispatch, _, { recentStore }) => {
     const settings = await loadSettings();
-    // First, so that the file that launched the app is still waiting after the reload.
+    // This comes first, so that the file that launched the app is still waiting after the reload.
     if (await applyDirection(settings.language)) await new Promise((resolve) => setTimeout(resolve, RELOAD_WAIT_MS));
 
     const [killed] = await Promise.all([takeKilledReading(), clearIncomingLeftovers(), clearOldExports()]);

@@ -11,7 +11,7 @@ import type { Page } from '@/lib/export/page/page';
 import { pageSizeFor } from '@/lib/export/page/paper';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
 
-/** The look-ahead PDF's first page. It keeps its size while it is drawn, so that no switch moves under the thumb. */
+/** The preview keeps its size while it is drawn, so that nothing moves under the thumb. */
 export function FirstPage({ request, width }: { request: ExportRequest; width: number }): ReactElement {
   const { palette } = useLook();
   const { t } = useWording();

@@ -14,7 +14,7 @@ interface JobProgressProps {
   onCancel(): void;
 }
 
-/** An export under way: its warnings to accept, and then its progress. */
+/** Shows an export's warnings until they are accepted, and then its progress. */
 export function JobProgress({ job: { warnings, progress }, onAccept, onCancel }: JobProgressProps): ReactElement {
   const { t } = useWording();
   return (

@@ -14,7 +14,7 @@ interface ListingMenuProps {
   onPick(kind: ExportKind, request: ExportRequest): void;
 }
 
-/** The exports of the list, the Gantt and the whole schedule. */
+/** Offers the exports of the list, the Gantt and the whole schedule. */
 export function ListingMenu({ source, request, onPick }: ListingMenuProps): ReactElement {
   const { summary, kinds } = offerOf(source, request);
   return (

@@ -18,7 +18,7 @@ import {
  */
 const NEEDS_SHAPING = /[^\0-\u02ff\u0370-\u052f\u1e00-\u1fff\u2010-\u2027\u2030-\ud7a3\uff00-\uffef]/;
 const FONT_FAMILY = Platform.select({ ios: FONT_FAMILIES[0], android: 'sans-serif', default: FONT_FAMILIES.join() });
-/** In font sizes. The line is tall so that no mark is cut off, and the platform centres the letters in it. */
+/** A line is this many font sizes tall so that no mark is cut off. The platform centres the letters in it. */
 const LINE_HEIGHT = 2;
 const BASELINE = 1.35;
 const ALIGNMENT = { start: 'flex-start', middle: 'center', end: 'flex-end' } as const;
@@ -62,7 +62,7 @@ function SvgShape({ shape }: { shape: Shape }): ReactElement {
   return <Rect x={shape.x} y={shape.y} width={shape.width} height={shape.height} {...paint} />;
 }
 
-/** Placed by its box and not by `textAlign`, which each platform flips in its own way for right-to-left text. */
+/** Text is placed by its box, since each platform flips `textAlign` in its own way for right-to-left text. */
 function ShapedText({ shape, scale, pageWidth }: { shape: TextShape; scale: number; pageWidth: number }): ReactElement {
   const fontSize = shape.size * scale;
   const box = {

@@ -10,7 +10,7 @@ import { Label } from '../ui/label';
 import { PanelButton } from '../ui/panel';
 
 interface CodePageQuestionProps {
-  /** The likeliest first. */
+  /** The likeliest comes first. */
   readings: readonly Reading[];
   onPick: (encoding: string) => void;
 }

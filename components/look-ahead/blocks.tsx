@@ -28,7 +28,6 @@ import { Stacked } from '../ui/screen';
 import { NoWork, NoWorkOnDay } from './no-work';
 import { DayButton } from './week-strip';
 
-/** A section of the look-ahead's list. */
 export interface Block {
   key: string;
   kind: BlockKind;

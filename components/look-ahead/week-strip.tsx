@@ -26,7 +26,7 @@ const BAR_HEIGHT = 14;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const CELLS = WEEKDAYS.map((day) => `M${day * CELL + 1} 0h${CELL - 2}v${HEIGHT}h${2 - CELL}z`).join('');
 
-/** An activity's seven days. Time runs left to right in every language. */
+/** Time runs left to right in every language. */
 export function WeekStrip({ activity, monday }: { activity: Activity; monday: Day }): ReactElement {
   const { palette } = useLook();
   const { referenceDay } = useOpenProject();

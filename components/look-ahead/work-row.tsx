@@ -25,7 +25,7 @@ interface WorkRowProps {
   onPress: (activity: Activity) => void;
 }
 
-/** A row of the look-ahead. Its name is never cut, since what tells two rows apart is often at the end. */
+/** The name is never cut, since what tells two rows apart is often at the end. */
 export const WorkRow = memo(function WorkRow({ activity, block, textOf, monday, onPress }: WorkRowProps): ReactElement {
   const { t, isRightToLeft } = useWording();
   const { palette } = useLook();

@@ -17,7 +17,7 @@ import { OptionRow } from '../ui/option-row';
 
 const ACTION_WIDTH = 72;
 
-/** A row of the picker. A trade by name can also be corrected, and a branch left out. */
+/** Besides being ticked, a trade by name can be corrected, and a branch left out. */
 export function TradeOptionRow({ option }: { option: TradeOption }): ReactElement {
   const { choice, isOn, leftOutBy, label, hint, count } = option;
   const { t, number } = useWording();

@@ -16,7 +16,7 @@ import zhHans from './zh-Hans.json';
 
 export type Messages = typeof en;
 
-// Not typed as Messages, because each language has its own plural forms.
+// These are not typed as Messages, because each language has its own plural forms.
 const MESSAGES: Record<string, object | undefined> = {
   ar,
   de,

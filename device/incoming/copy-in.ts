@@ -59,7 +59,7 @@ async function copyPicked(uri: string, name: string, pathFor: PathFor): Promise<
   return isWhole && (await stat(path)).size > 0 ? name : copyStream(uri, name, pathFor);
 }
 
-/** The last resort: it goes a kilobyte at a time, on one thread that a stalled copy keeps from all later ones. */
+/** This is the last resort: it goes a kilobyte at a time, on one thread that a stalled copy keeps from all later ones. */
 async function copyStream(uri: string, name: string, pathFor: PathFor): Promise<string> {
   try {
     await copyFile(uri, absolutePath(pathFor(name)));

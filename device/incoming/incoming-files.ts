@@ -38,7 +38,7 @@ function takeFile(url: string | null): IncomingFile | null {
 function takeSharedValue(): string | undefined {
   try {
     const [payload] = getSharedPayloads();
-    // Only then, since a share may arrive between the two calls.
+    // A share may arrive between the two calls, so nothing is cleared unless something was found.
     if (payload) clearSharedPayloads();
     return payload?.value;
   } catch {

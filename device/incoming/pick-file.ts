@@ -3,10 +3,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { IncomingFile } from '@/device/incoming/incoming-file';
 import { ReadError } from '@/lib/io/read-error';
 
-/** Null when the user picks nothing. */
+/** Gives null when the user picks nothing. */
 export async function pickFile(): Promise<IncomingFile | null> {
   try {
-    // Any type, since no two providers agree on a schedule's. The picker's own copy would block Android's main thread.
+    // No two providers agree on a schedule's type, so any will do. The picker's own copy would block Android's main thread.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false, base64: false });
     if (!assets?.length) return null;
     const { uri, name, size, file } = assets[0];

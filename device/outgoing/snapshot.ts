@@ -5,7 +5,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { Size } from '@/lib/export/page/page';
 
-/** The size to lay a view out at, so that its capture has these pixels: iOS crops to the asked size and never scales. */
+/** iOS crops to the asked size and never scales, so the view must be laid out at the size of its capture. */
 export function layoutSizeFor(pixels: Size): Size {
   return { width: pixels.width / PixelRatio.get(), height: pixels.height / PixelRatio.get() };
 }
@@ -17,6 +17,6 @@ export async function capturePng(view: View | RefObject<View | null>, pixels: Si
     Platform.OS === 'ios'
       ? layoutSizeFor(pixels)
       : { width: Math.round(pixels.width), height: Math.round(pixels.height) };
-  // As base64, since Android may put a temporary file on shared storage.
+  // The capture comes as base64, since Android may put a temporary file on shared storage.
   return fromBase64(await captureRef(view, { ...size, format: 'png', result: 'base64', useRenderInContext: true }));
 }

@@ -19,7 +19,7 @@ export interface UnzipSteps {
   pacer: Pacer;
 }
 
-/** What a copy tells of itself. Null for a file that is no schedule, whereas one that cannot be read just now throws. */
+/** Gives null for a file that is no schedule, whereas one that cannot be read just now throws. */
 export async function copyAt(localPath: string): Promise<(StagedCopy & Pick<RecentFile, 'format'>) | null> {
   const source = await openFile(localPath);
   const displayName = localPath.slice(COPIES.length + 1);

@@ -39,7 +39,7 @@ export async function watchForKill<Result>(
     await watch(true);
     return answer;
   };
-  // At once, since Android may mount a new app that looks for the note before this read has ended.
+  // The note goes at once, since Android may mount a new app that looks for it before this read has ended.
   const stop = (): void => void watch(false);
   signal.addEventListener('abort', stop);
   const subscription = AppState.addEventListener('change', leaveNote);
@@ -53,7 +53,7 @@ export async function watchForKill<Result>(
   }
 }
 
-/** What the last run was reading when the system ended it. It is told once. */
+/** Tells, only once, what the last run was reading when the system ended it. */
 export async function takeKilledReading(): Promise<Reading | null> {
   const note = v.safeParse(READING, await loadSaved('reading'));
   if (!note.success) return null;

@@ -33,7 +33,7 @@ export function writeText(path: string, text: string): Promise<void> {
 }
 
 export async function writeChunks(path: string, produce: (write: ByteSink) => Promise<void>): Promise<void> {
-  // Each as a blob, which the browser keeps outside the page's heap.
+  // Each chunk becomes a blob, which the browser keeps outside the page's heap.
   const parts: Blob[] = [];
   await produce((chunk) => void parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>])));
   await writeBlob(path, new Blob(parts));

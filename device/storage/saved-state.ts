@@ -10,7 +10,7 @@ export function toStoredText(value: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, value });
 }
 
-/** Null for text that is missing or damaged. The caller checks the value's shape. */
+/** Gives null for text that is missing or damaged. The caller checks the value's shape. */
 export function fromStoredText(text: string | null): Stored | null {
   const stored = parsedJson(text ?? '');
   if (!v.is(STORED, stored)) return null;

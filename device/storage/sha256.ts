@@ -4,7 +4,7 @@ import 'crypto-js/sha256';
 import { CHUNK_BYTES, type ByteSource } from '@/lib/io/byte-source';
 import type { Pacer } from '@/lib/io/pacer';
 
-/** About 7 ms of hashing on Hermes. */
+/** Hermes hashes this much in about 7 ms. */
 const SLICE_BYTES = 16 * 1024;
 
 export async function sha256InSlices(source: ByteSource, pacer: Pacer): Promise<string> {

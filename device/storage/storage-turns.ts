@@ -1,4 +1,4 @@
-// One for the process, since Android may mount a second app while the first is still writing.
+// The whole process shares one queue, since Android may mount a second app while the first is still writing.
 let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** Each change reads the index and writes it back, so two must never overlap. */

@@ -8,7 +8,6 @@ export type Change =
   /** These are calendar days. `days` is the one figure that a row shows, and 0 where started work keeps its finish. */
   { kind: 'moved'; startDays: number; finishDays: number; days: number } | { kind: 'new' | 'done' | 'removed' };
 
-/** A file of a job against an earlier one. */
 export interface Comparison extends Match {
   /** Takes an activity of the later file, or one of `removed`. */
   changeOf(activity: Activity): Change | null;
@@ -59,7 +58,7 @@ export function projectOf(activity: Activity, project: Project, comparison: Comp
   return isRemoved(activity, comparison) ? comparison!.earlier : project;
 }
 
-/** Null unless the work was renamed. */
+/** Gives null unless the work was renamed. */
 export function earlierNameOf(comparison: Comparison, activity: Activity): string | null {
   const name = comparison.earlierOf(activity)?.name;
   return name === undefined || foldedName(name) === foldedName(activity.name) ? null : name;

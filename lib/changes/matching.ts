@@ -2,7 +2,7 @@ import type { Pacer } from '../io/pacer';
 import type { Activity, Project } from '../model/schedule';
 import { foldedNamesOf, foldedPlace } from './folded-names';
 
-/** Two files of a job, and the same work in each. */
+/** Pairs the same work in two files of a job. */
 export interface Match {
   earlier: Project;
   /** Its name differs where the work was renamed. */

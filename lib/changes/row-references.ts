@@ -3,7 +3,7 @@ import type { Activity, Project } from '../model/schedule';
 import { foldedName, foldedPlace } from './folded-names';
 import type { Match } from './matching';
 
-/** How a tick or a calendar event names its activity in storage. */
+/** A tick or a calendar event names its activity by this in storage. */
 export interface RowReference extends Pick<Activity, 'id' | 'key' | 'name'> {
   /** The stored file that `id` belongs to. It is null once the activity has been removed. */
   fileId: string | null;

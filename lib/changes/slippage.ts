@@ -6,7 +6,7 @@ import { dayOf } from '../model/wall-time';
 import { daysBetween, type Comparison } from './comparison';
 import { headsOf, type Head } from './heads';
 
-/** What one file says of the job's end. */
+/** One file is enough to tell these. */
 export interface Outlook {
   /** The job's finish is this activity's. */
   last: Activity | null;
@@ -16,7 +16,7 @@ export interface Outlook {
 
 export type ChangeGroup = 'milestones' | 'new' | 'earlier' | 'otherMoves' | 'done' | 'removed';
 
-/** What an update says of whether the job is slipping. A figure is null where the files lack what it needs. */
+/** A figure is null where the two files lack what it needs. */
 export interface Slippage {
   /** The job's finish moved by this many calendar days. */
   finishDays: number | null;

@@ -69,7 +69,7 @@ export class BarPaths {
     else this.add(status === 'normal' ? 'milestone' : status, 'none', d);
   }
 
-  /** The bracket of a WBS node. */
+  /** Draws the bracket of a WBS node. */
   summary(x: number, y: number, width: number): void {
     const thickness = this.height / 4;
     const top = y - thickness;
@@ -78,7 +78,7 @@ export class BarPaths {
     this.add('text', 'none', box(x, top, width, thickness) + feet);
   }
 
-  /** One cell a day from `x`. Days that follow each other with the same mark make one shape. */
+  /** Draws one cell a day from `x`. Days that follow each other with the same mark make one shape. */
   days(status: Status, marks: readonly DayMark[], x: number, y: number, cellWidth: number): void {
     for (let from = 0, to = 1; from < marks.length; from = to++) {
       while (marks[to] === marks[from]) to++;
@@ -90,7 +90,7 @@ export class BarPaths {
     }
   }
 
-  /** A whole activity on a scale too coarse for days off. Its pauses still break the bar. */
+  /** This scale is too coarse for days off, but pauses still break the bar. */
   activity(status: Status, activity: Activity, axis: DayAxis, y: number): void {
     const lastInView = axis.first + axis.days - 1;
     const start = firstDayOf(activity);

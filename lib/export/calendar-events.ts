@@ -11,7 +11,7 @@ import { titleOf } from './activity-title';
 import type { ExportRequest } from './exporter';
 import type { Handout } from './handout';
 
-/** An event of the file. It has an activity, a record of an earlier export, or both. */
+/** An event has an activity, a record of an earlier export, or both. */
 interface PlannedEvent {
   activity: Activity | null;
   recorded: RecordedEvent | null;

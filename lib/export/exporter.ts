@@ -9,7 +9,7 @@ import type { Wording } from '../wording/wording';
 import type { Page, Size } from './page/page';
 import type { PrintLimit } from './page/print-limit';
 
-/** What the screen shows. An export asks the same queries with it, and so lists the same activities. */
+/** An export asks the same queries with this as the screen did, and so lists the same activities. */
 export interface ExportRequest extends LookAheadOptions {
   project: Project;
   /** It is the user's name for the job where `hasOwnName` says so, or else the project's, or else the file's. */

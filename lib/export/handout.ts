@@ -87,7 +87,7 @@ export function rowWriterFor(
   return createRowWriter(request.project, request, request.wording, span);
 }
 
-/** "Only: Wed 4 Mar 2026", where the look-ahead is narrowed to one day. */
+/** Gives "Only: Wed 4 Mar 2026" where the look-ahead is narrowed to one day. */
 export function onlyDayText({ onlyDay, wording }: ExportRequest): string {
   return onlyDay === null ? '' : wording.t('page.only', { names: wording.date(onlyDay, 'withWeekday') });
 }

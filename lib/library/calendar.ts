@@ -15,15 +15,15 @@ export interface RecordedEvent {
   row: RowReference;
   /** Its cancellation needs this once the work is gone. */
   title: string;
-  /** The days that it last went out on. Null only reserves the key, for an event that may or may not have gone out. */
+  /** It last went out on these days. Null only reserves the key, for an event that may or may not have gone out. */
   days: DaySpan | null;
   /** It has gone out on other days too. No share tells whether it arrived, so its correction is sent from then on. */
   hasMoved: boolean;
-  /** The keys of the trade choices that it went out under, or `ALL_TRADES`. */
+  /** It went out under the trade choices with these keys, or under `ALL_TRADES`. */
   picks: string[];
 }
 
-/** What a project's calendar exports have held. */
+/** Each project has one, for all its calendar exports. */
 export interface CalendarRecord {
   events: RecordedEvent[];
   /** The last SEQUENCE that each file's export had, by the file's id. */
@@ -32,7 +32,7 @@ export interface CalendarRecord {
 
 export const ALL_TRADES = '';
 
-/** What the next calendar export starts from. */
+/** The next calendar export starts from this. */
 export interface JobCalendar {
   /** It is part of each new key, so that two jobs never share a UID. */
   name: string;
@@ -40,7 +40,7 @@ export interface JobCalendar {
   events: readonly RecordedEvent[];
   /** The open file is the job's newest, and whole. Only then is work that it lacks removed work. */
   isCurrent: boolean;
-  /** The newest file, where its calendar has gone out and an older file is open. It is the match's `earlier`. */
+  /** This is set where an older file is open and the newest one's calendar has gone out. The newest is its `earlier`. */
   newest: Match | null;
 }
 

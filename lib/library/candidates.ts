@@ -5,7 +5,7 @@ import { nameHashesOf, type Fingerprint, type Summary } from './fingerprint';
 import type { Job, RecentFile } from './job';
 import { byLikeness, likenessOf, sharedNameCount, type Likeness } from './recognition';
 
-/** A job with the summary of its newest file. */
+/** The summary is that of the job's newest file. */
 export interface KnownJob {
   job: Job;
   summary: Summary;

@@ -1,6 +1,6 @@
 import type { StartMode } from '../queries/reference-day';
 
-/** What the user set on the look-ahead's export sheet. */
+/** The user sets these on the look-ahead's export sheet. */
 export interface ExportChoices {
   /** Overdue work is then listed even while its block is folded on screen. */
   withOverdue: boolean;
@@ -11,7 +11,7 @@ export interface ExportChoices {
   language: string | null;
 }
 
-/** What the user set for a whole job. Trades are kept for each of its projects. */
+/** These hold for a whole job, whereas trades are kept for each of its projects. */
 export interface JobChoices {
   name: string | null;
   start: StartMode | null;

@@ -4,7 +4,7 @@ import type { Project, ReadWarnings, Schedule } from '../model/schedule';
 import { statusDayOf } from '../model/status';
 import { dayOf, type Day } from '../model/wall-time';
 
-/** What the index holds of a project. It orders a job's files, and Home shows it. */
+/** The index holds these, since they order a job's files and Home shows them. */
 export interface ProjectFacts extends Pick<
   Project,
   'id' | 'name' | 'dataDate' | 'savedAt' | 'finishDate' | 'percentComplete'
@@ -18,7 +18,7 @@ export interface ProjectFacts extends Pick<
   digest: number;
 }
 
-/** As much of a project as recognising it takes. It is plain JSON, and holds activity names only as hashes. */
+/** This is enough to recognise a project by. It holds activity names only as hashes. */
 export interface Fingerprint {
   facts: ProjectFacts;
   /** Each distinct name is here once. */

@@ -38,7 +38,7 @@ export interface RecentFile extends StagedCopy {
   format: ScheduleFormat;
   /** It counts milliseconds since 1970. */
   lastOpenedAt: number;
-  /** It rises with each new file. A count, since a phone's clock may be set back. */
+  /** It rises with each new file. It is a count, since a phone's clock may be set back. */
   arrival: number;
   /** The SHA-256 stays empty until it is computed, which is after the schedule is on screen. */
   contentHash: string;
@@ -66,7 +66,7 @@ export interface ReplacedFile extends EarlierFile {
 /** A project that the user has opened, followed through the job's files. */
 export interface FollowedProject {
   id: string;
-  /** Its id in each file, by the file's id. Null says that the file does not hold it. */
+  /** Gives its id in each file, by the file's id. Null says that the file does not hold it. */
   idInFile: Record<string, string | null>;
   /** It is known by these once no file that held it is left. */
   lastSeen: Pick<ProjectFacts, 'id' | 'name'>;
@@ -105,7 +105,7 @@ export function nameOfJob({ choices, files: [newest] }: Job): string {
   return choices.name ?? (newest.facts.name || newest.displayName);
 }
 
-/** The project that a file last showed. Null until the user has opened it. */
+/** Gives the project that a file last showed, or null until the user has opened it. */
 export function shownProjectOf({ job, file }: FileInJob): FollowedProject | null {
   return job.projects.find(({ idInFile }) => idInFile[file.id] === file.facts.id) ?? null;
 }

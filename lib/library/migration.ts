@@ -73,7 +73,7 @@ export function libraryOf(index: Stored | null): StoredLibrary {
   return { library, isWhole: recents.length === old.recents.length };
 }
 
-/** Where the project that a recent last showed stood among a job's versions, or -1. */
+/** Finds the project that a recent last showed among a job's versions, or gives -1. */
 function placeIn({ versions }: OldJob, recent: OldRecent): number {
   const link = recent.versions.find(({ projectId }) => projectId === recent.lastProjectId);
   return versions.findIndex(({ id }) => id === link?.versionId);
@@ -99,7 +99,7 @@ function jobOf(id: string, recents: OldRecent[], oldJobs: OldJob[]): Job {
   });
 }
 
-/** By project, the version before this recent's, where only its list is left. */
+/** Gives, by project, the version before this recent's where only its list is left. */
 function replacedBy(recent: OldRecent, oldJobs: OldJob[], recents: OldRecent[]): Record<string, ReplacedFile> {
   const replaced: Record<string, ReplacedFile> = {};
   for (const { projectId, versionId } of recent.versions) {

@@ -50,7 +50,7 @@ export function inOrder(job: Job): Job {
 }
 
 export interface Baseline extends PartialSides {
-  /** Null where no older file differs. */
+  /** It is null where no older file differs. */
   earlier: RecentFile | ReplacedFile | null;
 }
 

@@ -9,7 +9,7 @@ export type Verdict = 'sure' | 'likely' | 'no';
 export interface Likeness {
   verdict: Verdict;
   hasSameName: boolean;
-  /** From 0 to 1: how much of their names and finished work the two have in common. */
+  /** The two have this share of their names and finished work in common. */
   closeness: number;
 }
 
@@ -89,7 +89,7 @@ export function mostAlike(own: Summary, project: Fingerprint, other: Summary): [
     .sort(([a, aLikeness], [b, bLikeness]) => byLikeness(aLikeness, bLikeness) || tieRankOf(b) - tieRankOf(a))[0];
 }
 
-/** The same project in another file of its job. Each must be the other's best match, or a new house would take its neighbour's past. */
+/** Finds a project in another file. Each must be the other's best match, or a new house would take its neighbour's past. */
 export function counterpartOf(own: Summary, projectId: string, other: Summary): Fingerprint | null {
   if (own.length === 1 && other.length === 1) return other[0];
   const project = own.find(({ facts }) => facts.id === projectId);

@@ -115,7 +115,7 @@ const JOB: Shape<Job> = v.object({
 
 export interface StoredLibrary {
   library: Library;
-  /** False where damage has cost it a job or a file. */
+  /** It is false where damage has cost it a job or a file. */
   isWhole: boolean;
 }
 

@@ -7,16 +7,16 @@ export interface Shift {
   to: number;
 }
 
-/** A day's working time. Empty is a day off. */
+/** A day off has no shifts. */
 export type Shifts = readonly Shift[];
 
-/** Complete in itself: base calendars, recurrences and work weeks are already folded into `week` and `exceptions`. */
+/** Base calendars, recurrences and work weeks are already folded into `week` and `exceptions`. */
 export interface WorkCalendar {
   id: string;
   name: string;
-  /** The length of one day of duration, float or lag. */
+  /** One day of duration, float or lag is this long. */
   hoursPerDay: number;
-  /** Seven entries, from Monday. */
+  /** It has seven entries, from Monday. */
   week: readonly Shifts[];
   exceptions: ReadonlyMap<Day, Shifts>;
 }
@@ -39,13 +39,13 @@ export function isWorkingDay(calendar: WorkCalendar, day: Day): boolean {
   return shiftsOn(calendar, day).length > 0;
 }
 
-/** From the earliest start to the latest end of the calendar's plain week. */
+/** These hours run from the earliest start to the latest end of the calendar's plain week. */
 export const usualHoursOf = oncePer(({ week }: WorkCalendar): Shift => {
   const shifts = week.some((day) => day.length > 0) ? week.flat() : OFFICE_DAY;
   return { from: Math.min(...shifts.map(({ from }) => from)), to: Math.max(...shifts.map(({ to }) => to)) };
 });
 
-/** The working minutes of a day, or only those before `until`. */
+/** Counts the working minutes of a day, or only those before `until`. */
 export function minutesIn(shifts: Shifts, until = Infinity): number {
   let minutes = 0;
   for (let i = 0; i < shifts.length; i++) minutes += Math.max(0, Math.min(shifts[i].to, until) - shifts[i].from);

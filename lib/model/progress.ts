@@ -2,7 +2,7 @@ import { workingMinutesBetween } from './calendar';
 import type { Activity } from './schedule';
 import { dayOf, startOfDay } from './wall-time';
 
-/** Overall percent complete, weighted by duration. */
+/** Each activity weighs as much as its duration. */
 export class ProgressTally {
   private weight = 0;
   private weightedPercent = 0;

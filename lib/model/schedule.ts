@@ -6,7 +6,7 @@ export type ScheduleFormat = 'MPP' | 'MPX' | 'XER' | 'MSPDI' | 'PMXML';
 export interface Schedule {
   fileId: string;
   format: ScheduleFormat;
-  /** At least one. */
+  /** There is at least one. */
   projects: Project[];
   warnings: ReadWarnings;
 }
@@ -24,18 +24,18 @@ export interface ReadWarnings {
 
 export interface Project {
   id: string;
-  /** Empty when the file gives none. */
+  /** It is empty when the file gives none. */
   name: string;
   dataDate: WallTime | null;
   /** Only MPP and Project XML tell. The date in an XER's header is that of the export, which may be months later. */
   savedAt: WallTime | null;
-  /** The earliest and latest dates of its activities. */
+  /** These are the earliest and latest dates of its activities. */
   startDate: WallTime | null;
   finishDate: WallTime | null;
   percentComplete: number;
-  /** In outline order, without a node for the project itself. */
+  /** Nodes stand in outline order, and the project itself has none. */
   wbs: WbsNode[];
-  /** In outline order. */
+  /** They stand in outline order. */
   activities: Activity[];
   relations: Relation[];
   /** Links whose other end is in another project: one of the same file, or one that a ghost task stands for. */
@@ -56,18 +56,18 @@ export interface WbsNode {
   parentId: string | null;
   code: string;
   name: string;
-  /** The row's place in the fully expanded outline, which nodes and activities share. */
+  /** This is the row's place in the fully expanded outline, which nodes and activities share. */
   sortOrder: number;
-  /** 0 at the top. */
+  /** It is 0 at the top. */
   depth: number;
 }
 
 export interface Activity {
-  /** The file's own key. It changes between updates of a job, so nothing stored may rely on it. */
+  /** The file's own id changes between updates of a job, so it means nothing in another file. */
   id: string;
-  /** What stays from one update to the next: the P6 activity ID, or Project's unique ID. */
+  /** The P6 activity ID, or Project's unique ID, stays from one update to the next. */
   key: string;
-  /** What people call the ID. */
+  /** People call this the ID. */
   code: string;
   name: string;
   kind: ActivityKind;
@@ -83,21 +83,21 @@ export interface Activity {
   /** Where the work stands still, in order. Each takes some working time, and some lies between any two. */
   pauses: readonly Pause[];
   durationDays: number | null;
-  /** In the same days as the duration. */
+  /** It counts the same days as the duration. */
   remainingDays: number | null;
   /** Duration and float count days of 24 hours, not working days. */
   isElapsed: boolean;
   percentComplete: number;
-  /** P6: status complete. Project: 100% or an actual finish. */
+  /** P6 says so by its status, and Project by 100% or an actual finish. */
   isComplete: boolean;
   totalFloatDays: number | null;
-  /** The file's own verdict. Screens and exports ask `queries/status`. */
+  /** This is the file's own verdict. Screens and exports ask `isCritical` in `status.ts`. */
   isCritical: boolean;
   isMilestone: boolean;
   /** Only P6 says whether a milestone opens or closes the work beside it. */
   milestoneSide?: 'start' | 'finish';
   notes: string | null;
-  /** Each once, and each among the project's resources. */
+  /** Each stands once, and is among the project's resources. */
   resourceIds: readonly string[];
   /** Several may have one type's name. Activities with the same value share one object. */
   codes: readonly ActivityCode[];
@@ -109,15 +109,15 @@ export type ActivityKind = 'task' | 'levelOfEffort' | 'wbsSummary';
 
 export interface Pause {
   from: WallTime;
-  /** Null while the file names no date to go on. */
+  /** It is null while the file names no date to go on. */
   to: WallTime | null;
 }
 
-/** A P6 activity code or text user field, or a Project text or outline-code field. */
+/** It comes from a P6 activity code or text user field, or from a Project text or outline-code field. */
 export interface ActivityCode {
   type: string;
   value: string;
-  /** The values above it, from the top down, where the type's values form a tree. */
+  /** Where the type's values form a tree, these lie above it, from the top down. */
   parents?: readonly string[];
   /** Free text that P6 keeps apart from its activity codes. */
   isUserField?: true;
@@ -143,17 +143,17 @@ export type LagCalendar = 'predecessor' | 'successor' | 'project' | '24hour';
 export interface ExternalLink extends LinkTerms {
   /** This project's end, as in a relation. */
   rowId: string;
-  /** What the other end is to that row. */
+  /** This says what the other end is to that row. */
   role: 'predecessor' | 'successor';
   /** It may be a mere stub, and its references mean nothing in this project. */
   other: Activity;
-  /** Empty where the file does not name it. */
+  /** It is empty where the file does not name it. */
   otherProject: string;
 }
 
 export interface Resource {
   id: string;
   name: string;
-  /** The resource's group, where the file has them. */
+  /** This is the resource's group, where the file has them. */
   trade: string | null;
 }

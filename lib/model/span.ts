@@ -9,7 +9,7 @@ export interface DaySpan {
   last: Day;
 }
 
-/** A milestone without a duration. One with a duration is also work. */
+/** A milestone that has a duration is also work, and so no mere moment. */
 export function isMoment({ isMilestone, durationDays }: Activity): boolean {
   return isMilestone && !(durationDays !== null && durationDays > 0);
 }
@@ -25,14 +25,14 @@ export function firstDayOf(activity: Activity): Day | null {
   return time === null ? null : dayOf(time);
 }
 
-/** The last day that the file dates. With no finish, or one before the start, that is the first day. */
+/** With no finish, or one before the start, the last day is the first. */
 export function lastDayOf(activity: Activity): Day | null {
   const { start, finish } = activity;
   if (start === null || finish === null || finish <= start || isMoment(activity)) return firstDayOf(activity);
   return finish % MINUTES_PER_DAY === 0 && isUsedUpBy(activity, start, finish) ? dayOf(finish) - 1 : dayOf(finish);
 }
 
-/** As `lastDayOf`, where open-ended work runs to `horizon`, the last day that is shown. */
+/** Open-ended work runs to `horizon`, the last day that is shown. */
 export function lastShownDayOf(activity: Activity, horizon: Day): Day | null {
   const last = lastDayOf(activity);
   return last !== null && last < horizon && isOpenEnded(activity) ? horizon : last;
@@ -44,7 +44,7 @@ export function overlapsDays(activity: Activity, first: Day, last: Day): boolean
   return start !== null && start <= last && lastShownDayOf(activity, last)! >= first;
 }
 
-/** The dates that the look-ahead and its exports print. A finish that the file lacks stays blank. */
+/** The look-ahead and its exports print these dates. A finish that the file lacks stays blank. */
 export function lookAheadDatesOf(activity: Activity): { start: Day | null; finish: Day | null } {
   const hasFinish = activity.finish !== null || activity.isMilestone;
   return { start: firstDayOf(activity), finish: hasFinish ? lastDayOf(activity) : null };

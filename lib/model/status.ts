@@ -52,7 +52,7 @@ export function statusOf(activity: Activity, referenceDay: Day): Status {
 
 export type StatusTag = Exclude<Status, 'normal'> | 'milestone' | Exclude<ActivityKind, 'task'>;
 
-/** Every status that applies. */
+/** Unlike a bar, tags show every status that applies. */
 export function tagsOf(activity: Activity, referenceDay: Day): StatusTag[] {
   const tags: StatusTag[] = [];
   if (activity.isComplete) tags.push('complete');

@@ -5,14 +5,14 @@ export type Day = number;
 
 export interface CivilDate {
   year: number;
-  /** From 1. */
+  /** January is 1. */
   month: number;
   dayOfMonth: number;
 }
 
 export const MINUTES_PER_DAY = 1440;
 export const MS_PER_DAY = 86_400_000;
-/** Day 0 of P6's calendar data, and of spreadsheets. */
+/** P6's calendar data and spreadsheets count their days from here. */
 export const SERIAL_EPOCH = dayAt(1899, 12, 30);
 
 /** Outside these years a date is a slip or a placeholder, not work. */
@@ -82,21 +82,21 @@ export function meansNoEnd(text: string | undefined): boolean {
 
 const isoDays = new Map<Day, string>();
 
-/** `2026-03-02` */
+/** Gives `2026-03-02`. */
 export function isoDay(day: Day): string {
   let text = isoDays.get(day);
   if (text === undefined) isoDays.set(day, (text = new Date(day * MS_PER_DAY).toISOString().slice(0, 10)));
   return text;
 }
 
-/** `08:00` */
+/** Gives `08:00`. */
 export function clockText(minuteOfDay: number): string {
   const hour = Math.floor(minuteOfDay / 60);
   const minute = Math.floor(minuteOfDay % 60);
   return `${hour < 10 ? '0' : ''}${hour}:${minute < 10 ? '0' : ''}${minute}`;
 }
 
-/** `2026-03-02T08:00` */
+/** Gives `2026-03-02T08:00`. */
 export function isoWallTime(time: WallTime, separator = 'T'): string {
   const day = dayOf(time);
   return isoDay(day) + separator + clockText(time - startOfDay(day));

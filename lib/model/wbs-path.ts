@@ -9,7 +9,7 @@ export const nodesById = oncePer((project: Project) => {
   return nodes;
 });
 
-/** The node and those above it, from the top down. */
+/** Gives the node and those above it, from the top down. */
 export function wbsPath(project: Project, wbsId: string | null): WbsNode[] {
   const nodes = nodesById(project);
   const path: WbsNode[] = [];

@@ -7,7 +7,7 @@ import { sortedByLabel } from '../queries/label-order';
 import { choiceIndexOf, type ChoiceEntry, type ChoiceIndex } from '../trades/choice-index';
 import { ownNameOf, type TradeChoice } from '../trades/choices';
 
-/** The entries under one heading of the picker. */
+/** Its entries stand under one heading of the picker. */
 export interface ChoiceList {
   kind: Exclude<TradeChoice['kind'], 'leftOut'>;
   /** Codes have a list for each type, and for the other kinds this is empty. */

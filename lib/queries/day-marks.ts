@@ -8,9 +8,9 @@ export type DayMark = 'none' | 'work' | 'idle' | 'milestone';
 
 /** A pause that takes at least one whole working day. */
 export interface PausedDays {
-  /** Its first idle working day. */
+  /** This is its first idle working day. */
   first: Day;
-  /** Null while the file names no date to go on. */
+  /** It is null while the file names no date to go on. */
   resumes: Day | null;
 }
 
@@ -36,7 +36,7 @@ export function dayMarksOf(activity: Activity, from: Day, count: number): DayMar
   return marks;
 }
 
-/** The pauses that idle any day from `first` to `last`, in order. A few hours' pause idles none. */
+/** Gives the pauses that idle any day from `first` to `last`, in order. A few hours' pause idles none. */
 export function pausedDaysOf(activity: Activity, first: Day = -Infinity, last: Day = Infinity): readonly PausedDays[] {
   if (activity.pauses.length === 0) return NONE;
   return activity.pauses.flatMap((pause) => {

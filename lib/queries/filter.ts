@@ -23,7 +23,7 @@ export type FilterFlag = StatusFlag | 'changedOnly';
 
 export const FILTER_FLAGS: FilterFlag[] = [...STATUS_FLAGS, 'changedOnly'];
 
-/** The status chips and the search. A job does not remember them. */
+/** A job does not remember the status chips or the search. */
 export interface Chips extends Record<FilterFlag, boolean> {
   query: string;
 }
@@ -53,11 +53,11 @@ export function isFiltering(filter: ActivityFilter): boolean {
 export interface FilterOptions {
   filter: ActivityFilter;
   referenceDay: Day;
-  /** Null for a job's first version. */
+  /** It is null for a job's first file. */
   comparison: Comparison | null;
 }
 
-/** The chips and the search, without the trade picker's choices. */
+/** Leaves out the trade picker's choices. */
 export function chipTest(project: Project, options: FilterOptions): (activity: Activity) => boolean {
   const { filter, referenceDay, comparison } = options;
   const tests = STATUS_FLAGS.filter((flag) => filter[flag]).map(
@@ -74,7 +74,7 @@ export function filterTest(project: Project, options: FilterOptions): (activity:
   return (activity) => passesChips(activity) && isChosen(activity);
 }
 
-/** In outline order. */
+/** Keeps the outline's order. */
 export function filterActivities(
   project: Project,
   filter: ActivityFilter,

@@ -4,7 +4,7 @@ import { createWaitFinder, tightestOf, timeAt, type End } from '../model/waits';
 import { dayOf, type Day } from '../model/wall-time';
 import { hasSharedName, placeOfActivity } from './place';
 
-/** What an unstarted activity waits on. */
+/** An unstarted activity waits on this. */
 export interface HandOff {
   activity: Activity;
   /** It is empty unless the activity lies in another branch, and its name alone is ambiguous. */

@@ -21,7 +21,7 @@ export interface NearbyWork {
   shiftWeeks: number;
 }
 
-/** Where an empty look-ahead can jump to. */
+/** An empty look-ahead can jump to these. */
 export function nearestWork(project: Project, options: LookAheadOptions): NearbyWork[] {
   const { filter, referenceDay, shiftWeeks, comparison } = options;
   const thisMonday = mondayOnOrBefore(referenceDay);

@@ -2,7 +2,7 @@ import type { Project } from '../model/schedule';
 import type { Day } from '../model/wall-time';
 import { STATUS_FLAGS, STATUS_TESTS, type StatusFlag } from './filter';
 
-/** Counted by the filter's own tests, so that a card opens exactly as many activities as it says. */
+/** The filter's own tests do the counting, so that a card opens exactly as many activities as it says. */
 export function countStatuses({ activities }: Project, referenceDay: Day): Record<StatusFlag, number> {
   const counts = {} as Record<StatusFlag, number>;
   for (const flag of STATUS_FLAGS) {

@@ -16,7 +16,6 @@ function sameNamed(project: Project, activity: Activity): readonly Activity[] {
   return activitiesByName(project).get(searchNamesOf(project)(activity))!;
 }
 
-/** Whether another activity of the project has the same name. */
 export function hasSharedName(project: Project, activity: Activity): boolean {
   return sameNamed(project, activity).length > 1;
 }

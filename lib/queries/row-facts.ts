@@ -8,7 +8,7 @@ import type { FilterOptions } from './filter';
 import { createHandOffFinder, type HandOff } from './hand-off';
 import { placeOfActivity } from './place';
 
-/** What a look-ahead row says beyond the activity's own fields. Screens and exports share it. */
+/** A look-ahead row says this beyond the activity's own fields, on screen and in every export. */
 export interface RowFacts {
   /** Removed work belongs to the earlier file, and all else to the open one. */
   project: Project;

@@ -42,7 +42,7 @@ export async function weekCountsOf(project: Project, picks: Picks, pacer: Pacer)
   return { lastOpenDay, steps: Array.from(steps.values()).sort(([a], [b]) => a - b) };
 }
 
-/** Null once the job is no longer running. */
+/** Gives null once the job is no longer running. */
 export function countsOn(counts: WeekCounts, today: Day): WeekCount | null {
   if (!isRunning(counts, today)) return null;
   const count: WeekCount = { thisWeek: 0, carriedOver: 0, nextStart: null };

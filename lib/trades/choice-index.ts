@@ -15,7 +15,7 @@ export interface ChoiceEntry {
   position: number;
 }
 
-/** A project's choices of one kind, and which activities have each. */
+/** Holds a project's choices of one kind, and which activities have each. */
 export interface ChoiceIndex {
   entries: ChoiceEntry[];
   /** Tries the activity's own entries, without their parents. It makes no list, since it runs for every activity. */

@@ -3,7 +3,7 @@ import { PATH_SEPARATOR } from '../model/wbs-path';
 import { joinedEdits, type TradeEdit } from './edits';
 import { OTHER_WORK, tradeName, type TradeId } from './word-lists';
 
-/** One tick of the trade picker. It holds names and no ids, so that it also fits the job's next update. */
+/** A choice holds names and no ids, so that it also fits the job's next update. */
 export type TradeChoice =
   | { kind: 'trade'; trade: TradeId }
   | { kind: 'group'; name: string }
@@ -13,10 +13,10 @@ export type TradeChoice =
   /** `code` is set only where it takes that to tell two branches of one path apart. */
   | { kind: 'branch' | 'leftOut'; path: string[]; code?: string };
 
-/** Where a schedule says who does the work. */
+/** A schedule says who does the work in one of these. */
 export type WhoSource = { kind: 'trade' | 'resource' | 'group' } | { kind: 'code'; type: string };
 
-/** What a job remembers of the trade picker. It is plain JSON. */
+/** A job remembers this much of the trade picker, as plain JSON. */
 export interface TradeChoices {
   choices: TradeChoice[];
   edits: TradeEdit[];

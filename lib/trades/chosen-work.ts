@@ -72,7 +72,7 @@ export function allOf(tests: readonly Test[]): Test {
   };
 }
 
-/** Whether an activity lies within what the picker holds. */
+/** Choices of one family are OR, and families are AND. */
 export function choiceTest(project: Project, picks: Picks): Test {
   return allOf(
     Array.from(new Set(picks.choices.map(familyOf)), (family): Test => {

@@ -1,11 +1,11 @@
 import { searchForm } from '../model/search-form';
 
 export interface Term {
-  /** One word or several. Each begins a word of a name. */
+  /** Each of its words begins a word of a name. */
   text: string;
-  /** For abbreviations, which would begin too many other words. */
+  /** An abbreviation would otherwise begin too many other words. */
   isWholeWord: boolean;
-  /** For languages that join words. */
+  /** Some languages join their words. */
   matchesInside: boolean;
 }
 
@@ -14,19 +14,19 @@ interface Entry<T> {
   words: string[];
 }
 
-/** What one word of a name holds. Names repeat their words, so each is worked out once. */
+/** Names repeat their words, so what each word holds is worked out once. */
 interface Word<T> {
   text: string;
   terms: T[];
   /** The phrases that this word may open, longest first. */
   phrases: Entry<T>[];
-  /** Those of them that each following word goes on with. */
+  /** By the word that follows, these are the phrases that it continues. */
   phrasesByNext: Map<Word<T>, Entry<T>[]> | null;
 }
 
 const PUNCTUATION = /[ -/:-@[-`{-\u00bf\u00d7\u060c\u061b\u0964\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb]+/;
 const ONE_PLAIN_WORD = /^(?:[a-z]+\d*|\d+)$/;
-/** A word typed against a zone's number, as in "Z1Plaster". */
+/** A word may be typed against a zone's number, as in "Z1Plaster". */
 const NUMBER_BEFORE_WORD = /\d(?=[a-z]{3})/g;
 /** Chinese and Japanese put no space around a Latin word. */
 const UNSPACED_RUN = /[\u3040-\u9fff]+/g;
@@ -35,7 +35,7 @@ const ABBREVIATION_END = /^(s|\d.*)?$/;
 
 /** The search form splits these off a Korean syllable or a kana. A term that stops short of one is another word. */
 const SYLLABLE_END = /[\u11a8-\u11ff\u3099\u309a]/;
-/** What parts a list or a name from its place: "Steel, doors", "Concrete/masonry", "Concrete - Block A". */
+/** These signs part a list, or a name from its place: "Steel, doors", "Concrete/masonry", "Concrete - Block A". */
 const CLAUSE_END = /[,;:/()|]|^[-\u2013\u2014]+$/;
 /** Stands between the words of two clauses. */
 const BREAK: Word<never> = { text: '', terms: [], phrases: [], phrasesByNext: null };

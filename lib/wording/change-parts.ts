@@ -16,7 +16,7 @@ import type { MessageKey, Wording } from './wording';
 /** The first few heads hold most of the later starts, and the rest are among the other moves. */
 const HEADS_SHOWN = 5;
 
-/** A part of What changed. The screen and the command both list these. */
+/** The screen and the command both list these parts. */
 export interface ChangePart {
   kind: ChangeGroup | 'heads' | 'due';
   title: string;

@@ -25,7 +25,7 @@ export function fileDayText({ t, date }: Wording, facts: ProjectFacts): string {
   return t(key, { date: date(day, 'full') });
 }
 
-/** "42% · Finish 12 Mar 2026". Neither is known of a file that has yet to be read again. */
+/** Gives "42% · Finish 12 Mar 2026". Neither is known of a file that has yet to be read again. */
 export function progressText({ t, date, percent, isRightToLeft }: Wording, { facts, summaryPath }: RecentFile): string {
   const finish = facts.finishDate === null ? '' : t('outlook.finish', { date: date(dayOf(facts.finishDate), 'full') });
   return summaryPath === null ? '' : joinParts([percent(facts.percentComplete), finish], isRightToLeft);

@@ -21,12 +21,12 @@ export type Language = keyof typeof LANGUAGE_NAMES;
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
-/** `pt` of `pt-BR` or `pt_PT`. */
+/** Gives the `pt` of `pt-BR` or `pt_PT`. */
 export function primaryTagOf(locale: string): string {
   return locale.split(/[-_]/)[0].toLowerCase();
 }
 
-/** `BR` of `pt-BR`, and `CN` of `zh_Hans_CN`. */
+/** Gives the `BR` of `pt-BR`, and the `CN` of `zh_Hans_CN`. */
 export function regionOf(locale: string): string | null {
   return /^[a-z]+(?:[-_][a-z]{4})?[-_]([a-z]{2})(?![a-z])/i.exec(locale)?.[1].toUpperCase() ?? null;
 }

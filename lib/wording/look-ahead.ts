@@ -57,7 +57,7 @@ export function overdueTitle(wording: Wording, overdue: WorkList, statusDay: Day
 
 type Status = Pick<ProjectFacts, 'dataDate' | 'statusDay'>;
 
-/** "Status as of 2 Mar 2026", or "Last progress 8 Dec 2025". It is empty for a file that reports nothing. */
+/** Gives "Status as of 2 Mar 2026" or "Last progress 8 Dec 2025", and nothing for a file that reports nothing. */
 export function statusDayText({ t, date }: Wording, { dataDate, statusDay }: Status): string {
   if (statusDay === null) return '';
   return t(dataDate === null ? 'reference.lastProgress' : 'reference.statusAsOf', { date: date(statusDay, 'full') });
@@ -72,7 +72,7 @@ export function statusAgeText(wording: Wording, facts: Status, today: Day): stri
     : wording.t(age > 0 ? 'reference.ago' : 'reference.ahead', { status, count: Math.abs(age) });
 }
 
-/** "Plumbing: 3 this week, 2 carried over", or "Plumbing: next start 7 Apr". */
+/** Gives "Plumbing: 3 this week, 2 carried over", or "Plumbing: next start 7 Apr". */
 export function homeLineText(
   wording: Wording,
   { choices, thisWeek, carriedOver, nextStart }: HomeLine,

@@ -8,7 +8,7 @@ import type { Wording } from './wording';
 /** A row has no room for more. Its day cells and the detail show them all. */
 const MOST_PAUSES_TOLD = 3;
 
-/** What the crew is told of the pauses from `first` to `last`. Empty for work that runs through those days. */
+/** Tells of the pauses from `first` to `last`. Work that runs through those days gets no text. */
 export function pauseText(wording: Wording, activity: Activity, first: Day, last: Day = Infinity): string {
   const pauses = pausedDaysOf(activity, first, last);
   if (pauses.length === 0) return '';

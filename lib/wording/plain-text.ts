@@ -44,7 +44,7 @@ export function joinParts(parts: readonly string[], isRightToLeft: boolean, sepa
     .join(separator);
 }
 
-/** "Ann, Bo, +3". */
+/** Gives "Ann, Bo, +3". */
 export function firstNames(names: readonly string[], most: number, isRightToLeft: boolean): string {
   if (names.length < 2) return oneLine(names[0] ?? '');
   const shown = names.length > most ? [...names.slice(0, most), `+${names.length - most}`] : names;

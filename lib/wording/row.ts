@@ -18,7 +18,7 @@ import type { Wording } from './wording';
 /** Some planners load every tool and material as a resource. The detail has them all. */
 const MOST_DOERS_NAMED = 3;
 
-/** A look-ahead row in words, for the screen and every export. A text is empty where it does not apply. */
+/** The screen and every export word a row from this. A text is empty where it does not apply. */
 export interface RowText extends RowChange {
   activity: Activity;
   facts: RowFacts;
@@ -114,7 +114,7 @@ export function kindText({ kind }: Activity, { t }: Wording): string {
   return kind === 'task' ? '' : t(`status.${kind}`);
 }
 
-/** "After: Frame walls, due 2 Mar". */
+/** Gives "After: Frame walls, due 2 Mar". */
 export function afterText(
   wording: Wording,
   { activity, place, awaits, due, isLate }: HandOff,

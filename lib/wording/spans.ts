@@ -6,10 +6,10 @@ import type { Wording } from './wording';
 /** Further than this from the days in question, a date could be read as the same date of another year. */
 const NEAR_DAYS = 150;
 
-/** What the reader already knows the year of: today, the period that heads a page or a line, or nothing. */
+/** The reader already knows the year of this: today, the period that heads a page or a line, or nothing. */
 export type DateContext = Day | { first: Day; last: Day } | null;
 
-/** The one rule for years. A date goes without its year inside the context, or near it when the two share one year. */
+/** A date goes without its year inside the context, or near it when the two share one year. */
 function isYearPlain(day: Day, context: DateContext): boolean {
   if (context === null) return false;
   const { first, last } = typeof context === 'number' ? { first: context, last: context } : context;
@@ -46,15 +46,15 @@ export function datesText(wording: Wording, start: Day | null, finish: Day | nul
   return start === null ? wording.t('list.noDates') : `${dayText(wording, start, context)} –`;
 }
 
-/** Start and finish as stored. */
+/** Gives the start and finish as the file stores them. */
 export function activityDatesText(wording: Wording, activity: Activity, context: DateContext): string {
   const { start, finish, isMilestone } = activity;
   const end = finish ?? (isMilestone ? start : null);
   return datesText(wording, start === null ? null : dayOf(start), end === null ? null : dayOf(end), context);
 }
 
-/** A duration, float or lag. */
+/** Words a duration, float or lag. */
 export function daysText({ t }: Wording, days: number, isElapsed: boolean): string {
-  // Rounded first, so that the plural form agrees with the number that is shown.
+  // It is rounded first, so that the plural form agrees with the number that is shown.
   return t(isElapsed ? 'unit.elapsedDays' : 'unit.days', { count: toHundredths(days) });
 }

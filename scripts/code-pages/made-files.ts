@@ -16,7 +16,7 @@ export type Outcome = 'right' | 'asked' | 'garbled';
 const NAME_COUNTS = [1, 2, 5, 12, 60];
 const plain = (place: number): string => PLAIN_NAMES[place % PLAIN_NAMES.length];
 
-/** Alone, beside their English, and after 200 English names. */
+/** Each word stands alone, beside its English, and after 200 English names. */
 const MIXES: ((own: string[]) => string[])[] = [
   (own) => own,
   (own) => own.map((name, place) => `${plain(place)} / ${name}`),
@@ -34,7 +34,7 @@ export async function madeFiles(language: string, isInCapitals: boolean): Promis
           const name = list[(first + place) % list.length];
           return place < list.length ? name : `${name} ${place}`;
         });
-        // By the language's own rules only for its own words: Turkish would dot the I of an English one.
+        // A language's own rules apply only to its own words, since Turkish would dot the I of an English one.
         const names = isInCapitals
           ? mix(own.map((name) => name.toLocaleUpperCase(language))).map((name) => name.toUpperCase())
           : mix(own);

@@ -8,7 +8,7 @@ import { lossesBetween } from './texts';
 
 export const CALENDAR_RULES: Rules<WorkCalendar> = {
   id: COMPARED_ELSEWHERE,
-  // With each activity, since that is what the loss counts.
+  // Calendars are compared for each activity, since that is what the loss counts.
   hoursPerDay: COMPARED_ELSEWHERE,
   name: (source, copy, check) => check.text(source.name, copy.name),
   week: (source, copy, check) => source.week.forEach((shifts, day) => compareShifts(shifts, copy.week[day], check)),

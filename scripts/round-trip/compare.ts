@@ -36,7 +36,7 @@ const RESOURCE_RULES: Rules<Resource> = {
   },
 };
 
-/** What is wrong with an export: each change that it did not report, and each reported loss that did not happen. */
+/** Lists each change that an export did not report, and each reported loss that did not happen. */
 export function faultsOfRoundTrip(source: Project, copy: Project, format: ExportFormat, losses: Loss[]): string[] {
   if (copy.activities.length !== source.activities.length) {
     return [`expected ${source.activities.length} activities, read ${copy.activities.length}`];
@@ -97,7 +97,7 @@ const PROGRESS_CAUSES: LossKind[] = [
 ];
 const COUNT_CAUSES: LossKind[] = ['dates', 'percentages', 'milestones', 'activityKinds'];
 
-/** On the data date, or else halfway through the work. */
+/** This is the data date, or else halfway through the work. */
 function compareOverview(trip: RoundTrip): void {
   const { source, copy } = trip;
   const check = (field: string): Check => new Check(trip, 'Overview', field);

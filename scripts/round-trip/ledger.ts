@@ -31,7 +31,7 @@ export class Ledger {
     this.differences.push({ subject, text, causes, isDerived: subject === 'Overview' });
   }
 
-  /** Each difference that no reported loss explains, and each loss whose count the differences do not bear out. */
+  /** Lists each difference that no reported loss explains, and each loss whose count the differences do not bear out. */
   faults(losses: readonly Loss[]): string[] {
     const reported = new Set(losses.map(({ kind }) => kind));
     const faults = this.differences.flatMap(({ text, causes }) =>

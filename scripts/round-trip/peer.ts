@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-/** A line of `cli dump`. The peer leaves out what it cannot read, such as text in a non-Western code page. */
+/** The peer writes lines like `cli dump`, less what it cannot read, such as text in a non-Western code page. */
 interface Dump {
   format?: string;
   error?: string;
@@ -16,13 +16,13 @@ const ACTIVITY_FIELDS = [
   ...['durationDays', 'percentComplete', 'totalFloatDays', 'isMilestone', 'resources', 'workdays'],
 ];
 
-/** One line for each file. */
+/** Gives one line for each file. */
 export async function peerDumps(command: string, paths: string[]): Promise<string[]> {
   const { stdout } = await promisify(execFile)(command, paths, { maxBuffer: Infinity });
   return stdout.trim().split('\n');
 }
 
-/** Where the peer reads an export otherwise than we do. */
+/** Lists where the peer reads an export otherwise than we do. */
 export function peerFaults(ourLine: string, peerLine = '{"error":"no output"}'): string[] {
   const [ours, peers] = [ourLine, peerLine].map((line) => JSON.parse(line) as Dump);
   if (peers.projects?.length !== 1) return [`peer: ${peers.error ?? `${peers.projects?.length} projects`}`];

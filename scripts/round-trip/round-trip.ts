@@ -8,16 +8,16 @@ import { lossesBetween } from './texts';
 
 export type ExportFormat = 'MSPDI' | 'XER' | 'MPX';
 
-/** How each field is compared. One without a rule must be the same, so a field that is new to the model is checked too. */
+/** A field without a rule must be the same, so one that is new to the model is checked too. */
 export type Rules<Value> = Partial<Record<keyof Value, (source: Value, copy: Value, check: Check) => void>>;
 
-/** For a file's own keys and row places, and for fields that are compared through what refers to them. */
+/** A file's own keys and row places may change, and some fields are compared through what refers to them. */
 export const COMPARED_ELSEWHERE = (): void => {};
 
-/** A project, and what our reader made of its export. */
+/** Pairs a project with what our reader made of its export. */
 export class RoundTrip {
   readonly ledger = new Ledger();
-  /** Each source row's copy, by id. Activities and WBS nodes share the map. */
+  /** Gives each source row's copy, by id. Activities and WBS nodes share the map. */
   readonly copyIds = new Map<string, string>();
 
   constructor(
@@ -36,7 +36,7 @@ export class RoundTrip {
   }
 }
 
-/** The comparison of one field. `causes` are the losses that would explain a difference. */
+/** `causes` are the losses that would explain a difference in the field. */
 export class Check {
   constructor(
     readonly trip: RoundTrip,

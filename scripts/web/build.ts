@@ -8,7 +8,7 @@ export const WEB_FOLDER = join(PROJECT, 'dist/web');
 
 export function buildWeb({ isQuiet = false } = {}): void {
   const expo = join(PROJECT, 'node_modules/expo/bin/cli');
-  // One bundle, so that a page that has loaded opens every format with the network gone.
+  // There is one bundle, so that a page that has loaded opens every format with the network gone.
   const env = { ...process.env, EXPO_NO_BUNDLE_SPLITTING: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', WEB_FOLDER], {
     cwd: PROJECT,

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { buildWeb, WEB_FOLDER } from './build';
 import { serveFolder } from './serve';
 
-/** Fixed, because a browser keeps its recents per port. */
+/** The port is fixed, because a browser keeps its recents per port. */
 const PORT = Number(process.env.PORT ?? 8080);
 const OPENERS: Partial<Record<NodeJS.Platform, string>> = { darwin: 'open', win32: 'explorer' };
 

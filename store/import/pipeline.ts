@@ -39,7 +39,7 @@ interface ReadProject extends Omit<FiledProject, 'job'> {
 /** More jobs than this would not fit one screen. */
 const MOST_JOBS_ASKED = 3;
 
-/** A new file: copy, parse, choose, recognise, ask, commit. Whatever stops it on the way leaves the jobs as they were. */
+/** Copies, parses, chooses, recognises, asks and commits. Whatever stops it on the way leaves the jobs as they were. */
 export function fileIncoming(
   run: ImportRun,
   incoming: IncomingFile,

@@ -12,7 +12,7 @@ export function offerOf({ id, name, dataDate, activities }: Project): ProjectOnO
 
 export type FileOnOffer = Pick<RecentFile, 'displayName' | 'facts'>;
 
-/** "An update of …, or another job?" */
+/** Asks "An update of …, or another job?" */
 export interface JobQuestion {
   kind: 'job';
   incoming: FileOnOffer;
@@ -20,7 +20,7 @@ export interface JobQuestion {
   jobs: { id: string; name: string; newest: FileOnOffer }[];
 }
 
-/** What an import may have to ask. The answer is a schedule's place, a code page, a project's id, or a job's, which is empty for another job. */
+/** The answer is a schedule's place, a code page, a project's id, or a job's, which is empty for another job. */
 export type Question =
   | { kind: 'zip'; schedules: { path: string; sizeBytes: number }[] }
   | { kind: 'codePage'; readings: Reading[] }

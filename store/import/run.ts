@@ -2,7 +2,7 @@ import { CancelledError, Pacer } from '@/lib/io/pacer';
 import type { ImportState } from '@/store/import-slice';
 import type { Question } from '@/store/import/questions';
 
-/** One file on its way to the screen. A run that was cancelled or overtaken may still tidy up, but says nothing more. */
+/** A run takes one file to the screen. Once cancelled or overtaken it may still tidy up, but says nothing more. */
 export class ImportRun {
   private readonly controller = new AbortController();
   readonly signal = this.controller.signal;
@@ -25,12 +25,12 @@ export class ImportRun {
     this.report({ phase: 'reading', fileName: this.fileName, progress });
   }
 
-  /** For a step that has the progress bar to itself. */
+  /** A step with this pacer has the progress bar to itself. */
   pacer(): Pacer {
     return new Pacer({ signal: this.signal, onProgress: (fraction) => this.reportProgress(fraction) });
   }
 
-  /** For a short step, which leaves the bar where it is. */
+  /** A short step takes this one, which leaves the bar where it is. */
   quietPacer(): Pacer {
     return new Pacer({ signal: this.signal });
   }

@@ -64,7 +64,6 @@ function takeOverInheritance(run: ImportRun, fileId: string, { projects }: Sched
   };
 }
 
-/** These jobs, each with the summary of its newest file. */
 export function knownJobs(run: ImportRun, jobs: Job[]): AppThunk<Promise<KnownJob[]>> {
   return async (dispatch) => {
     const known: KnownJob[] = [];

@@ -14,7 +14,7 @@ const FLIPPED: Record<Align, Align> = { start: 'end', middle: 'middle', end: 'st
 
 export const lineHeightOf = ({ size }: Font): number => size * 1.25;
 
-/** One page in the making. Its methods take true positions, and `mirror` gives those for a right-to-left page. */
+/** The methods take true positions, and `mirror` gives those for a right-to-left page. */
 export class Canvas {
   bars: BarPaths;
   private readonly shapes: Shape[] = [];
@@ -29,7 +29,7 @@ export class Canvas {
     this.rect({ x: 0, y: 0, ...size }, 'page');
   }
 
-  /** Where a box lands whose `x` counts from the side that reading starts on. */
+  /** Takes a box whose `x` counts from the side that reading starts on. */
   mirror(box: Box): Box {
     if (!this.isRightToLeft) return box;
     return { x: this.size.width - box.x - box.width, y: box.y, width: box.width, height: box.height };

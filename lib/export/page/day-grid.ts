@@ -14,7 +14,7 @@ import { drawAxisHead, drawLabels, tickLines, TIER_HEIGHT, xOfDay, type Tick } f
 
 const SATURDAY = 5;
 
-/** The look-ahead's 21 numbered day cells. The reference day is headed in black: a tint would print as the dots of a day off. */
+/** The reference day is headed in black, since a tint would print as the dots of a day off. */
 export function dayGridOf({ referenceDay, wording }: ExportRequest, first: Day, dayWidth: number): Chart {
   const ticks = (unit: 'week' | 'day', labelOf: (day: Day) => string): Tick[] =>
     periodsBetween(unit, first, lookAheadSpan(first).last).map((period) => ({

@@ -15,18 +15,17 @@ import {
 import { drawTag, tagWidth } from './tag';
 import { wrap } from './wrap';
 
-/** The time axis after the columns. It runs left to right in every language. */
+/** The time axis follows the columns, and runs left to right in every language. */
 export interface Chart {
   width: number;
   headHeight: number;
   drawHead(canvas: Canvas, box: Box): void;
   drawGrid(canvas: Canvas, box: Box): void;
   drawRow(canvas: Canvas, item: OutlineRow, box: Box): void;
-  /** Over the rows' rules, but under the bars, since a line would hide a short one. */
+  /** This is drawn over the rows' rules but under the bars, since a line would hide a short one. */
   drawLines?(canvas: Canvas, box: Box): void;
 }
 
-/** A column to write in. */
 export interface BlankColumn {
   heading: string;
   width: number;
@@ -36,15 +35,14 @@ export interface Table extends TableLayout {
   chart: Chart | null;
   blanks: BlankColumn[];
   body: Box;
-  /** Of the cells, and then of the blank columns. */
+  /** The cells' come first, and then those of the blank columns. */
   headings: string[][];
   headHeight: number;
 }
 
-/** A table on its page. Each `x` counts from the side that reading starts on. */
+/** Each `x` counts from the side that reading starts on. */
 interface PlacedTable extends Table {
   canvas: Canvas;
-  /** Of each cell. */
   starts: number[];
   chartStart: number;
 }

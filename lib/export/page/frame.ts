@@ -34,7 +34,7 @@ export interface FrameContent {
 export interface Frame {
   /** The room that is left for the table. */
   body: Box;
-  /** A page with its header. */
+  /** The page comes with its header drawn. */
   open(): Canvas;
   /** Adds the legend and the footer. A `notice` stands out beside the page number. */
   close(canvas: Canvas, pageNumber: string, notice: string): void;
@@ -83,7 +83,7 @@ export function frameOf(request: ExportRequest, content: FrameContent): Frame {
   };
 }
 
-/** The title on black, then the project over its file, then the period over the data date. */
+/** The title stands on black, beside the project over its file and the period over the data date. */
 function layOutPanel(
   request: ExportRequest,
   content: FrameContent,

@@ -38,7 +38,7 @@ export function drawMark(canvas: Canvas, tag: Mark, x: number, y: number): void 
   else canvas.stroke(`${from}m-3.5 0l2.5 3l4.5 -6.5`, 1.6, tag);
 }
 
-/** The bars and marks that the look-ahead and the Gantt share. */
+/** The look-ahead and the Gantt share these bars and marks. */
 export function barLegend(wording: Wording): LegendItem[] {
   const bar = (status: Status): LegendItem['sample'] => {
     return (canvas, x, y, width) => canvas.bars.bar(status, x, y, width);

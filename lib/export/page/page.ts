@@ -21,12 +21,12 @@ interface RectShape extends Box {
   strokeWidth: number;
 }
 
-/** One line. It carries its own direction controls, so `start` is always its left end, whatever the script. */
+/** A line carries its own direction controls, so `start` is always its left end, whatever the script. */
 export interface TextShape {
   type: 'text';
   text: string;
   x: number;
-  /** The baseline. */
+  /** This is the baseline. */
   y: number;
   anchor: 'start' | 'middle' | 'end';
   size: number;
@@ -34,7 +34,7 @@ export interface TextShape {
   fill: string;
 }
 
-/** How much of a line lies to the left of its `x`. */
+/** This share of a line lies to the left of its `x`. */
 export const SHARE_BEFORE_ANCHOR: Record<TextShape['anchor'], number> = { start: 0, middle: 0.5, end: 1 };
 
 export type Shape = PathShape | RectShape | TextShape;

@@ -2,7 +2,7 @@ import type { Pacer } from '../../io/pacer';
 import { TooManyPagesError } from './print-limit';
 import { isBand, type MeasuredRow, type Row } from './table-layout';
 
-/** In points. Headings that are taller together with their first row stay behind, or the next page could overflow. */
+/** Headings that are taller than this with their first row stay behind, or the next page could overflow. */
 const MAX_HEIGHT_MOVED = 240;
 const MAX_ADDED_HEIGHT = 9;
 
@@ -44,7 +44,7 @@ export function spread(rows: MeasuredRow[], room: number): MeasuredRow[] {
 
 const heightOf = (rows: MeasuredRow[]): number => rows.reduce((sum, { height }) => sum + height, 0);
 
-/** Where the headings of `next` begin at the end of the page. */
+/** Finds where the headings of `next` begin at the end of the page. */
 function startOfHeadings(page: MeasuredRow[], next: MeasuredRow): number {
   let start = page.length;
   let height = next.height;

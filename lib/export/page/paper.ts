@@ -11,7 +11,7 @@ export function paperFor(region: string | null): Paper {
   return region !== null && LETTER_REGIONS.includes(region) ? 'Letter' : 'A4';
 }
 
-/** Landscape, in points. */
+/** Pages are landscape, and measured in points. */
 export function sheetFor(region: string | null): Size {
   return SHEETS[paperFor(region)];
 }

@@ -9,7 +9,7 @@ import { svgOf } from './svg';
 /** From here on, a PDF is slow to make on a phone and unlikely to be wanted whole. */
 const MANY_PAGES = 30;
 
-/** Of the progress bar. Drawing takes the rest. */
+/** Laying out takes this share of the progress bar, and drawing the rest. */
 const LAYOUT_SHARE = 0.35;
 
 /**

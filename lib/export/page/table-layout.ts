@@ -35,7 +35,7 @@ export interface PageColumn {
 export interface Row {
   /** A section and a place are bands across the table, with one text. */
   look: 'section' | 'place' | 'summary' | 'activity';
-  /** Each on one line. */
+  /** No text holds a line break. */
   texts: string[];
   depth: number;
   marks: Mark[];
@@ -44,7 +44,7 @@ export interface Row {
   placeName(): string;
   /** Framed, at the end of the name. */
   tag?: string;
-  /** Under the row. */
+  /** These stand under the row. */
   notes?: string[];
   /** Stands in the chart, for work that has no day there. An empty line would read as nothing to do. */
   chartText?: string;
@@ -52,12 +52,12 @@ export interface Row {
 
 export interface MeasuredRow {
   row: Row;
-  /** For each cell. */
+  /** Each cell has its own lines. */
   lines: string[][];
   noteLines: string[];
   /** The note runs on under the columns after the name, which saves lines. */
   isNoteWide: boolean;
-  /** Before the name. */
+  /** This room lies before the name. */
   indent: number;
   height: number;
 }
@@ -72,7 +72,7 @@ export const heightOfLines = (count: number): number => count * lineHeightOf(PLA
 
 /** A column that has found room on the page. */
 export interface Cell extends PageColumn {
-  /** Among a row's texts. */
+  /** It indexes a row's texts. */
   index: number;
   width: number;
   isName: boolean;
@@ -80,7 +80,7 @@ export interface Cell extends PageColumn {
 
 export interface TableLayout {
   cells: Cell[];
-  /** At the start of the name column. */
+  /** This room lies at the start of the name column. */
   marksWidth: number;
   measure(row: Row): MeasuredRow;
 }
@@ -88,7 +88,7 @@ export interface TableLayout {
 export interface TableRoom {
   /** Bands take all of it. */
   width: number;
-  /** What the chart and the blank columns leave. */
+  /** The chart and the blank columns leave this much. */
   textWidth: number;
   leastRowHeight: number;
   isRightToLeft: boolean;

@@ -4,7 +4,7 @@ import { wrap } from './wrap';
 
 export const tagWidth = (text: string, font: Font): number => textWidth(text, font) + font.size / 2;
 
-/** A word in a frame, or white on black. `x` is the left edge, and `y` the middle. */
+/** `x` is the left edge, and `y` the middle. */
 export function drawTag(canvas: Canvas, text: string, font: Font, x: number, y: number, isBlack = false): void {
   const height = lineHeightOf(font);
   const box = { x, y: y - height / 2, width: tagWidth(text, font), height };

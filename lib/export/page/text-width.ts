@@ -28,7 +28,7 @@ const WIDTHS: [RegExp, number][] = [
   [/[\u0590-\u08ff]/, 0.62],
   [/[\u0900-\u097f\u0e00-\u0eff]/, 0.72],
   [/[\u1100-\u11ff\u2e80-\ud7a3\uf900-\ufaff\uff00-\uffef]/, 1],
-  // Each half of an emoji.
+  // An emoji has two of these halves.
   [/[\ud800-\udfff]/, 0.7],
   [/[^]/, 1.4],
 ];
@@ -36,7 +36,7 @@ const BOLD_FACTOR = 1.1;
 
 const known = new Float32Array(0x10000).fill(-1);
 
-/** Of one UTF-16 unit, in font sizes. */
+/** Measures one UTF-16 unit, in font sizes. */
 export function unitWidth(code: number): number {
   if (known[code] < 0) {
     // An accented letter is as wide as its base.

@@ -29,7 +29,7 @@ const USUAL_DAYS: Record<TimeUnit, number> = { day: 1, week: 7, month: 30, quart
 
 const part = (name: keyof CivilDate) => (day: Day) => String(civilDateOf(day)[name]);
 
-/** From the finest to the coarsest. */
+/** The finest comes first. */
 function scalesIn(wording: Wording): [upper: Tier, lower: Tier][] {
   const quarterText = (key: 'page.quarter' | 'page.quarterOfYear') => (day: Day) => {
     const { year, month } = civilDateOf(day);
@@ -106,7 +106,7 @@ export function xOfDay({ first, days }: Period, box: Box, day: Day): number {
   return box.x + ((day - first) * box.width) / days;
 }
 
-/** A line where each tick but the first begins. */
+/** Draws a line where each tick but the first begins. */
 export function tickLines(axis: Period, ticks: Period[], box: Box): string {
   return ticks.map(({ first }, index) => (index > 0 ? down(xOfDay(axis, box, first), box.y, box.height) : '')).join('');
 }
@@ -119,7 +119,7 @@ export function drawLabels(canvas: Canvas, axis: Period, ticks: Tick[], box: Box
   });
 }
 
-/** The upper tier's labels and all the rules. Gives the box that is left for the lower tier's labels. */
+/** Draws the upper tier's labels and all the rules, and gives the box that is left for the lower tier's. */
 export function drawAxisHead(canvas: Canvas, axis: TimeAxis, box: Box): Box {
   const upperBox = { ...box, y: box.y + RULE.thick / 2, height: TIER_HEIGHT };
   const lowerTop = upperBox.y + TIER_HEIGHT;

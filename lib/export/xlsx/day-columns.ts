@@ -10,7 +10,7 @@ import type { ExportRequest } from '../exporter';
 import type { Cell, SheetWriter } from './sheet';
 import type { CellStyle } from './styles';
 
-/** In characters. */
+/** Excel counts widths in characters. */
 export const DAY_WIDTH = 3;
 export const BODY = { size: 10, wraps: true, frame: 'thin' } satisfies CellStyle;
 
@@ -29,7 +29,7 @@ export function legendText({ t, isRightToLeft }: Wording): string {
   return joinParts(items, isRightToLeft, '    ');
 }
 
-/** The 21 day columns. The first three lists are their heading rows. */
+/** The first three lists are the heading rows. */
 export interface DayColumns {
   weeks: Cell[];
   letters: Cell[];
@@ -55,7 +55,7 @@ export function dayColumnsOf(writer: SheetWriter, request: ExportRequest, first:
     return styleAt(index, (days[index] - first) % 7 >= SATURDAY ? { fill: IDLE_FILL } : {});
   };
 
-  // By whether the column is the first of a week.
+  // The first column of a week has a style of its own.
   const cellsWith = (text: string, style: CellStyle): Cell[] =>
     [1, 0].map((index) => writer.cellsOf(styleAt(index, style)).text(text));
   const shaded = (sign: Exclude<Sign, 'idle'>): Cell[] =>

@@ -37,7 +37,7 @@ export function heightFor(cells: Cell[], columns: FactColumn[]): number {
   return Math.max(ROW.least, lineCount * ROW.line + ROW.padding);
 }
 
-/** The columns before the days. Those that no row fills are left out, since the print shrinks with each. */
+/** Columns that no row fills are left out, since the print shrinks with each. */
 export function factColumnsOf(writer: SheetWriter, rows: RowText[], { wording }: ExportRequest): FactColumn[] {
   const { t } = wording;
   const dates = writer.cellsOf({ ...BODY, format: 'date', align: 'center' });

@@ -29,7 +29,7 @@ function relationships(targets: Record<string, string>): string {
   return `${openingOf('Relationships', `${SCHEMAS}/package/2006/relationships`)}${items.join('')}</Relationships>`;
 }
 
-/** Every part of a one-sheet workbook but the sheet, its strings and its styles. `range` is the filtered one: `A1:Q20`. */
+/** Gives every part but the sheet, its strings and its styles. `range` is the filtered one, such as `A1:Q20`. */
 export function packageParts(sheetName: string, range: string, printedHeadingRows: number): Record<string, string> {
   const definedName = (name: string, cells: string, more = ''): string => {
     const reference = `'${sheetName.replace(/'/g, "''")}'!${cells.replace(/[A-Z]+|\d+/g, '$$$&')}`;

@@ -23,14 +23,14 @@ export interface CellMaker {
 }
 
 export interface SheetSetUp {
-  /** In characters. */
+  /** Excel counts widths in characters. */
   widths: number[];
-  /** From 1. It and the rows above it are frozen, and it carries the filters. */
+  /** Rows count from 1. This one carries the filters, and is frozen with those above it. */
   headingRow: number;
   isRightToLeft: boolean;
-  /** From 0. These are too narrow for a filter's button. */
+  /** Columns count from 0. These are too narrow for a filter's button. */
   narrowColumns?: number[];
-  /** Such as `A1:C1`. */
+  /** Each is a range such as `A1:C1`. */
   merged?: string[];
   /** Prints landscape, one page wide, with the headings on each page. */
   paper?: Paper;
@@ -40,9 +40,9 @@ export interface WrittenSheet {
   sheet: Uint8Array[];
   strings: Uint8Array[];
   styles: string;
-  /** Such as `A1:Q20`. */
+  /** It is a range such as `A1:Q20`. */
   filterRange: string;
-  /** How many rows repeat on each printed page. */
+  /** This many rows repeat on each printed page. */
   printedHeadingRows: number;
 }
 
@@ -54,7 +54,7 @@ export class SheetWriter {
   private readonly rows = new Utf8Writer();
   private readonly strings = new Utf8Writer();
   private readonly styles = new StyleSheet();
-  /** Of each column's cells. */
+  /** There is one for each column. */
   private readonly openings: string[] = [];
   private stringCount = 0;
 
@@ -145,7 +145,7 @@ export function rangeOf(row: number, firstColumn: number, count: number): string
   return `${lettersOf(firstColumn)}${row}:${lettersOf(firstColumn + count - 1)}${row}`;
 }
 
-/** A, B, … Z, AA, AB. */
+/** Columns run A to Z, and then AA, AB. */
 function lettersOf(index: number): string {
   return (index >= 26 ? lettersOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 }

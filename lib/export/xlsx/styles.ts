@@ -1,6 +1,6 @@
 import { openingOf } from './package';
 
-/** How a cell looks. Colours are `#RRGGBB`. */
+/** Colours are `#RRGGBB`. */
 export interface CellStyle {
   size?: number;
   isBold?: boolean;

@@ -4,7 +4,6 @@ import { packageParts, SHEET_PATH, STRINGS_PATH, STYLES_PATH } from './package';
 import type { SheetSetUp, SheetWriter } from './sheet';
 import { zipParts } from './zip';
 
-/** A workbook of the writer's one sheet. */
 export function draftWorkbook(
   sheetName: string,
   writer: SheetWriter,
