@@ -23,7 +23,7 @@ export function newJob(id: string, files: RecentFile[]): Job {
   return { id, files, choices: DEFAULT_JOB_CHOICES, ...empty };
 }
 
-export function newProject(id: string, { id: fileId, facts }: RecentFile): FollowedProject {
+function newProject(id: string, { id: fileId, facts }: RecentFile): FollowedProject {
   const lastSeen = { id: facts.id, name: facts.name };
   return { id, idInFile: { [fileId]: facts.id }, lastSeen, trades: NO_TRADES, calendarName: id, calendarPaths: [] };
 }

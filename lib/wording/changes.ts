@@ -5,7 +5,7 @@ import type { Activity, Project } from '../model/schedule';
 import { isMoment } from '../model/span';
 import { dayOf } from '../model/wall-time';
 import { hasSharedName, placeOfActivity } from '../queries/place';
-import { joinParts, oneLine } from './plain-text';
+import { directionMark, joinParts, oneLine } from './plain-text';
 import type { Wording } from './wording';
 
 export interface RowChange {
@@ -22,7 +22,7 @@ export function rowChangeOf(wording: Wording, change: Change | null, activity: A
   return change?.kind === 'new' || (days ?? 0) < 0 ? { tag: text, moved: '' } : { tag: '', moved: text };
 }
 
-/** "7 days later", "ends 2 days earlier", "New", "Done" or "Removed". */
+/** Gives "7 days later", "ends 2 days earlier", "New", "Done" or "Removed". */
 export function changeText({ t }: Wording, change: Change, activity: Activity): string {
   if (change.kind !== 'moved') return t(`changes.kind.${change.kind}`);
   const { days, startDays } = change;
@@ -80,12 +80,17 @@ export function outlookLines(wording: Wording, project: Project, slippage: Slipp
   return lines;
 }
 
-/** "Pond construction ends 36 days later. 56 later starts follow it." It names no cause, since the file shows none. */
-export function headText({ t }: Wording, project: Project, { activity, end, days, followers }: Head): string {
+/** Gives "Pond construction ends 36 days later. 56 later starts follow it." It names no cause, since the file shows none. */
+export function headText(
+  { t, isRightToLeft }: Wording,
+  project: Project,
+  { activity, end, days, followers }: Head,
+): string {
   const isPast = end === 'finish' ? activity.isComplete : activity.actualStart !== null;
   const name = nameIn(project, activity);
   const key = isMoment(activity) ? 'milestone' : (`${end}${isPast ? 'Past' : ''}` as const);
   const what =
     days === null ? t('head.new', { name }) : t(`head.${key}`, { name, days: t('unit.days', { count: days }) });
-  return `${what} ${t('head.followers', { count: followers.length })}`;
+  // A Latin name at its start would otherwise set an Arabic sentence from left to right.
+  return `${directionMark(what, isRightToLeft)}${what} ${t('head.followers', { count: followers.length })}`;
 }

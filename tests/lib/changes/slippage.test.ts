@@ -90,6 +90,11 @@ describe('what the slips follow', () => {
     expect([chains, sentences]).toEqual([['Dig Pour Cure'], ['Dig ends 7 days later. 2 later starts follow it.']]);
   });
 
+  test('reads from the right in Arabic, though it starts with a Latin name', async () => {
+    const { heads } = await slipped(before, now, { relations: chain });
+    expect(headText(createWording('ar', messagesOf('ar'), 'ar'), await version(now), heads[0])).toMatch(/^\u200fDig/);
+  });
+
   test('may be new work', async () => {
     const relations = [link('Rain delay', 'Pour'), chain[1]];
     const { sentences } = await slipped(before, [...now, work('Rain delay', 4, 10)], { relations });
