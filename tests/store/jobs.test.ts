@@ -8,6 +8,7 @@ import { cancelImport, changeProject, openJob, openSample } from '@/store/import
 import { changeSettings } from '@/store/settings';
 import { at, day } from '../builders/model';
 import { mspdi, task } from '../builders/mspdi';
+import { largeJob } from '../builders/site-job';
 import { NEXT_WEEK, NEXT_WEEKS_CHANGES, otherJob, update, weeksOn, WORK, workOf } from '../builders/updates';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';
@@ -372,4 +373,12 @@ test('a Remove that fails does not blame free space', async () => {
   disk.inject('fail', /setItem/);
   await act(store, removeJob(jobsOf(store)[0].id));
   expect([store.getState().notice, recentNames(store)]).toEqual([{ key: 'error.NOT_REMOVED' }, ['1.xer']]);
+});
+
+test('past 50,000 activities an update opens, and says that it is not compared', async () => {
+  const store = await launch();
+  const large = largeJob(50_001);
+  await receive(store, 'campus.xer', large);
+  await receive(store, 'campus.xer', large.replace('2026-03-06 16:00', '2026-03-09 16:00'));
+  expect([fileNames(store)[0].length, store.getState().open.outcome]).toEqual([2, 'tooLarge']);
 });
