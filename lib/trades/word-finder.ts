@@ -105,8 +105,10 @@ export class WordFinder<T extends Term> {
 
   private wordsOfChunk(chunk: string): Word<T>[] {
     if (ONE_PLAIN_WORD.test(chunk)) return [this.examine(chunk)];
-    const clauses = chunk.split(CLAUSE_END).map((clause) => wordsIn(clause).map((text) => this.examine(text)));
-    return clauses.reduce((words, clause) => words.concat(BREAK, clause));
+    return chunk.split(CLAUSE_END).flatMap((clause, index) => {
+      const words = wordsIn(clause).map((text) => this.examine(text));
+      return index === 0 ? words : [BREAK, ...words];
+    });
   }
 
   private examine(text: string): Word<T> {

@@ -27,6 +27,7 @@ test.each([
   ['en', 'Under-slab plumbing', 'plumbing'],
   ['en', 'Pour 2nd lift', 'concrete'],
   ['en', 'Steel, doors', 'doors steel'],
+  ['en', 'Steel,,,doors,', 'doors steel'],
   ['en', 'Concrete/masonry', 'concrete masonry'],
   ['en', 'Concrete block walls', 'masonry'],
   ['en', 'Concrete - Block A', 'concrete masonry'],
