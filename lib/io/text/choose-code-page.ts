@@ -1,6 +1,6 @@
 import type { Pacer } from '../pacer';
 import { unreadable } from '../read-error';
-import { CODE_PAGES, codePageOfLocale, WESTERN } from './code-pages';
+import { CODE_PAGES, codePageOfLocale, hasOnlyLettersOf, WESTERN } from './code-pages';
 import { decoderFor, isGarbled, REPLACEMENT, type Decode } from './decoder';
 import { detectCodePage } from './detect-code-page';
 import type { NameSample } from './name-sample';
@@ -56,9 +56,9 @@ export async function chooseDecoder(text: ScannedText, context: CodePageContext)
 }
 
 async function chooseCodePage(text: ScannedText, context: CodePageContext): Promise<string> {
-  const { pacer, askCodePage } = context;
+  const { pacer, askCodePage, locale = 'en' } = context;
   const { sample } = text;
-  const local = codePageOfLocale(context.locale ?? 'en');
+  const local = codePageOfLocale(locale);
   const isUtf8 = await isAllText(sample.fields, UTF8, pacer);
   if (isUtf8 && !(await mayBeUtf8ByChance(sample, local))) return UTF8;
   if (text.declared) return text.declared;
@@ -77,7 +77,7 @@ async function chooseCodePage(text: ScannedText, context: CodePageContext): Prom
   const hasEnoughBytes = sample.bytes.length >= FEWEST_BYTES_TO_TRUST;
   if (!askCodePage) return mayBeUtf8 || hasEnoughBytes ? guess : local;
   const isTrusted = isConfident && hasEnoughBytes;
-  if (!mayBeUtf8 && ranked.length > 0 && (isTrusted || (await readAlike(phrases, guess, local)))) return guess;
+  if (!mayBeUtf8 && ranked.length > 0 && (isTrusted || (await readsAsLocal(phrases, guess, locale)))) return guess;
   const order = new Set([isDamagedUtf8 ? UTF8 : local, guess, local, ...ranked, ...CODE_PAGES]);
   return askCodePage(await readingsOf(phrases, Array.from(order), pacer));
 }
@@ -105,9 +105,11 @@ async function isMostlyUtf8(phrases: readonly string[]): Promise<boolean> {
   return beyondAscii.replaceAll(REPLACEMENT, '').length > beyondAscii.length / 2;
 }
 
-async function readAlike(phrases: readonly string[], one: string, other: string): Promise<boolean> {
-  const text = phrases.join('\n');
-  return (await knownDecoder(one))(text) === (await knownDecoder(other))(text);
+/** Any bytes read as some Western letters, so agreement counts only where those spell the phone's own language. */
+async function readsAsLocal(phrases: readonly string[], guess: string, locale: string): Promise<boolean> {
+  const bytes = phrases.join('\n');
+  const text = (await knownDecoder(codePageOfLocale(locale)))(bytes);
+  return text === (await knownDecoder(guess))(bytes) && hasOnlyLettersOf(locale, text);
 }
 
 async function namesIn(text: ScannedText, encoding: string, pacer: Pacer): Promise<string[][]> {

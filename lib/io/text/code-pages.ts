@@ -49,8 +49,31 @@ const LOCALES_BY_PAGE: readonly [string, RegExp][] = [
   ['euc-kr', /^ko\b/],
 ];
 
+/** The letters beyond ASCII of the app's languages, as a character class. English and Hindi have none in any page. */
+const LETTERS_BY_LANGUAGE: Record<string, string | undefined> = {
+  de: 'äöüß',
+  es: 'áéíñóúüªº',
+  fr: 'àâæçéèêëîïôœùûüÿ',
+  it: 'àèéìíîòóùúªº',
+  nl: 'áäéèêëíïóöúü',
+  pt: 'áâãàçéêíóôõúüªº',
+  pl: 'ąćęłńóśźż',
+  tr: 'âçğıİîöşûü',
+  ru: 'а-яё',
+  ar: '\u0621-\u064a',
+  zh: '\u4e00-\u9fff',
+  ja: '\u3005-\u30ff\u4e00-\u9fff\uff21-\uff9f',
+  ko: '\uac00-\ud7a3',
+};
+
 /** The code page in which Windows, and so P6, reads text under this BCP-47 locale. */
 export function codePageOfLocale(locale: string): string {
   const tag = locale.toLowerCase().replaceAll('_', '-');
   return LOCALES_BY_PAGE.find(([, locales]) => locales.test(tag))?.[0] ?? WESTERN;
+}
+
+/** Symbols such as ° and ’ belong to every language. */
+export function hasOnlyLettersOf(locale: string, text: string): boolean {
+  const letters = LETTERS_BY_LANGUAGE[locale.toLowerCase().split(/[-_]/)[0]] ?? '';
+  return !/\p{L}/u.test(text.replace(new RegExp(`[a-z${letters}]`, 'gi'), ''));
 }
