@@ -21,6 +21,8 @@ export interface ZippedSchedule {
   entry: ZipEntry;
 }
 
+type KnownKind = Exclude<FileKind, 'xmlProlog'>;
+
 /** Folders, and what macOS and Office leave beside a file under nearly its name. */
 const CLUTTER = /\/$|(?:^|\/)(?:__MACOSX\/|\._|~\$)/;
 /** Word, Excel and OpenDocument files are zips with one of these inside. */
@@ -61,12 +63,12 @@ export async function unpackSchedule(
   await unpackEntry(source, entry, write, pacer);
 }
 
-async function kindOfEntry(source: ByteSource, entry: ZipEntry, name: string): Promise<FileKind | undefined> {
+async function kindOfEntry(source: ByteSource, entry: ZipEntry, name: string): Promise<KnownKind | undefined> {
   const isXml = extensionOf(name) === 'xml';
   const head = await headOf(source, entry, isXml ? HEAD_BYTES : SIGNATURE_BYTES);
-  // It is offered all the same, or an older schedule beside it would open without a word. Picking it gives the cause.
-  if (head === null) return isXml ? 'MSPDI' : formatOfName(name);
-  const kind = kindOfHead(head);
+  const kind = head === null ? undefined : kindOfHead(head);
+  // Its content cannot be told yet. It is offered all the same, or an older schedule beside it would open without a word.
+  if (head === null || kind === 'xmlProlog') return isXml ? 'MSPDI' : formatOfName(name);
   // Word, Outlook and Revit files start as an MPP does, and only their whole content would tell them apart.
   return kind === undefined || (kind === 'MPP' && extensionOf(name) !== '') ? formatOfName(name) : kind;
 }

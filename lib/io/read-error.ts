@@ -11,6 +11,7 @@ export type ReadCause =
   | 'noScheduleInZip'
   | 'lockedZip'
   | 'zipMethod'
+  | 'splitZip'
   | 'oldVersion'
   | 'cutShort'
   | 'damaged'

@@ -22,10 +22,10 @@ function bytesOf(...parts) {
  * A zip as a streaming tool writes it, with the sizes in the directory only. A file is its content, or an object with
  * the `content` and any of the directory's values that are to be false.
  */
-export function zip(files, { isZip64 = false, comment = '' } = {}) {
+export function zip(files, { isZip64 = false, comment = '', marker = '', part = 0 } = {}) {
   const locals = [];
   const headers = [];
-  let position = 0;
+  let position = marker.length;
   for (const [path, file] of Object.entries(files)) {
     const given = file.content === undefined ? { content: file } : file;
     const content = Buffer.from(given.content);
@@ -57,13 +57,22 @@ export function zip(files, { isZip64 = false, comment = '' } = {}) {
     [8, directory.length],
     [8, position],
   );
-  const locator = bytesOf('PK\x06\x07', [4, 0], [8, position + directory.length], [4, 1]);
+  const locator = bytesOf('PK\x06\x07', [4, 0], [8, position + directory.length], [4, part + 1]);
   const place = isZip64
     ? [Buffer.alloc(8, 0xff)]
     : [
         [4, directory.length],
         [4, position],
       ];
-  const end = bytesOf('PK\x05\x06', [4, 0], [2, count], [2, count], ...place, [2, comment.length], comment);
-  return Buffer.concat([...locals, directory, ...(isZip64 ? [zip64End, locator] : []), end]);
+  const end = bytesOf(
+    'PK\x05\x06',
+    [2, part],
+    [2, part],
+    [2, count],
+    [2, count],
+    ...place,
+    [2, comment.length],
+    comment,
+  );
+  return Buffer.concat([bytesOf(marker), ...locals, directory, ...(isZip64 ? [zip64End, locator] : []), end]);
 }

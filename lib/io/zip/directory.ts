@@ -26,6 +26,10 @@ const BYTES = { header: 46, end: 22, locator: 20, zip64End: 56, longestComment: 
 const EXTRA = { zip64: 0x0001, unicodePath: 0x7075 };
 /** Stands for a value that is in the zip64 field. */
 const IN_ZIP64 = 0xffffffff;
+/** Starts the first part of a split zip, and stays there when one part was enough. */
+const SPLIT_MARKER = 'PK\x07\x08';
+/** As in `job.z01` and `job.zip.001`. */
+const NAME_OF_A_PART = /\.(?:z\d\d|zip\.\d{3})$/i;
 const MAX_ENTRIES = 10_000;
 const MAX_DIRECTORY_BYTES = 8 * MEGABYTE;
 
@@ -46,18 +50,30 @@ export async function readZipDirectory(source: ByteSource, pacer: Pacer): Promis
   return entries;
 }
 
+/** The first part has a marker, and the last counts the others. One in between shows only in its name. */
+export async function isPartOfSplitZip(source: ByteSource): Promise<boolean> {
+  const { end, locator } = await closingRecordsOf(source);
+  if (end !== '') return locator === '' ? u16(end, 4) > 0 : u32(locator, 16) > 1;
+  return NAME_OF_A_PART.test(source.name) || (await source.readBinary(0, 4)) === SPLIT_MARKER;
+}
+
 async function locateDirectory(source: ByteSource): Promise<{ position: number; length: number }> {
-  const tailLength = Math.min(source.size, BYTES.locator + BYTES.end + BYTES.longestComment);
-  const tail = await source.readBinary(source.size - tailLength, tailLength);
-  const end = tail.lastIndexOf(DIRECTORY_END, tail.length - BYTES.end);
-  if (end < 0) throw unreadable('cutShort');
-  const locator = end - BYTES.locator;
-  if (locator < 0 || !tail.startsWith(ZIP64_LOCATOR, locator)) {
-    return { position: u32(tail, end + 16), length: u32(tail, end + 12) };
-  }
-  const zip64End = await source.readBinary(Math.min(u64(tail, locator + 8), source.size), BYTES.zip64End);
+  if (await isPartOfSplitZip(source)) throw unreadable('splitZip');
+  const { end, locator } = await closingRecordsOf(source);
+  if (end === '') throw unreadable('cutShort');
+  if (locator === '') return { position: u32(end, 16), length: u32(end, 12) };
+  const zip64End = await source.readBinary(Math.min(u64(locator, 8), source.size), BYTES.zip64End);
   if (!zip64End.startsWith(ZIP64_DIRECTORY_END)) throw unreadable('damaged');
   return { position: u64(zip64End, 48), length: u64(zip64End, 40) };
+}
+
+/** Each is empty where the file lacks it. Only zip64 has a locator. */
+async function closingRecordsOf(source: ByteSource): Promise<{ end: Binary; locator: Binary }> {
+  const tailLength = Math.min(source.size, BYTES.locator + BYTES.end + BYTES.longestComment);
+  const tail = await source.readBinary(source.size - tailLength, tailLength);
+  const at = tail.lastIndexOf(DIRECTORY_END, tail.length - BYTES.end);
+  const before = at < BYTES.locator ? '' : tail.slice(at - BYTES.locator, at);
+  return { end: at < 0 ? '' : tail.slice(at), locator: before.startsWith(ZIP64_LOCATOR) ? before : '' };
 }
 
 function entryAt(directory: Binary, at: number): ZipEntry {

@@ -13,10 +13,17 @@ test.each([
   ['MPP', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['MSPDI', '<?xml version="1.0"?><!-- <APIBusinessObjects> --><p:Project xmlns:p="x">'],
   ['MSPDI', 'March update <draft>\r\n\r\n<?xml version="1.0"?>\r\n<Project xmlns="x">'],
+  ['PMXML', '<BusinessObjects>'],
   ['PMXML', 'Week 12\n<APIBusinessObjects>'],
   ['PMXML', Buffer.from('\ufeff<APIBusinessObjects>', 'utf16le').swap16()],
 ])('%s is known by its content, whatever its extension', async (format, content) => {
   for (const name of ['plan', 'plan.jpg', 'plan.mpp', 'plan.XER']) expect(await detect(content, name)).toBe(format);
+});
+
+test.each(['', 'Week 12\n<?xml version="1.0"?>'])('the root is found after %j and a long comment', async (start) => {
+  const after = (length) => `${start}<!--${' <Project>'.repeat(length / 10)}--><APIBusinessObjects>`;
+  expect(await detect(after(2e6))).toBe('PMXML');
+  await expect(detect(after(17e6))).rejects.toMatchObject({ code: 'TOO_LARGE' });
 });
 
 test('the extension decides what the content leaves open', async () => {

@@ -4,7 +4,7 @@ import { deflateRawSync } from 'node:zlib';
 import * as fc from 'fast-check';
 import JSZip from 'jszip';
 
-import { isZip } from '@/lib/formats/detect';
+import { detectFormat, isZip } from '@/lib/formats/detect';
 import { schedulesInZip, unpackSchedule } from '@/lib/formats/zipped';
 import { memorySource } from '@/lib/io/byte-source';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
@@ -91,6 +91,28 @@ test.each([
   ['damaged', zip({ 'a.xer': { content: XER, packed: Buffer.concat([deflateRawSync(XER), Buffer.alloc(200_000)]) } })],
 ])('a zip is refused as %s', async (reason, bytes) => {
   await expect(unpackFirst(bytes)).rejects.toMatchObject({ code: 'UNREADABLE', reason });
+});
+
+test.each(['PK\x07\x08', 'PK00'])('a whole zip opens after the split marker %j', async (marker) => {
+  const bytes = zip({ 'a.xer': XER }, { marker });
+  expect([await isZip(sourceOf(bytes)), await unpackFirst(bytes)]).toEqual([true, XER]);
+});
+
+test.each([
+  ['the first', 'mail', zip({ 'a.xer': XER }, { marker: 'PK\x07\x08' }).subarray(0, 200)],
+  ['the first without a marker', 'job.zip.001', zip({ 'a.xer': XER }).subarray(0, 200)],
+  ['a middle one', 'job.z02', zip({ 'a.xer': XER }).subarray(100, 200)],
+  ['the last', 'mail', zip({ 'a.xer': XER }, { part: 2 }).subarray(100)],
+  ['the last in zip64', 'mail', zip({ 'a.xer': XER }, { part: 2, isZip64: true }).subarray(100)],
+  ['the last, starting with a file', 'mail', zip({ 'a.xer': XER }, { part: 1 })],
+])('a part of a split zip is named as one: %s', async (_, name, bytes) => {
+  const source = memorySource(name, Uint8Array.from(bytes));
+  const opening = (await isZip(source)) ? schedulesInZip(source, 'en', new Pacer()) : detectFormat(source);
+  await expect(opening).rejects.toMatchObject({ reason: 'splitZip' });
+});
+
+test('XML is listed when its root comes after a long comment', async () => {
+  expect(await pathsIn(zip({ 'a.xml': `<!--${'x'.repeat(100_000)}--><Project/>` }))).toEqual(['a.xml']);
 });
 
 test('a locked schedule is listed beside an open one', async () => {
