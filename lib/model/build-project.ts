@@ -11,7 +11,7 @@ const SHORT_LIST = 8;
 
 /** A project as a family of formats understood it. `sortOrder` need only order siblings; ties keep the given order. */
 export interface ProjectDraft extends Partial<
-  Pick<Project, 'savedAt' | 'externalLinks' | 'subprojectFiles' | 'lagCalendar'>
+  Pick<Project, 'savedAt' | 'externalLinks' | 'subprojectFiles' | 'inactiveCount' | 'lagCalendar'>
 > {
   id: string;
   name: string;
@@ -74,6 +74,7 @@ export async function buildProject(draft: ProjectDraft, pacer: Pacer): Promise<P
     relations,
     externalLinks: draft.externalLinks?.filter(({ rowId }) => isKnown(rowId)) ?? [],
     subprojectFiles: draft.subprojectFiles ?? [],
+    inactiveCount: draft.inactiveCount ?? 0,
     lagCalendar: draft.lagCalendar ?? null,
     resources: Array.from(resources.values()),
     calendars: Array.from(calendars),

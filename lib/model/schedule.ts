@@ -42,6 +42,8 @@ export interface Project {
   externalLinks: ExternalLink[];
   /** A master schedule's parts whose work is in other files, by file name. */
   subprojectFiles: string[];
+  /** How many rows the planner has made inactive. They are left out, with their links. */
+  inactiveCount: number;
   /** The calendar that lags count on, where the file says. */
   lagCalendar: LagCalendar | null;
   resources: Resource[];

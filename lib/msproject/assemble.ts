@@ -13,6 +13,7 @@ import { fileNameOf, linksOf, type Plan } from './links';
 import { isSummaryRow, treeOf, wbsCodeOf, type TaskRow } from './outline';
 import { PauseFinder } from './pauses';
 import type { ProjectRecords } from './records';
+import { inRowOrder } from './row-order';
 import { Staff } from './staff';
 
 /** Activities and summary rows together. A reader stops at this many, before the records fill the memory. */
@@ -44,6 +45,7 @@ export async function assembleProject(records: ProjectRecords, pacer: Pacer): Pr
     activities: assembly.activities,
     ...links,
     subprojectFiles: Array.from(assembly.subprojectFiles),
+    inactiveCount: assembly.plans.reduce((count, { tree }) => count + tree.inactiveCount, 0),
     lagCalendar: 'successor',
     resources: assembly.staff.resources,
   };
@@ -67,7 +69,7 @@ class Assembly {
     const { pacer } = this;
     const idPrefix = holder ? `${holder.id}/` : '';
     const minutesPerDay = minutesPerDayOf(records.minutesPerDay);
-    const tree = await treeOf(records.tasks, holder, idPrefix, pacer);
+    const tree = await treeOf(await inRowOrder(records.tasks, pacer), holder, idPrefix, pacer);
     const fileName = holder ? subprojectFileOf(holder) : (records.fileName ?? '');
     this.plans.push({ records, tree, minutesPerDay, fileName });
     const work = tree.rows.filter((row) => !isSummaryRow(row)).map((row) => row.task);

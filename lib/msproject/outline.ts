@@ -20,6 +20,7 @@ export interface TaskTree {
   byUid: Map<number, TaskRow>;
   /** Stand-ins for tasks of other files, by unique ID. */
   ghosts: Map<number, TaskRecord>;
+  inactiveCount: number;
 }
 
 export function isSummaryRow(row: TaskRow): boolean {
@@ -36,7 +37,7 @@ export async function treeOf(
   idPrefix: string,
   pacer: Pacer,
 ): Promise<TaskTree> {
-  const tree: TaskTree = { rows: [], byUid: new Map(), ghosts: new Map() };
+  const tree: TaskTree = { rows: [], byUid: new Map(), ghosts: new Map(), inactiveCount: 0 };
   const projectRow = projectRowOf(tasks);
   const all: TaskRow[] = [];
   const open: TaskRow[] = [];
@@ -60,6 +61,7 @@ export async function treeOf(
     else tree.byUid.set(row.task.uid, row);
     tree.rows.push(row);
   });
+  tree.inactiveCount = all.length - tree.rows.length;
   return tree;
 }
 

@@ -17,7 +17,7 @@ export interface ProjectRecords {
   /** What base calendars inherit, before Monday to Friday. */
   defaultWeek: WeekRecord | null;
   calendars: CalendarRecord[];
-  /** In row order, without blank and deleted rows. */
+  /** In the file's order, without blank and deleted rows. */
   tasks: TaskRecord[];
   links: LinkRecord[];
   resources: ResourceRecord[];
@@ -54,6 +54,8 @@ export interface TaskRecord {
   name: string;
   /** Without one, a summary row is given its outline number. */
   wbsCode: string | null;
+  /** The row's place in the outline, such as `2.1`, where the file states it. */
+  outlineNumber?: string;
   /** 0 for the project's own row. */
   outlineLevel: number;
   /** Marked as a summary or an inserted project. A row with children is a summary without this. */
@@ -200,6 +202,7 @@ export function newTask(uid: number, rowId: number): TaskRecord {
     rowId,
     name: '',
     wbsCode: null,
+    outlineNumber: undefined,
     outlineLevel: 1,
     isSummary: false,
     isActive: true,

@@ -3,6 +3,7 @@ import type { Project } from '../model/schedule';
 /** What a format can fail to hold, the gravest first. Each has a message under `export.loss` that says what it counts. */
 export const LOSS_KINDS = [
   'subprojects',
+  'inactiveTasks',
   'dates',
   'undatedProgress',
   'links',
@@ -46,8 +47,9 @@ export interface Loss {
 export class LossReport {
   private readonly losses = new Map<LossKind, Loss>();
 
-  /** Starts with what lies outside the project, since an export holds that one alone. */
-  constructor({ externalLinks, subprojectFiles }: Project) {
+  /** Starts with what the file holds beside the project's own rows, since an export holds those alone. */
+  constructor({ externalLinks, subprojectFiles, inactiveCount }: Project) {
+    this.add('inactiveTasks', inactiveCount);
     this.add('links', externalLinks.length);
     this.add('subprojects', subprojectFiles.length);
   }

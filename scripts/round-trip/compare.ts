@@ -14,6 +14,8 @@ const PROJECT_RULES: Rules<Project> = {
   name: (source, copy, check) => check.text(source.name, copy.name),
   externalLinks: (source, copy, check) => leftOut(source.externalLinks, copy.externalLinks, check, 'links'),
   subprojectFiles: (source, copy, check) => leftOut(source.subprojectFiles, copy.subprojectFiles, check, 'subprojects'),
+  inactiveCount: (source, copy, check) =>
+    leftOut(Array(source.inactiveCount).fill('row'), Array(copy.inactiveCount).fill('row'), check, 'inactiveTasks'),
   // Project has no such setting, so there it shows only in each lag.
   lagCalendar: (source, copy, check) =>
     check.trip.format !== 'XER' || check.same(source.lagCalendar ?? 'successor', copy.lagCalendar),

@@ -77,6 +77,7 @@ export const TASK_COLUMNS = {
   critical: column(82, 'Critical'),
   slack: column(94, 'Total Slack'),
   subprojectFile: column(96, 'Subproject File'),
+  outlineNumber: column(99, 'Outline Number'),
   stop: column(150, 'Stop'),
   resumeNoEarlier: column(151, 'Resume No Earlier Than'),
   resume: column(152, 'Resume'),

@@ -89,6 +89,7 @@ export class TaskRows {
 
     // Where only some rows lack a unique ID, their row number could be another task's.
     const task = newTask(values.wholeNumber(fields[at.uid]) ?? (at.uid === NO_PLACE ? id : -id), id);
+    task.outlineNumber = fields[at.outlineNumber];
     task.outlineLevel = level ?? (id === 0 ? 0 : Math.max(previous.level, 1));
     // Only summary rows keep their WBS code, and it takes the next row to show that one is.
     if (task.outlineLevel > previous.level && this.rows.length > 0) {

@@ -155,3 +155,42 @@ test('the time of saving is read, and is no data date', async () => {
     savedAt: at('2026-03-09 14:05'),
   });
 });
+
+describe('rows that are not in the order of their numbers', () => {
+  const outlineOf = async (...rows) => {
+    const tasks = rows.map(([Name, ID, OutlineLevel, OutlineNumber], index) =>
+      task(index + 1, { Name, ID, OutlineLevel, OutlineNumber }),
+    );
+    const { wbs, activities } = await projectOf({ tasks });
+    return activities.map(({ name, wbsId }) => `${wbs.find(({ id }) => id === wbsId).name} ${name}`);
+  };
+
+  test.each([[['1', '2', '1.1', '2.1']], [[]]])(
+    'are put in that order, with the outline numbers %j',
+    async ([a, b, c, d]) => {
+      const outline = await outlineOf(['East', 1, 1, a], ['West', 3, 1, b], ['walls', 2, 2, c], ['roof', 4, 2, d]);
+      expect(outline).toEqual(['East walls', 'West roof']);
+    },
+  );
+
+  test('stay where the outline numbers confirm the file', async () => {
+    const rows = [
+      ['East', 7, 1, '9'],
+      ['walls', 90, 2, '9.1'],
+      ['West', 8, 1, '10'],
+      ['roof', 3, 2, '10.1'],
+    ];
+    expect(await outlineOf(...rows)).toEqual(['East walls', 'West roof']);
+  });
+
+  test('stay where numbers repeat', async () => {
+    const outline = await outlineOf(['East', 1, 1], ['walls', 2, 2], ['West', 1, 1], ['roof', 2, 2]);
+    expect(outline).toEqual(['East walls', 'West roof']);
+  });
+});
+
+test('inactive rows are counted, unless they hold active work', async () => {
+  const levels = [1, 2, 1, 2, 2];
+  const tasks = levels.map((OutlineLevel, index) => task(index + 1, { OutlineLevel, Active: index === 4 ? 1 : 0 }));
+  expect(await projectOf({ tasks })).toMatchObject({ inactiveCount: 3, wbs: [{ id: '3' }], activities: [{ id: '5' }] });
+});
