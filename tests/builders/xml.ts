@@ -1,5 +1,8 @@
 import { sourceOverBytes } from '@/lib/io/byte-source';
 
+/** The vocabulary of documents that are of no real format. */
+export const ROOT = { root: /^Root$/, namespace: /^urn:own/ };
+
 /** An array repeats its element, null is a nil one, and text goes in as markup, unescaped. */
 function elements(values) {
   return Object.entries(values)

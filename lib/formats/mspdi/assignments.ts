@@ -1,5 +1,5 @@
 import type { Pacer } from '../../io/pacer';
-import { element, onlyWhere, record, type Shape, type ValuesOf } from '../../io/xml/shape';
+import { element, record, type Shape, type ValuesOf } from '../../io/xml/shape';
 import type { AssignmentRecord, ReadWork, Stretch, TaskClock } from '../../msproject/records';
 import { addStretches, stretchesAround } from '../../msproject/stretches';
 import { withLazyChild } from './lazy-child';
@@ -7,10 +7,12 @@ import type { MspdiValues } from './values';
 
 /** Remaining and actual work. The other types are baselines and costs. */
 export const WORK_TYPES = ['1', '2'];
-const NO_WORK = /PT(?:0+(?:\.0+)?[HMS])+/;
+const NO_WORK = 'PT(?:0+(?:\\.0+)?[HMS])+';
+const SOME_WORK = 'PT[1-9][\\w.]*';
 
 export const ENTRY = element(['Type', 'Start', 'Finish', 'Value']);
-const ASSIGNMENT_TEXTS = ['TaskUID', 'ResourceUID', 'Start', 'Finish', 'Work'] as const;
+/** An assignment's `Work` matters only where it is none. */
+const ASSIGNMENT = element(['TaskUID', 'ResourceUID', 'Start', 'Finish', 'Work'], {}, { Work: SOME_WORK });
 
 type Entry = ValuesOf<typeof ENTRY>;
 
@@ -26,12 +28,13 @@ export interface TimedAssignment extends AssignmentRecord {
 /** `TimephasedData` can be most of a file. Only an entry of zero work, which is how Project writes a split, is kept. */
 export function assignmentShape(assignments: TimedAssignment[], read: MspdiValues, onFirstEntry: () => void): Shape {
   const breaks: Entry[] = [];
+  const noWork = new RegExp(`^${NO_WORK}$`);
   const idleEntry = record(ENTRY, (entry) => {
-    if (WORK_TYPES.includes(entry.Type ?? '')) breaks.push(entry);
+    if (WORK_TYPES.includes(entry.Type ?? '') && noWork.test(entry.Value ?? '')) breaks.push(entry);
   });
-  const assignment = withLazyChild(element(ASSIGNMENT_TEXTS), 'TimephasedData', () => {
+  const assignment = withLazyChild(ASSIGNMENT, 'TimephasedData', () => {
     onFirstEntry();
-    return onlyWhere(idleEntry, 'Value', NO_WORK);
+    return { ...idleEntry, neededIf: { name: 'Value', pattern: NO_WORK } };
   });
   return record(assignment, (values) => {
     const own = breaks.length > 0 ? breaks.splice(0) : null;

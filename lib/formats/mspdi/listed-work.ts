@@ -6,7 +6,7 @@ import type { Stretch, TaskClock } from '../../msproject/records';
 import type { ReadContext } from '../reader';
 import { ENTRY, WORK_TYPES } from './assignments';
 import { withLazyChild } from './lazy-child';
-import { MspdiValues } from './values';
+import { MSPDI, MspdiValues } from './values';
 
 /** The start and finish of each worked entry in turn, by the task's unique ID. */
 type WorkedTimes = Map<number, WallTime[]>;
@@ -43,7 +43,7 @@ export class ListedWork {
     const warnings = { unreadableValues: 0, assumedEncoding: null };
     const projects: WorkedTimes[] = [];
     const shape = projectShape(projects, new MspdiValues(warnings));
-    await readXml(this.source, { encoding, warnings, pacer: pacer.part(0, 0) }, 'Project', shape);
+    await readXml(this.source, { encoding, warnings, pacer: pacer.part(0, 0) }, MSPDI, shape);
     return projects;
   }
 }

@@ -1,5 +1,8 @@
+import type { Vocabulary } from '../../io/xml/framer';
 import { parseNumber, ValueReader } from '../../io/xml/value-reader';
 import { dayOf, parseWallTime, type Day } from '../../model/wall-time';
+
+export const MSPDI: Vocabulary = { root: /^Project$/, namespace: /microsoft\.com\/project/i };
 
 /** Years, months and days must be zero: writers disagree on how long a day of this notation is. */
 const DURATION = /^-?P(?:0+[YMD])*(?:T(?:(-?[\d.,]+)H)?(?:(-?[\d.,]+)M)?(?:(-?[\d.,]+)S)?)?$/i;

@@ -17,7 +17,10 @@ const BASELINE_TEXTS = [
   'PlannedFinishDate',
 ] as const;
 
-export const BASELINE_ACTIVITY = element(BASELINE_TEXTS);
+const USUAL_TYPE = { Type: 'Task Dependent' };
+const TEXT_FIELD = { ...element(['TypeObjectId', 'TextValue']), neededIf: { name: 'TextValue', pattern: '[^<]+' } };
+
+export const BASELINE_ACTIVITY = element(BASELINE_TEXTS, {}, USUAL_TYPE);
 export const ACTIVITY = element(
   [
     ...BASELINE_TEXTS,
@@ -44,7 +47,8 @@ export const ACTIVITY = element(
     'IsLongestPath',
   ],
   // A value belongs to one code type, so the type need not be read again here.
-  { Code: element(['ValueObjectId']), UDF: element(['TypeObjectId', 'TextValue']) },
+  { Code: element(['ValueObjectId']), UDF: TEXT_FIELD },
+  USUAL_TYPE,
 );
 
 export type ActivityValues = ValuesOf<typeof ACTIVITY>;

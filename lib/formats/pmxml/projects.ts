@@ -140,7 +140,11 @@ export class Projects {
     const { read } = this;
     const of = (activityId: string): P6Details => detailsOf(this.contents.details, activityId);
     const notes = new NoteKeeper();
-    const link = element(['PredecessorActivityObjectId', 'SuccessorActivityObjectId', 'Type', 'Lag']);
+    const link = element(
+      ['PredecessorActivityObjectId', 'SuccessorActivityObjectId', 'Type', 'Lag'],
+      {},
+      { Type: 'Finish to Start', Lag: '0' },
+    );
     return {
       ResourceAssignment: record(element(['ActivityObjectId', 'ResourceObjectId', 'RoleObjectId']), (values) => {
         const { ActivityObjectId: activityId, ResourceObjectId, RoleObjectId } = values;

@@ -1,4 +1,5 @@
 import { unreadable } from '../../io/read-error';
+import type { Vocabulary } from '../../io/xml/framer';
 import { readXml } from '../../io/xml/read-xml';
 import { element, record, type Shape } from '../../io/xml/shape';
 import { assembleProjects } from '../../p6/assemble';
@@ -7,6 +8,9 @@ import type { Reader } from '../reader';
 import { calendarShape } from './calendars';
 import { Projects, ROLE_PREFIX } from './projects';
 import { PmxmlValues } from './values';
+
+/** Older versions of P6 are reported to leave `API` off the root's name. */
+const PMXML: Vocabulary = { root: /^(?:API)?BusinessObjects$/, namespace: /primavera/i };
 
 export const readPmxml: Reader = async (source, context) => {
   const { pacer } = context;
@@ -32,7 +36,7 @@ export const readPmxml: Reader = async (source, context) => {
     BaselineProject: projects.baselineShape(),
   });
   pacer.stage(0, 0.9);
-  await readXml(source, context, 'APIBusinessObjects', root);
+  await readXml(source, context, PMXML, root);
   // P6 puts activities directly in their project. A file that has them elsewhere must not pass for an empty schedule.
   if (misplaced > 0 && records.projects.every(({ activities }) => activities.length === 0))
     throw unreadable('otherXml');

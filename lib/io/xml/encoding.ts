@@ -1,5 +1,6 @@
+import type { ByteSource } from '../byte-source';
 import { unreadable } from '../read-error';
-import { decoderFor, NOT_ASCII, type Decode } from '../text/decoder';
+import { decoderFor, isGarbled, NOT_ASCII, type Decode } from '../text/decoder';
 import type { Marked } from '../text/pieces';
 import { documentStartIn } from './markup';
 
@@ -9,47 +10,30 @@ export interface EncodingContext {
   warnings: { unreadableValues: number; assumedEncoding: string | null };
 }
 
+/** Leaves room for a title above the XML declaration. */
+const HEAD_BYTES = 8192;
 const DECLARED = /^<\?xml\s[^>]*?encoding\s*=\s*["']\s*([^"'\s]+)/i;
 /** .NET declares UTF-16 on text that is then saved as UTF-8. Real UTF-16 shows in the first bytes. */
 const WIDE = /utf-?16|ucs-?2|unicode/i;
 /** These spell letters with the bytes of `<` and `>`, so their markup cannot be found before decoding. */
 const SHIFTING = /2022|^utf-?7$|^hz/i;
 
-/** Decodes only the markup that is kept, and loads the decoder only once that is more than ASCII. */
-export class XmlEncoding {
-  private readonly declared: string;
-  private readonly label: string;
-  private decoder: Decode | undefined;
-
-  constructor(
-    head: string,
-    private readonly marked: Marked,
-    private readonly context: EncodingContext,
-  ) {
-    const label = DECLARED.exec(head.slice(documentStartIn(head)))?.[1] ?? 'utf-8';
-    this.declared = WIDE.test(label) ? 'utf-8' : label;
-    this.label = marked ?? context.encoding ?? this.declared;
-    if (marked === null && (SHIFTING.test(this.label) || WIDE.test(this.label)))
-      throw unreadable('codePage', this.label);
-  }
-
-  async decode(markups: string[]): Promise<string[]> {
-    if (this.marked === 'utf-16' || !markups.some((markup) => NOT_ASCII.test(markup))) return markups;
-    return markups.map((this.decoder ??= await this.loadDecoder()));
-  }
-
-  /** Counts values whose bytes were not text, and lets the user pick another code page unless a mark rules that out. */
-  reportGarbled(count: number): void {
-    if (count === 0) return;
-    const { warnings } = this.context;
-    warnings.unreadableValues += count;
-    if (this.marked === null) warnings.assumedEncoding ??= this.declared.toLowerCase();
-  }
-
-  private async loadDecoder(): Promise<Decode> {
-    const decoder = await decoderFor(this.label);
-    if (!decoder) throw unreadable('codePage', this.label);
-    if (this.marked === null && this.context.encoding !== null) this.context.warnings.assumedEncoding = this.label;
-    return decoder;
-  }
+/** The decoder counts each text whose bytes do not fit. Unless a mark rules that out, the user may then pick another page. */
+export async function xmlDecoderFor(source: ByteSource, marked: Marked, context: EncodingContext): Promise<Decode> {
+  if (marked === 'utf-16') return (text) => text;
+  const { encoding: chosen, warnings } = context;
+  const head = await source.readBinary(0, HEAD_BYTES);
+  const declared = DECLARED.exec(head.slice(documentStartIn(head)))?.[1] ?? 'utf-8';
+  const label = marked ?? chosen ?? (WIDE.test(declared) ? 'utf-8' : declared);
+  if (SHIFTING.test(label) || WIDE.test(label)) throw unreadable('codePage', label);
+  const decode = await decoderFor(label);
+  return (bytes) => {
+    if (!NOT_ASCII.test(bytes)) return bytes;
+    if (!decode) throw unreadable('codePage', label);
+    const text = decode(bytes);
+    const isUnreadable = isGarbled(bytes, text);
+    if (isUnreadable) warnings.unreadableValues++;
+    if (marked === null && (isUnreadable || chosen !== null)) warnings.assumedEncoding = label.toLowerCase();
+    return text;
+  };
 }

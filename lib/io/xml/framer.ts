@@ -1,48 +1,51 @@
 import { MAX_NESTING, MAX_RECORD_BYTES } from '../limits';
 import { tooLarge, unreadable } from '../read-error';
+import type { Decode } from '../text/decoder';
 import { LongText } from '../text/long-text';
-import { Layout, localNameOf } from './layout';
-import { documentStartIn, markupAt } from './markup';
-import type { Shape } from './shape';
-import type { Step } from './step';
-import type { ValueBuilder, Values } from './values';
+import type { Batches } from './batches';
+import { cutsFor, type Cuts } from './cuts';
+import { documentStartIn, markupAt, namespacesIn, prefixOf, type Namespaces } from './markup';
+import type { Place } from './shape';
+import { FORBIDDEN } from './xml-text';
 
-const START_TAG = /<([\w:.-]+)/y;
-const LAST_TAG = /<\/?([\w:.-]+)[^<]*$/;
-
-interface FramedRecord {
-  shape: Shape;
-  values: Values | null;
-  groupCount: number;
+/** What a format's documents are known by. */
+export interface Vocabulary {
+  /** Matches the root's local name. */
+  root: RegExp;
+  /** An element is foreign where its namespace is neither one of these nor the root's. Some tools give none. */
+  namespace: RegExp;
 }
 
 interface OpenElement {
-  layout: Layout;
-  values: Values | null;
-  /** Gathers the markup of an element that holds text. */
+  name: string;
+  /** Null for an element that is cut out. */
+  place: Place | null;
+  namespaces: Namespaces;
+  /** Null where the children have to be taken one by one. */
+  cuts: Cuts | null;
+  /** Gathers the content of an element that holds text. */
   text: LongText | null;
-  /** How many groups the record around it held before it started. */
-  groupsBefore: number;
 }
 
-/** Splits a stream of XML into records and cuts out unneeded elements. It reads no text. */
+/** The root's prefix goes into patterns, whose size is limited. */
+const LONGEST_PREFIX = 100;
+
+/** Splits a stream of XML into records and cuts out the elements that nobody needs. It reads no values. */
 export class Framer {
-  /** Those that have closed. Take them out. */
-  readonly records: FramedRecord[] = [];
   private text = '';
   private at = 0;
   private readonly waiting: string[] = [];
   private waitingLength = 0;
-  /** The markup that was taken last, to learn what a new name follows. */
-  private passed = '';
   private readonly open: OpenElement[] = [];
+  private readonly cutsByPlace = new Map<Place | null, Cuts>();
+  private rootTag: { prefix: string; namespace: string | undefined } | null = null;
   private isInTitle = true;
-  private isRootClosed = false;
 
   constructor(
-    private readonly rootName: string,
-    private readonly root: Shape,
-    private readonly builder: ValueBuilder,
+    private readonly vocabulary: Vocabulary,
+    private readonly root: Place,
+    private readonly decode: Decode,
+    private readonly batches: Batches,
   ) {}
 
   push(piece: string): void {
@@ -54,22 +57,41 @@ export class Framer {
 
   end(): void {
     this.scan();
-    if (!this.isRootClosed) throw unreadable('cutShort');
+    if (this.rootTag === null || this.open.length > 0) throw unreadable('cutShort');
   }
 
   private scan(): void {
     // Joining makes a flat string, where `+` would chain the pieces together.
     this.text = [this.text.slice(this.at)].concat(this.waiting.splice(0)).join('');
-    this.at = this.waitingLength = 0;
-    if (this.isInTitle) this.passTitle();
-    if (!this.isInTitle) while (this.takeMarkup());
+    this.at = this.isInTitle ? documentStartIn(this.text) : 0;
+    this.waitingLength = 0;
+    this.isInTitle = this.at < 0;
+    if (this.isInTitle) this.at = 0;
+    else while (this.takePlainMarkup() || this.takeMarkup());
     if (this.text.length - this.at > MAX_RECORD_BYTES) throw tooLarge();
   }
 
-  private passTitle(): void {
-    const start = documentStartIn(this.text);
-    this.isInTitle = start < 0;
-    this.at = Math.max(start, 0);
+  /** Nearly all of a large file goes by in here. False where it takes `takeMarkup`, whose result is the same. */
+  private takePlainMarkup(): boolean {
+    const { open, at: from } = this;
+    const parent: OpenElement | undefined = open[open.length - 1];
+    if (!parent?.cuts) return false;
+    const pattern = parent.cuts.children;
+    pattern.lastIndex = from;
+    const { 2: leaf, 3: leafName, 4: endName, 5: startName } = pattern.exec(this.text)!;
+    this.at = pattern.lastIndex;
+    if (leaf !== undefined && parent.place?.child(leafName)) this.batches.add(leaf);
+    if (endName !== undefined) this.close(endName);
+    else if (startName !== undefined) this.startPlain(parent, startName);
+    return this.at > from;
+  }
+
+  private startPlain(parent: OpenElement, name: string): void {
+    const place = parent.place?.child(name) ?? null;
+    const siblings = place?.shape?.neededIf && this.open.length + 1 < MAX_NESTING && this.cutsOf(place).siblings;
+    if (siblings) siblings.lastIndex = this.at - name.length - '<>'.length;
+    if (siblings && siblings.test(this.text)) this.at = siblings.lastIndex;
+    else this.start(name, '');
   }
 
   /** Takes the text up to the next markup, and then that markup. False when it takes more of the file to do so. */
@@ -80,100 +102,55 @@ export class Framer {
     const textEnd = markupStart < 0 ? text.length : markupStart;
     parent?.text?.add(text.slice(this.at, textEnd));
     this.at = textEnd;
-    if (markupStart < 0) return false;
-    if (parent?.text === null && this.takeSteps()) return true;
-    const markup = markupAt(text, markupStart);
-    if (markup === null) return false;
-    if (markup.end - markupStart > MAX_RECORD_BYTES) throw tooLarge();
-    this.at = markup.end;
-    if (markup.kind === 'start') {
-      this.start(markup.name, markup.attributes);
-      if (markup.isEmpty) this.close(markup.name);
-    } else if (markup.kind === 'end') this.close(markup.name);
-    else if (markup.kind === 'cdata') parent?.text?.add(text.slice(markupStart, markup.end));
-    else if (markup.kind === 'declaration' && parent) throw unreadable('damaged');
-    if ('name' in markup) this.passed = text.slice(markupStart, markup.end);
+    const match = markupStart < 0 ? null : markupAt(text, markupStart);
+    if (match === null) return false;
+    const { 0: markup, 1: slash, 2: name, 3: attributes, 4: declaration } = match;
+    if (markup.length > MAX_RECORD_BYTES) throw tooLarge();
+    if (declaration && parent) throw unreadable('damaged');
+    this.at += markup.length;
+    if (markup.startsWith('<![')) parent?.text?.add(markup);
+    if (name && !slash) this.start(name, attributes);
+    if (name && (slash || attributes.endsWith('/'))) this.close(name);
     return true;
   }
 
-  /** Nearly all of a large file goes by in here. False when no step fits the markup that comes next. */
-  private takeSteps(): boolean {
-    const { text, open, at: from } = this;
-    START_TAG.lastIndex = from;
-    let name = START_TAG.exec(text)?.[1];
-    while (name !== undefined && open.length > 0) {
-      const child = open[open.length - 1].layout.children.get(name);
-      if (!child) break;
-      if (child.step !== null && this.at > from) child.noteStop();
-      const match = (child.step && this.take(child.step, child)) ?? (child.entry && this.take(child.entry, child));
-      name = match?.[match.length - 1];
-    }
-    return this.at > from;
-  }
-
-  private take(step: Step, child: Layout): RegExpExecArray | null {
-    const { regExp, slots } = step.compiled();
-    regExp.lastIndex = this.at;
-    const match = regExp.exec(this.text);
-    if (match === null || regExp.lastIndex === this.at) return null;
-    this.at = regExp.lastIndex;
-    this.passed = match[0];
-    const element = step.opens ? this.enter(child) : this.open[this.open.length - 1];
-    element.values = this.builder.withMatch(element.values, slots, match);
-    if (match[match.length - 2] !== undefined) this.leave();
-    return match;
-  }
-
   private start(name: string, attributes: string): void {
-    if (this.open.length >= MAX_NESTING) throw unreadable('nestedTooDeep');
-    const parent: OpenElement | undefined = this.open[this.open.length - 1];
-    if (parent?.text) {
-      // Markup that a writer failed to escape: its tags go and its text stays.
-      this.enter(new Layout(name, null)).text = parent.text;
-      return;
-    }
-    const layout = parent ? parent.layout.meet(name, this.lastTagName) : this.rootLayout(name);
-    const element = this.enter(layout);
-    const shape = layout.field?.shape;
-    if (shape === null) element.text = new LongText();
-    else if (attributes && shape?.texts.some((text) => text.startsWith('@')))
-      element.values = this.builder.ofAttributes(attributes);
-  }
-
-  private readonly lastTagName = (): string => LAST_TAG.exec(this.passed)?.[1] ?? '';
-
-  private rootLayout(name: string): Layout {
-    if (this.isRootClosed) throw unreadable('damaged');
-    if (localNameOf(name) !== this.rootName) throw unreadable('otherXml');
-    return new Layout(name, { name, shape: this.root, defaultText: undefined });
+    const { open } = this;
+    if (open.length >= MAX_NESTING) throw unreadable('nestedTooDeep');
+    const parent: OpenElement | undefined = open[open.length - 1];
+    const namespaces = namespacesIn(attributes, parent?.namespaces);
+    const prefix = prefixOf(name);
+    if (!parent) this.noteRoot(name, prefix, namespaces);
+    const place = !parent ? this.root : this.isOwn(namespaces[prefix]) ? (parent.place?.child(name) ?? null) : null;
+    // Inside a text, an element is markup that a writer failed to escape. Its tags go and its text stays.
+    const text = parent?.text ?? (place?.shape === null ? new LongText() : null);
+    const hasCuts = !text && open.length + 1 < MAX_NESTING && this.isOwn(namespaces[this.rootTag!.prefix]);
+    open.push({ name, place, namespaces, text, cuts: hasCuts ? this.cutsOf(place) : null });
+    const needsAttributes = attributes !== '' && place?.shape?.texts.some((own) => own.startsWith('@'));
+    if (place?.shape) this.batches.start(name.slice(prefix.length), needsAttributes ? this.decode(attributes) : '');
   }
 
   private close(name: string): void {
-    if (this.open[this.open.length - 1]?.layout.name !== name) throw unreadable('damaged');
-    this.leave();
+    const element = this.open.pop();
+    if (element?.name !== name) throw unreadable('damaged');
+    const { place, text } = element;
+    if (place?.shape) this.batches.end(place.shape.visit !== undefined);
+    else if (place) this.batches.addText(place.name, this.decode(text!.whole()).replace(FORBIDDEN, ''));
   }
 
-  private enter(layout: Layout): OpenElement {
-    const element: OpenElement = { layout, values: null, text: null, groupsBefore: this.builder.groupCount };
-    if (layout.field?.shape?.visit) this.builder.groupCount = 0;
-    this.open.push(element);
-    return element;
+  private noteRoot(name: string, prefix: string, namespaces: Namespaces): void {
+    if (this.rootTag || prefix.length > LONGEST_PREFIX) throw unreadable('damaged');
+    if (!this.vocabulary.root.test(name.slice(prefix.length))) throw unreadable('otherXml');
+    this.rootTag = { prefix, namespace: namespaces[prefix] };
   }
 
-  private leave(): void {
-    const { builder, open } = this;
-    const { layout, values, text, groupsBefore } = open.pop()!;
-    const { field } = layout;
-    const parent: OpenElement | undefined = open[open.length - 1];
-    this.isRootClosed = parent === undefined;
-    if (field === null) return;
-    if (field.shape?.visit) {
-      this.records.push({ shape: field.shape, values, groupCount: builder.groupCount });
-      builder.groupCount = groupsBefore;
-    } else if (text) {
-      const content = text.whole();
-      layout.noteText(content);
-      if (content) parent.values = builder.withText(parent.values, field, content);
-    } else if (parent) parent.values = builder.withGroup(parent.values, field, values);
+  private isOwn(namespace: string | undefined): boolean {
+    return !namespace || namespace === this.rootTag!.namespace || this.vocabulary.namespace.test(namespace);
+  }
+
+  private cutsOf(place: Place | null): Cuts {
+    let cuts = this.cutsByPlace.get(place);
+    if (!cuts) this.cutsByPlace.set(place, (cuts = cutsFor(place, this.rootTag!.prefix)));
+    return cuts;
   }
 }

@@ -1,48 +1,45 @@
 import { unreadable } from '../read-error';
 
-/** One piece of markup, from its `<` up to `end`. */
-export type Markup = { end: number } & (
-  | { kind: 'start'; name: string; attributes: string; isEmpty: boolean }
-  | { kind: 'end'; name: string }
-  | { kind: 'cdata' | 'remark' | 'declaration' }
-);
+/** The namespace of each prefix, as `prefixOf` gives it. */
+export type Namespaces = Readonly<Record<string, string | undefined>>;
 
-const DELIMITED = [
-  { opening: '<!--', closing: '-->', kind: 'remark' },
-  { opening: '<?', closing: '?>', kind: 'remark' },
-  { opening: '<![CDATA[', closing: ']]>', kind: 'cdata' },
-] as const;
-
-const TAG = /<(\/?)([^\s<>/="'!]+)(?=[\s/>])([^<>"']{0,999}(?:(?:"[^<"]*"|'[^<']*')[^<>"']{0,999}){0,200})>/y;
+const TAG = /<(\/?)([^\s<>/="'!?]+)(?=[\s/>])([^<>"']{0,999}(?:(?:"[^<"]*"|'[^<']*')[^<>"']{0,999}){0,200})>/;
 /** A DOCTYPE ends at its `[`, so that each declaration inside is passed over by itself and none is ever read. */
-const DECLARATION = /<![A-Za-z][^>["']*(?:(?:"[^"]*"|'[^']*')[^>["']*){0,200}[>[]/y;
+const DECLARATION = /<![A-Za-z][^>["']*(?:(?:"[^"]*"|'[^']*')[^>["']*){0,200}[>[]/;
+const SECTION = /<!--[^]*?-->|<\?[^]*?\?>|<!\[CDATA\[[^]*?\]\]>/;
+const MARKUP = new RegExp(`${TAG.source}|(${DECLARATION.source})|${SECTION.source}`, 'y');
+const MAY_HOLD_TAGS = /^<(?:\?|!--|!\[CDATA\[|![A-Za-z])/;
+const ATTRIBUTE = /\s([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
 const DOCUMENT_START = /^[ \t\0\uFEFF\xEF\xBB\xBF]*<|<\?xml\s/m;
 
-/** The markup whose `<` is at `at`, in any spelling that XML allows. Null when the text ends inside it. */
-export function markupAt(text: string, at: number): Markup | null {
-  TAG.lastIndex = at;
-  const tag = text[at + 1] === '?' ? null : TAG.exec(text);
-  if (tag) {
-    const end = TAG.lastIndex;
-    if (tag[1]) return { kind: 'end', name: tag[2], end };
-    const isEmpty = tag[3].endsWith('/');
-    return { kind: 'start', name: tag[2], attributes: isEmpty ? tag[3].slice(0, -1) : tag[3], isEmpty, end };
-  }
-  const delimited = DELIMITED.find(({ opening }) => text.startsWith(opening, at));
-  if (delimited) {
-    const closingAt = text.indexOf(delimited.closing, at + delimited.opening.length);
-    return closingAt < 0 ? null : { kind: delimited.kind, end: closingAt + delimited.closing.length };
-  }
-  if (/^<![A-Za-z]/.test(text.slice(at, at + 3))) {
-    DECLARATION.lastIndex = at;
-    return DECLARATION.test(text) ? { kind: 'declaration', end: DECLARATION.lastIndex } : null;
-  }
-  if (text.includes('<', at + 1)) throw unreadable('damaged');
-  return null;
+/**
+ * The markup whose `<` is at `at`, in any spelling that XML allows, or null when the text ends inside it. The groups
+ * are a tag's slash, its name and its attributes, and then a declaration.
+ */
+export function markupAt(text: string, at: number): RegExpExecArray | null {
+  MARKUP.lastIndex = at;
+  const match = MARKUP.exec(text);
+  if (!match && !MAY_HOLD_TAGS.test(text.slice(at, at + 9)) && text.includes('<', at + 1)) throw unreadable('damaged');
+  return match;
 }
 
 /** Where the XML starts, under any title lines. -1 when the text ends before that. */
 export function documentStartIn(text: string): number {
   const start = DOCUMENT_START.exec(text);
   return start ? start.index + start[0].indexOf('<') : -1;
+}
+
+/** With its colon, or empty. */
+export function prefixOf(name: string): string {
+  return name.slice(0, name.lastIndexOf(':') + 1);
+}
+
+/** The namespaces inside an element that has these attributes. */
+export function namespacesIn(attributes: string, outer: Namespaces = Object.create(null)): Namespaces {
+  if (!attributes.includes('xmlns')) return outer;
+  const namespaces = Object.create(outer);
+  for (const [, name, double, single] of attributes.matchAll(ATTRIBUTE)) {
+    if (`${name}:`.startsWith('xmlns:')) namespaces[`${name}:`.slice('xmlns:'.length)] = double ?? single;
+  }
+  return namespaces;
 }

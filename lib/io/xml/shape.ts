@@ -1,21 +1,13 @@
 /** What a reader needs of an element. Whatever a shape does not name is cut out before the library sees it. */
 export interface Shape<Values = unknown> {
-  /** Children that hold text, by local name. On a record, `@name` is an attribute. */
+  /** Children that hold text, by local name. `@name` is an attribute. */
   readonly texts: readonly string[];
   readonly children: Readonly<Record<string, Shape>>;
-  /** Texts that mean the same as no element at all. They are cut out too. */
+  /** Patterns for the texts that mean the same as no element at all. No pattern of a shape may capture. */
   readonly defaults: Readonly<Record<string, string | undefined>>;
-  readonly condition?: Condition;
+  /** The element may be cut out unless its text `name` matches. It is not always cut, so the reader checks again. */
+  readonly neededIf?: { name: string; pattern: string };
   visit?(values: Values): void;
-}
-
-type RecordShape<Values> = Shape<Values> & Required<Pick<Shape<Values>, 'visit'>>;
-
-interface Condition {
-  name: string;
-  /** Matches the whole of the text. */
-  pattern: RegExp;
-  source: string;
 }
 
 /** Text is trimmed, and an empty or nil element is absent. */
@@ -35,29 +27,31 @@ export function element<const Text extends string, Children extends Record<strin
 }
 
 /** An element that is split off and visited when it closes, and so after the records inside it. */
-export function record<Values>(shape: Shape<Values>, visit: (values: Values) => void): RecordShape<Values> {
+export function record<Values>(shape: Shape<Values>, visit: (values: Values) => void): Shape<Values> {
   return { ...shape, visit };
 }
 
-/** Cuts out each such record whose text `name` is absent, or is not matched whole by the pattern, which may capture nothing. */
-export function onlyWhere<Values>(
-  shape: RecordShape<Values>,
-  name: keyof Values & string,
-  { source }: RegExp,
-): Shape<Values> {
-  return { ...shape, condition: { name, source, pattern: new RegExp(`^(?:${source})$`) } };
-}
+/** A needed element at one path. Its children are made when a file first shows them, so shapes may nest without end. */
+export class Place {
+  private readonly children = new Map<string, Place>();
 
-/** A child that a shape names. */
-export interface Field {
-  name: string;
-  /** Null for a child that holds text. */
-  shape: Shape | null;
-  defaultText: string | undefined;
-}
+  constructor(
+    readonly name: string,
+    /** Null for an element that holds text. */
+    readonly shape: Shape | null,
+    readonly defaultText: RegExp | null = null,
+  ) {}
 
-export function fieldOf({ texts, children, defaults }: Shape, localName: string): Field | null {
-  // The shape's own string, which Hermes need not hash each time that it serves as a key.
-  const name = [...texts, ...Object.keys(children)].find((known) => known === localName);
-  return name === undefined ? null : { name, shape: children[name] ?? null, defaultText: defaults[name] };
+  /** Takes a name with or without its prefix. Null for a child that nobody needs. */
+  child(tagName: string): Place | null {
+    const known = this.children.get(tagName);
+    if (known || !this.shape) return known ?? null;
+    if (tagName.includes(':')) return this.child(tagName.slice(tagName.lastIndexOf(':') + 1));
+    const { texts, children, defaults } = this.shape;
+    // The shape's own string serves as the key, since Hermes would hash a file's string at each use.
+    const name = texts.concat(Object.keys(children)).find((own) => own === tagName);
+    if (name === undefined) return null;
+    const defaultText = defaults[name] ? new RegExp(`^(?:${defaults[name]})$`) : null;
+    return this.children.set(name, new Place(name, children[name] ?? null, defaultText)).get(name)!;
+  }
 }

@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { XMLParser } from 'fast-xml-parser';
 
 import { memorySource } from '@/lib/io/byte-source';
@@ -5,7 +6,7 @@ import { MAX_NESTING, MAX_RECORD_BYTES, MEGABYTE } from '@/lib/io/limits';
 import { Pacer } from '@/lib/io/pacer';
 import { readXml } from '@/lib/io/xml/read-xml';
 import { element, record } from '@/lib/io/xml/shape';
-import { chunkedSource } from '@/tests/builders/xml';
+import { chunkedSource, ROOT } from '@/tests/builders/xml';
 
 const ROW = element(['@kind', 'Name', 'Flag'], { Part: element(['Size']) }, { Flag: '0' });
 
@@ -13,7 +14,7 @@ async function rowsFrom(source) {
   const rows = [];
   const warnings = { unreadableValues: 0, assumedEncoding: null };
   const root = element([], { Row: record(ROW, (row) => rows.push(row)) });
-  await readXml(source, { pacer: new Pacer({ sliceMs: Infinity }), encoding: null, warnings }, 'Root', root);
+  await readXml(source, { pacer: new Pacer({ sliceMs: Infinity }), encoding: null, warnings }, ROOT, root);
   return rows;
 }
 
@@ -21,6 +22,8 @@ const rowsOfFile = (xml) => rowsFrom(memorySource('file', Uint8Array.from(Buffer
 const rowsOf = (inner) => rowsOfFile(`<Root>${inner}</Root>`);
 const nameIn = async (markup) => (await rowsOf(`<Row><Name>${markup}</Name></Row>`))[0].Name;
 const nested = (depth) => '<x>'.repeat(depth) + '</x>'.repeat(depth);
+
+const longestCall = (parse) => Math.max(...parse.mock.calls.map(([xml]) => xml.length));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -32,8 +35,12 @@ describe('cutting', () => {
         <Names>no</Names><Name>yes</Name><Extra><Name>no</Name><Deep><Row/></Deep></Extra>
         <Part><Size>1</Size><Name>no</Name></Part><Part/><Part><Size>2</Size></Part>
       </Row>
-      <Row/>`);
-    expect(rows).toEqual([{ '@kind': 'a > b', Name: 'yes', Part: [{ Size: '1' }, { Size: '2' }] }, {}]);
+      <Row/><Row kind="c"/>`);
+    expect(rows).toEqual([
+      { '@kind': 'a > b', Name: 'yes', Part: [{ Size: '1' }, { Size: '2' }] },
+      {},
+      { '@kind': 'c' },
+    ]);
   });
 
   test.each(['<Name/>', '<Name></Name>', '<Name> </Name>', '<Name xsi:nil="true" />', '<Flag>0</Flag>'])(
@@ -41,11 +48,19 @@ describe('cutting', () => {
     async (markup) => expect(await rowsOf(`<Row>${markup}</Row>`)).toEqual([{}]),
   );
 
-  test('the library sees each kept text once, and nothing else', async () => {
+  test('the library parses all that is kept of each record, and nothing else', async () => {
     const parse = jest.spyOn(XMLParser.prototype, 'parse');
-    const row = '<Row><Name lang="en">a</Name><Flag>0</Flag><Cost>9</Cost><Part><Size>1</Size><Cost/></Part></Row>';
-    expect(await rowsOf(row.repeat(3))).toEqual(Array(3).fill({ Name: 'a', Part: [{ Size: '1' }] }));
-    expect(parse.mock.calls).toEqual([['<t><![CDATA[a]]><![CDATA[1]]></t>']]);
+    const row = '<Row kind="b"><Name>&lt;</Name><Flag>0</Flag><Cost>9</Cost><Part><Size>1</Size><Cost/></Part></Row>';
+    const kept = '<Row kind="b" ><Name>&lt;</Name><Part><Size>1</Size></Part></Row>';
+    expect(await rowsOf(row.repeat(3))).toEqual(Array(3).fill({ '@kind': 'b', Name: '<', Part: [{ Size: '1' }] }));
+    expect(parse.mock.calls).toEqual([[`<Root>${kept.repeat(3)}</Root>`]]);
+  });
+
+  test("values come from the library's result alone", async () => {
+    const other = '<Root><Row><Flag>7</Flag></Row></Root>';
+    const result = new XMLParser({ preserveOrder: true, parseTagValue: false }).parse(other);
+    jest.spyOn(XMLParser.prototype, 'parse').mockReturnValue(result);
+    expect(await rowsOf('<Row><Name>a</Name><Flag>1</Flag></Row>')).toEqual([{ Flag: '7' }]);
   });
 
   test('many different values all arrive, in small calls of the library', async () => {
@@ -53,7 +68,8 @@ describe('cutting', () => {
     const names = Array.from({ length: 25_000 }, (_, index) => String(index % 21_000));
     const rows = await rowsOf(names.map((name) => `<Row><Name>${name}</Name></Row>`).join(''));
     expect(rows.map((row) => row.Name)).toEqual(names);
-    expect(Math.max(...parse.mock.calls.map(([xml]) => xml.length))).toBeLessThan(16 * 1024);
+    expect(longestCall(parse)).toBeLessThan(17 * 1024);
+    expect(parse.mock.calls.every(([xml]) => xml.endsWith('</Row></Root>'))).toBe(true);
   });
 
   test('tags inside comments, CDATA and processing instructions are not tags', async () => {
@@ -65,6 +81,22 @@ describe('cutting', () => {
   test('prefixes may differ from element to element', async () => {
     const xml = '<a:Root><a:Row><b.c:Name>1</b.c:Name><a:Flag>1</a:Flag></a:Row><Row><Name>2</Name></Row></a:Root>';
     expect(await rowsOfFile(xml)).toEqual([{ Name: '1', Flag: '1' }, { Name: '2' }]);
+  });
+
+  test.each([
+    ['<Root xmlns="urn:a">', '<x:Name xmlns:x="urn:b">no</x:Name>', 'yes'],
+    ['<Root>', "<Name a='xmlns=\"\"' xmlns = 'urn:b'>no</Name>", 'yes'],
+    ['<Root xmlns:x="urn:b">', '<x:Name>no</x:Name><x:Part><Size>1</Size></x:Part>', 'yes'],
+    ['<Root xmlns="urn:a" xmlns:x="urn:b">', '<x:Name xmlns:x="urn:a">own</x:Name><x:Name>no</x:Name>', 'own'],
+    ['<Root xmlns="urn:a">', '<Name xmlns="">own</Name>', 'own'],
+    ['<Root>', '<Name xmlns="urn:own/2">own</Name>', 'own'],
+  ])('in %s, the namespace decides what %s is', async (root, more, Name) => {
+    expect(await rowsOfFile(`${root}<Row><Name>yes</Name>${more}</Row></Root>`)).toEqual([{ Name }]);
+  });
+
+  test('a prefix that an element binds anew is foreign inside it', async () => {
+    const row = '<b:Row xmlns:b="urn:a" xmlns="urn:b"><b:Name>yes</b:Name><Name>no</Name></b:Row>';
+    expect(await rowsOfFile(`<Root xmlns="urn:a">${row}</Root>`)).toMatchObject([{ Name: 'yes' }]);
   });
 });
 
@@ -88,11 +120,46 @@ describe('text', () => {
     }
   });
 
-  test('long text with bare angle brackets reaches the library in short runs', async () => {
+  test('letters and references are whole across every cut: of chunks, of runs and of batches', async () => {
+    const spellings = fc.constantFrom(
+      ...['é', '鉄', '🚧', ';', '#', 'x'].map((text) => [text, text]),
+      ...[
+        ['&amp;', '&'],
+        ['&#233;', 'é'],
+        ['&#x1F6A7;', '🚧'],
+        ['\r\n', '\n'],
+        ['<![CDATA[я&lt;]]>', 'я&lt;'],
+        ['<!--я-->', ''],
+      ],
+    );
+    const property = fc.asyncProperty(
+      fc.array(spellings, { minLength: 1, maxLength: 6 }),
+      fc.nat(40),
+      fc.array(fc.integer({ min: 1, max: 5000 }), { minLength: 1, maxLength: 5 }),
+      fc.constantFrom('utf8', 'utf16le'),
+      async (unit, lead, sizes, encoding) => {
+        const [markup, text] = [0, 1].map(
+          (side) =>
+            `${'x'.repeat(lead)}(${unit
+              .map((pair) => pair[side])
+              .join('')
+              .repeat(30_000 / unit.length)})`,
+        );
+        const bytes = Buffer.from(`<Root>${`<Row><Name>${markup}</Name></Row>`.repeat(2)}</Root>`, encoding);
+        const rows = await rowsFrom(chunkedSource(bytes, [...sizes, 3001]));
+        expect(rows.map(({ Name }) => Name === text)).toEqual([true, true]);
+      },
+    );
+    await fc.assert(property, { seed: 26, numRuns: 60 });
+  });
+
+  test('a long record reaches the library in short calls', async () => {
     const parse = jest.spyOn(XMLParser.prototype, 'parse');
-    expect(await nameIn('&lt;p>'.repeat(20_000))).toBe('<p>'.repeat(20_000));
-    const runs = parse.mock.calls[0][0].split('<');
-    expect(Math.max(...runs.map((run) => run.length))).toBeLessThan(5000);
+    const [row] = await rowsOf(
+      `<Row><Name>${'&lt;p>'.repeat(20_000)}</Name>${'<Part><Size>1</Size></Part>'.repeat(5000)}</Row>`,
+    );
+    expect(row).toEqual({ Name: '<p>'.repeat(20_000), Part: Array(5000).fill({ Size: '1' }) });
+    expect(longestCall(parse)).toBeLessThan(32 * 1024);
   });
 
   test('no entity of a DTD is expanded', async () => {
@@ -133,6 +200,7 @@ describe('refusals', () => {
     ['<Root><Row><Name>a < b</Name></Row></Root>', 'damaged'],
     ['<Root><!DOCTYPE x></Root>', 'damaged'],
     ['<Root></Root><Root></Root>', 'damaged'],
+    [`<${'p'.repeat(101)}:Root/>`, 'damaged'],
     ['<Other/>', 'otherXml'],
     ['<?xml version="1.0" encoding="ISO-2022-JP"?><Root/>', 'codePage'],
     ['<?xml version="1.0" encoding="IBM037"?><Root><Row><Name>é</Name></Row></Root>', 'codePage'],
