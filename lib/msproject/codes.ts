@@ -53,7 +53,7 @@ export class CodeBook {
       const code = type && type.lastList !== codes ? this.codeFor(type, fields[i].value) : null;
       if (!type || !code) continue;
       type.lastList = codes;
-      codes[codes.length] = code;
+      codes.push(code);
     }
     return codes;
   }

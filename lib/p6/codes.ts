@@ -27,12 +27,12 @@ export async function codeReader(
     const found: ActivityCode[] = [];
     for (let i = 0; i < codeValueIds.length; i++) {
       const code = codes.get(codeValueIds[i]);
-      if (code) found[found.length] = code;
+      if (code) found.push(code);
     }
     for (let i = 0; i < userValues.length; i++) {
       const type = userFieldNames.get(userValues[i].fieldId);
       const value = userValues[i].text;
-      if (type && value) found[found.length] = pool.share({ type, value, isUserField: true });
+      if (type && value) found.push(pool.share({ type, value, isUserField: true }));
     }
     return mayRepeat(found) ? Array.from(new Set(found)) : found;
   };

@@ -70,7 +70,7 @@ export function customFieldsColumn(
       if (bytes === '') continue;
       let value = known.get(bytes);
       if (!value) known.set(bytes, (value = { field, value: decode(bytes) }));
-      values[values.length] = value;
+      values.push(value);
     }
     return values;
   };

@@ -72,11 +72,7 @@ export class DetailTables {
 
   private activityCodeRows(column: Columns): RowReader {
     const [activityId, valueId] = ['task_id', 'actv_code_id'].map(column);
-    return (cells) => {
-      const { codeValueIds } = this.detailsFor(cells[activityId]);
-      // Quicker than `push` on Hermes, in the file's longest table.
-      codeValueIds[codeValueIds.length] = cells[valueId] ?? '';
-    };
+    return (cells) => this.detailsFor(cells[activityId]).codeValueIds.push(cells[valueId] ?? '');
   }
 
   private userFieldRows(column: Columns): RowReader {
