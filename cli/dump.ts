@@ -8,7 +8,7 @@ import { readScheduleFile, type FileOptions } from './file-source';
 
 const WORKDAYS_SHOWN = 21;
 
-/** One line of JSON for the file. A refused file is a line too. */
+/** Gives one line of JSON for the file, also when it is refused. */
 export async function dumpLine(file: string, options: FileOptions): Promise<string> {
   try {
     const { format, projects, warnings } = await readScheduleFile(file, { ...options, mayGuess: true });

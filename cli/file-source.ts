@@ -15,13 +15,13 @@ import { oneLine } from '@/lib/wording/plain-text';
 import { Failure, fileFailure } from './failure';
 
 export interface FileOptions {
-  /** `--encoding`, as a WHATWG label. */
+  /** The user gave this with `--encoding`, as a WHATWG label. */
   encoding: string | null;
   /** The page of an XER or MPX that is not valid UTF-8 and declares none. */
   fallbackEncoding?: string | null;
-  /** `--language`. */
+  /** `--language` serves as the locale. */
   locale?: string;
-  /** `--entry`: a schedule in a zip, by its number, path or name. */
+  /** `--entry` names a schedule in a zip by its number, path or name. */
   entry?: string;
   /** Takes the best guess at an ambiguous code page, where the default is to stop and list the readings. */
   mayGuess?: boolean;

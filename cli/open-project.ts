@@ -17,7 +17,7 @@ export async function openSchedule(file: string, options: FileOptions, wording: 
   }
 }
 
-/** For `--since`. One `--encoding` serves two files, so it must spare the one whose text reads right without it. */
+/** With `--since`, one `--encoding` serves two files, so it must spare the one whose text reads right without it. */
 export async function openOneOfTwo(file: string, options: FileOptions, wording: Wording): Promise<Schedule> {
   const { encoding } = options;
   try {

@@ -37,7 +37,7 @@ const BY_EXTENSION = new Map<string, ScheduleFormat>([
   ['pmxml', 'PMXML'],
 ]);
 
-/** By content first, since chat and mail apps rename files. The extension decides only what the content leaves open. */
+/** The content decides, since chat and mail apps rename files. The extension settles only what that leaves open. */
 export async function detectFormat(source: ByteSource): Promise<ScheduleFormat> {
   if (source.size === 0) throw unreadable('empty');
   let head = await source.readBinary(0, HEAD_BYTES);

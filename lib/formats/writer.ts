@@ -9,7 +9,7 @@ export interface WriteContext {
 }
 
 export interface WrittenFile {
-  /** In order. A large file stays in pieces, so that nothing has to join or copy all of it at once. */
+  /** A large file stays in pieces, in order, so that nothing has to join or copy all of it at once. */
   chunks: Uint8Array[];
   losses: Loss[];
 }

@@ -11,11 +11,11 @@ import type { ScheduleFormat } from '../model/schedule';
 import { extensionOf, formatOfName, HEAD_BYTES, kindOfHead, SIGNATURE_BYTES, type FileKind } from './detect';
 import { refuseIfTooLarge } from './parse';
 
-/** Plain data, so that it can stand in a question to the user. */
+/** This is plain data, so that it can stand in a question to the user. */
 export interface ZippedSchedule {
-  /** With its folders. It comes from the sender: show it, and never write to it. */
+  /** The path comes from the sender, so it is only shown and never written to. */
   path: string;
-  /** The last part of the path. */
+  /** The name is the path without its folders. */
   name: string;
   format: ScheduleFormat;
   entry: ZipEntry;
@@ -31,7 +31,7 @@ const OFFICE_PARTS = ['[Content_Types].xml', 'mimetype'];
 const DOS_PAGE_OF_CYRILLIC = 866;
 const DOS_PAGE_OF_OTHERS = 850;
 
-/** At least one, in the order of their paths. `locale` is the phone's, for names that are not in UTF-8. */
+/** Gives at least one, in the order of their paths. The phone's `locale` decides names that are not in UTF-8. */
 export async function schedulesInZip(source: ByteSource, locale: string, pacer: Pacer): Promise<ZippedSchedule[]> {
   const entries = await readZipDirectory(source, pacer);
   const pathOf = await pathDecoder(locale);

@@ -4,12 +4,12 @@ import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 export interface ByteSource {
   readonly name: string;
   readonly size: number;
-  /** One character per byte. Text readers use this, since string searches are native on Hermes and byte loops are not. */
+  /** Gives one character per byte, since string searches are native on Hermes and byte loops are not. */
   readBinary(position: number, length: number): Promise<string>;
   readBytes(position: number, length: number): Promise<Uint8Array>;
 }
 
-/** Divisible by 3, so that a chunk is whole base64, and by 2, so that it is whole UTF-16 units. */
+/** A chunk divides by 3 to be whole base64, and by 2 to be whole UTF-16 units. */
 export const CHUNK_BYTES = 768 * 1024;
 
 export function sourceOverBytes(name: string, size: number, readBytes: ByteSource['readBytes']): ByteSource {

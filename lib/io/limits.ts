@@ -3,7 +3,7 @@
 export const MEGABYTE = 1024 * 1024;
 
 export const MAX_ACTIVITIES = 200_000;
-/** For one line of a text file, or one kept XML record. */
+/** One line of a text file, or one text or comment of XML, may be this long. */
 export const MAX_RECORD_BYTES = 16 * MEGABYTE;
-/** For XML, WBS, RTF and calendar data. */
+/** XML, a WBS, RTF and calendar data may nest this deep. */
 export const MAX_NESTING = 100;

@@ -4,7 +4,7 @@ type Compare<Item> = (a: Item, b: Item) => number;
 
 const RUN_LENGTH = 512;
 
-/** Short runs are sorted and then merged, because one sort of a large plan would hold the thread too long. Not stable. */
+/** One sort of a large plan would hold the thread too long, so short runs are sorted and merged. It is not stable. */
 export async function pacedSort<Item>(items: readonly Item[], compare: Compare<Item>, pacer: Pacer): Promise<Item[]> {
   const runs: Item[][] = [];
   for (let from = 0; from < items.length; from += RUN_LENGTH) {

@@ -7,7 +7,7 @@ export class CancelledError extends Error {
 
 export interface PacerOptions {
   signal?: { readonly aborted: boolean };
-  /** Called at each pause, with a fraction that never falls. */
+  /** It is called at each pause, with a fraction that never falls. */
   onProgress?: (fraction: number) => void;
   /** How long work may hold the thread. `Infinity` never pauses, which suits the command line. */
   sliceMs?: number;
@@ -25,7 +25,7 @@ interface Run {
   progress: number;
 }
 
-/** A stretch of the whole progress bar. */
+/** A share is a stretch of the whole progress bar. */
 interface Share {
   start: number;
   length: number;
@@ -71,14 +71,13 @@ export class Pacer {
     if (fraction !== undefined) this.report(fraction);
     if (Date.now() >= run.deadline) {
       run.options.onProgress?.(run.progress);
-      // A timer, because promises and setImmediate are microtasks on a phone and let no touch through.
+      // Promises and setImmediate are microtasks on a phone, and only a timer lets a touch through.
       await new Promise((resolve) => setTimeout(resolve, 0));
       run.deadline = Date.now() + run.sliceMs;
     }
     if (run.options.signal?.aborted) throw new CancelledError();
   }
 
-  /** Visits every item, pausing when due. */
   async each<Item>(items: readonly Item[], visit: (item: Item, index: number) => void): Promise<void> {
     for (let next = 0; next < items.length;) {
       next = this.visitUntilDue(items, next, visit);
@@ -86,7 +85,7 @@ export class Pacer {
     }
   }
 
-  /** As `each`, where these items are the whole of the stage's work, so the bar follows them. */
+  /** Works like `each` where these items are the whole of the stage's work, so that the bar follows them. */
   async track<Item>(items: readonly Item[], visit: (item: Item, index: number) => void): Promise<void> {
     for (let next = 0; next < items.length;) {
       next = this.visitUntilDue(items, next, visit);

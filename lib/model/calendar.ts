@@ -1,7 +1,7 @@
 import { oncePer } from './once-per';
 import { dayOf, startOfDay, weekdayOf, type Day, type WallTime } from './wall-time';
 
-/** Minutes of the day, with `from < to <= 1440`. */
+/** Both ends are minutes of the day, with `from < to <= 1440`. */
 export interface Shift {
   from: number;
   to: number;
@@ -52,7 +52,7 @@ export function minutesIn(shifts: Shifts, until = Infinity): number {
   return minutes;
 }
 
-/** Negative when `to` comes first. The cost does not grow with the distance between them. */
+/** The result is negative when `to` comes first. The cost does not grow with the distance between them. */
 export function workingMinutesBetween(calendar: WorkCalendar, from: WallTime, to: WallTime): number {
   const totals = totalsOf(calendar);
   return workedBefore(calendar, totals, to) - workedBefore(calendar, totals, from);

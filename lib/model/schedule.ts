@@ -47,7 +47,7 @@ export interface Project {
   /** The calendar that lags count on, where the file says. */
   lagCalendar: LagCalendar | null;
   resources: Resource[];
-  /** The default calendar first, then every other that an activity uses. */
+  /** The default calendar comes first, and then every other that an activity uses. */
   calendars: WorkCalendar[];
 }
 

@@ -16,7 +16,7 @@ import type { ProjectRecords } from './records';
 import { inRowOrder } from './row-order';
 import { Staff } from './staff';
 
-/** Activities and summary rows together. A reader stops at this many, before the records fill the memory. */
+/** A reader stops at this many activities and summary rows, before the records fill the memory. */
 export const MAX_TASK_ROWS = 1.5 * MAX_ACTIVITIES;
 
 const DEFAULT_MINUTES_PER_DAY = 480;

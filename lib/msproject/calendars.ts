@@ -19,7 +19,7 @@ const UNSTATED_CALENDAR: CalendarRecord = {
 
 /** A rule that runs for longer, often to the year 2149, is written out only this far around the project's dates. */
 const MARGIN_DAYS = 2 * 366;
-/** For all calendars of a file together. It bounds both time and memory. */
+/** All calendars of a file share this limit, which bounds both time and memory. */
 const MAX_RULE_DAYS = 1_000_000;
 const DAYS_PER_STEP = 4000;
 

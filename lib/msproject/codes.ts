@@ -9,7 +9,7 @@ const NO_CODES: readonly ActivityCode[] = [];
 interface CodeType {
   name: string;
   isOutlineCode: boolean;
-  /** The list that it last went into. */
+  /** A type remembers the list that it last went into, so that an activity gets it only once. */
   lastList: ActivityCode[] | null;
   /** Null for a value that shows as nothing. */
   codes: Map<string | number, ActivityCode | null>;

@@ -15,7 +15,7 @@ export interface CalendarUse extends DayRange {
   count: number;
 }
 
-/** For each of the project's calendars, in their order. */
+/** The result follows the order of the project's calendars. */
 export async function calendarUses(project: Project, pacer: Pacer): Promise<Map<WorkCalendar, CalendarUse>> {
   const uses = new Map<WorkCalendar, CalendarUse>();
   await pacer.each(project.calendars, (calendar) => uses.set(calendar, { count: 0, from: Infinity, to: -Infinity }));
@@ -32,7 +32,7 @@ export function projectDaysOf({ startDate, finishDate, dataDate }: Project): Day
   return { from: dayOf(startDate ?? dataDate ?? 0), to: dayOf(finishDate ?? dataDate ?? 0) };
 }
 
-/** In date order, with like neighbours joined, and without those that only repeat the usual week. */
+/** Runs are in date order, with like neighbours joined. Exceptions that only repeat the usual week are left out. */
 export async function exceptionRuns({ week, exceptions }: WorkCalendar, pacer: Pacer): Promise<ExceptionRun[]> {
   const runs: ExceptionRun[] = [];
   await pacer.each(Array.from(new Int32Array(Array.from(exceptions.keys())).sort()), (day) => {

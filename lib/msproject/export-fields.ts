@@ -18,7 +18,7 @@ export interface LookupEntry {
 }
 
 export interface CustomField {
-  /** One of `TEXT_FIELDS` or `OUTLINE_CODE_FIELDS`. */
+  /** The number is one of `TEXT_FIELDS` or `OUTLINE_CODE_FIELDS`. */
   field: number;
   alias: string | null;
   /** Only an outline code has one. */
@@ -32,11 +32,11 @@ interface PlacedField extends CustomField {
 
 /** Gives activity IDs and code types a place in Project's text and outline-code fields. */
 export class CustomFieldPlan {
-  /** In Project's order. */
+  /** The fields stand in Project's order. */
   readonly fields: PlacedField[] = [];
   private idField: number | null = null;
   private readonly columns = new CodeColumns();
-  /** By the column's index. */
+  /** A column's index is its place here. */
   private readonly placed: (PlacedField | undefined)[] = [];
   private entryCount = 0;
 

@@ -3,7 +3,7 @@ import type { LossReport } from '../writing/losses';
 import type { ExportRow } from './export-rows';
 
 const WHOLE_NUMBER = /^[1-9]\d{0,8}$/;
-/** Beside one for each row. More would mean that the IDs are not row numbers, as with P6's 1000, 1010, 1020. */
+/** Far more blank rows than real ones would mean that the IDs are not row numbers, as with P6's 1000, 1010, 1020. */
 const SPARE_BLANK_ROWS = 20;
 
 /**

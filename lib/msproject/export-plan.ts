@@ -19,7 +19,7 @@ export interface FormatRoom {
 }
 
 interface ExportResource {
-  /** From 1. It serves as the unique ID too. */
+  /** The row number starts at 1, and serves as the unique ID too. */
   id: number;
   name: string;
   group: string | null;
@@ -29,11 +29,11 @@ interface ExportResource {
 export interface ExportPlan {
   title: string;
   rows: ExportRow[];
-  /** By the model's id. */
+  /** The key is the resource's id in the model. */
   resources: Map<string, ExportResource>;
   customFields: CustomFieldPlan;
   calendarUses: Map<WorkCalendar, CalendarUse>;
-  /** The project's own. Where it is the only one, it is the one that most activities use. */
+  /** Where the format holds only one calendar, the project gets the one that most activities use. */
   calendar: WorkCalendar;
   /** A project has one length of day, so it takes that of the calendar that most activities use. */
   minutesPerDay: number;

@@ -16,9 +16,9 @@ export interface ExportRow {
   id: number;
   uid: number;
   parent: ExportRow | null;
-  /** From 1. */
+  /** The top level is 1. */
   level: number;
-  /** Its place among its siblings, from 1. */
+  /** Siblings are numbered from 1. */
   position: number;
   outlineNumber: string;
   /** No other row has the same. */

@@ -19,7 +19,7 @@ export interface ProjectWork {
   percent: number;
   remainingDays: number | null;
   gaps: readonly Gap[];
-  /** The gap from Stop to Resume, which only started work has. */
+  /** Only started work has a gap from Stop to Resume. */
   stop: Gap | null;
 }
 

@@ -8,7 +8,7 @@ export interface TaskRow {
   /** The unique ID, after its holder's in an inserted project, and made unique where the file repeats it. */
   id: string;
   parent: TaskRow | null;
-  /** Its place among its siblings, from 1. */
+  /** Siblings are numbered from 1. */
   position: number;
   childCount: number;
   isShown: boolean;

@@ -17,7 +17,7 @@ export interface ProjectRecords {
   /** What base calendars inherit, before Monday to Friday. */
   defaultWeek: WeekRecord | null;
   calendars: CalendarRecord[];
-  /** In the file's order, without blank and deleted rows. */
+  /** Tasks stand in the file's order, without blank and deleted rows. */
   tasks: TaskRecord[];
   links: LinkRecord[];
   resources: ResourceRecord[];
@@ -56,12 +56,12 @@ export interface TaskRecord {
   wbsCode: string | null;
   /** The row's place in the outline, such as `2.1`, where the file states it. */
   outlineNumber?: string;
-  /** 0 for the project's own row. */
+  /** The project's own row is at level 0. */
   outlineLevel: number;
-  /** Marked as a summary or an inserted project. A row with children is a summary without this. */
+  /** The file marks it as a summary or an inserted project. A row with children is a summary without this. */
   isSummary: boolean;
   isActive: boolean;
-  /** A ghost of a task in another file. */
+  /** An external task is the ghost of a task in another file. */
   isExternal: boolean;
   /** The path of an inserted project, or of a ghost's file. Empty where it is not known. */
   otherFile?: string;
@@ -87,14 +87,14 @@ export interface TaskRecord {
   totalSlackMinutes: number | null;
   isCritical: boolean;
   isMilestone: boolean;
-  /** Plain text. */
+  /** A reader has reduced the notes to plain text. */
   notes: string | null;
   calendarUid: number | null;
   fields: readonly FieldValueRecord[];
 }
 
 export interface FieldValueRecord {
-  /** One of `TEXT_FIELDS` or `OUTLINE_CODE_FIELDS`. Any other is ignored. */
+  /** A number that is not in `TEXT_FIELDS` or `OUTLINE_CODE_FIELDS` is ignored. */
   field: number;
   /** The text itself, or the unique ID of a lookup value. */
   value: string | number;
@@ -107,11 +107,11 @@ export interface LookupValueRecord {
 
 export interface LinkRecord {
   predecessorUid: number;
-  /** For a link from another project: its path, a backslash and the row's number. The unique ID is then a ghost's, or nobody's. */
+  /** A link from another project names it by path and row number. The unique ID is then a ghost's, or nobody's. */
   predecessorPath?: string;
   successorUid: number;
   type: RelationType;
-  /** Minutes or, with `isPercent`, a percentage of the predecessor's duration. */
+  /** The lag is in minutes or, with `isPercent`, a percentage of the predecessor's duration. */
   lag: number;
   isPercent: boolean;
   isElapsed: boolean;
@@ -128,7 +128,7 @@ export interface AssignmentRecord {
   resourceUid: number;
 }
 
-/** Seven entries, from Monday. Null inherits that day. */
+/** A week has seven entries from Monday, and null inherits that day. */
 export type WeekRecord = readonly (Shifts | null)[];
 
 export interface CalendarRecord {
@@ -148,7 +148,7 @@ export interface DayRange {
 
 export interface ExceptionRecord extends DayRange {
   shifts: Shifts;
-  /** Null for every day of the range. */
+  /** Without a recurrence, the exception holds on every day of the range. */
   recurrence: RecurrenceRecord | null;
 }
 
@@ -156,21 +156,21 @@ export interface WorkWeekRecord extends DayRange {
   week: WeekRecord;
 }
 
-/** In Project's own numbers, which MPP and Project XML share. Give 0 for what the file leaves out. */
+/** The numbers are Project's own, which MPP and Project XML share. What the file leaves out is 0. */
 export interface RecurrenceRecord {
-  /** One of `RECURRENCE`. */
+  /** The type is one of `RECURRENCE`. */
   type: number;
-  /** Every so many days, weeks or months. */
+  /** It recurs every so many days, weeks or months. */
   period: number;
   occurrences: number;
-  /** Bits, from 1 for Sunday to 64 for Saturday. */
+  /** Each day is a bit, from 1 for Sunday to 64 for Saturday. */
   daysOfWeek: number;
   /** 0 is January. */
   month: number;
   monthDay: number;
-  /** 0 to 3 for the first to the fourth, 4 for the last. */
+  /** The first to the fourth are 0 to 3, and the last is 4. */
   monthPosition: number;
-  /** 0 any day, 1 a weekday, 2 a weekend day, then 3 for Sunday to 9 for Saturday. */
+  /** Any day is 0, a weekday 1 and a weekend day 2. Sunday to Saturday are 3 to 9. */
   monthItem: number;
 }
 

@@ -1,6 +1,6 @@
 import type { Stretch } from './records';
 
-/** In order, with those that touch or overlap made one, and without empty ones. */
+/** Puts stretches in order, joins those that touch or overlap, and drops empty ones. */
 export function joinStretches(stretches: readonly Stretch[]): Stretch[] {
   const joined: Stretch[] = [];
   for (const { from, to } of stretches.filter((one) => one.from < one.to).sort((a, b) => a.from - b.from)) {

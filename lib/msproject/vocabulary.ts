@@ -6,7 +6,7 @@ export const FIRST_PROJECT_TIME = startOfDay(dayAt(1984, 1, 1));
 export const PROJECT_FILE_ENDING = /\.(?:xml|mp[ptx])$/i;
 /** The text field in which this app's exports keep a P6 activity's ID. It is read back as the ID, and is no code. */
 export const ACTIVITY_ID_ALIAS = 'P6 Activity ID';
-/** A task type. The others fix the units or the work. */
+/** This is one of Project's task types. The others fix the units or the work. */
 export const FIXED_DURATION = 1;
 
 /** A link type's number is its place here. */
@@ -65,7 +65,7 @@ export const RECURRENCE = {
   daily: 7,
 } as const;
 
-/** From Project's 1 for Sunday to 7 for Saturday, to a place in a week that starts on Monday. */
+/** Project numbers days from 1 for Sunday, and the model's week starts on Monday. */
 export function weekdayOfDayType(dayType: number): number {
   return (dayType + 5) % 7;
 }

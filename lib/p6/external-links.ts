@@ -47,7 +47,7 @@ export async function addExternalLinks(projects: readonly LinkedProject[], pacer
   }
 }
 
-/** In days of the predecessor's calendar, as P6 shows it whichever calendar it counts on. */
+/** P6 shows a lag in days of the predecessor's calendar, whichever calendar it counts on. */
 export function lagDaysOf({ lagHours }: P6Link, predecessor: Activity): number {
   return (lagHours ?? 0) / predecessor.calendar.hoursPerDay;
 }

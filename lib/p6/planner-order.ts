@@ -2,12 +2,12 @@ import { pacedSort } from '../io/paced-sort';
 import type { Pacer } from '../io/pacer';
 import type { Activity } from '../model/schedule';
 
-/** The most that are sorted in one go, as one of many small branches. */
+/** A branch up to this size is sorted in one go, among many others. */
 const SMALL_BRANCH = 64;
 
 /**
- * Branch by branch, and within each by start and then by ID, undated work last, numbered from 0. Work whose node is
- * missing is ordered with that at the top, where it will stand.
+ * Orders work branch by branch, then by start and by ID, with undated work last, and numbers it from 0. Work whose node
+ * is missing is ordered with that at the top, where it will stand.
  */
 export async function inPlannerOrder(
   activities: readonly Activity[],

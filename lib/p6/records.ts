@@ -4,9 +4,9 @@ import type { Day, WallTime } from '../model/wall-time';
 
 /** What an XER or a P6 XML file states, before anything is derived. Null is absent, and references may dangle. */
 export interface P6Records {
-  /** Only those to offer: no baselines, and no stubs of other projects. */
+  /** Baselines and stubs of other projects are not among these. */
   projects: P6Project[];
-  /** Those that are there only as the far ends of links. */
+  /** These projects are in the file only as the far ends of links. */
   referredProjects: P6Project[];
   /** Activities of which nothing could be read. */
   unreadableRows: number;
@@ -15,7 +15,7 @@ export interface P6Records {
   resourceNames: Map<string, string>;
   codeTypeNames: Map<string, string>;
   codeValues: Map<string, P6CodeValue>;
-  /** Of the activities' text fields. */
+  /** Only the text fields of activities are named here. */
   userFieldNames: Map<string, string>;
   topicNames: Map<string, string>;
 }
@@ -33,10 +33,10 @@ export interface P6Project {
   /** Which early and late dates give the float of an activity that states none. Null derives none. */
   floatBasis: FloatBasis | null;
   lagCalendar: LagCalendar | null;
-  /** Without a node for the project itself. */
+  /** The project itself has no node. */
   wbs: P6WbsNode[];
   activities: P6Activity[];
-  /** By activity id; fill it through `detailsOf`. Projects of one file may share the map. */
+  /** The key is the activity's id, and `detailsOf` fills the map. Projects of one file may share it. */
   details: Map<string, P6Details>;
   /** The activities of its current baseline, where the file holds it. */
   baselineActivities: readonly P6Activity[];
@@ -86,7 +86,7 @@ export interface P6Activity {
   remainingHours: number | null;
   totalFloatHours: number | null;
   percentType: PercentType | null;
-  /** Each from 0 to 100. Without a duration percent it follows from the hours. */
+  /** Each percent runs from 0 to 100. A missing duration percent follows from the hours. */
   physicalPercent: number | null;
   durationPercent: number | null;
   unitsPercent: number | null;
@@ -113,7 +113,7 @@ export interface P6Link {
 
 export interface P6Note {
   topicId: string | null;
-  /** From `NoteKeeper`: without tags, but still with its character references. */
+  /** `NoteKeeper` has taken off its tags, and left its character references. */
   html: string;
 }
 
@@ -131,7 +131,7 @@ export interface P6Calendar {
   /** The fallback for a project that names no calendar. */
   isDefault: boolean;
   hoursPerDay: number | null;
-  /** From Monday. A day that the file does not list is null or missing. Make each with `shiftsOf`. */
+  /** The week starts on Monday, and a day that the file does not list is null or missing. `shiftsOf` makes each day. */
   week: readonly (Shifts | null)[];
   exceptions: ReadonlyMap<Day, Shifts>;
 }

@@ -67,7 +67,7 @@ export class WordFinder<T extends Term> {
     }
   }
 
-  /** The name is in its search form. */
+  /** `name` must be in its search form. */
   find(name: string): T[] {
     const words = this.wordsOf(name);
     const found: T[] = [];

@@ -4,9 +4,8 @@ import type { Activity, ActivityCode } from '../model/schedule';
 export interface CodeColumn {
   type: string;
   isUserField: boolean;
-  /** 0, or how many columns of this type's name come before it. */
+  /** It counts the columns of this type's name that come before it. */
   repeat: number;
-  /** Its place in `CodeColumns.columns`. */
   index: number;
 }
 

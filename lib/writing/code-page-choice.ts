@@ -4,13 +4,13 @@ import type { Pacer } from '../io/pacer';
 import { CODE_PAGES } from '../io/text/code-pages';
 
 export interface CodePage {
-  /** A WHATWG label. */
+  /** The page is named by its WHATWG label. */
   label: string;
   encode(text: string): Uint8Array;
 }
 
 const LETTER = /[\p{L}\p{M}]/u;
-/** Han, kana and Hangul. */
+/** These ranges are Han, kana and Hangul. */
 const EAST_ASIAN_LETTER = /[\u3041-\u30FA\u3400-\u9FFF\uAC00-\uD7A3\uF900-\uFAFF\uFF66-\uFF9D]/;
 const KANA = /[\u3041-\u30FA\uFF66-\uFF9D]/;
 const GREEK_LETTER = /[\u0386-\u03CE]/;

@@ -15,18 +15,18 @@ export class TextFitter {
     return headOf(line, maxLength);
   }
 
-  /** For a field that must be filled. */
+  /** Works like `fit`, for a field that must be filled. */
   fitFilled(text: string, maxLength: number, whenBlank: string): string {
     return this.fit(text, maxLength) || this.changed('', whenBlank);
   }
 
-  /** For a field that must be filled, and differ from the other `names`. */
+  /** The field must be filled, and must differ from the other `names`. */
   fitUnique(text: string, names: UniqueNames, whenBlank: string): string {
     const line = this.fit(text, names.maxLength);
     return this.changed(line, names.claim(line || whenBlank));
   }
 
-  /** For a change that one format alone asks for. Returns `written`. */
+  /** Reports a change that one format alone asks for, and returns `written`. */
   changed(text: string, written: string): string {
     if (written !== text) this.losses.add('changedTexts');
     return written;

@@ -53,7 +53,7 @@ export async function outcomeOf({ names, bytes }: MadeFile, locale: string): Pro
   let wasAsked = false;
   const isRight = await readsRight({
     locale,
-    // As a user would, who sees only the names shown.
+    // This answers as a user would, who sees only the names shown.
     askCodePage: async (readings) => {
       wasAsked = true;
       const isOwn = (shown: string): boolean => names.some((name) => name.includes(shown.replaceAll('""', '"')));
@@ -66,7 +66,7 @@ export async function outcomeOf({ names, bytes }: MadeFile, locale: string): Pro
 async function encoderOf(encoding: string): Promise<(text: string) => Uint8Array> {
   if (encoding === 'utf-8') return (text) => new TextEncoder().encode(text);
   if (encoding.startsWith('windows-')) return createSinglebyteEncoder(encoding);
-  // Imported as lib/ does it: the library refuses to be loaded twice, and tsx loads a static import apart.
+  // The library refuses to be loaded twice, and tsx loads a static import apart, so this imports it as lib/ does.
   return (await import('@exodus/bytes/multi-byte.js')).createMultibyteEncoder(encoding);
 }
 

@@ -6,7 +6,7 @@ import type { MppFormat } from './version';
 export interface Layout {
   /** The size of a row's entry in `FixedMeta`. */
   flagsSize: number;
-  /** The same for `Fixed2Meta`: none without that stream, and several where it has to be told from the stream. */
+  /** `Fixed2Meta` has no entry size where it is missing, and several where the size has to be told from the stream. */
   laterFlagsSizes: readonly number[];
   fixed: Map<number, FixedColumn>;
   /** The key of each field in the variable data. */

@@ -20,7 +20,7 @@ const later = (offset: number, size = 4): FixedColumn => ({ part: PART.laterReco
 const flag = (offset: number, mask: number): FixedColumn => ({ part: PART.flags, offset, size: mask });
 const laterFlag = (offset: number, mask: number): FixedColumn => ({ part: PART.laterFlags, offset, size: mask });
 
-/** For MPP14 by Project 2013 and later, MPP14 by Project 2010, MPP12 and MPP9. The last entry serves those after it. */
+/** The entries serve MPP14 by Project 2013 on, MPP14 by Project 2010, MPP12 and MPP9. A short list repeats its last. */
 type ByEra<Value> = readonly Value[];
 
 interface KnownTable {

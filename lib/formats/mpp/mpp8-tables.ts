@@ -9,13 +9,13 @@ import { PART, type Column, type FixedColumn, type OpenTable, type Row, type Tab
 import type { Version } from './version';
 
 interface Mpp8Layout {
-  /** As Project 98 writes it, and as later releases do where that differs. */
+  /** The first size is Project 98's, and any other is that of later releases. */
   recordSizes: readonly number[];
   isLive(record: Binary): boolean;
   /** Without a unique ID at the start of the record, a row goes by its place. */
   hasUid?: true;
   offsets: Record<number, number>;
-  /** The offset and the mask. */
+  /** A flag is placed by its offset and its mask. */
   flags?: Record<number, [number, number]>;
   /** The offsets of pointers into the heap. */
   pointers?: Record<number, number>;

@@ -18,7 +18,7 @@ export interface Row {
 export interface FixedColumn {
   part: number;
   offset: number;
-  /** For a yes/no field, the mask of its bit in that byte. */
+  /** A yes/no field holds the mask of its bit here instead. */
   size: number;
 }
 

@@ -37,7 +37,7 @@ interface Line {
 /** Rows are stored in the order that they were made. */
 const byRowOrder = (a: Line, b: Line): number => a.sortKey - b.sortKey || a.rowId - b.rowId;
 
-/** In the order that Project shows them, without the project's own row. This fills the progress bar from 10% to 65%. */
+/** Gives the tasks in the order that Project shows them, without the project's own row. */
 export async function readTasks(
   open: OpenTable,
   lookups: Lookups,

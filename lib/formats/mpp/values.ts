@@ -2,7 +2,7 @@ import { i32, u16, type Binary } from '../../io/ole/binary';
 import { MINUTES_PER_DAY, type Day, type WallTime } from '../../model/wall-time';
 import { TENTHS_PER_MINUTE } from '../../msproject/vocabulary';
 
-/** For 8-bit text that names no code page. */
+/** Text of 8 bits that names no code page is read in this one. */
 export const WESTERN_CODE_PAGE = 1252;
 
 /** Project counts from 31 December 1983. */

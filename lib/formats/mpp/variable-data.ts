@@ -15,7 +15,7 @@ const ENTRIES_PER_STEP = 4096;
 /** Where the wanted values are. Each row has a slot, so that one look-up serves all of its fields. */
 class ValueIndex {
   readonly slots = new Map<number, number>();
-  /** By key, then by slot. */
+  /** The offsets are listed by key, and then by slot. */
   readonly offsets: (number[] | undefined)[];
 
   constructor(

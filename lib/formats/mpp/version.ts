@@ -6,7 +6,7 @@ export type MppFormat = 8 | 9 | 12 | 14;
 
 export interface Version {
   format: MppFormat;
-  /** Of the application that saved the file: 14 is Project 2010, 15 is 2013. A release can save older formats. */
+  /** This is the release that saved the file, which may be newer than its format. 14 is Project 2010, and 15 is 2013. */
   release: number;
   rootProperties: string | null;
   dataStorage: string;
@@ -21,7 +21,7 @@ const FORMATS: readonly Omit<Version, 'release'>[] = [
 const FIRST_STRING_AT = 28;
 const HEAD_BYTES = 1024;
 
-/** From the `CompObj` stream, which names the application and then the format. */
+/** The `CompObj` stream names the application and then the format. */
 export function versionOf(compObj: Stream): Version {
   const bytes = compObj.slice(0, HEAD_BYTES);
   const stringAt = (at: number): string => untilZero(bytes.slice(at + 4, at + 4 + u32(bytes, at)));

@@ -9,7 +9,7 @@ export interface ClockStyle {
 
 /** A date as written, before anything says which number is the day. */
 export interface DateText {
-  /** One to three, without the month where that is a name. `'03` keeps its apostrophe. */
+  /** A date has one to three numbers, since its month may be a name. `'03` keeps its apostrophe. */
   numbers: string[];
   month: number | null;
   /** The first word that is not the month. */

@@ -1,4 +1,4 @@
-/** Far more than any record has. It bounds the cost of a line that is all separators. */
+/** No record has nearly this many. The limit bounds the cost of a line that is all separators. */
 const MAX_FIELDS = 4096;
 
 /**

@@ -6,7 +6,7 @@ export type TimeUnit = 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
 interface Vocabulary {
   /** Column names and flags that show this language. */
   telltales: string;
-  /** In the order of `TIME_UNITS`. */
+  /** They stand in the order of `TIME_UNITS`. */
   units: readonly string[];
   /** Turns a unit into its elapsed twin, where `%` stands for the unit. */
   elapsed: string;
@@ -140,7 +140,7 @@ export interface Language {
   weekdays: readonly string[];
 }
 
-/** Lower case, without accents, and with plain spaces and digits. */
+/** Gives the text in lower case, without accents, and with plain spaces and digits. */
 export function fold(text: string): string {
   const lower = text.trim().toLowerCase();
   return /[\u0080-\uffff]/.test(lower)
@@ -187,7 +187,7 @@ const MONTH_NAMES = VOCABULARIES.flatMap(({ months }) =>
 );
 const SHORTEST_ABBREVIATION = 3;
 
-/** From 1, for a whole or shortened name in any of the languages. Null for `jui`, which starts two months. */
+/** Numbers a whole or shortened name in any of the languages from 1. `jui` starts two months, and gives null. */
 export function monthNamed(word: string): number | null {
   const matches = MONTH_NAMES.filter(({ name }) =>
     word.length < SHORTEST_ABBREVIATION ? name === word : name.startsWith(word),

@@ -33,13 +33,13 @@ export const COMMENT_KEYS = { charset: 'Charset', statusDate: 'Status Date' } as
 export const NOTE_BREAK = '\x7F';
 /** Where an assignment holds the resource's unique ID, counting the record number as field 0. */
 export const ASSIGNED_UID_FIELD = 13;
-/** For one task. */
+/** The format allows one task no more. */
 export const MAX_ASSIGNMENTS = 100;
 
 export interface Column {
-  /** The same in every language. */
+  /** A column's number is the same in every language. */
   number: number;
-  /** In English. */
+  /** Only the English label is known. */
   label: string;
 }
 
@@ -83,7 +83,7 @@ export const TASK_COLUMNS = {
   resume: column(152, 'Resume'),
 };
 
-/** Written so that Project keeps the dates and the outline. Reading needs none of them. */
+/** These are written so that Project keeps the dates and the outline. Reading needs none of them. */
 export const SCHEDULING_COLUMNS = {
   constraintDate: column(68, 'Constraint Date'),
   fixed: column(80, 'Fixed'),

@@ -2,7 +2,7 @@ import { MINUTES_PER_DAY } from '../../model/wall-time';
 import type { Language, TimeUnit } from './languages';
 
 export interface Duration {
-  /** Working days, or days of 24 hours. */
+  /** These are working days, or days of 24 hours when elapsed. */
   days: number;
   isElapsed: boolean;
 }

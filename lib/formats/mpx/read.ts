@@ -134,7 +134,7 @@ async function addResources(rows: MpxRows, records: ProjectRecords, decode: Deco
   });
   await pacer.each(rows.tasks.rows, ({ task, resourceNames }) => {
     if (resourceNames === '') return;
-    // As in `Carpenter[200%],Crane`. Project allows none of these marks in a name.
+    // The list reads like `Carpenter[200%],Crane`. Project allows none of these marks in a name.
     const list = decode(resourceNames).replace(/\[[^[\]]*\]/g, '');
     list.split(/[,;]/, MAX_ASSIGNMENTS).forEach((listed) => {
       const name = listed.trim();

@@ -8,7 +8,6 @@ import { NO_RECORD } from './layout';
 
 interface RecordsRead extends LinesRead {
   separator: string;
-  /** The fields of the first record. */
   header: string[];
 }
 
@@ -51,7 +50,7 @@ class RecordFramer {
     else this.keepOpen(line);
   }
 
-  /** False if its quote never closed. */
+  /** Returns false if the record's quote never closed. */
   closeOpenRecord(): boolean {
     if (this.open.length === 0) return true;
     const text = this.open.join('\n');

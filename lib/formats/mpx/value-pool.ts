@@ -6,7 +6,7 @@ import type { LinkTerms } from './predecessors';
 import type { Duration } from './quantities';
 import { Spellings } from './spellings';
 
-/** Links, assignments and the like, all together. It stops a file before they fill the memory. */
+/** Links, assignments and the like share this limit, which stops a file before they fill the memory. */
 const MAX_OTHER_ROWS = 5 * MAX_TASK_ROWS;
 
 /** The values of all kinds of record, and what they add up to. */

@@ -57,7 +57,7 @@ export function textColumnOf({ field }: CustomField): Column {
   return TEXT_COLUMNS[TEXT_FIELDS.indexOf(field)];
 }
 
-/** In the order of the plan's fields. */
+/** The values come in the order of the plan's fields. */
 export function textValues({ work }: ExportRow, { customFields }: ExportPlan): Field[] {
   const values = work ? customFields.valuesOf(work.activity) : [];
   return customFields.fields.map((column) => values.find(({ field }) => field === column.field)?.value ?? '');
@@ -75,7 +75,7 @@ export function noteText(notes: string): string {
   return notes.replace(/[\0-\x09\x0B\x0C\x0E-\x1F\x7F]/g, ' ').replace(/\r\n?|\n/g, NOTE_BREAK);
 }
 
-/** One unit of the resource, for the whole of the work. */
+/** An assignment is one unit of the resource, for the whole of the work. */
 export function assignmentFields(
   resourceId: number,
   { activity, percent }: ProjectWork,

@@ -15,7 +15,7 @@ import type { LossReport } from '../../writing/losses';
 const MONTHS = 'January February March April May June July August September October November December'.split(' ');
 const MAX_PERIODS = 3;
 
-/** Day first, a 24-hour clock, and the display format `14 November 2005 08:00`, which keeps century and time. */
+/** Dates go day first on a 24-hour clock, in the display format that keeps century and time. */
 export const DATE_STYLE = [1, 1, 480, '/', ':', '', '', 2];
 
 /** Writes dates in `DATE_STYLE`, and works out each day's text once. */

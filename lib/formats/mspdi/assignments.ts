@@ -5,7 +5,7 @@ import { addStretches, stretchesAround } from '../../msproject/stretches';
 import { withLazyChild } from './lazy-child';
 import type { MspdiValues } from './values';
 
-/** Remaining and actual work. The other types are baselines and costs. */
+/** These types are remaining and actual work. The others are baselines and costs. */
 export const WORK_TYPES = ['1', '2'];
 const NO_WORK = 'PT(?:0+(?:\\.0+)?[HMS])+';
 const SOME_WORK = 'PT[1-9][\\w.]*';

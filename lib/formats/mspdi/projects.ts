@@ -13,13 +13,13 @@ import { ListedWork } from './listed-work';
 import { addLinks, TASK, taskOf } from './tasks';
 import { MspdiValues } from './values';
 
-/** Project's own limit. */
+/** Project itself allows no more. */
 const MAX_SUBPROJECTS = 998;
 
 /** Gathers the file's project and those inserted in it, each of which is a whole `Project` inside a task. */
 export class Projects {
   private readonly read: MspdiValues;
-  /** In the order that they closed, so the file's own is the last. */
+  /** Projects stand in the order that they closed, so the file's own is the last. */
   private readonly closed: { records: ProjectRecords; tables: FieldTables }[] = [];
   private readonly listedWork: ListedWork;
   private taskCount = 0;

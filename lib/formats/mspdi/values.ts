@@ -26,7 +26,7 @@ function parseDay(text: string): Day | null {
   return time === null ? null : dayOf(time);
 }
 
-/** `PT40H0M0S`. The sign may stand before the whole or before any part. */
+/** Reads a duration such as `PT40H0M0S`. The sign may stand before the whole or before any part. */
 function parseMinutes(text: string): number | null {
   const match = text.length > 2 ? DURATION.exec(text) : null;
   if (!match) return null;

@@ -10,7 +10,7 @@ import { XmlStream } from './write-stream';
 import { TaskElements } from './write-tasks';
 import { timeText } from './write-values';
 
-/** The first version with manually scheduled tasks. */
+/** Project 2010 is the first version with manually scheduled tasks. */
 const PROJECT_2010 = 14;
 const WORK_RESOURCE = 1;
 const ROOM: FormatRoom = { fields: Array.from(FIELD_NAMES.keys()), maxRowNumber: Infinity, hasTaskCalendars: true };

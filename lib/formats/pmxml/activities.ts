@@ -3,7 +3,7 @@ import type { P6Activity } from '../../p6/records';
 import { ACTIVITY_KINDS } from '../../p6/vocabulary';
 import type { PmxmlValues } from './values';
 
-/** Enough to match an activity and find its finish. */
+/** These are enough to match an activity and find its finish. */
 const BASELINE_TEXTS = [
   'Id',
   'Type',

@@ -7,7 +7,7 @@ const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', '
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d),?(.*)$/;
 const NAMED_MONTH = /^(?:(\d\d?)\.?[- /]?([a-z]{3,9})\.?|([a-z]{3,9})\.? (\d\d?)),?[- /]?(\d{4}|\d\d)(?!\d),?(.*)$/i;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:[T ]?(\d\d):?(\d\d)(?::?\d\d)?)?$/;
-/** From 1954 to 2119. Any other number is not a date. */
+/** Serial numbers are taken from 1954 to 2119. Any other number is not a date. */
 const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 const LONGEST_DATE = 48;
 

@@ -20,9 +20,9 @@ export const passOverRows: TakeRows = (text, from) => {
 };
 
 export interface RowForm {
-  /** Of the needed cells, in rising order. */
+  /** The places of the needed cells are in rising order. */
   places: readonly number[];
-  /** Those of them that hold a key, and so no space. */
+  /** These needed cells hold a key, and so no space. */
   keyPlaces: readonly number[];
   /** How many cells a row must have. Null lets any follow the needed ones. */
   width: number | null;

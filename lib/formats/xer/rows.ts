@@ -5,7 +5,7 @@ import { passOverRows, rowTaker, type TakeRows } from './plain-rows';
 
 /** Gives a column's place among a row's cells. A column that the table lacks gets a place that is always empty. */
 export type Columns = (name: string) => number;
-/** Good only until the next row. The cell of a key, whose column's name ends in `_id`, comes trimmed. */
+/** The cells last only until the next row. The cell of a key, whose column's name ends in `_id`, comes trimmed. */
 export type Cells = readonly (string | undefined)[];
 export type RowReader = (cells: Cells) => void;
 /** Asks for its columns once, and returns what to do with each row. */
@@ -13,7 +13,7 @@ export type TableReader = (column: Columns) => RowReader;
 
 /** Real schedules keep about a dozen rows for each activity. */
 const MAX_KEPT_ROWS = MAX_ACTIVITIES * 20;
-/** Several times the widest table. */
+/** The widest table has a fraction of this many columns. */
 const MAX_CELLS = 1024;
 /** The marker's own cell, which is blanked. */
 const ABSENT = 0;
@@ -29,7 +29,7 @@ export class RowScanner {
   private visit: RowReader | null = null;
   private takeRows: TakeRows | null = passOverRows;
   private names: string[] = [];
-  /** Where a stray tab can be told from a separator, or -1. */
+  /** This is the column in which a stray tab can be told from a separator, or -1. */
   private freeText = -1;
   private cellsNeeded = 0;
   private keyPlaces: number[] = [];
@@ -115,7 +115,7 @@ export class RowScanner {
   }
 
   private setColumns(names: string[]): void {
-    // Other columns without a new table: a %T line is damaged, and with it a whole table would go missing.
+    // Other columns without a new table mean that a %T line is damaged, and a whole table would go missing.
     const isStray = this.names.length > 0 && names.join() !== this.names.join();
     if (isStray && names.some((name) => name === 'task_id' || name === 'wbs_id')) throw unreadable('damaged');
     this.names = names;

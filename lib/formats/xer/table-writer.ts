@@ -3,7 +3,7 @@ import { isoWallTime, type WallTime } from '../../model/wall-time';
 import type { CodePageWriter } from '../../writing/code-page-writer';
 
 type Cell = string | number;
-/** By column, in order: a constant, or how to get the cell from a row. Text must be fitted and `quoted`. */
+/** Each column has a constant, or a way to get its cell from a row. Text must be fitted and `quoted`. */
 export type Layout<Row> = Record<string, Cell | ((row: Row, index: number) => Cell)>;
 
 /** The file holds one project, and one row in each table that P6 needs only to refer to. */

@@ -12,7 +12,7 @@ import type { Values } from './values';
 export class XerTables {
   private readonly records = emptyRecords();
   private readonly details = new Map<string, P6Details>();
-  /** By `proj_id`. Rows that name no project gather under the empty id. */
+  /** The key is `proj_id`. Rows that name no project gather under the empty id. */
   private readonly projects = new Map<string, P6Project>();
   /** The projects that have a PROJECT row, in its order, and whether each was exported. */
   private readonly listed = new Map<P6Project, boolean>();

@@ -28,7 +28,7 @@ export class Values {
     this.dates = new DateReader(order);
   }
 
-  /** Still one character per byte: the code page is known only once every name has been seen. */
+  /** The text keeps one character per byte, since the code page is known only once every name has been seen. */
   text(cell: Cell): string {
     if (!cell) return '';
     if (ODD.test(cell) && !this.oddNames.has(cell)) this.oddNames.add(this.names.add(cell));

@@ -83,7 +83,7 @@ function writeProject(plan: WritePlan, shortName: string, out: TableWriter): Pro
   });
 }
 
-/** P6's defaults, but for the calendar that lags count on. */
+/** The options are P6's defaults, but for the calendar that lags count on. */
 function writeOptions({ project }: WritePlan, out: TableWriter): Promise<void> {
   return out.table('SCHEDOPTIONS', ONE_ROW, {
     ...all(ONLY_ID, 'schedoptions_id proj_id'),

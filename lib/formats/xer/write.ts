@@ -9,7 +9,7 @@ import { writeAssignments, writeCodesAndNotes, writeLinks, writeTaskCodes, write
 
 /** P6 refuses a file that is newer than itself. */
 const VERSION = '8.2';
-/** In the order in which P6 writes its tables. */
+/** The parts stand in the order in which P6 writes its tables. */
 const PARTS = [writeSetup, writeTasks, writeCodesAndNotes, writeLinks, writeAssignments, writeTaskCodes];
 const TABLES_SHARE = 0.75;
 

@@ -14,9 +14,9 @@ const ENTRY_TYPE = { storage: 1, stream: 2, root: 5 };
 const NO_ENTRY = 0xffffffff;
 const MINI_SECTOR_SIZE = 64;
 const MINI_STREAM_LIMIT = 4096;
-/** Far more than any storage of a schedule holds. */
+/** No storage of a schedule holds nearly this many. */
 const MAX_MEMBERS = 2000;
-/** For the streams that are asked for. Reading a schedule takes about six times their size in memory on Hermes. */
+/** Reading a schedule takes about six times the size of its needed streams in memory on Hermes. */
 const MAX_READ_BYTES = 64 * MEGABYTE;
 /** Up to this size, one read of everything is cheaper than a dozen reads of parts. */
 const SMALL_FILE_BYTES = 2 * CHUNK_BYTES;
@@ -29,7 +29,7 @@ export class CompoundFile {
   private readonly miniFat: AllocationTable;
   private readonly membersByPath = new Map<string, Map<string, Binary>>();
 
-  /** By directory entry. A table gives each sector out once, so a stream that is read again finds its chain here. */
+  /** A table gives each sector out once, so a stream that is read again finds its chain here by its directory entry. */
   private readonly knownChains = new Map<Binary, number[]>();
 
   private constructor(

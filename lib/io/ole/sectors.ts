@@ -58,7 +58,7 @@ export class AllocationTable {
 
 export interface Chain {
   sectors: readonly number[];
-  /** In bytes. */
+  /** The size counts bytes, not sectors. */
   size: number;
 }
 

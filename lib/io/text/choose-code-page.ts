@@ -14,7 +14,7 @@ export type NamesIn = (encoding: string) => Promise<string[][]>;
 export interface CodePageOptions {
   /** The page of this very file, as the user chose it. Only a byte-order mark overrules it. */
   encoding?: string | null;
-  /** The phone's, as a BCP-47 tag. */
+  /** The phone's locale is a BCP-47 tag. */
   locale?: string;
   /** The page that the file's job used before. A job is known by its names, and those depend on the page. */
   codePageOfJob?: (namesIn: NamesIn) => Promise<string | null>;
@@ -31,9 +31,8 @@ interface CodePageContext extends CodePageOptions {
 interface ScannedText {
   sample: NameSample;
   marked: Marked;
-  /** A code page that the file names. */
   declared?: string;
-  /** By project. */
+  /** Each project has a list of its own. */
   activityNames: () => string[][];
 }
 

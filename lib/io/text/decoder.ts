@@ -9,7 +9,7 @@ export const NOT_ASCII = /[^\0-\x7F]/;
 export const REPLACEMENT = '\uFFFD';
 const REPLACEMENT_IN_UTF8 = '\xEF\xBF\xBD';
 
-/** As in `1251`, Java's `MS949` and Python's `cp932`. */
+/** A page may be named by its number, as in `1251`, Java's `MS949` and Python's `cp932`. */
 const NUMBERED = /^(?:cp|ms|ibm|windows)?-?(\d+)$/;
 const SINGLE_BYTE_WINDOWS = /^windows-(?:874|125[0-8])$/;
 /** The upper halves of the two DOS code pages that MPX allows. The Encoding Standard has neither. */

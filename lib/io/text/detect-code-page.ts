@@ -3,9 +3,9 @@ import { CODE_PAGES } from './code-pages';
 import { decoderFor } from './decoder';
 
 interface Detection {
-  /** WHATWG labels, the likeliest first. */
+  /** These are WHATWG labels, the likeliest first. */
   ranked: string[];
-  /** By the library's usual threshold. */
+  /** The library's usual threshold decides. */
   isConfident: boolean;
 }
 
@@ -19,10 +19,10 @@ const LIBRARY_NAMES: Record<string, string> = {
   'euc-kr': 'cp949',
 };
 export const LIBRARY_PAGES = CODE_PAGES.map((label) => LIBRARY_NAMES[label] ?? label);
-/** A character in each of the double-byte pages. */
+/** These bytes are a character in each of the double-byte pages. */
 const TWO_BYTES = '\xB0\xA1';
 
-/** One call of jschardet, on phrases that hold one character per byte. */
+/** Calls jschardet once, on phrases that hold one character per byte. */
 export async function detectCodePage(phrases: readonly string[], pacer: Pacer): Promise<Detection> {
   // The call cannot pause, so the decoders that it tries build their tables beforehand, one at a time.
   for (const page of Object.keys(LIBRARY_NAMES)) {

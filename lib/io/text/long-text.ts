@@ -1,7 +1,7 @@
 import { MAX_RECORD_BYTES, MEGABYTE } from '../limits';
 import { tooLarge } from '../read-error';
 
-/** Longer than a piece, so that the outcome never depends on where pieces end. */
+/** This is longer than a piece, so that the outcome never depends on where pieces end. */
 const LONG = MEGABYTE / 4;
 /** What a part takes in memory beside its text. */
 const PART_BYTES = 32;

@@ -1,6 +1,6 @@
 import { NOT_ASCII } from './decoder';
 
-/** Enough for jschardet, whose time grows with its input. */
+/** jschardet needs no more, and its time grows with its input. */
 const SPREAD_PHRASES = 120;
 /** How far a phrase reaches on each side of its first byte outside ASCII, where a space allows the cut. */
 const PHRASE_REACH = 60;
@@ -14,7 +14,7 @@ const BREAK = /[<>\0-\x1F\x7F]/;
  * currency symbols, whatever its language.
  */
 export class NameSample {
-  /** Those that are more than ASCII, with one character per byte. */
+  /** Only fields that are more than ASCII are kept, with one character per byte. */
   readonly fields: string[] = [];
   /** Each shows a byte for the first time. So two single-byte pages that agree on these agree on the whole file. */
   private readonly firstUses: string[] = [];

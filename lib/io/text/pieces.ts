@@ -7,7 +7,7 @@ import type { Pacer } from '../pacer';
  */
 export type Marked = 'utf-8' | 'utf-16' | null;
 
-/** Small enough that decoding or splitting one piece never holds the thread for long. */
+/** A piece is small enough that decoding or splitting it never holds the thread for long. */
 const PIECE_BYTES = CHUNK_BYTES / 12;
 
 /** Visits a text file piece by piece, without its byte-order mark. Progress fills the pacer's current stage. */

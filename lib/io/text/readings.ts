@@ -3,11 +3,11 @@ import { decoderFor } from './decoder';
 
 /** How a file's names read in one code page. */
 export interface Reading {
-  /** A WHATWG label. */
+  /** The encoding is named by its WHATWG label. */
   encoding: string;
   /** The same few names in every reading of a file, chosen so that no two readings look alike. */
   names: string[];
-  /** True for the two likeliest readings, and for one in each other alphabet that the bytes allow. */
+  /** The two likeliest readings come first, with one in each other alphabet that the bytes allow. */
   isOnFirstScreen: boolean;
 }
 

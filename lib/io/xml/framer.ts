@@ -71,7 +71,7 @@ export class Framer {
     if (this.text.length - this.at > MAX_RECORD_BYTES) throw tooLarge();
   }
 
-  /** Nearly all of a large file goes by in here. False where it takes `takeMarkup`, whose result is the same. */
+  /** Nearly all of a large file goes by in here. Where this finds nothing, `takeMarkup` gives the same result. */
   private takePlainMarkup(): boolean {
     const { open, at: from } = this;
     const parent: OpenElement | undefined = open[open.length - 1];
@@ -94,7 +94,7 @@ export class Framer {
     else this.start(name, '');
   }
 
-  /** Takes the text up to the next markup, and then that markup. False when it takes more of the file to do so. */
+  /** Takes the text up to the next markup, and then that markup. Returns false when that needs more of the file. */
   private takeMarkup(): boolean {
     const { text } = this;
     const parent: OpenElement | undefined = this.open[this.open.length - 1];

@@ -23,13 +23,13 @@ export function markupAt(text: string, at: number): RegExpExecArray | null {
   return match;
 }
 
-/** Where the XML starts, under any title lines. -1 when the text ends before that. */
+/** Finds where the XML starts, under any title lines. Returns -1 when the text ends before that. */
 export function documentStartIn(text: string): number {
   const start = DOCUMENT_START.exec(text);
   return start ? start.index + start[0].indexOf('<') : -1;
 }
 
-/** With its colon, or empty. */
+/** The prefix includes its colon. */
 export function prefixOf(name: string): string {
   return name.slice(0, name.lastIndexOf(':') + 1);
 }

@@ -41,7 +41,7 @@ const SHORT_TEXT = 20;
 
 /** Has the library parse each batch, and visits the records in its result. */
 export class RecordReader {
-  /** By depth, after one that stands for the document. */
+  /** The first entry stands for the document, and each later one for the element at that depth. */
   private readonly open: OpenElement[];
   private heldBytes = 0;
   private mayHoldForbidden = false;

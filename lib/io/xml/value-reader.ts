@@ -15,7 +15,7 @@ export type ReadValue<Value> = (text: string | undefined) => Value | null;
 export class ValueReader {
   readonly number = this.readerOf(parseNumber);
   readonly flag = this.readerOf((text) => FLAGS.get(text) ?? FLAGS.get(text.toLowerCase()) ?? null);
-  /** Minutes of the day. */
+  /** A time of day is read as its minutes. */
   readonly clock = this.readerOf(parseClock);
 
   constructor(private readonly warnings: { unreadableValues: number }) {}
@@ -29,7 +29,7 @@ export class ValueReader {
     };
   }
 
-  /** For values that are slow to parse and often repeated, such as dates. */
+  /** Values such as dates are slow to parse and often repeated. */
   rememberingReaderOf<Value>(parse: (text: string) => Value | null): ReadValue<Value> {
     const known = new Map<string, Value | null>();
     return this.readerOf((text) => {

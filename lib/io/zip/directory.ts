@@ -6,14 +6,14 @@ import { tooLarge, unreadable } from '../read-error';
 
 /** A file in a zip, as the central directory states it. Only unpacking shows whether the sizes are true. */
 export interface ZipEntry {
-  /** With its folders, one character per byte. A zip does not always say which encoding that is. */
+  /** The path includes its folders and has one character per byte, since a zip does not always name its encoding. */
   storedPath: Binary;
   size: number;
   packedSize: number;
   method: number;
   checksum: number;
   isEncrypted: boolean;
-  /** Where its local header starts. */
+  /** The position is that of the entry's local header. */
   position: number;
 }
 
@@ -28,7 +28,7 @@ const EXTRA = { zip64: 0x0001, unicodePath: 0x7075 };
 const IN_ZIP64 = 0xffffffff;
 /** Starts the first part of a split zip, and stays there when one part was enough. */
 const SPLIT_MARKER = 'PK\x07\x08';
-/** As in `job.z01` and `job.zip.001`. */
+/** Tools name the parts `job.z01` or `job.zip.001`. */
 const NAME_OF_A_PART = /\.(?:z\d\d|zip\.\d{3})$/i;
 const MAX_ENTRIES = 10_000;
 const MAX_DIRECTORY_BYTES = 8 * MEGABYTE;

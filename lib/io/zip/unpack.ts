@@ -16,7 +16,7 @@ const SLICE_BYTES = 1024;
 const HEAD_SLICE_BYTES = 256;
 /** A deflate block that is not packed holds up to 64 KB. Past that, fflate would only pile up what it is given. */
 const MAX_BYTES_WITHOUT_OUTPUT = 128 * 1024;
-/** Small enough to encode for a native write within one slice of time. */
+/** This much can be encoded for a native write within one slice of time. */
 const SINK_BYTES = CHUNK_BYTES / 4;
 
 export function canUnpack({ isEncrypted, method }: ZipEntry): boolean {
