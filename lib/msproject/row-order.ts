@@ -4,13 +4,14 @@ import type { TaskRecord } from './records';
 
 /**
  * Project places rows by their numbers, and other tools may write them in any order. Some of those put a key of their
- * own in that number, so the file's order stands where numbers repeat or the outline numbers confirm it.
+ * own in that number, so the file's order stands where the outline numbers confirm it or the numbers give no outline.
  */
 export async function inRowOrder(tasks: readonly TaskRecord[], pacer: Pacer): Promise<readonly TaskRecord[]> {
   if (await rises(tasks, (a, b) => a.rowId <= b.rowId, pacer)) return tasks;
   if (await rises(tasks, (a, b) => isEarlierInOutline(a.outlineNumber, b.outlineNumber), pacer)) return tasks;
   const sorted = await pacedSort(tasks, (a, b) => a.rowId - b.rowId, pacer);
-  return (await rises(sorted, (a, b) => a.rowId < b.rowId, pacer)) ? sorted : tasks;
+  const follows = (a: TaskRecord, b: TaskRecord): boolean => a.rowId < b.rowId && b.outlineLevel <= a.outlineLevel + 1;
+  return sorted[0].outlineLevel <= 1 && (await rises(sorted, follows, pacer)) ? sorted : tasks;
 }
 
 async function rises<Item>(

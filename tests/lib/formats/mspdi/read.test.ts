@@ -183,6 +183,11 @@ describe('rows that are not in the order of their numbers', () => {
     expect(await outlineOf(...rows)).toEqual(['East walls', 'West roof']);
   });
 
+  test('stay where the numbers would put work above its branch, or skip a level', async () => {
+    expect(await outlineOf(['East', 5, 1], ['walls', 2, 2])).toEqual(['East walls']);
+    expect(await outlineOf(['Site', 1, 1], ['East', 9, 2], ['walls', 2, 3])).toEqual(['East walls']);
+  });
+
   test('stay where numbers repeat', async () => {
     const outline = await outlineOf(['East', 1, 1], ['walls', 2, 2], ['West', 1, 1], ['roof', 2, 2]);
     expect(outline).toEqual(['East walls', 'West roof']);
