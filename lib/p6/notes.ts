@@ -10,7 +10,8 @@ const JUNK = /\uFEFF|ï»¿/g;
 const UNSEEN = /<!--[^]*?(?:-->|$)|<(style|script|title)\b[^<>]*>[^]*?(?:<\/\1\s*>|$)/gi;
 const LINE_BREAK = /<\/?(?:br|p|div|li|tr|h[1-6]|ul|ol|table|blockquote|pre|hr)\b[^<>]*>/gi;
 const CELL_END = /<\/t[dh]\s*>/gi;
-const TAG = /<(?:\/?[a-z][\w:-]*(?:[\s/][^<>]*)?|[!?][^<>]*)>/gi;
+/** Each match costs Hermes far more than a tag does, so one takes the tags that stand together. */
+const TAGS = /(?:<(?:\/?[a-zA-Z][\w:-]*(?:[\s/][^<>]*)?|[!?][^<>]*)>){1,100}/g;
 const MARKUP = /<(?:\/[a-z]|!|(?:html|body|p|div|br|img|font|span)\b)/i;
 /** XER writes a line end as 0x7F. */
 const LINE_ENDS = /[\r\n\x7F]+/g;
@@ -53,7 +54,7 @@ function withoutTags(note: string): string {
     .replace(LINE_ENDS, ' ')
     .replace(LINE_BREAK, '\n')
     .replace(CELL_END, ' ')
-    .replace(TAG, '');
+    .replace(TAGS, '');
 }
 
 function tidied(note: string): string {
