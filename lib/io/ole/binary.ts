@@ -7,20 +7,23 @@ import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
  */
 export type Binary = string;
 
+/** Hermes looks a string's method up anew at each call, and most of an MPP is read through this one. */
+const { charCodeAt } = String.prototype;
+
 export function u8(bytes: Binary, at: number): number {
-  return bytes.charCodeAt(at) | 0;
+  return charCodeAt.call(bytes, at) | 0;
 }
 
 export function u16(bytes: Binary, at: number): number {
-  return bytes.charCodeAt(at) | (bytes.charCodeAt(at + 1) << 8);
+  return charCodeAt.call(bytes, at) | (charCodeAt.call(bytes, at + 1) << 8);
 }
 
 export function i32(bytes: Binary, at: number): number {
   return (
-    bytes.charCodeAt(at) |
-    (bytes.charCodeAt(at + 1) << 8) |
-    (bytes.charCodeAt(at + 2) << 16) |
-    (bytes.charCodeAt(at + 3) << 24)
+    charCodeAt.call(bytes, at) |
+    (charCodeAt.call(bytes, at + 1) << 8) |
+    (charCodeAt.call(bytes, at + 2) << 16) |
+    (charCodeAt.call(bytes, at + 3) << 24)
   );
 }
 
