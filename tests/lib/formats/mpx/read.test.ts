@@ -278,3 +278,13 @@ describe('bad input', () => {
     await expect(read(WHOLE + note)).rejects.toMatchObject({ code: 'TOO_LARGE' });
   });
 });
+
+test('rows are put in the order of their numbers, unless the outline numbers confirm the file', async () => {
+  const parentOfWalls = async (east, west, walls) => {
+    const rows = [`70,1,East,1,${east}`, `70,3,West,1,${west}`, `70,2,Walls,2,${walls}`];
+    const { wbs } = await readMpxRecords(['61,90,1,3,99', ...rows]);
+    return names(wbs);
+  };
+  expect(await parentOfWalls('1', '2', '1.1')).toEqual(['East']);
+  expect(await parentOfWalls('1', '2', '2.1')).toEqual(['West']);
+});
