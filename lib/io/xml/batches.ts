@@ -1,3 +1,5 @@
+import { unreadable } from '../read-error';
+
 /** A well-formed document for one call of the library: the next records, inside the elements that hold them. */
 export interface Batch {
   xml: string;
@@ -33,6 +35,8 @@ export class Batches {
 
   /** `content` is decoded already, so no cut can fall among the bytes of a letter. */
   addText(name: string, content: string): void {
+    // In a double-byte page, half a character swallows the bracket after it, and with that the end of a section.
+    if (content.lastIndexOf('<![CDATA[') > content.lastIndexOf(']]>')) throw unreadable('damaged');
     this.start(name, '');
     content.match(TEXT_RUN)?.forEach((run) => this.add(run));
     this.end(false);

@@ -206,6 +206,11 @@ describe('refusals', () => {
     ['<?xml version="1.0" encoding="IBM037"?><Root><Row><Name>é</Name></Row></Root>', 'codePage'],
   ])('%s is %s', (xml, reason) => expect(rowsOfFile(xml)).rejects.toMatchObject({ code: 'UNREADABLE', reason }));
 
+  test('a CDATA section that does not end once it is decoded is damage', async () => {
+    const xml = '<?xml version="1.0" encoding="Shift_JIS"?><Root><Row><Name><![CDATA[\x83]]></Name></Row></Root>';
+    await expect(rowsOfFile(Buffer.from(xml, 'latin1'))).rejects.toMatchObject({ reason: 'damaged' });
+  });
+
   test('nesting ends at the limit, in cut elements too', async () => {
     expect(await rowsOf(nested(MAX_NESTING - 1))).toEqual([]);
     await expect(rowsOf(nested(MAX_NESTING))).rejects.toMatchObject({ reason: 'nestedTooDeep' });
