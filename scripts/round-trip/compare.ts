@@ -12,6 +12,8 @@ import { Check, COMPARED_ELSEWHERE, inWrittenOrder, RoundTrip, type ExportFormat
 const PROJECT_RULES: Rules<Project> = {
   id: COMPARED_ELSEWHERE,
   name: (source, copy, check) => check.text(source.name, copy.name),
+  // The time of saving belongs to the source file, and only Project XML has a place for it.
+  savedAt: (source, copy, check) => check.same(check.trip.format === 'MSPDI' ? source.savedAt : null, copy.savedAt),
   externalLinks: (source, copy, check) => leftOut(source.externalLinks, copy.externalLinks, check, 'links'),
   subprojectFiles: (source, copy, check) => leftOut(source.subprojectFiles, copy.subprojectFiles, check, 'subprojects'),
   inactiveCount: (source, copy, check) =>

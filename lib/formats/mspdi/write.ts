@@ -27,6 +27,7 @@ export const writeMspdi: Writer = async (project, { pacer }) => {
     SaveVersion: PROJECT_2010,
     Name: xmlText(plan.title) || undefined,
     Title: xmlText(plan.title) || undefined,
+    LastSaved: timeText(project.savedAt),
     ScheduleFromStart: 1,
     StartDate: timeText(project.startDate),
     FinishDate: timeText(project.finishDate),

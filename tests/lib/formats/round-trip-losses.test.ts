@@ -42,6 +42,7 @@ const three = (last, fields) => ({ activities: [activity('A'), activity('B'), ac
 test.each([
   ['plain work', one(), '', '', ''],
   ['a data date', one(STARTED, { dataDate: '2026-03-04 08:00' }), '', '', ''],
+  ['a time of saving', one({}, { savedAt: at('2026-03-04 09:30') }), '', '', ''],
   ['inactive tasks', one({}, { inactiveCount: 2 }), 'inactiveTasks', 'inactiveTasks', 'inactiveTasks'],
   ['a baseline', one({ baselineFinish: '2026-03-20 16:00' }), '', 'baselines', ''],
   ['level of effort', one({ kind: 'levelOfEffort' }), 'activityKinds', '', 'activityKinds'],
