@@ -17,12 +17,14 @@ import { Failure, fileFailure } from './failure';
 export interface FileOptions {
   /** The user gave this with `--encoding`, as a WHATWG label. */
   encoding: string | null;
-  /** The page of an XER or MPX that is not valid UTF-8 and declares none. */
+  /** An XER or MPX that is not valid UTF-8 and declares no page is read in this one. */
   fallbackEncoding?: string | null;
   /** `--language` serves as the locale. */
   locale?: string;
   /** `--entry` names a schedule in a zip by its number, path or name. */
   entry?: string;
+  /** `--entry` does not reach the file of `--since`. */
+  isEarlier?: boolean;
   /** Takes the best guess at an ambiguous code page, where the default is to stop and list the readings. */
   mayGuess?: boolean;
 }
@@ -77,19 +79,20 @@ function openNamelessFile(): number {
 async function unpackInto(descriptor: number, zip: ByteSource, options: FileOptions): Promise<ByteSource> {
   const { schedulesInZip, unpackSchedule } = await import('@/lib/formats/zipped');
   const pacer = new Pacer({ sliceMs: Infinity });
-  const schedule = chooseEntry(await schedulesInZip(zip, options.locale ?? 'en', pacer), options.entry);
+  const schedule = chooseEntry(await schedulesInZip(zip, options.locale ?? 'en', pacer), options);
   await unpackSchedule(zip, schedule, (chunk) => writeFileSync(descriptor, chunk), pacer);
   return sourceOverDescriptor(schedule.name, descriptor);
 }
 
-function chooseEntry(schedules: ZippedSchedule[], entry: string | undefined): ZippedSchedule {
+function chooseEntry(schedules: ZippedSchedule[], { entry, isEarlier }: FileOptions): ZippedSchedule {
   const matches = schedules.filter(
     ({ path, name }, index) => entry === undefined || [String(index + 1), path, name].includes(entry),
   );
   if (matches.length === 1) return matches[0];
   const problem = matches.length > 1 ? 'This zip holds several schedules.' : `This zip has no schedule "${entry}".`;
+  const remedy = isEarlier ? 'Unpack the earlier one, and give that to --since:' : 'Choose one with --entry N:';
   const lines = schedules.map(({ path }, index) => `  ${index + 1}  ${printable(path)}`);
-  throw new Failure([`${problem} Choose one with --entry N:`, ...lines].join('\n'));
+  throw new Failure([`${problem} ${remedy}`, ...lines].join('\n'));
 }
 
 /** A wrong code page turns letters into controls, which a terminal would obey. */

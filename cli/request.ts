@@ -46,7 +46,8 @@ export async function requestOf(file: string, options: Options, terminal: Termin
   lossNotices(wording, schedule.warnings, project).forEach((notice) => terminal.warn(notice));
   const trades = tradeChoicesOf(project, options, wording.language);
 
-  const earlier = options.since === undefined ? null : await open(options.since, reading, wording);
+  const earlier =
+    options.since === undefined ? null : await open(options.since, { ...reading, isEarlier: true }, wording);
   // Work that the earlier file lacks shows as new.
   if (earlier) {
     for (const notice of lossNotices(wording, earlier.warnings, earlier.projects[0]))

@@ -15,14 +15,12 @@ interface CodePageQuestionProps {
   onPick: (encoding: string) => void;
 }
 
-const READINGS_AT_FIRST = 3;
-
 /** Shows the file's own names in each code page. It stands inside a `Stacked`. */
 export function CodePageQuestion({ readings, onPick }: CodePageQuestionProps): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const [isWhole, setIsWhole] = useState(false);
-  const shown = isWhole ? readings : readings.slice(0, READINGS_AT_FIRST);
+  const shown = isWhole ? readings : readings.filter(({ isOnFirstScreen }) => isOnFirstScreen);
   return (
     <>
       <Label role="heading" capitals size="lead">

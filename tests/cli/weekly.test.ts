@@ -2,6 +2,8 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { zipSync } from 'fflate';
+
 import { link, node } from '@/tests/builders/model';
 import { finished, march, version } from '@/tests/builders/versions';
 import { task, xer } from '@/tests/builders/xer';
@@ -132,6 +134,15 @@ test('the text keeps standard output to activities, and counts the overdue work 
   expect(out).toMatch(/^((Week of .*|Moved out): B\d .*\n){6}$/);
   expect(err).toMatch(/^Depot, week 2 · .*\n.*1 overdue.*\(--overdue\)\n$/i);
   expect((await cli('lookahead', NOW, '--overdue', ...OPTIONS)).out).toMatch(/\nOverdue: B0 Fence.*\n$/);
+});
+
+test('a zip of several schedules for --since has to be unpacked', async () => {
+  const path = join(folder, 'weeks.zip');
+  fs.writeFileSync(path, zipSync({ 'a.xer': fs.readFileSync(BEFORE), 'b.xer': fs.readFileSync(OTHER) }));
+  expect(await cli('lookahead', NOW, '--since', path)).toMatchObject({
+    code: 1,
+    err: expect.stringContaining('Unpack'),
+  });
 });
 
 test('says when --since is another job, or the newer file', async () => {

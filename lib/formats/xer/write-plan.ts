@@ -3,7 +3,7 @@ import { workingMinutesBetween, type WorkCalendar } from '../../model/calendar';
 import type { Activity, Project, Relation, RelationType } from '../../model/schedule';
 import { startOfDay, type Day, type WallTime } from '../../model/wall-time';
 import { comparePlanned } from '../../p6/planner-order';
-import { lagOf } from '../../writing/lags';
+import { lagOf } from '../../model/lags';
 import type { LossReport } from '../../writing/losses';
 import { TextFitter, UniqueNames } from '../../writing/text-fitter';
 import { p6WorkOf, type P6Work } from './write-activity';
