@@ -18,11 +18,11 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import type { StackRoutes } from '@/hooks/use-routes';
 import { useWording } from '@/hooks/use-wording';
 import type { Activity, WbsNode } from '@/lib/model/schedule';
+import { tagsOf } from '@/lib/model/status';
+import { findRow, isNode, type OutlineRow } from '@/lib/model/tree';
 import { linksOf } from '@/lib/queries/links';
 import { pathText } from '@/lib/queries/place';
 import { rowFactsOf } from '@/lib/queries/row-facts';
-import { tagsOf } from '@/lib/model/status';
-import { findRow, isNode, type OutlineRow } from '@/lib/model/tree';
 import { whoSourceOf } from '@/lib/trades/who';
 import {
   assignmentFacts,

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { JobCard } from '@/components/home/job-card';
 import { RemoveJobQuestion } from '@/components/home/remove-job-question';
 import { ErrorCard } from '@/components/import/error-card';
-import { JobCard } from '@/components/home/job-card';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Label } from '@/components/ui/label';
@@ -15,8 +15,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
 import type { Job } from '@/lib/library/job';
 import { jobsOnHome } from '@/lib/library/limits';
-import { failureDismissed } from '@/store/import-slice';
 import { openSample, pickAndImport } from '@/store/import/open';
+import { failureDismissed } from '@/store/import-slice';
 
 export function HomeScreen(): ReactElement {
   const { t } = useWording();

@@ -1,6 +1,8 @@
 import type { Project } from '@/lib/model/schedule';
 import { searchForm } from '@/lib/model/search-form';
 import { PATH_SEPARATOR } from '@/lib/model/wbs-path';
+import { NO_FILTER } from '@/lib/queries/filter';
+import { choiceIndexOf } from '@/lib/trades/choice-index';
 import {
   keyOfChoice,
   NO_TRADES,
@@ -9,8 +11,6 @@ import {
   type TradeChoices,
   type WhoSource,
 } from '@/lib/trades/choices';
-import { NO_FILTER } from '@/lib/queries/filter';
-import { choiceIndexOf } from '@/lib/trades/choice-index';
 import { editOf, withEdit, withWordAdded } from '@/lib/trades/edits';
 import { hasWords, wordsIn } from '@/lib/trades/word-finder';
 import { COMMON_TRADES, OTHER_WORK, ownTrade, splitList, tradeName, type TradeId } from '@/lib/trades/word-lists';

@@ -8,8 +8,8 @@ import { useLook } from '@/hooks/use-look';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRowPress } from '@/hooks/use-row-press';
 import { RowOffsets } from '@/lib/drawing/row-offsets';
-import { isExpanded, keptTopRow, rowsInView, type Folds, type Outline } from '@/lib/queries/outline';
 import { depthOf, isNode, type OutlineRow } from '@/lib/model/tree';
+import { isExpanded, keptTopRow, rowsInView, type Folds, type Outline } from '@/lib/queries/outline';
 
 import { ActivityRow } from './activity-row';
 import { BranchRow } from './branch-row';

@@ -11,8 +11,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Day } from '@/lib/model/wall-time';
 import type { DaySpan } from '@/lib/model/span';
+import type { Day } from '@/lib/model/wall-time';
 
 /** The zoom buttons stop at these widths of one day, which show months, weeks and days. */
 const ZOOM_STOPS = [2, 8, 24];

@@ -1,6 +1,6 @@
 import { applyDirection } from '@/device/direction';
-import { clearOldExports } from '@/device/outgoing/export-files';
 import { clearIncomingLeftovers, listenForFiles } from '@/device/incoming/incoming-files';
+import { clearOldExports } from '@/device/outgoing/export-files';
 import { takeKilledReading } from '@/device/storage/kill-watch';
 import { tooLarge } from '@/lib/io/read-error';
 import type { AppThunk } from '@/store';

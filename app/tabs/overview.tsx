@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ProjectBar } from '@/components/project-bar';
+import { OutlookCard } from '@/components/overview/outlook-card';
 import { CodePageNotice, LossNotice } from '@/components/overview/read-notices';
-import { StartSelector } from '@/components/start-selector';
 import { StatusCards } from '@/components/overview/status-cards';
+import { ProjectBar } from '@/components/project-bar';
+import { StartSelector } from '@/components/start-selector';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Label } from '@/components/ui/label';
@@ -11,7 +12,6 @@ import { Line } from '@/components/ui/line';
 import { Meter } from '@/components/ui/meter';
 import { PanelButton } from '@/components/ui/panel';
 import { Screen, ScrollColumn, Stacked } from '@/components/ui/screen';
-import { OutlookCard } from '@/components/overview/outlook-card';
 import { useOpenProject } from '@/hooks/use-open-project';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch } from '@/hooks/use-store';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { capturePng, layoutSizeFor } from '@/device/outgoing/snapshot';
 import { pixelSizeOf, type PictureOrder } from '@/lib/export/page/picture';
 
-import { PageDrawing } from './page-drawing';
 import { Directed } from '../ui/direction';
+import { PageDrawing } from './page-drawing';
 
 /** Draws a page off the screen, and captures it once it is laid out. */
 export function PageSnapshot({ order: { page, resolve, reject } }: { order: PictureOrder }): ReactElement {

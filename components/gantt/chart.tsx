@@ -10,9 +10,9 @@ import { useRowPress } from '@/hooks/use-row-press';
 import { useIsShortWindow } from '@/hooks/use-short-window';
 import { useTimeline } from '@/hooks/use-timeline';
 import { useWording } from '@/hooks/use-wording';
+import type { OutlineRow } from '@/lib/model/tree';
 import type { Day } from '@/lib/model/wall-time';
 import { ganttOpeningDay, ganttRange, placeOfWork, type GanttPlace, type GanttRows } from '@/lib/queries/gantt-view';
-import type { OutlineRow } from '@/lib/model/tree';
 
 import { NoRows } from '../outline-controls';
 import { LIST_SETTINGS } from '../ui/list-settings';

@@ -8,14 +8,14 @@ import { useOpenProject } from '@/hooks/use-open-project';
 import { scaleOf, type Drawn, type Viewport } from '@/hooks/use-timeline';
 import { useWording } from '@/hooks/use-wording';
 import { BarPaths } from '@/lib/drawing/bar-paths';
+import type { DaySpan } from '@/lib/model/span';
+import { statusOf, tagsOf } from '@/lib/model/status';
+import { depthOf, isNode, type OutlineRow } from '@/lib/model/tree';
 import { MINUTES_PER_DAY } from '@/lib/model/wall-time';
 import { dayMarksOf } from '@/lib/queries/day-marks';
 import type { GanttRows } from '@/lib/queries/gantt-view';
 import { isExpanded } from '@/lib/queries/outline';
-import { statusOf, tagsOf } from '@/lib/model/status';
 import { periodsBetween } from '@/lib/queries/time-scale';
-import type { DaySpan } from '@/lib/model/span';
-import { depthOf, isNode, type OutlineRow } from '@/lib/model/tree';
 import { activityDatesText, spanText } from '@/lib/wording/spans';
 
 import { BarLayers } from '../bar-layers';

@@ -9,9 +9,9 @@ import { useRoutes } from '@/hooks/use-routes';
 import { useWording } from '@/hooks/use-wording';
 import { BarPaths } from '@/lib/drawing/bar-paths';
 import type { Activity } from '@/lib/model/schedule';
+import { statusOf } from '@/lib/model/status';
 import { civilDateOf, type Day } from '@/lib/model/wall-time';
 import { dayMarksOf } from '@/lib/queries/day-marks';
-import { statusOf } from '@/lib/model/status';
 
 import { BarLayers } from '../bar-layers';
 import { Directed } from '../ui/direction';

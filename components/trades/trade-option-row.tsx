@@ -6,8 +6,8 @@ import { useLook } from '@/hooks/use-look';
 import { useRoutes } from '@/hooks/use-routes';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWording } from '@/hooks/use-wording';
-import { isByName, oppositeOf } from '@/lib/trades/choices';
 import type { TradeOption } from '@/lib/picker/sections';
+import { isByName, oppositeOf } from '@/lib/trades/choices';
 import { toggleChoice } from '@/store/trades';
 
 import { DIMMED } from '../ui/frame';

@@ -12,8 +12,8 @@ import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { nameInUri, pathOfUri, uriOfPath } from '@/device/file-uri';
-import { absolutePath, writeText } from '@/device/storage/private-files';
 import type { IncomingFile } from '@/device/incoming/incoming-file';
+import { absolutePath, writeText } from '@/device/storage/private-files';
 import { bestEffort } from '@/device/storage/storage-error';
 import { uniqueName } from '@/device/storage/unique-name';
 import { ReadError } from '@/lib/io/read-error';

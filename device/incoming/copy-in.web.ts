@@ -1,5 +1,5 @@
-import { writeBlob } from '@/device/storage/private-files.web';
 import type { IncomingFile } from '@/device/incoming/incoming-file';
+import { writeBlob } from '@/device/storage/private-files.web';
 import { ReadError } from '@/lib/io/read-error';
 
 export async function copyIn({ name, content }: IncomingFile, pathFor: (name: string) => string): Promise<string> {

@@ -3,8 +3,8 @@ import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { clearLanding } from '@/device/incoming/copy-in';
 import { nameInUri } from '@/device/file-uri';
+import { clearLanding } from '@/device/incoming/copy-in';
 import type { IncomingFile } from '@/device/incoming/incoming-file';
 import { bestEffort } from '@/device/storage/storage-error';
 

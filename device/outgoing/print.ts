@@ -1,8 +1,8 @@
 import { moveFile, unlink } from '@dr.pogodin/react-native-fs';
 import { printToFileAsync } from 'expo-print';
 
-import { createExport, PRINTER_OUTPUT, type SavedExport } from '@/device/outgoing/export-files';
 import { pathOfUri } from '@/device/file-uri';
+import { createExport, PRINTER_OUTPUT, type SavedExport } from '@/device/outgoing/export-files';
 import { bestEffort } from '@/device/storage/storage-error';
 import type { PrintJob } from '@/lib/export/exporter';
 import type { PrintLimit } from '@/lib/export/page/print-limit';

@@ -1,9 +1,9 @@
 import { toHundredths as round } from '../model/hundredths';
 import type { Activity } from '../model/schedule';
 import { firstDayOf, isMoment, lastShownDayOf } from '../model/span';
+import type { Status } from '../model/status';
 import type { Day } from '../model/wall-time';
 import { pausedDaysOf, type DayMark } from '../queries/day-marks';
-import type { Status } from '../model/status';
 
 /** The colours that a drawing needs. Screen and print each bring their own. */
 export type Inks = Record<Status | 'milestone' | 'page' | 'band' | 'text' | 'muted', string>;

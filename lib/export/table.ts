@@ -1,11 +1,11 @@
 import type { Pacer } from '../io/pacer';
 import { toHundredths } from '../model/hundredths';
 import type { Activity, LinkTerms } from '../model/schedule';
+import { tagsOf, type StatusTag } from '../model/status';
 import { dayOf, type WallTime } from '../model/wall-time';
 import { resourcesOf } from '../queries/links';
 import { outlineOf } from '../queries/outline';
 import { pathText } from '../queries/place';
-import { tagsOf, type StatusTag } from '../model/status';
 import { pauseText } from '../wording/pause-text';
 import type { MessageKey } from '../wording/wording';
 import type { ExportRequest } from './exporter';

@@ -1,8 +1,8 @@
 import type { Pacer } from '../io/pacer';
 import type { WorkCalendar } from '../model/calendar';
+import { lagOf } from '../model/lags';
 import type { Project, Relation } from '../model/schedule';
 import { MINUTES_PER_DAY } from '../model/wall-time';
-import { lagOf } from '../model/lags';
 import type { LossReport } from '../writing/losses';
 
 export interface ExportLink extends Pick<Relation, 'type' | 'lagDays' | 'isElapsed'> {

@@ -1,11 +1,11 @@
 import type { Comparison } from '../changes/comparison';
 import type { Activity, Project } from '../model/schedule';
+import { isCritical, isDueThisWeek, isInProgress, isLate } from '../model/status';
 import type { Day } from '../model/wall-time';
 import type { TradeRules } from '../trades/by-name';
-import { allOf, choiceTest } from '../trades/chosen-work';
 import { NO_TRADES, type TradeChoices } from '../trades/choices';
+import { allOf, choiceTest } from '../trades/chosen-work';
 import { queryMatcher } from './search';
-import { isCritical, isDueThisWeek, isInProgress, isLate } from '../model/status';
 
 export const STATUS_TESTS = {
   lateOnly: isLate,

@@ -1,10 +1,10 @@
 import type { Project } from '../model/schedule';
 import { isOpenEnded } from '../model/span';
+import type { DaySpan } from '../model/span';
+import { isNode, spansUnder, type OutlineRow } from '../model/tree';
 import { dayOf, type Day } from '../model/wall-time';
 import { pausedDaysOf } from './day-marks';
 import { isExpanded, keptTopRow, rowsInView, type Folds, type Outline, type RowsView } from './outline';
-import type { DaySpan } from '../model/span';
-import { isNode, spansUnder, type OutlineRow } from '../model/tree';
 
 /** The Gantt can scroll through the whole job, and to today. */
 export function ganttRange({ startDate, finishDate }: Project, today: Day): DaySpan {

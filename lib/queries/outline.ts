@@ -1,6 +1,6 @@
 import type { Activity, Project } from '../model/schedule';
-import { filterActivities, isFiltering, type FilterOptions } from './filter';
 import { countPerRow, isNode, treeOf, type OutlineRow } from '../model/tree';
+import { filterActivities, isFiltering, type FilterOptions } from './filter';
 
 /** All branches are open or all are folded, apart from those that the user has toggled since. */
 export interface Folds {

@@ -1,13 +1,13 @@
 import { projectOf } from '../changes/comparison';
 import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
-import { OTHER_WORK, tradeName } from '../trades/word-lists';
-import { takenBy } from '../trades/chosen-work';
+import { choiceIndexOf } from '../trades/choice-index';
 import { choiceName, familyOf, keyOfChoice, type TradeChoice, type WhoSource } from '../trades/choices';
+import { takenBy } from '../trades/chosen-work';
+import { doersOf } from '../trades/who';
+import { OTHER_WORK, tradeName } from '../trades/word-lists';
 import { sortedByLabel } from './label-order';
 import type { BlockKind, LookAhead, LookAheadOptions, WorkList } from './look-ahead';
-import { choiceIndexOf } from '../trades/choice-index';
-import { doersOf } from '../trades/who';
 
 export interface LookAheadSection {
   name: string;

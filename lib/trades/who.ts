@@ -1,9 +1,9 @@
 import { oncePer } from '../model/once-per';
 import type { Activity, Project } from '../model/schedule';
 import type { TradeRules } from './by-name';
-import { OTHER_WORK } from './word-lists';
-import { familyOf, type TradeChoice, type TradeChoices, type WhoSource } from './choices';
 import { choiceIndexOf, type ChoiceEntry } from './choice-index';
+import { familyOf, type TradeChoice, type TradeChoices, type WhoSource } from './choices';
+import { OTHER_WORK } from './word-lists';
 
 const usualSourceOf = oncePer(({ activities }: Project): WhoSource => {
   const staffed = activities.reduce((count, { resourceIds }) => count + Number(resourceIds.length > 0), 0);

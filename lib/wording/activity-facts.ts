@@ -1,11 +1,11 @@
 import { earlierNameOf, type Comparison } from '../changes/comparison';
 import type { Activity, Project, WbsNode } from '../model/schedule';
-import { clockText, dayOf, startOfDay, type Day, type WallTime } from '../model/wall-time';
-import { pausedDaysOf } from '../queries/day-marks';
-import { resourcesOf } from '../queries/links';
-import { PATH_SEPARATOR } from '../model/wbs-path';
 import { isStarted } from '../model/status';
 import { spanOf } from '../model/tree';
+import { clockText, dayOf, startOfDay, type Day, type WallTime } from '../model/wall-time';
+import { PATH_SEPARATOR } from '../model/wbs-path';
+import { pausedDaysOf } from '../queries/day-marks';
+import { resourcesOf } from '../queries/links';
 import { activityDatesText, daysText } from './spans';
 import type { Wording } from './wording';
 

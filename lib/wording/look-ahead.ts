@@ -1,5 +1,5 @@
-import type { HomeLine } from '../library/home-line';
 import type { ProjectFacts } from '../library/fingerprint';
+import type { HomeLine } from '../library/home-line';
 import { lastDayOf } from '../model/span';
 import { mondayOnOrBefore, type Day } from '../model/wall-time';
 import type { FilterFlag } from '../queries/filter';

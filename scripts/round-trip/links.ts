@@ -1,6 +1,6 @@
 import type { WorkCalendar } from '@/lib/model/calendar';
-import type { Project, Relation } from '@/lib/model/schedule';
 import { lagOf, type Lag } from '@/lib/model/lags';
+import type { Project, Relation } from '@/lib/model/schedule';
 
 import { COMPARED_ELSEWHERE, type RoundTrip, type Rules } from './round-trip';
 

@@ -5,11 +5,11 @@ import { withCodePage } from '@/lib/library/corrections';
 import { findFile } from '@/lib/library/job';
 import type { Schedule } from '@/lib/model/schedule';
 import type { AppThunk } from '@/store';
-import { failureOf, IDLE, importChanged } from '@/store/import-slice';
 import { fileIncoming, fileStored, type FiledProject } from '@/store/import/pipeline';
 import { ImportRun } from '@/store/import/run';
 import { followUp, showProject } from '@/store/import/show';
 import { catchUp } from '@/store/import/summaries';
+import { failureOf, IDLE, importChanged } from '@/store/import-slice';
 import { updateLibrary } from '@/store/library';
 import { projectClosed, type OpenState } from '@/store/open-slice';
 

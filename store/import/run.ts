@@ -1,6 +1,6 @@
 import { CancelledError, Pacer } from '@/lib/io/pacer';
-import type { ImportState } from '@/store/import-slice';
 import type { Question } from '@/store/import/questions';
+import type { ImportState } from '@/store/import-slice';
 
 /** A run takes one file to the screen. Once cancelled or overtaken it may still tidy up, but says nothing more. */
 export class ImportRun {

@@ -3,8 +3,8 @@ import ICAL from 'ical.js';
 import { PRINT_PALETTE } from '@/constants/palettes';
 
 import { largeJob, siteJob } from '../builders/site-job';
-import { pdfOfHtml, textOfPdf, withHtml } from '../support/printing';
 import { eachFreshInstall, eventually, expectGone, expectShown } from '../support/each-fresh-install';
+import { pdfOfHtml, textOfPdf, withHtml } from '../support/printing';
 
 const install = eachFreshInstall();
 

@@ -3,9 +3,9 @@ import { impactAsync } from 'expo-haptics';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { BackHandler, Platform } from 'react-native';
 
-import { version } from '@/package.json';
 import { Root } from '@/app/root';
 import { deviceParser } from '@/device/storage/schedule-parser';
+import { version } from '@/package.json';
 
 import { siteJob } from '../builders/site-job';
 import { disk } from '../fakes/disk';

@@ -2,9 +2,9 @@ import { createHash, randomBytes } from 'node:crypto';
 import { PixelRatio, Platform } from 'react-native';
 
 import { clearOldExports, saveExport, shareExport } from '@/device/outgoing/export-files';
-import { absolutePath, hashFile, openFile, prepareFolder } from '@/device/storage/private-files';
 import { shareText } from '@/device/outgoing/share-text';
 import { capturePng, layoutSizeFor } from '@/device/outgoing/snapshot';
+import { absolutePath, hashFile, openFile, prepareFolder } from '@/device/storage/private-files';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
 import { disk } from '../fakes/disk';
 import { phone } from '../fakes/phone';

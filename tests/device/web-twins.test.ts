@@ -6,8 +6,8 @@ import { runInThisContext } from 'node:vm';
 
 import { applyDirection } from '@/device/direction.web';
 import { clearOldExports, saveExport, shareExport } from '@/device/outgoing/export-files.web';
-import { hashFile, listFolder, openFile, writeBlob } from '@/device/storage/private-files.web';
 import { shareText } from '@/device/outgoing/share-text.web';
+import { hashFile, listFolder, openFile, writeBlob } from '@/device/storage/private-files.web';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
 import { removeJob } from '@/store/corrections';
 import { openJob, pickAndImport } from '@/store/import/open';

@@ -1,10 +1,10 @@
+import type { DaySpan } from '../../model/span';
+import { statusOf } from '../../model/status';
+import { isNode } from '../../model/tree';
 import { civilDateOf, type Day } from '../../model/wall-time';
 import { dayMarksOf } from '../../queries/day-marks';
 import { LOOK_AHEAD_DAYS, lookAheadSpan } from '../../queries/look-ahead';
-import { statusOf } from '../../model/status';
 import { periodsBetween } from '../../queries/time-scale';
-import type { DaySpan } from '../../model/span';
-import { isNode } from '../../model/tree';
 import type { ExportRequest } from '../exporter';
 import { BOLD, PLAIN, RULE } from './canvas';
 import type { Chart } from './draw-table';

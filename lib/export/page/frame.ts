@@ -1,6 +1,6 @@
-import type { ExportRequest } from '../exporter';
 import { dataDateText } from '../../wording/file-facts';
 import { joinParts, oneLine } from '../../wording/plain-text';
+import type { ExportRequest } from '../exporter';
 import { fileNameUnderJob, otherFilesText, scopeOf } from '../scope';
 import { BOLD, Canvas, inset, lineHeightOf, PLAIN, RULE } from './canvas';
 import { layOutLegend, type LegendItem } from './legend';

@@ -1,10 +1,10 @@
 import type { Pacer } from '../../io/pacer';
+import type { DaySpan } from '../../model/span';
+import { statusOf } from '../../model/status';
+import { isNode, type OutlineRow } from '../../model/tree';
 import { dayOf, type Day } from '../../model/wall-time';
 import { isFiltering } from '../../queries/filter';
 import { outlineOf } from '../../queries/outline';
-import { statusOf } from '../../model/status';
-import type { DaySpan } from '../../model/span';
-import { isNode, type OutlineRow } from '../../model/tree';
 import type { Exporter, ExportRequest } from '../exporter';
 import { periodText } from '../scope';
 import { BAR_HEIGHT, down, PLAIN, RULE, type Canvas } from './canvas';

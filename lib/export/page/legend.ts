@@ -1,7 +1,7 @@
+import { toHundredths as round } from '../../model/hundredths';
 import type { Status } from '../../model/status';
 import type { RowText } from '../../wording/row';
 import type { Wording } from '../../wording/wording';
-import { toHundredths as round } from '../../model/hundredths';
 import { BOLD, type Canvas } from './canvas';
 import type { Box } from './page';
 import { drawTag, tagWidth } from './tag';

@@ -1,11 +1,11 @@
 import type { Pacer } from '../../io/pacer';
 import type { Activity } from '../../model/schedule';
+import type { DaySpan } from '../../model/span';
+import { tagsOf, type StatusTag } from '../../model/status';
+import { depthOf, isNode, spansUnder, type OutlineRow } from '../../model/tree';
 import { dayOf, type Day } from '../../model/wall-time';
 import type { Outline } from '../../queries/outline';
 import { pathText } from '../../queries/place';
-import { tagsOf, type StatusTag } from '../../model/status';
-import type { DaySpan } from '../../model/span';
-import { depthOf, isNode, spansUnder, type OutlineRow } from '../../model/tree';
 import { pauseText } from '../../wording/pause-text';
 import { oneLine } from '../../wording/plain-text';
 import { kindText } from '../../wording/row';

@@ -1,6 +1,6 @@
+import type { DaySpan } from '../../model/span';
 import { civilDateOf, dayAt, type CivilDate, type Day } from '../../model/wall-time';
 import { periodsBetween, type Period, type TimeUnit } from '../../queries/time-scale';
-import type { DaySpan } from '../../model/span';
 import type { Wording } from '../../wording/wording';
 import { across, BOLD, down, PLAIN, RULE, type Canvas } from './canvas';
 import type { Box } from './page';

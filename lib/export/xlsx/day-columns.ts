@@ -1,8 +1,8 @@
 import type { Activity } from '../../model/schedule';
+import { statusOf, type Status } from '../../model/status';
 import { mondayOnOrBefore, type Day } from '../../model/wall-time';
 import { dayMarksOf, type DayMark } from '../../queries/day-marks';
 import { LOOK_AHEAD_DAYS, lookAheadSpan } from '../../queries/look-ahead';
-import { statusOf, type Status } from '../../model/status';
 import { joinParts } from '../../wording/plain-text';
 import { spanText } from '../../wording/spans';
 import type { Wording } from '../../wording/wording';

@@ -1,5 +1,5 @@
-import { decoderFor, type Decode } from '../../io/text/decoder';
 import { untilZero, type Binary } from '../../io/ole/binary';
+import { decoderFor, type Decode } from '../../io/text/decoder';
 import type { TaskRecord } from '../../msproject/records';
 import type { ReadContext } from '../reader';
 import { RtfReader, type TextRun } from './rtf';

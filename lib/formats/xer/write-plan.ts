@@ -1,9 +1,9 @@
 import type { Pacer } from '../../io/pacer';
 import { workingMinutesBetween, type WorkCalendar } from '../../model/calendar';
+import { lagOf } from '../../model/lags';
 import type { Activity, Project, Relation, RelationType } from '../../model/schedule';
 import { startOfDay, type Day, type WallTime } from '../../model/wall-time';
 import { comparePlanned } from '../../p6/planner-order';
-import { lagOf } from '../../model/lags';
 import type { LossReport } from '../../writing/losses';
 import { TextFitter, UniqueNames } from '../../writing/text-fitter';
 import { p6WorkOf, type P6Work } from './write-activity';

@@ -1,6 +1,6 @@
 import { EXPORTS } from '@/lib/export/catalogue';
-import { TooManyRowsError } from '@/lib/formats/writer';
 import { refusalText } from '@/lib/export/refusal';
+import { TooManyRowsError } from '@/lib/formats/writer';
 import { CancelledError, Pacer } from '@/lib/io/pacer';
 import { activity, project } from '@/tests/builders/model';
 import { read } from '@/tests/builders/read';

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import JSZip from 'jszip';
 
+import { compareProjects } from '@/lib/changes/comparison';
 import { svgOf } from '@/lib/export/page/svg';
 import { Pacer } from '@/lib/io/pacer';
-import { compareProjects } from '@/lib/changes/comparison';
 import { link, node, project } from '@/tests/builders/model';
 import { openInLibreOffice } from '@/tests/support/spreadsheet';
 

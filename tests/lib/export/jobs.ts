@@ -1,5 +1,5 @@
-import { Pacer } from '@/lib/io/pacer';
 import { compareProjects } from '@/lib/changes/comparison';
+import { Pacer } from '@/lib/io/pacer';
 import { STANDARD_CALENDAR } from '@/lib/model/calendar';
 import { startOfDay } from '@/lib/model/wall-time';
 import { activity, day, link, node, project } from '@/tests/builders/model';

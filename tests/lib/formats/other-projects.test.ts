@@ -1,5 +1,5 @@
-import { linksOf } from '@/lib/queries/links';
 import { wbsPath } from '@/lib/model/wbs-path';
+import { linksOf } from '@/lib/queries/links';
 
 import { int, narrow, struct } from '../../builders/mpp/bytes';
 import { buildMpp } from '../../builders/mpp/mpp';

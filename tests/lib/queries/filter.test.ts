@@ -1,8 +1,8 @@
-import { missingChoices } from '@/lib/trades/chosen-work';
-import { familyOf, NO_TRADES, oppositeOf, withChoiceToggled, withEveryTrade } from '@/lib/trades/choices';
+import { pickableRows, searchedEntries, tradeSectionsOf } from '@/lib/picker/sections';
 import { filterActivities, NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
-import { pickableRows, searchedEntries, tradeSectionsOf } from '@/lib/picker/sections';
+import { familyOf, NO_TRADES, oppositeOf, withChoiceToggled, withEveryTrade } from '@/lib/trades/choices';
+import { missingChoices } from '@/lib/trades/chosen-work';
 import { activity, day, node, project } from '@/tests/builders/model';
 
 const north = { type: 'Zone', value: 'North' };

@@ -1,9 +1,9 @@
+import { spanOf } from '@/lib/model/tree';
 import { isoDay } from '@/lib/model/wall-time';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { linksOf } from '@/lib/queries/links';
 import { ALL_EXPANDED, outlineOf } from '@/lib/queries/outline';
 import { periodsBetween } from '@/lib/queries/time-scale';
-import { spanOf } from '@/lib/model/tree';
 import { activity, day, link, node, project } from '@/tests/builders/model';
 
 const site = (dataDate) =>

@@ -1,6 +1,6 @@
 import { messagesOf } from '@/data/locales';
-import { Pacer } from '@/lib/io/pacer';
 import { compareProjects } from '@/lib/changes/comparison';
+import { Pacer } from '@/lib/io/pacer';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { createHandOffFinder } from '@/lib/queries/hand-off';
 import { DEFAULT_VIEW, lookAheadOf } from '@/lib/queries/look-ahead';

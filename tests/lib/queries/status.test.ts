@@ -1,7 +1,7 @@
+import { isCritical, isDueThisWeek, isInProgress, isLate, statusDayOf, statusOf, tagsOf } from '@/lib/model/status';
 import { filterActivities, NO_FILTER, STATUS_FLAGS } from '@/lib/queries/filter';
 import { countStatuses } from '@/lib/queries/overview';
 import { referenceDayOf, startModeOf } from '@/lib/queries/reference-day';
-import { isCritical, isDueThisWeek, isInProgress, isLate, statusDayOf, statusOf, tagsOf } from '@/lib/model/status';
 import { activity, at, day, project } from '@/tests/builders/model';
 
 const WEDNESDAY = day('2026-03-04');

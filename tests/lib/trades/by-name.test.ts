@@ -1,8 +1,8 @@
 import { WORD_LISTS } from '@/data/trades';
 import { createRowFinder } from '@/lib/changes/row-references';
+import { matchesOfTrade, withActivityToggled, wordsOfTrade } from '@/lib/picker/trade-matches';
 import { NO_FILTER } from '@/lib/queries/filter';
 import { DEFAULT_VIEW } from '@/lib/queries/look-ahead';
-import { matchesOfTrade, withActivityToggled, wordsOfTrade } from '@/lib/picker/trade-matches';
 import { tradesByName } from '@/lib/trades/by-name';
 import { editOf, withWordAdded, withWordRemoved } from '@/lib/trades/edits';
 import { COMMON_TRADES, ownTrade, splitList } from '@/lib/trades/word-lists';

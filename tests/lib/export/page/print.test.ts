@@ -1,10 +1,10 @@
-import { svgOf } from '@/lib/export/page/svg';
-import { Pacer } from '@/lib/io/pacer';
 import { compareProjects } from '@/lib/changes/comparison';
 import { handoutOf } from '@/lib/export/handout';
+import { svgOf } from '@/lib/export/page/svg';
+import { Pacer } from '@/lib/io/pacer';
 import { LANGUAGES } from '@/lib/wording/languages';
-import { node, project } from '@/tests/builders/model';
 import { launchChromium } from '@/scripts/chromium';
+import { node, project } from '@/tests/builders/model';
 import { pdfOfHtml, poppler, textOfPdf, withHtml } from '@/tests/support/printing';
 
 import { manyScriptsJob, NAMES, smallJob, work } from '../jobs';

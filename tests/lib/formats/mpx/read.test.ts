@@ -1,5 +1,5 @@
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
 
 import { isWorkingDay, shiftsOn } from '@/lib/model/calendar';
 import { wbsPath } from '@/lib/model/wbs-path';
