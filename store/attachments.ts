@@ -8,7 +8,7 @@ import type { Project } from '@/lib/model/schedule';
 import type { AppThunk } from '@/store';
 import { changeCalendarRecord, readCalendarRecord } from '@/store/calendar';
 import { readUnasked } from '@/store/import/read-copy';
-import { BACKGROUND_SLICE_MS, backgroundPacer } from '@/store/library';
+import { backgroundPacer } from '@/store/library';
 
 /** Reads the same project from another file, where that one reads and the two fit in memory together. */
 export function readProjectIn(
@@ -23,7 +23,7 @@ export function readProjectIn(
       const pacer = backgroundPacer(signal);
       return (await readFormat2List(await recentStore.readRecord(file.listPath, pacer), pacer))?.project ?? null;
     }
-    const schedule = await dispatch(readUnasked(file, signal, BACKGROUND_SLICE_MS));
+    const schedule = await dispatch(readUnasked(file, signal));
     return schedule?.projects.find(({ id }) => id === followed.idInFile[file.id]) ?? null;
   };
 }

@@ -8,7 +8,7 @@ import { noticeRaised } from '@/store/notice-slice';
 export type LibraryChange = (library: Library) => Library;
 
 /** Work that follows the first screen has short slices, since the user is already scrolling. */
-export const BACKGROUND_SLICE_MS = 8;
+const BACKGROUND_SLICE_MS = 8;
 
 export function backgroundPacer(signal?: AbortSignal): Pacer {
   return new Pacer({ signal, sliceMs: BACKGROUND_SLICE_MS });

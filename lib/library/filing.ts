@@ -1,7 +1,15 @@
 import { joinedTrades, NO_TRADES } from '../trades/choices';
 import { DEFAULT_JOB_CHOICES } from './choices';
 import type { Summary } from './fingerprint';
-import { filesOf, findFile, type FollowedProject, type Job, type Library, type RecentFile } from './job';
+import {
+  filesOf,
+  findFile,
+  shownProjectOf,
+  type FollowedProject,
+  type Job,
+  type Library,
+  type RecentFile,
+} from './job';
 import { withinFileLimits, withJobFirst } from './limits';
 import { inOrder } from './order';
 import { counterpartOf } from './recognition';
@@ -28,7 +36,18 @@ function newProject(id: string, { id: fileId, facts }: RecentFile): FollowedProj
   return { id, idInFile: { [fileId]: facts.id }, lastSeen, trades: NO_TRADES, calendarName: id, calendarPaths: [] };
 }
 
-/** The one way that a project comes to be shown: its file takes its place in its job, and that job heads Home. */
+/** Filing a project that is already followed through its job needs no other summary, which spares a reopening their reads. */
+export function filesToConsult(job: Job, file: RecentFile): RecentFile[] {
+  const others = job.files.filter(({ id }) => id !== file.id);
+  const shown = shownProjectOf({ job, file });
+  const isFollowed =
+    shown !== null &&
+    job.projects.every(({ idInFile }) => file.id in idInFile) &&
+    others.every(({ id, facts }) => shown.idInFile[id] === facts.id);
+  return isFollowed ? [] : others.filter(({ summaryPath }) => summaryPath !== null);
+}
+
+/** This is the one way that a project comes to be shown. Its file takes its place in its job, and that job heads Home. */
 export function withProjectFiled(library: Library, filing: Filing): Library {
   const { jobId, isSample, summaries } = filing;
   const stored = findFile(library, filing.file.id);

@@ -5,7 +5,7 @@ import type { ParseOptions } from '@/lib/formats/parse';
 import type { ZippedSchedule } from '@/lib/formats/zipped';
 import { candidatesFor, codePageOfJob, standIn, type KnownJob } from '@/lib/library/candidates';
 import { codePageOf } from '@/lib/library/corrections';
-import { withProjectFiled } from '@/lib/library/filing';
+import { filesToConsult, withProjectFiled } from '@/lib/library/filing';
 import { summaryOf, type Summary } from '@/lib/library/fingerprint';
 import {
   filesOf,
@@ -188,8 +188,9 @@ function commit(
   return async (dispatch, getState) => {
     const { file, schedule, project, summary } = read;
     const summaries = new Map([[file.id, summary]]);
-    for (const other of getState().library.find(({ id }) => id === jobId)?.files ?? []) {
-      const own = other.id === file.id || other.summaryPath === null ? null : await dispatch(loadSummary(run, other));
+    const job = getState().library.find(({ id }) => id === jobId);
+    for (const other of job ? filesToConsult(job, file) : []) {
+      const own = await dispatch(loadSummary(run, other));
       if (own) summaries.set(other.id, own);
     }
     const filing = { file, jobId, isSample, summaries, freshId: uniqueName() };

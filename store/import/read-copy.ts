@@ -22,15 +22,11 @@ export function readCopy(copy: StagedCopy, signal: AbortSignal, options: ParseOp
 }
 
 /** Reads a file that the user did not ask for. One that fails gives null, and must not keep any other file shut. */
-export function readUnasked(
-  file: RecentFile,
-  signal: AbortSignal,
-  sliceMs?: number,
-): AppThunk<Promise<Schedule | null>> {
+export function readUnasked(file: RecentFile, signal: AbortSignal): AppThunk<Promise<Schedule | null>> {
   return async (dispatch) => {
     if (file.failsToRead) return null;
     try {
-      return await dispatch(readCopy(file, signal, { encoding: file.encoding, sliceMs }));
+      return await dispatch(readCopy(file, signal, { encoding: file.encoding }));
     } catch (error) {
       if (error instanceof StorageError || signal.aborted) throw error;
       if (!(error instanceof ReadError)) console.error(error);

@@ -3,6 +3,7 @@ import { uniqueName } from '@/device/storage/unique-name';
 import { compareProjects, MAX_ACTIVITIES_COMPARED } from '@/lib/changes/comparison';
 import { createRowFinder, movedOn } from '@/lib/changes/row-references';
 import { slippageOf } from '@/lib/changes/slippage';
+import { Pacer } from '@/lib/io/pacer';
 import { shownProjectOf, type FileInJob } from '@/lib/library/job';
 import { baselineOf, type Baseline } from '@/lib/library/order';
 import { withTicksChanged } from '@/lib/trades/choices';
@@ -74,7 +75,8 @@ function historyOf(filed: FiledProject, signal: AbortSignal): AppThunk<Promise<H
   return async (dispatch) => {
     const { file, project } = filed;
     const followed = shownProjectOf(filed)!;
-    const pacer = backgroundPacer(signal);
+    // The user is waiting for the changes, so they get slices as long as a read's.
+    const pacer = new Pacer({ signal });
     const { earlier, ...sides } = baselineFor(filed);
     const before = earlier && (await dispatch(readProjectIn(earlier, followed, project, signal)));
     const comparison = before && (await compareProjects(before, project, pacer, sides));
