@@ -1,15 +1,15 @@
 import { oncePer } from '../model/once-per';
 import type { Activity, Project, WbsNode } from '../model/schedule';
 import { searchForm } from '../model/search-form';
-import { PATH_SEPARATOR, wbsPath } from '../model/wbs-path';
+import { nodesById, PATH_SEPARATOR } from '../model/wbs-path';
 import { activitiesByName, searchNamesOf } from '../trades/row-names';
 
 /** The WBS names from the top down, or only the last few. */
 export function pathText(project: Project, wbsId: string | null, levels = Infinity): string {
-  return wbsPath(project, wbsId)
-    .map((node) => node.name || node.code)
-    .slice(-levels)
-    .join(PATH_SEPARATOR);
+  if (wbsId === null) return '';
+  const { name, code, parentId } = nodesById(project).get(wbsId)!;
+  const own = name || code;
+  return levels > 1 && parentId !== null ? pathText(project, parentId, levels - 1) + PATH_SEPARATOR + own : own;
 }
 
 function sameNamed(project: Project, activity: Activity): readonly Activity[] {
@@ -26,7 +26,12 @@ export function placeOfActivity(project: Project, activity: Activity): string {
   return pathText(project, activity.wbsId, levels.get(activity.wbsId));
 }
 
-const searchNameOf = oncePer(({ name }: WbsNode) => searchForm(name).trim());
+const upwardPathIn = oncePer((project: Project): ((node: WbsNode) => string) =>
+  oncePer(({ name, code, parentId }: WbsNode): string => {
+    const own = searchForm(name).trim() || code;
+    return parentId === null ? own : `${own}\0${upwardPathIn(project)(nodesById(project).get(parentId)!)}`;
+  }),
+);
 
 const placeLevels = oncePer((project: Project) =>
   oncePer((namesakes: readonly Activity[]) => levelsToTellApart(project, namesakes)),
@@ -36,9 +41,7 @@ const placeLevels = oncePer((project: Project) =>
 function levelsToTellApart(project: Project, activities: readonly Activity[]): Map<string | null, number> {
   const keys = new Map<string | null, string>();
   for (const { wbsId } of activities) {
-    if (keys.has(wbsId)) continue;
-    const names = wbsPath(project, wbsId).map((node) => searchNameOf(node) || node.code);
-    keys.set(wbsId, names.reverse().join('\0'));
+    keys.set(wbsId, wbsId === null ? '' : upwardPathIn(project)(nodesById(project).get(wbsId)!));
   }
   const sorted = Array.from(new Set(keys.values())).sort();
   const paths = sorted.map((key) => key.split('\0'));

@@ -1,7 +1,7 @@
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 /** Embeddings, overrides and isolates reach past the text that holds them. */
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
-const NEEDS_TIDYING = /[^ -~]|^ | $| {2}/;
+const NEEDS_TIDYING = /[\0-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]|[^\S ]|^ | $| {2}/;
 
 /** Schedule text made fit to stand inside a line of ours: no line ends, control characters or runs of spaces. */
 export function oneLine(text: string): string {
