@@ -30,13 +30,12 @@ async function main(): Promise<void> {
     deviceScaleFactor: 1.5,
     locale: 'en-GB',
   });
-  await page.clock.install({ time: '2027-01-06T10:00' });
+  await page.clock.install({ time: '2027-01-13T10:00' });
   await page.goto(`${server.url}#sample`);
   await page.getByRole('button', { name: /^Changes since/ }).waitFor();
   await saveScreen(page, 'overview');
 
   await page.getByRole('tab', { name: 'Look-ahead' }).click();
-  await saveScreen(page, 'look-ahead');
   await saveExport(page, /^First-page image/, 'look-ahead-page');
 
   await page.getByRole('button', { name: 'Trade', exact: true }).click();
@@ -46,6 +45,7 @@ async function main(): Promise<void> {
     .click();
   await saveScreen(page, 'trades');
   await page.getByRole('button', { name: 'Done' }).click();
+  await saveScreen(page, 'look-ahead');
   await saveExport(page, /^Crew card/, 'crew-card');
 
   await browser.close();
