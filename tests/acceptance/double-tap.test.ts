@@ -70,13 +70,12 @@ test('a double tap on Remove leaves its question open', async () => {
   expect(await question.count()).toBe(1);
 });
 
-test('a double tap on a recent stops at Overview, and the same spot then answers', async () => {
+test("a double tap on a job's line stops at the look-ahead, and the same spot then answers", async () => {
   const app = await homeWithRecent();
-  const card = await app.button(/^depot\.xer/).boundingBox();
-  const y = card.y + card.height - 2;
-  const overview = app.page.getByRole('tab', { name: 'Overview', selected: true });
-  await doubleTap(app, [100, y], overview);
-  expect(await overview.count()).toBe(1);
-  await app.page.touchscreen.tap(100, y);
-  await expectShown(app.page.getByRole('tab', { name: 'Activities', selected: true }));
+  const point = await centreOf(app.button(/this week/));
+  const lookAhead = app.page.getByRole('tab', { name: 'Look-ahead', selected: true });
+  await doubleTap(app, point, lookAhead);
+  expect(await lookAhead.count()).toBe(1);
+  await app.page.touchscreen.tap(...point);
+  await expectShown(app.control('heading', 'Lay conduit'));
 });
